@@ -1,0 +1,28 @@
+export const NAME_LENGTH = 80;
+export const NOTES_LENGTH = 2000;
+
+export const ROW_SPACING_M = { min: 0.5, max: 10 };
+export const PLANT_SPACING_M = { min: 0.2, max: 15 };
+export const PLANTING_YEAR = { min: 1000, max: 2100 };
+export const AREA_HA = { min: 0.0001, max: 10000 };
+/** Keeps a plot well inside Firestore's limits on document size and index entries. */
+export const MAX_BOUNDARY_CORNERS = 5000;
+
+export const SCAN_PHOTOS = { min: 30, max: 400 };
+export const MAX_PHOTO_MEGAPIXELS = 50;
+export const PHOTO_LONG_SIDE_PX = 1600;
+export const MARKER_SIDE_MM = { min: 100, max: 400, printed: 180 };
+export const FOCAL_35_MM = { min: 10, max: 200 };
+
+export const TRV_M3_HA = { min: 50, max: 100000 };
+export const TANK_L = { min: 5, max: 10000 };
+/** Litres or kilograms a hectare. The least is one millilitre or gram. */
+export const LABEL_DOSE_PER_HA = { min: 0.001, max: 100 };
+/** The least label dose, scaled to the least canopy. */
+export const APPLIED_DOSE_PER_HA = { min: 0.000001, max: LABEL_DOSE_PER_HA.max };
+export const APPLIED_WATER_L_HA = { min: 1, max: 10000 };
+
+export const MAX_PRODUCTS_IN_MIX = 5;
+export const REENTRY_HOURS = { min: 0, max: 2160 };
+export const PRE_HARVEST_DAYS = { min: 0, max: 365 };
+export const BBCH_STAGE = { min: 0, max: 99 };

@@ -1,0 +1,56 @@
+import { array, object } from 'yup';
+import { OPERATION_STATUSES, OPERATION_TYPES, PRODUCT_UNITS } from '../enums.js';
+import * as limits from '../limits.js';
+import {
+  choiceOf,
+  day,
+  id,
+  instant,
+  integerIn,
+  numberIn,
+  optional,
+  textUpTo,
+  timeOfDay,
+} from './fields.js';
+
+const shortText = () => optional(textUpTo(limits.NAME_LENGTH));
+
+export const productSchema = object({
+  name: shortText(),
+  authorisationNumber: shortText(),
+  unit: optional(choiceOf(PRODUCT_UNITS)),
+  labelDosePerHa: optional(numberIn(limits.LABEL_DOSE_PER_HA)),
+  dosePerHa: optional(numberIn(limits.APPLIED_DOSE_PER_HA)).test({
+    name: 'withinLabel',
+    message: { key: 'forms.aboveLabel' },
+    skipAbsent: true,
+    test: (dose, { parent }) => dose <= (parent.labelDosePerHa ?? Infinity),
+  }),
+  reentryHours: optional(numberIn(limits.REENTRY_HOURS)),
+  preHarvestDays: optional(integerIn(limits.PRE_HARVEST_DAYS)),
+});
+
+const onceDone = (field) =>
+  field.when('status', { is: 'done', then: (needed) => needed, otherwise: optional });
+
+// Days and times of day are on the plot's clock, so they read the same on every phone.
+export const operationSchema = object({
+  plotId: id(),
+  type: choiceOf(OPERATION_TYPES),
+  status: choiceOf(OPERATION_STATUSES),
+  plannedFor: day(),
+  doneOn: onceDone(day()),
+  doneAt: onceDone(instant()),
+  notes: optional(textUpTo(limits.NOTES_LENGTH)),
+  doseCalcId: optional(id()),
+  target: shortText(),
+  products: array(productSchema).max(limits.MAX_PRODUCTS_IN_MIX).required().default([]),
+  waterLHa: optional(numberIn(limits.APPLIED_WATER_L_HA)),
+  tankL: optional(numberIn(limits.TANK_L)),
+  treatedAreaHa: optional(numberIn(limits.AREA_HA)),
+  startTime: optional(timeOfDay()),
+  endTime: optional(timeOfDay()),
+  bbchStage: optional(integerIn(limits.BBCH_STAGE)),
+  eppoCode: shortText(),
+  operator: shortText(),
+});

@@ -1,0 +1,46 @@
+import { mixed, object } from 'yup';
+import { boundaryFault } from '../../geo/boundaryFault.js';
+import { CROPS, GROWTH_STAGES, ROW_ORIENTATIONS, SPECIES, SPECIES_BY_CROP } from '../enums.js';
+import {
+  AREA_HA,
+  MAX_BOUNDARY_CORNERS,
+  NAME_LENGTH,
+  PLANT_SPACING_M,
+  PLANTING_YEAR,
+  ROW_SPACING_M,
+} from '../limits.js';
+import { choiceOf, integerIn, INVALID, numberIn, optional, textUpTo, timeZone } from './fields.js';
+
+const boundary = mixed()
+  .required({ key: 'forms.boundary.tooFewCorners' })
+  .test({
+    name: 'boundary',
+    skipAbsent: true,
+    test(polygon, { createError }) {
+      const fault = boundaryFault(polygon);
+      const message = { key: `forms.boundary.${fault}`, corners: MAX_BOUNDARY_CORNERS };
+      return fault === null || createError({ message });
+    },
+  });
+
+const species = optional(choiceOf(SPECIES)).test({
+  name: 'ofCrop',
+  message: INVALID,
+  skipAbsent: true,
+  test: (value, { parent }) => Boolean(SPECIES_BY_CROP[parent.crop]?.includes(value)),
+});
+
+export const plotSchema = object({
+  name: textUpTo(NAME_LENGTH),
+  crop: choiceOf(CROPS),
+  species,
+  variety: optional(textUpTo(NAME_LENGTH)),
+  plantingYear: optional(integerIn(PLANTING_YEAR)),
+  rowSpacingM: numberIn(ROW_SPACING_M),
+  plantSpacingM: numberIn(PLANT_SPACING_M),
+  rowOrientation: optional(choiceOf(ROW_ORIENTATIONS)),
+  growthStage: optional(choiceOf(GROWTH_STAGES)),
+  boundary,
+  areaHa: numberIn(AREA_HA),
+  timeZone: timeZone(),
+});

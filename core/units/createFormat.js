@@ -1,0 +1,64 @@
+import { fromMetric, QUANTITIES } from './quantities.js';
+
+export const MISSING = '–';
+
+// Day before month in every language, and the month as a word, so no date reads two ways.
+const LOCALES = { en: 'en-GB', it: 'it-IT', es: 'es-ES' };
+const TIME = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' };
+const DATE_STYLES = {
+  full: { day: 'numeric', month: 'short', year: 'numeric' },
+  short: { day: 'numeric', month: 'short' },
+  withWeekday: { weekday: 'short', day: 'numeric', month: 'short' },
+  weekday: { weekday: 'short' },
+};
+const TYPED_DIGITS = 6;
+
+/** Turns stored metric values into text in one language and unit system. Unknown is a dash. */
+export function createFormat({ language, units }) {
+  // Building an Intl formatter costs far more than using one.
+  const formatters = new Map();
+  function formatWith(Formatter, options, value) {
+    const key = JSON.stringify(options);
+    if (!formatters.has(key)) formatters.set(key, new Formatter(LOCALES[language], options));
+    return formatters.get(key).format(value);
+  }
+
+  function number(value, digits = 0, leastDigits = digits) {
+    if (!Number.isFinite(value)) return MISSING;
+    const roundsToZero = Math.abs(value) < 0.5 * 10 ** -digits;
+    const options = { minimumFractionDigits: leastDigits, maximumFractionDigits: digits };
+    return formatWith(Intl.NumberFormat, options, roundsToZero ? 0 : value);
+  }
+
+  /** Without grouping or padding, so that it reads one way and can be typed back. */
+  const plain = (value, digits = TYPED_DIGITS) =>
+    formatWith(Intl.NumberFormat, { useGrouping: false, maximumFractionDigits: digits }, value);
+
+  const unit = (quantity) => QUANTITIES[quantity][units].symbol;
+
+  const figure = (quantity, value, digits = QUANTITIES[quantity][units].digits) =>
+    Number.isFinite(value) ? number(fromMetric(quantity, value, units), digits) : MISSING;
+
+  function measure(quantity, value, digits) {
+    if (!Number.isFinite(value)) return MISSING;
+    const gap = quantity === 'percent' ? '' : ' ';
+    return `${figure(quantity, value, digits)}${gap}${unit(quantity)}`.trim();
+  }
+
+  const date = (instant, options) =>
+    instant ? formatWith(Intl.DateTimeFormat, options, new Date(instant)) : MISSING;
+
+  return {
+    language,
+    units,
+    number,
+    plain,
+    unit,
+    figure,
+    measure,
+    day: (day, style = 'full') => date(day, { ...DATE_STYLES[style], timeZone: 'UTC' }),
+    time: (instant, timeZone) => date(instant, { ...TIME, timeZone }),
+    dateTime: (instant, timeZone, style = 'full') =>
+      date(instant, { ...DATE_STYLES[style], ...TIME, timeZone }),
+  };
+}
