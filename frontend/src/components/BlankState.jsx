@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+import { space } from '../constants/metrics';
+import ActionButton from './ActionButton';
+import IconDisc from './IconDisc';
+import Words from './Words';
+
+/** What a screen shows in place of content. `action` holds the props of its one button. */
+export default function BlankState({ icon, tone, title, message, action, children }) {
+  return (
+    <View style={styles.state}>
+      <View style={styles.disc}>
+        <IconDisc icon={icon} tone={tone} size={64} />
+      </View>
+      <Words variant="title" role="heading" centred>
+        {title}
+      </Words>
+      <Words centred>{message}</Words>
+      {action && <ActionButton {...action} style={styles.action} />}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: { flexGrow: 1, justifyContent: 'center', gap: space.md, padding: space.lg },
+  disc: { alignItems: 'center' },
+  action: { marginTop: space.md },
+});

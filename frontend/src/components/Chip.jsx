@@ -1,0 +1,40 @@
+import { StyleSheet } from 'react-native';
+import { palette, tones } from '../constants/colors';
+import { radius, space } from '../constants/metrics';
+import Icon from './Icon';
+import Touchable from './Touchable';
+import Words from './Words';
+
+export default function Chip({ label, chosen, role = 'radio', ...rest }) {
+  return (
+    <Touchable
+      role={role}
+      label={label}
+      aria-checked={chosen}
+      style={[styles.chip, chosen && styles.chosen]}
+      {...rest}
+    >
+      {chosen && <Icon name="checkmark" size={16} color={palette.action} />}
+      <Words variant="label" color={chosen ? tones.good.text : undefined} style={styles.label}>
+        {label}
+      </Words>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.lg,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.surface,
+  },
+  chosen: { borderColor: palette.action, backgroundColor: tones.good.tint },
+  label: { flexShrink: 1 },
+});

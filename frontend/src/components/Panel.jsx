@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import { palette } from '../constants/colors';
+import { radius, space } from '../constants/metrics';
+import Icon from './Icon';
+import TextLink from './TextLink';
+import Words from './Words';
+
+/** The card. Its top row takes one `link` ({ label, onPress }) or one `badge` element. */
+export default function Panel({ icon, title, link, badge, style, children }) {
+  return (
+    <View style={[styles.card, style]}>
+      {title && (
+        <View style={styles.top}>
+          {icon && <Icon name={icon} />}
+          <Words variant="heading" role="heading" style={styles.title}>
+            {title}
+          </Words>
+          {link && <TextLink {...link} style={styles.link} />}
+          {badge}
+        </View>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: space.md,
+    padding: space.lg,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: palette.edge,
+    backgroundColor: palette.surface,
+  },
+  top: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  title: { flex: 1 },
+  // The link keeps its touch height without making the row taller than its neighbours'.
+  link: { marginVertical: -space.md, alignItems: 'flex-end' },
+});

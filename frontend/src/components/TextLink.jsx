@@ -1,0 +1,18 @@
+import { StyleSheet } from 'react-native';
+import { palette } from '../constants/colors';
+import Touchable from './Touchable';
+import Words from './Words';
+
+export default function TextLink({ label, color = palette.action, onPress, style, ...rest }) {
+  return (
+    <Touchable label={label} onPress={() => onPress()} style={[styles.link, style]} {...rest}>
+      <Words variant="label" color={color}>
+        {label}
+      </Words>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { justifyContent: 'center' },
+});

@@ -1,0 +1,7 @@
+import { useFormField } from '../../hooks/useFormField';
+import ChoiceGroup from '../ChoiceGroup';
+
+export default function ChoiceField({ name, ...groupProps }) {
+  const { value, setValue, error } = useFormField(name);
+  return <ChoiceGroup value={value} onChange={setValue} error={error} {...groupProps} />;
+}

@@ -1,0 +1,19 @@
+import { useFormField } from '../../hooks/useFormField';
+import FieldFrame from '../FieldFrame';
+import InputBox from '../InputBox';
+
+export default function FormField({ name, label, hint, ...inputProps }) {
+  const { value, setValue, touch, error } = useFormField(name);
+  return (
+    <FieldFrame label={label} hint={hint} error={error}>
+      <InputBox
+        label={label}
+        value={value ?? ''}
+        invalid={Boolean(error)}
+        onChangeText={(text) => setValue(text)}
+        onBlur={touch}
+        {...inputProps}
+      />
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,32 @@
+import { useConfirmDiscard } from '../../hooks/useConfirm';
+import SlideUpPanel from '../SlideUpPanel';
+import Form from './Form';
+import SubmitButton from './SubmitButton';
+
+/** A form in a SlideUpPanel. It closes once saved, and asks before closing with changes. */
+export default function FormPanel({ title, submit, onSubmit, onClose, children, ...formProps }) {
+  const confirmDiscard = useConfirmDiscard();
+
+  async function saveAndClose(values) {
+    await onSubmit(values);
+    onClose();
+  }
+
+  async function leave(dirty) {
+    if (!dirty || (await confirmDiscard())) onClose();
+  }
+
+  return (
+    <Form onSubmit={saveAndClose} {...formProps}>
+      {({ dirty }) => (
+        <SlideUpPanel
+          title={title}
+          onClose={() => leave(dirty)}
+          footer={<SubmitButton {...submit} />}
+        >
+          {children}
+        </SlideUpPanel>
+      )}
+    </Form>
+  );
+}

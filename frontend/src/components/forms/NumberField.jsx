@@ -1,0 +1,50 @@
+import { parseTyped, readsTwoWays } from '@leafwall/core/units/parseTyped.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
+import { useFormField } from '../../hooks/useFormField';
+import FieldFrame from '../FieldFrame';
+import InputBox from '../InputBox';
+
+const SHOWN_FIGURES = 6;
+
+/**
+ * A number typed in `unit`, one of which is `unitSize` stored units. The form holds the stored
+ * value: null while blank and NaN while unreadable. A field left alone keeps its exact value.
+ */
+export default function NumberField({ name, label, hint, unit, unitSize = 1, thousands, ...rest }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const toText = (stored) => format.plain(Number((stored / unitSize).toPrecision(SHOWN_FIGURES)));
+  const withUnit = (stored) => `${toText(stored)} ${unit ?? ''}`.trim();
+  const { value, setValue, touch, error } = useFormField(name, withUnit);
+
+  // The typed text stands only while it still means the form's value in this unit.
+  const [typed, setTyped] = useState(null);
+  const stillTyped = typed && Object.is(typed.value, value) && typed.unitSize === unitSize;
+  const storedText = Number.isFinite(value) ? toText(value) : '';
+  const text = stillTyped ? typed.text : storedText;
+
+  function change(newText) {
+    const number = parseTyped(newText, { thousands });
+    const newValue = number === null ? null : number * unitSize;
+    setTyped({ text: newText, value: newValue, unitSize });
+    setValue(newValue);
+  }
+
+  const reading = readsTwoWays(text) && t('forms.readAs', { value: withUnit(value) });
+  return (
+    <FieldFrame label={label} hint={reading || hint} error={error}>
+      <InputBox
+        label={label}
+        unit={unit}
+        value={text}
+        invalid={Boolean(error)}
+        inputMode="decimal"
+        onChangeText={change}
+        onBlur={touch}
+        {...rest}
+      />
+    </FieldFrame>
+  );
+}

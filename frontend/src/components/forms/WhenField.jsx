@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { palette } from '../../constants/colors';
+import { space } from '../../constants/metrics';
+import { useFormat } from '../../hooks/useFormat';
+import { useFormField } from '../../hooks/useFormField';
+import { useServices } from '../../hooks/useServices';
+import FieldFrame from '../FieldFrame';
+import Icon from '../Icon';
+import IconButton from '../IconButton';
+import { boxStyles } from '../InputBox';
+import Touchable from '../Touchable';
+import Words from '../Words';
+
+/** A day (`mode="date"`) or a time of day. While blank, its picker opens at `opensAt`. */
+export default function WhenField({ name, mode = 'date', opensAt, latest, clearable, ...frame }) {
+  const { t } = useTranslation();
+  const { WhenPicker } = useServices();
+  const format = useFormat();
+  const { value, setValue, error } = useFormField(name);
+  const [open, setOpen] = useState(false);
+  const chosen = mode === 'date' ? format.day(value) : value;
+  const shown = value ? chosen : t('forms.notSet');
+
+  function toggle() {
+    Keyboard.dismiss();
+    setOpen(!open);
+  }
+
+  return (
+    <FieldFrame error={error} {...frame}>
+      <View style={[boxStyles.box, error && boxStyles.invalid, styles.box]}>
+        <Touchable label={`${frame.label}: ${shown}`} onPress={toggle} style={styles.opener}>
+          <Icon name={mode === 'date' ? 'calendar-outline' : 'time-outline'} />
+          <Words variant="input" color={value ? undefined : palette.outline} style={styles.text}>
+            {shown}
+          </Words>
+        </Touchable>
+        {clearable && value && (
+          <IconButton
+            icon="close"
+            size={20}
+            label={t('forms.clear', { field: frame.label })}
+            onPress={() => setValue(null)}
+          />
+        )}
+      </View>
+      {open && (
+        <WhenPicker
+          label={frame.label}
+          mode={mode}
+          value={value ?? opensAt}
+          latest={latest}
+          onPick={setValue}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { paddingRight: 0, gap: 0 },
+  opener: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  text: { flexShrink: 1 },
+});

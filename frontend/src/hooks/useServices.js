@@ -1,0 +1,4 @@
+import { useContext } from 'react';
+import { ServicesContext } from '../services/ServicesContext';
+
+export const useServices = () => useContext(ServicesContext);

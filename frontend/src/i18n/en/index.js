@@ -1,0 +1,49 @@
+import diseases from '@leafwall/core/wording/en/diseases.json';
+import infection from '@leafwall/core/wording/en/infection.json';
+import terms from '@leafwall/core/wording/en/terms.json';
+import walk from '@leafwall/core/wording/en/walk.json';
+import access from './access.json';
+import alerts from './alerts.json';
+import auth from './auth.json';
+import common from './common.json';
+import diagnosis from './diagnosis.json';
+import dose from './dose.json';
+import exportMessages from './exports.json';
+import forms from './forms.json';
+import imports from './imports.json';
+import maps from './maps.json';
+import navigation from './navigation.json';
+import operations from './operations.json';
+import plots from './plots.json';
+import risk from './risk.json';
+import scans from './scans.json';
+import settings from './settings.json';
+import sharing from './sharing.json';
+import sync from './sync.json';
+import weather from './weather.json';
+
+export const en = {
+  access,
+  alerts,
+  auth,
+  common,
+  diagnosis,
+  diseases,
+  dose,
+  exports: exportMessages,
+  forms,
+  imports,
+  infection,
+  maps,
+  navigation,
+  operations,
+  plots,
+  risk,
+  scans,
+  settings,
+  sharing,
+  sync,
+  terms,
+  walk,
+  weather,
+};

@@ -1,0 +1,38 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { DateTime } from 'luxon';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { palette } from '../../constants/colors';
+
+const PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
+const IOS_DISPLAYS = { date: 'inline', time: 'spinner' };
+const PLAIN_DIGITS = { locale: 'en' };
+
+/**
+ * The phone's own picker, for a day (`YYYY-MM-DD`) or a time (`HH:mm`). Both go in and come out on
+ * the phone's clock, so no time zone can shift them. Android shows a dialog and iOS draws in place.
+ */
+export default function WhenPicker({ mode, value, latest, onPick, onClose }) {
+  const { i18n } = useTranslation();
+  const toDate = (text) => DateTime.fromFormat(text, PATTERNS[mode], PLAIN_DIGITS).toJSDate();
+
+  function pick(_event, date) {
+    if (Platform.OS === 'android') onClose();
+    onPick(DateTime.fromJSDate(date).toFormat(PATTERNS[mode], PLAIN_DIGITS));
+  }
+
+  return (
+    <DateTimePicker
+      mode={mode}
+      value={toDate(value)}
+      maximumDate={latest ? toDate(latest) : undefined}
+      display={Platform.OS === 'ios' ? IOS_DISPLAYS[mode] : 'default'}
+      locale={i18n.language}
+      is24Hour
+      themeVariant="light"
+      accentColor={palette.action}
+      onValueChange={pick}
+      onDismiss={onClose}
+    />
+  );
+}

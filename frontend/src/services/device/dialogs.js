@@ -1,0 +1,16 @@
+import { Alert } from 'react-native';
+
+export const dialogs = {
+  confirm: ({ title, message, confirmLabel, cancelLabel }) =>
+    new Promise((resolve) => {
+      Alert.alert(
+        title,
+        message,
+        [
+          { text: cancelLabel, style: 'cancel', onPress: () => resolve(false) },
+          { text: confirmLabel, style: 'destructive', onPress: () => resolve(true) },
+        ],
+        { cancelable: true, onDismiss: () => resolve(false) },
+      );
+    }),
+};
