@@ -1,0 +1,13 @@
+import { pickPhoto } from '@leafwall/frontend/src/services/device/pickPhoto';
+import { saveSmallJpeg } from '@leafwall/frontend/src/services/device/saveSmallJpeg';
+import { readSampleFilm } from './readSampleFilm';
+
+const shrink = (photo) => saveSmallJpeg(photo.uri);
+
+/** Picking and resizing are the phone's own code. A browser cannot film, and has no cache to free. */
+export const createBrowserPhotos = () => ({
+  pick: pickPhoto,
+  shrink,
+  readFilm: (film, read) => readSampleFilm(film, read, shrink),
+  discard() {},
+});

@@ -1,0 +1,15 @@
+import { File } from 'expo-file-system';
+import { pickPhoto } from './pickPhoto';
+import { saveSmallJpeg } from './saveSmallJpeg';
+import { readFilm } from './videoFrames';
+
+export const photos = {
+  pick: pickPhoto,
+  shrink: (photo) => saveSmallJpeg(photo.uri),
+  readFilm,
+  /** Frees a photo or film in the cache at once: a long walk would leave a gigabyte there. */
+  discard({ uri }) {
+    const file = new File(uri);
+    if (file.exists) file.delete();
+  },
+};

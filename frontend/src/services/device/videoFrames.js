@@ -1,0 +1,39 @@
+import { createVideoPlayer } from 'expo-video';
+import { PHOTO_LONG_SIDE_PX } from '@leafwall/core/records/limits.js';
+import { Refusal } from '@leafwall/core/records/Refusal.js';
+import { saveSmallJpeg } from './saveSmallJpeg';
+
+const FRAME_LIMITS = { maxWidth: PHOTO_LONG_SIDE_PX, maxHeight: PHOTO_LONG_SIDE_PX };
+
+// Until the player is ready, it has no duration and iOS gives no frames.
+const load = (player, uri) =>
+  new Promise((resolve, reject) => {
+    player.addListener('statusChange', ({ status }) => {
+      if (status === 'readyToPlay') resolve();
+      if (status === 'error') reject(new Refusal('scans.filmUnreadable'));
+    });
+    player.replaceAsync(uri).catch(reject);
+  });
+
+async function frameAt(player, seconds) {
+  const [frame] = await player.generateThumbnailsAsync([seconds], FRAME_LIMITS);
+  try {
+    return await saveSmallJpeg(frame);
+  } finally {
+    frame.release();
+  }
+}
+
+/** Opens a film for as long as `read({ durationSeconds, frameAt(seconds) })` runs. */
+export async function readFilm(film, read) {
+  const player = createVideoPlayer(null);
+  try {
+    await load(player, film.uri);
+    await read({
+      durationSeconds: player.duration,
+      frameAt: (seconds) => frameAt(player, seconds),
+    });
+  } finally {
+    player.release();
+  }
+}
