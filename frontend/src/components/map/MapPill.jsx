@@ -1,0 +1,31 @@
+import { StyleSheet } from 'react-native';
+import { palette } from '../../constants/colors';
+import { floating, radius, space } from '../../constants/metrics';
+import Icon from '../Icon';
+import Touchable from '../Touchable';
+import Words from '../Words';
+
+/** The button that floats in a map's upper right corner. */
+export default function MapPill({ icon, label, onPress }) {
+  return (
+    <Touchable label={label} onPress={() => onPress()} style={styles.pill}>
+      <Icon name={icon} color={palette.action} />
+      <Words variant="label">{label}</Words>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    ...floating,
+    position: 'absolute',
+    top: space.md,
+    right: space.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    borderRadius: radius.pill,
+    backgroundColor: palette.surface,
+  },
+});
