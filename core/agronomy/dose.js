@@ -22,3 +22,19 @@ export function calculateDose({ trvM3Ha, sprayerType, labelDosePerHa }) {
     cappedAtLabel: trvM3Ha > REFERENCE_TRV_M3_HA,
   };
 }
+
+/** Under this share of the label, a dose may fail to protect and may breed resistance. */
+const LOW_LABEL_SHARE = 0.5;
+/** A value that differs from a limit by floating-point error alone is on the limit. */
+const TOLERANCE = 1 + 1e-9;
+
+/** What to check before mixing. The label's minimum and maximum are optional. */
+export function doseWarnings({ productPerHa, waterLHa }, label) {
+  const { labelDosePerHa, labelMinPerHa, labelMaxPer100L } = label;
+  const exceeds = (value, limit) => value > limit * TOLERANCE;
+  return [
+    exceeds(LOW_LABEL_SHARE * labelDosePerHa, productPerHa) && 'underHalf',
+    labelMinPerHa && exceeds(labelMinPerHa, productPerHa) && 'underMinimum',
+    labelMaxPer100L && exceeds((100 * productPerHa) / waterLHa, labelMaxPer100L) && 'tooStrong',
+  ].filter(Boolean);
+}

@@ -1,18 +1,21 @@
-/** Less than this left over is floating-point error, not a part-tank. */
-const NEGLIGIBLE_L = 1e-6;
+/** Less than this left over is not worth a part-tank, and would show as none. */
+const NEGLIGIBLE_L = 0.05;
+
+export const productPerTank = ({ productPerHa, waterLHa, tankL }) =>
+  (productPerHa * tankL) / waterLHa;
 
 /** What goes into each tank, and how many tanks cover `areaHa`. */
 export function tankMix({ productPerHa, waterLHa, tankL, areaHa }) {
-  const productPerL = productPerHa / waterLHa;
+  const productIn = (litres) => productPerTank({ productPerHa, waterLHa, tankL: litres });
   const totalWaterL = waterLHa * areaHa;
   const fullTanks = Math.floor((totalWaterL + NEGLIGIBLE_L) / tankL);
   const restL = totalWaterL - fullTanks * tankL;
   return {
-    productPerTank: productPerL * tankL,
-    productPer100L: productPerL * 100,
+    productPerTank: productIn(tankL),
+    productPer100L: productIn(100),
     totalWaterL,
     totalProduct: productPerHa * areaHa,
     fullTanks,
-    lastTank: restL > NEGLIGIBLE_L ? { waterL: restL, product: productPerL * restL } : null,
+    lastTank: restL > NEGLIGIBLE_L ? { waterL: restL, product: productIn(restL) } : null,
   };
 }

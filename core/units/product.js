@@ -49,7 +49,7 @@ const ROUNDING_SLACK = 1 + 1e-12;
 export const productUnitOf = (doseUnit) => AMOUNTS[doseUnit].productUnit;
 
 /** The symbol of a dose unit on a basis, and its size in stored units. */
-export function doseUnitOn(basis, doseUnit, units) {
+function doseUnitOn(basis, doseUnit, units) {
   const { suffix, size } = BASES[basis][units];
   return { symbol: AMOUNTS[doseUnit].symbol + suffix, size: AMOUNTS[doseUnit].size / size };
 }
@@ -58,6 +58,13 @@ export function doseUnitOn(basis, doseUnit, units) {
 export function fittingDoseUnit(value, productUnit, basis, units) {
   const [large, small] = SHOWN_UNITS[units][productUnit];
   return value * ROUNDING_SLACK >= doseUnitOn(basis, large, units).size ? large : small;
+}
+
+/** The unit of a field, once `doseUnit` is chosen. Labels give a strength in the small unit. */
+export function typedDoseUnit(basis, doseUnit, units) {
+  if (!doseUnit) return { symbol: '', size: 1 };
+  const [, small] = SHOWN_UNITS[units][productUnitOf(doseUnit)];
+  return doseUnitOn(basis, basis === 'perMix' ? small : doseUnit, units);
 }
 
 // Cutting the figure, never rounding it up, means that nothing shown exceeds the label.

@@ -7,6 +7,7 @@ import {
   id,
   instant,
   integerIn,
+  notAboveLabel,
   numberIn,
   optional,
   textUpTo,
@@ -20,12 +21,7 @@ export const productSchema = object({
   authorisationNumber: shortText(),
   unit: optional(choiceOf(PRODUCT_UNITS)),
   labelDosePerHa: optional(numberIn(limits.LABEL_DOSE_PER_HA)),
-  dosePerHa: optional(numberIn(limits.APPLIED_DOSE_PER_HA)).test({
-    name: 'withinLabel',
-    message: { key: 'forms.aboveLabel' },
-    skipAbsent: true,
-    test: (dose, { parent }) => dose <= (parent.labelDosePerHa ?? Infinity),
-  }),
+  dosePerHa: notAboveLabel(optional(numberIn(limits.APPLIED_DOSE_PER_HA))),
   reentryHours: optional(numberIn(limits.REENTRY_HOURS)),
   preHarvestDays: optional(integerIn(limits.PRE_HARVEST_DAYS)),
 });

@@ -18,13 +18,13 @@ export default function FormPanel({ title, submit, onSubmit, onClose, children, 
 
   return (
     <Form onSubmit={saveAndClose} {...formProps}>
-      {({ dirty }) => (
+      {(formik) => (
         <SlideUpPanel
           title={title}
-          onClose={() => leave(dirty)}
+          onClose={() => leave(formik.dirty)}
           footer={<SubmitButton {...submit} />}
         >
-          {children}
+          {typeof children === 'function' ? children(formik) : children}
         </SlideUpPanel>
       )}
     </Form>

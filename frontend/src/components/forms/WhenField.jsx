@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { palette } from '../../constants/colors';
@@ -20,6 +20,7 @@ export default function WhenField({ name, mode = 'date', opensAt, latest, cleara
   const format = useFormat();
   const { value, setValue, error } = useFormField(name);
   const [open, setOpen] = useState(false);
+  const close = useCallback(() => setOpen(false), []);
   const chosen = mode === 'date' ? format.day(value) : value;
   const shown = value ? chosen : t('forms.notSet');
 
@@ -53,7 +54,7 @@ export default function WhenField({ name, mode = 'date', opensAt, latest, cleara
           value={value ?? opensAt}
           latest={latest}
           onPick={setValue}
-          onClose={() => setOpen(false)}
+          onClose={close}
         />
       )}
     </FieldFrame>

@@ -1,5 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { DateTime } from 'luxon';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { palette } from '../../constants/colors';
@@ -16,10 +17,14 @@ export default function WhenPicker({ mode, value, latest, onPick, onClose }) {
   const { i18n } = useTranslation();
   const toDate = (text) => DateTime.fromFormat(text, PATTERNS[mode], PLAIN_DIGITS).toJSDate();
 
-  function pick(_event, date) {
-    if (Platform.OS === 'android') onClose();
-    onPick(DateTime.fromJSDate(date).toFormat(PATTERNS[mode], PLAIN_DIGITS));
-  }
+  // Android resets its open dialog whenever a handler changes.
+  const pick = useCallback(
+    (_event, date) => {
+      if (Platform.OS === 'android') onClose();
+      onPick(DateTime.fromJSDate(date).toFormat(PATTERNS[mode], PLAIN_DIGITS));
+    },
+    [mode, onPick, onClose],
+  );
 
   return (
     <DateTimePicker

@@ -1,0 +1,43 @@
+// From the EPPO Global Database. A code that ends in SS names a genus.
+const EPPO_CODES = {
+  vine: 'VITVI',
+  grape: 'VITVI',
+  olive: 'OLVEU',
+  apple: 'MABSD',
+  pear: 'PYUCO',
+  peach: 'PRNPS',
+  cherry: 'PRNAV',
+  apricot: 'PRNAR',
+  plum: 'PRNDO',
+  almond: 'PRNDU',
+  citrus: 'CIDSS',
+  orange: 'CIDSI',
+  mandarin: 'CIDRE',
+  lemon: 'CIDLI',
+  grapefruit: 'CIDPA',
+  coffee: 'COFSS',
+  banana: 'MUBSS',
+  mango: 'MNGIN',
+  coconut: 'CCNNU',
+  guava: 'PSIGU',
+};
+
+/** Null for a fruit or tropical plot whose species is not set. */
+export const eppoCodeOf = (plot) => EPPO_CODES[plot.species ?? plot.crop] ?? null;
+
+/**
+ * What an inspector would miss in a spray's record (Regulation (EU) 2023/564). Start time and
+ * growth stage are asked for only where the label restricts them, so they are never listed.
+ */
+export function missingFromRecord(operation) {
+  if (operation.type !== 'spray') return [];
+  const { products } = operation;
+  const inEveryProduct = (field) => products.length > 0 && products.every((entry) => entry[field]);
+  return [
+    ...['name', 'authorisationNumber', 'dosePerHa'].filter((field) => !inEveryProduct(field)),
+    ...['treatedAreaHa', 'eppoCode'].filter((field) => !operation[field]),
+  ];
+}
+
+/** What a new spray takes from its plot. It is copied, so later plot edits leave the record be. */
+export const sprayDefaults = (plot) => ({ treatedAreaHa: plot.areaHa, eppoCode: eppoCodeOf(plot) });

@@ -1,0 +1,16 @@
+import { fromMetric, QUANTITIES } from './quantities.js';
+
+/** Keeps 630, held as 629.9999999999999, from being cut to 629. */
+export const ROUNDING_SLACK = 1 + 1e-12;
+
+/** A rate is cut short and never rounded up, so that no figure exceeds the label. */
+export function roundDown(value, digits) {
+  const scale = 10 ** digits;
+  return Math.floor(value * scale * ROUNDING_SLACK) / scale;
+}
+
+/** A zone's rate of spray mix. It carries the product, so it is cut short as the product is. */
+export function mixRateFigure(format, waterLHa) {
+  const { digits } = QUANTITIES.waterRate[format.units];
+  return format.number(roundDown(fromMetric('waterRate', waterLHa, format.units), digits), digits);
+}
