@@ -1,0 +1,93 @@
+import { collectionPath, workspacePath } from '@leafwall/core/records/paths.js';
+import { Refusal } from '@leafwall/core/records/Refusal.js';
+import { getFirestore } from 'firebase-admin/firestore';
+import { Member } from './Member.js';
+import { Purge } from './Purge.js';
+import { User } from './User.js';
+import { stamped } from './workspaceCollection.js';
+
+const ref = (workspaceId) => getFirestore().doc(workspacePath(workspaceId));
+
+function addWithOwner(transaction, { workspaceId, name, owner }, now) {
+  transaction.create(ref(workspaceId), { name, ownerId: owner.userId, createdAt: now });
+  transaction.create(
+    Member.ref(workspaceId, owner.userId),
+    stamped({ ...owner, workspaceId, workspaceName: name, role: 'owner' }),
+  );
+}
+
+export const Workspace = {
+  ref,
+
+  async find(workspaceId) {
+    const workspace = await ref(workspaceId).get();
+    return workspace.exists ? { id: workspaceId, ...workspace.data() } : null;
+  },
+
+  /** Creates a profile together with its first workspace, unless the profile exists. */
+  createFirst: ({ name, userId, email, profile }, now) =>
+    getFirestore().runTransaction(async (transaction) => {
+      const [user, purges] = await Promise.all([
+        transaction.get(User.ref(userId)),
+        transaction.get(Purge.ofAccount(userId)),
+      ]);
+      if (user.exists) return;
+      if (!purges.empty) throw new Refusal('access.accountDeleted');
+      transaction.create(user.ref, { ...profile, authSubject: userId, createdAt: now });
+      const owner = { userId, email, displayName: profile.displayName };
+      addWithOwner(transaction, { workspaceId: crypto.randomUUID(), name, owner }, now);
+    }),
+
+  create: ({ workspaceId, name, userId, email }, now) =>
+    getFirestore().runTransaction(async (transaction) => {
+      const [workspace, user] = await transaction.getAll(ref(workspaceId), User.ref(userId));
+      if (!user.exists) throw new Refusal('access.accountDeleted');
+      if (workspace.get('ownerId') === userId) return;
+      if (workspace.exists) throw new Refusal('access.ownerOnly');
+      const purges = await transaction.get(Purge.ofWorkspace(workspaceId));
+      if (!purges.empty) throw new Refusal('access.gone');
+      const owner = { userId, email, displayName: user.get('displayName') };
+      addWithOwner(transaction, { workspaceId, name, owner }, now);
+    }),
+
+  rename: (workspaceId, name) =>
+    getFirestore().runTransaction(async (transaction) => {
+      const members = await transaction.get(Member.query(workspaceId));
+      if (members.empty) throw new Refusal('access.gone');
+      transaction.update(ref(workspaceId), { name });
+      members.forEach((member) => transaction.update(member.ref, stamped({ workspaceName: name })));
+    }),
+
+  /** Shuts every member out at once and returns the purge of the contents. */
+  remove: (workspaceId, now) =>
+    getFirestore().runTransaction(async (transaction) => {
+      const members = await transaction.get(Member.query(workspaceId));
+      members.forEach((member) => transaction.delete(member.ref));
+      transaction.delete(ref(workspaceId));
+      return Purge.add(transaction, { kind: 'workspace', workspaceId }, now);
+    }),
+
+  /** What these workspaces hold between them. `members` leaves out their owner. */
+  async countContents(workspaceIds) {
+    async function count(collection, narrow = (query) => query) {
+      const answers = await Promise.all(
+        workspaceIds
+          .map((workspaceId) => getFirestore().collection(collectionPath(workspaceId, collection)))
+          .map((query) => narrow(query).count().get()),
+      );
+      return answers.reduce((total, answer) => total + answer.data().count, 0);
+    }
+    const doneSprays = (query) => query.where('type', '==', 'spray').where('status', '==', 'done');
+    const [plots, scans, observations, operations, sprays, everyone] = await Promise.all([
+      count('plots'),
+      count('scans'),
+      count('observations'),
+      count('operations'),
+      count('operations', doneSprays),
+      count('members'),
+    ]);
+    const workspaces = workspaceIds.length;
+    const members = everyone - workspaces;
+    return { workspaces, plots, scans, observations, operations, sprays, members };
+  },
+};

@@ -1,0 +1,57 @@
+import { createFunctions } from '@leafwall/backend/createFunctions.js';
+import { createForecastSource } from '@leafwall/backend/services/weather/forecastSource.js';
+import { initializeApp } from 'firebase-admin/app';
+import { beforeUserCreated } from 'firebase-functions/v2/identity';
+import addresses from '../stack/addresses.json' with { type: 'json' };
+import { createLocalMedia } from '../stand-ins/localMedia.mjs';
+import { createSampleForecast } from '../stand-ins/sampleForecast.mjs';
+
+const { projectId, region, host, ports } = addresses;
+const { MEDIA_PUBLIC_URL, FORECAST_URL, FORECAST_API_KEY } = process.env;
+
+// Without a service account's name, the Admin SDK asks Google's metadata server for one.
+initializeApp({ projectId, serviceAccountId: `dev@${projectId}.invalid` });
+
+const clock = { now: () => new Date().toISOString() };
+const media = createLocalMedia({
+  url: `http://${host}:${ports.media}`,
+  publicUrl: MEDIA_PUBLIC_URL,
+});
+const fetchForecast = FORECAST_URL
+  ? createForecastSource({ baseUrl: FORECAST_URL, apiKey: FORECAST_API_KEY })
+  : createSampleForecast(clock);
+
+/** Stands in for the link in the verification mail, which the emulator does not send. */
+export const verifyNewAccount = beforeUserCreated({ region }, () => ({ emailVerified: true }));
+
+export const {
+  setUpAccount,
+  previewDeletion,
+  deleteAccount,
+  eraseDeletedLogin,
+  shareDisplayName,
+  createWorkspace,
+  renameWorkspace,
+  leaveWorkspace,
+  deleteWorkspace,
+  inviteMember,
+  changeRole,
+  revokeMember,
+  updateRecord,
+  deleteRecord,
+  completePurges,
+  signUpload,
+  signDownload,
+  removeMedia,
+  startScan,
+  retryScan,
+  processScan,
+  failStalledScans,
+  identifyPhoto,
+  diagnoseObservation,
+  refreshForecast,
+  refreshAlertedForecasts,
+  buildMap,
+  exportFile,
+  readBoundaries,
+} = createFunctions({ media, fetchForecast, clock }, { region });
