@@ -1,0 +1,64 @@
+import { SCAN_ALERT_HOURS } from '@leafwall/core/records/alerts.js';
+import { alertsPath } from '@leafwall/core/records/paths.js';
+import { addHours } from '@leafwall/core/time/days.js';
+import { getFirestore } from 'firebase-admin/firestore';
+import { Member } from './Member.js';
+import { Scan } from './Scan.js';
+import { User } from './User.js';
+
+const alertsOf = (userId) => getFirestore().collection(alertsPath(userId));
+const about = (plot) => ({ workspaceId: plot.workspaceId, plotId: plot.id, plotName: plot.name });
+
+/** What a user's phone should announce. Ids are fixed, so repeated work makes no second alert. */
+export const Alert = {
+  /** Tells whoever made the scan that it is ready or has failed, and drops their old news. */
+  scanFinished: (scan, plot) =>
+    getFirestore().runTransaction(async (transaction) => {
+      const [stored, member] = await transaction.getAll(
+        Scan.ref(plot.workspaceId, scan.id),
+        Member.ref(plot.workspaceId, scan.ownerId),
+      );
+      if (!stored.exists || !member.exists) return;
+      const finishedAt = stored.updateTime.toDate().toISOString();
+      const alerts = alertsOf(scan.ownerId);
+      const expired = await transaction.get(
+        alerts.where('finishedAt', '<', addHours(finishedAt, -SCAN_ALERT_HOURS)),
+      );
+      expired.forEach(({ ref }) => transaction.delete(ref));
+      transaction.set(alerts.doc(`scan_${plot.workspaceId}_${scan.id}`), {
+        kind: scan.status === 'ready' ? 'scanReady' : 'scanFailed',
+        ...about(plot),
+        scanId: scan.id,
+        jobId: scan.jobId,
+        finishedAt,
+      });
+    }),
+
+  /** The ids of the workspaces in which someone wants risk alerts. */
+  async listAlertedWorkspaces() {
+    const [users, members] = await Promise.all([
+      getFirestore().collection('users').where('riskAlerts', '==', true).select().get(),
+      getFirestore().collectionGroup('members').select('workspaceId').get(),
+    ]);
+    const userIds = new Set(users.docs.map(({ id }) => id));
+    const alerted = members.docs.filter(({ id }) => userIds.has(id));
+    return [...new Set(alerted.map((member) => member.get('workspaceId')))];
+  },
+
+  async readAudience(transaction, workspaceId) {
+    const members = await transaction.get(Member.query(workspaceId).select());
+    if (members.empty) return [];
+    const users = await transaction.getAll(...members.docs.map(({ id }) => User.ref(id)));
+    return users.map((user) => ({ userId: user.id, riskAlerts: user.get('riskAlerts') }));
+  },
+
+  /** One record holds all of a plot's alert `days`, so a new forecast withdraws the old ones. */
+  writeRisk(transaction, audience, plot, days) {
+    for (const { userId, riskAlerts } of audience) {
+      const ref = alertsOf(userId).doc(`risk_${plot.workspaceId}_${plot.id}`);
+      if (riskAlerts && days.length > 0)
+        transaction.set(ref, { kind: 'risk', ...about(plot), days });
+      else transaction.delete(ref);
+    }
+  },
+};

@@ -1,0 +1,39 @@
+import { isDeepStrictEqual } from 'node:util';
+import { riskBasis } from '@leafwall/core/agronomy/risk.js';
+import { getFirestore } from 'firebase-admin/firestore';
+import { Alert } from './Alert.js';
+import { Plot } from './Plot.js';
+import { Risk } from './Risk.js';
+import { Summary } from './Summary.js';
+import { stamped, workspaceCollection } from './workspaceCollection.js';
+
+const forecasts = workspaceCollection('weather');
+
+/** A plot's last good forecast, under the plot's id. */
+export const Weather = {
+  ...forecasts,
+
+  /**
+   * Writes a forecast together with all that follows from it, so that they never disagree.
+   * Nothing is written for a plot that has since been deleted, moved or replanted.
+   */
+  publish: (plot, weather, { risks, badges, alerts }) =>
+    getFirestore().runTransaction(async (transaction) => {
+      const { workspaceId, id: plotId } = plot;
+      const [stored, summary] = await transaction.getAll(
+        Plot.ref(workspaceId, plotId),
+        Summary.ref(workspaceId, plotId),
+      );
+      if (!stored.exists || riskBasis(Plot.fromSnapshot(stored)) !== risks.basis) return;
+      const audience = await Alert.readAudience(transaction, workspaceId);
+      const workspaceIsDeleted = audience.length === 0;
+      if (workspaceIsDeleted) return;
+
+      transaction.set(forecasts.ref(workspaceId, plotId), stamped({ plotId, ...weather }));
+      transaction.set(Risk.ref(workspaceId, plotId), stamped({ plotId, ...risks }));
+      Alert.writeRisk(transaction, audience, plot, alerts);
+      // Every phone in the workspace reads a summary again when it is written.
+      if (isDeepStrictEqual(summary.get('risk'), badges)) return;
+      transaction.set(summary.ref, stamped({ plotId, risk: badges }), { merge: true });
+    }),
+};

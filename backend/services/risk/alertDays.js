@@ -1,0 +1,29 @@
+import { HIGH_RISK } from '@leafwall/core/agronomy/risk.js';
+import { instantOf } from '@leafwall/core/time/days.js';
+
+/** Early enough to use the morning's spraying window. */
+const ALERT_TIME = '06:00';
+
+const isHigh = (risk) => risk?.index >= HIGH_RISK;
+
+// A protective spray goes on before the infection, so a day's alert also names the next day's.
+function warningsOf({ id, kind, days }, day) {
+  const today = days.findIndex((risk) => risk.day === day);
+  const first = isHigh(days[today]) ? today : today + 1;
+  if (today === -1 || !isHigh(days[first])) return [];
+  let last = first;
+  while (isHigh(days[last + 1])) last += 1;
+  const isNew = !isHigh(days[first - 1]);
+  return [{ model: id, kind, firstDay: days[first].day, lastDay: days[last].day, isNew }];
+}
+
+/** The days of the `week` that get an alert, each with its one list of `warnings`. */
+export const alertDays = (models, week, timeZone) =>
+  week
+    .map(({ day, endsAt }) => ({
+      day,
+      endsAt,
+      warnings: models.flatMap((model) => warningsOf(model, day)),
+    }))
+    .filter(({ warnings }) => warnings.length > 0)
+    .map((alert) => ({ ...alert, showAt: instantOf(alert.day, ALERT_TIME, timeZone) }));

@@ -1,0 +1,60 @@
+import { meanOf, totalOf } from '@leafwall/core/agronomy/forecast.js';
+import { HIGH_RISK } from '@leafwall/core/agronomy/risk.js';
+import { addHours } from '@leafwall/core/time/days.js';
+import { missingHours, unknownRisk } from './missingHours.js';
+import { ROUNDING_ERROR } from './riskIndex.js';
+import { wetSpells } from './wetSpells.js';
+
+function spellDrivers(model, peak, dayStartsAt) {
+  if (!peak) return [{ code: 'dry' }];
+  if (peak.neededHours === Infinity) return [{ code: 'wrongTemperature' }];
+  const drivers = [
+    { code: 'wetHours', hours: peak.countedHours, tempC: peak.tempC },
+    { code: 'wetHoursNeeded', hours: peak.neededHours },
+  ];
+  if (peak.startsAt < dayStartsAt) drivers.push({ code: 'beganEarlier' });
+  if (peak.rainMm > 0) drivers.push({ code: 'rain', rainMm: peak.rainMm });
+  if (peak.lacksRain) drivers.push({ code: 'lacksRain', rainMm: model.leastRainMm });
+  return drivers;
+}
+
+// The "3-10" rule of downy mildew. We cannot see the shoots, so it is a hint and gates nothing.
+function primaryInfectionDrivers({ primaryInfection: rule }, hours, hoursBefore = []) {
+  if (!rule) return [];
+  const rainTodayMm = totalOf(hours, 'rainMm');
+  const rainMm = rainTodayMm + totalOf(hoursBefore, 'rainMm');
+  const soaked = rainTodayMm > 0 && rainMm + ROUNDING_ERROR >= rule.rainMm;
+  return soaked && meanOf(hours, 'tempC') >= rule.minC
+    ? [{ code: 'primaryInfection', rainMm }]
+    : [];
+}
+
+function infectionsIn(spell) {
+  const met = spell.find(({ index }) => index >= HIGH_RISK);
+  if (!met) return [];
+  return [{ startsAt: met.startsAt, metAt: met.time, endsAt: addHours(spell.at(-1).time, 1) }];
+}
+
+/** A day's index is the highest that any wet spell reaches during it. */
+export function wetPeriodRisk(model, days, allHours) {
+  const spells = wetSpells(model, allHours);
+  const stepAt = new Map(spells.flat().map((step) => [step.time, step]));
+
+  function riskOn({ day, hours }, position) {
+    const steps = hours.map(({ time }) => stepAt.get(time)).filter(Boolean);
+    const index = Math.max(0, ...steps.map((step) => step.index));
+    const missing = missingHours(hours, ['tempC', 'leafWetMin']);
+    // Missing hours can hide an infection, but cannot undo one.
+    if (missing.tooMany && index < HIGH_RISK) return unknownRisk(day);
+
+    const peak = steps.findLast((step) => step.index === index);
+    const drivers = [
+      ...spellDrivers(model, peak, hours[0].time),
+      ...primaryInfectionDrivers(model, hours, days[position - 1]?.hours),
+      ...missing.drivers,
+    ];
+    return { day, index, drivers };
+  }
+
+  return { days: days.map(riskOn), infections: spells.flatMap(infectionsIn) };
+}

@@ -1,0 +1,51 @@
+import {
+  FETCHED_DAYS,
+  forecastPlace,
+  forecastPoint,
+  isComplete,
+  isFresh,
+} from '@leafwall/core/agronomy/forecast.js';
+import { addDays, addHours, dayOf, instantOf } from '@leafwall/core/time/days.js';
+import { hoursBetween } from '@leafwall/core/time/hours.js';
+import { hourlySeries } from './hourlySeries.js';
+
+/** A reply with fewer complete hours in the coming 24 is worse than the forecast already held. */
+const LEAST_COMPLETE_HOURS = 12;
+/** A shared forecast keeps its true age, so it must have a good part of its hour left. */
+const SHARED_FOR_HOURS = 0.5;
+const MOST_SHARED_PLACES = 200;
+
+const recentFetchesBySource = new WeakMap();
+
+async function fetchAnew(plot, fetchForecast, now) {
+  const { timeZone } = plot;
+  const { hours, sample, credit } = await fetchForecast({ point: forecastPoint(plot), timeZone });
+
+  const tomorrow = addHours(now, 24);
+  const coming = hours.filter(({ time }) => time >= now && time < tomorrow);
+  if (coming.filter(isComplete).length < LEAST_COMPLETE_HOURS) {
+    throw new Error('The forecast lacks most of the coming 24 hours.');
+  }
+  const lastDay = addDays(dayOf(now, timeZone), FETCHED_DAYS - 1);
+  const series = hourlySeries(hours, instantOf(lastDay, '23:59', timeZone));
+  return { place: forecastPlace(plot), fetchedAt: now, sample, credit, hours: series };
+}
+
+/** A plot's weather record. Neighbours share one fetch, whether it is recent or still under way. */
+export function fetchWeather(plot, { fetchForecast, clock }) {
+  if (!recentFetchesBySource.has(fetchForecast))
+    recentFetchesBySource.set(fetchForecast, new Map());
+  const recentFetches = recentFetchesBySource.get(fetchForecast);
+  const place = forecastPlace(plot);
+  const now = clock.now();
+
+  const recent = recentFetches.get(place);
+  const isRecent = recent && hoursBetween(recent.fetchedAt, now) < SHARED_FOR_HOURS;
+  if (isRecent && isFresh(recent, now, plot.timeZone)) return recent.weather;
+
+  const weather = fetchAnew(plot, fetchForecast, now);
+  if (recentFetches.size >= MOST_SHARED_PLACES) recentFetches.clear();
+  recentFetches.set(place, { fetchedAt: now, weather });
+  weather.catch(() => recentFetches.delete(place));
+  return weather;
+}

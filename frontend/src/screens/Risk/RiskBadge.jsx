@@ -1,0 +1,14 @@
+import { riskLevel } from '@leafwall/core/agronomy/risk.js';
+import { useTranslation } from 'react-i18next';
+import StatusPill from '../../components/StatusPill';
+import { riskTone } from './riskTone';
+
+/** An unknown risk has no badge, so that it is never taken for a low one. */
+export default function RiskBadge({ risk }) {
+  const { t } = useTranslation();
+  if (!risk || risk.index === null) return null;
+  const { index } = risk;
+  return (
+    <StatusPill tone={riskTone(index)} label={t(`risk.badge.${riskLevel(index)}`, { index })} />
+  );
+}

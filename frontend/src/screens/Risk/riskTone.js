@@ -1,0 +1,5 @@
+import { riskLevel } from '@leafwall/core/agronomy/risk.js';
+
+const TONES = { low: 'good', moderate: 'caution', high: 'danger' };
+
+export const riskTone = (index) => (index === null ? 'neutral' : TONES[riskLevel(index)]);
