@@ -1,0 +1,48 @@
+import { Refusal } from '@leafwall/core/records/Refusal.js';
+import { Setback } from '../offline/Setback';
+
+export const DENIED = 'sync.denied';
+
+const REASON_BY_CODE = {
+  'auth/invalid-credential': 'auth.wrongLogin',
+  'auth/invalid-email': 'auth.wrongLogin',
+  'auth/user-not-found': 'auth.wrongLogin',
+  'auth/wrong-password': 'auth.wrongLogin',
+  'auth/email-already-in-use': 'auth.emailTaken',
+  'auth/weak-password': 'auth.weakPassword',
+  'auth/password-does-not-meet-requirements': 'auth.weakPassword',
+  'auth/too-many-requests': 'auth.tooManyTries',
+  'auth/user-disabled': 'auth.disabled',
+  'permission-denied': DENIED,
+  'invalid-argument': DENIED,
+  'not-found': 'sync.deleted',
+};
+
+const UNREACHABLE_CODES = [
+  'auth/network-request-failed',
+  'unavailable',
+  'deadline-exceeded',
+  'functions/deadline-exceeded',
+  // A callable goes out with no token when the token could not be renewed.
+  'functions/unauthenticated',
+];
+
+// A callable that got no answer has the same code as one that crashed, but HTTP status 0.
+const gotNoAnswer = ({ code, message }) => code === 'functions/internal' && message.endsWith('[0]');
+
+/** Sorts an error from Firebase into a Refusal, which is final, or a Setback, which may pass. */
+export function toFailure(error) {
+  const { name, code, details } = error;
+  if (name !== 'FirebaseError') return error;
+  if (UNREACHABLE_CODES.includes(code) || gotNoAnswer(error)) return new Setback();
+  if (details?.reason) {
+    const Failure = code === 'functions/resource-exhausted' ? Setback : Refusal;
+    return new Failure(details.reason, details.values);
+  }
+  const reason = REASON_BY_CODE[code];
+  return reason ? new Refusal(reason) : new Setback('common.unexpected');
+}
+
+export function throwFailure(error) {
+  throw toFailure(error);
+}

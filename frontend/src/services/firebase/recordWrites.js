@@ -1,0 +1,63 @@
+import { recordPath, userPath } from '@leafwall/core/records/paths.js';
+import { Refusal } from '@leafwall/core/records/Refusal.js';
+import { canEdit } from '@leafwall/core/records/roles.js';
+import { toStored } from '@leafwall/core/records/stored.js';
+import { doc, getDocFromServer, runTransaction, serverTimestamp } from 'firebase/firestore';
+import { DENIED, throwFailure } from './failures';
+
+const stamped = (fields) => ({ ...toStored(fields), updatedAt: serverTimestamp() });
+
+/**
+ * The writes that the rules allow a document's owner. Each is harmless to repeat. They are
+ * transactions because those fail when offline, where setDoc and updateDoc would wait in a second
+ * queue that ends with the app.
+ */
+export function createRecordWrites(db) {
+  const transact = (work) => runTransaction(db, work, { maxAttempts: 1 }).catch(throwFailure);
+
+  // The rules only ever say no, so the cause has to be looked up.
+  async function causeOfDenial({ workspaceId, id, ownerId, plotId }) {
+    const read = (collection, documentId) =>
+      getDocFromServer(doc(db, recordPath(workspaceId, collection, documentId)));
+    try {
+      const member = await read('members', ownerId);
+      if (!member.exists()) return 'sync.notShared';
+      if (!canEdit(member.get('role'))) return 'sync.viewOnly';
+      const tombstones = await Promise.all([read('deletions', id), read('deletions', plotId)]);
+      return tombstones.some((tombstone) => tombstone.exists()) ? 'sync.deleted' : DENIED;
+    } catch (error) {
+      return error.code === 'permission-denied' ? 'sync.notShared' : throwFailure(error);
+    }
+  }
+
+  async function changeRecord(write, change) {
+    const reference = doc(db, recordPath(write.workspaceId, write.collection, write.id));
+    try {
+      await transact(async (transaction) => change(transaction, await transaction.get(reference)));
+    } catch (failure) {
+      throw failure.reason === DENIED ? new Refusal(await causeOfDenial(write)) : failure;
+    }
+  }
+
+  return {
+    create: (write) =>
+      changeRecord(write, (transaction, record) => {
+        const { fields, ownerId, queuedAt } = write;
+        if (record.exists()) return;
+        transaction.set(record.ref, stamped({ ...fields, ownerId, createdAt: queuedAt }));
+      }),
+
+    update: (write) =>
+      changeRecord(write, (transaction, record) => {
+        if (!record.exists()) throw new Refusal('sync.deleted');
+        // A repeat would undo whatever a colleague has changed since the first try.
+        if (record.get('lastOpId') === write.opId) return;
+        transaction.update(record.ref, stamped({ ...write.fields, lastOpId: write.opId }));
+      }),
+
+    updateProfile: (userId, fields) =>
+      transact(async (transaction) => {
+        transaction.update(doc(db, userPath(userId)), fields);
+      }),
+  };
+}

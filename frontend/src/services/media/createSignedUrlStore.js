@@ -1,0 +1,27 @@
+import { Setback } from '../offline/Setback';
+
+/**
+ * The phone's MediaStore. The server checks the user's role and signs a short-lived address for
+ * one key; the bytes go straight to storage. A `file` is `{ uri, contentType }`, and `onProgress`
+ * gets the share sent, from 0 to 1.
+ */
+export const createSignedUrlStore = ({ callables, files }) => ({
+  async put(key, { uri, contentType }, onProgress) {
+    const size = await files.sizeOf(uri);
+    const { url } = await callables.call('signUpload', { key, size, contentType });
+    const { status } = await files.upload(uri, url, { contentType, onProgress }).catch(() => {
+      throw new Setback();
+    });
+    // The server has just allowed this file, so a no from storage is worth another try.
+    if (status < 200 || status >= 300) throw new Setback('sync.storageRefused');
+  },
+
+  async getUrl(key) {
+    const { url } = await callables.call('signDownload', { key });
+    return url;
+  },
+
+  async remove(key) {
+    await callables.call('removeMedia', { key });
+  },
+});

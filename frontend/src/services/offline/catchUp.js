@@ -1,0 +1,17 @@
+import { selectLanguage, selectProfile } from '../../stores/selectors';
+import { deliverAlerts } from '../alerts/deliverAlerts';
+
+/** The background task: sends what is waiting, then shows the alerts that have arisen. */
+export async function catchUp(services, stores) {
+  const stop = stores.start();
+  try {
+    const { userId, store, sendAll } = await stores.restored();
+    if (!userId) return;
+    await sendAll();
+    const language = selectLanguage(store.getState(), services.locale);
+    const riskAlerts = selectProfile(store.getState())?.riskAlerts;
+    await deliverAlerts({ services, userId, language, riskAlerts });
+  } finally {
+    await stop();
+  }
+}

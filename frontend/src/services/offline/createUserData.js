@@ -1,0 +1,99 @@
+import { createUserStore } from '../../stores/createUserStore';
+import { selectHomeIsFresh, selectOnline, selectWorkspaceId } from '../../stores/selectors';
+import { createIdentity } from './identity';
+import { keepWatching } from './keepWatching';
+import { createMediaFiles } from './mediaFiles';
+import { createMirror } from './mirror';
+import { createRecordWriter } from './recordWriter';
+import { Setback } from './Setback';
+import { createUploadQueue } from './uploadQueue';
+import { userFolder, userKeys } from './userKeys';
+import { watchConnection } from './watchConnection';
+import { createWriteQueue } from './writeQueue';
+
+/** All that the phone holds for one user. Nothing in it is shared with the next one. */
+export function createUserData(services, userId) {
+  const store = createUserStore();
+  const keys = userKeys(services.storage, userId);
+  const folder = userFolder(userId);
+  const mediaFiles = createMediaFiles(services, folder);
+
+  /** Comes before each request, so that one account's work is never sent as another's. */
+  async function confirmUser() {
+    const signedInId = await services.account.currentUserId();
+    if (signedInId !== userId || !keys.isOpen()) throw new Setback();
+  }
+
+  const parts = { services, userId, store, mediaFiles, confirmUser };
+  const mirrorKeys = keys.within('mirror');
+  const mirror = createMirror({ ...parts, keys: mirrorKeys });
+  const identity = createIdentity({ ...parts, keys, mirror });
+  const uploads = createUploadQueue({ ...parts, keys: keys.within('uploads') });
+  const writes = createWriteQueue({
+    ...parts,
+    keys: keys.within('writes'),
+    mirror,
+    identity,
+    uploads,
+  });
+  let stops = [];
+
+  async function sendAll() {
+    await writes.sendNow();
+    await uploads.sendNow();
+  }
+
+  function fetchOthers() {
+    if (selectHomeIsFresh(store.getState())) mirror.fetchOthers();
+  }
+
+  function resume() {
+    if (store.getState().mirrorFailure) mirror.watchCurrent();
+    fetchOthers();
+    sendAll();
+  }
+
+  async function open() {
+    await Promise.all([identity.load(), writes.load(), uploads.load()]);
+    stops = [
+      store.subscribe(selectWorkspaceId, mirror.watchCurrent),
+      store.subscribe(selectHomeIsFresh, fetchOthers),
+      store.subscribe((state) => state.workspaces, fetchOthers),
+      store.subscribe((state) => state.writes, uploads.sendNow),
+      store.subscribe(selectOnline, (online) => online && resume()),
+      keepWatching(services.delay, identity.watchProfile),
+      keepWatching(services.delay, identity.watchWorkspaces),
+      watchConnection(services, userId, store),
+      mirror.stop,
+      writes.stop,
+      uploads.stop,
+    ];
+    mirror.watchCurrent();
+    sendAll();
+  }
+
+  function close() {
+    keys.close();
+    stops.splice(0).forEach((stop) => stop());
+  }
+
+  return {
+    userId,
+    store,
+    keys,
+    folder,
+    mediaFiles,
+    mirror,
+    writes,
+    uploads,
+    writer: createRecordWriter({ ...parts, writes }),
+    switchTo: identity.switchTo,
+    open,
+    resume,
+    sendAll,
+    close,
+    /** Removes what the server also holds, and leaves unsent work and drafts. */
+    wipeCopies: () => Promise.all([mirrorKeys.wipe(), mediaFiles.forgetAll()]),
+    wipe: () => Promise.all([keys.wipe(), services.files.remove(folder)]),
+  };
+}

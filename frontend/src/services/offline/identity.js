@@ -1,0 +1,52 @@
+import isEqual from 'fast-deep-equal';
+import { selectWorkspace } from '../../stores/selectors';
+import { oneAtATime } from '../../utils/oneAtATime';
+
+const STORED = ['profile', 'workspaces', 'chosenWorkspaceId'];
+
+/** The user's profile and memberships, kept on the phone and followed on the server. */
+export function createIdentity({ services, userId, keys, store, mirror }) {
+  async function keep(name, value) {
+    store.setState({ [name]: value });
+    await keys.write(name, value);
+  }
+
+  async function acceptProfile(profile) {
+    store.setState({ needsProfile: profile === null });
+    if (profile && !isEqual(profile, store.getState().profile)) await keep('profile', profile);
+  }
+
+  const acceptWorkspaces = oneAtATime(async (unsorted) => {
+    const workspaces = [...unsorted].sort((a, b) => a.name.localeCompare(b.name));
+    const before = store.getState().workspaces;
+    if (isEqual(workspaces, before)) return;
+    const lost = (before ?? []).filter(({ id }) => !workspaces.some((kept) => kept.id === id));
+    store.setState({ workspaces });
+
+    // The list is saved last, so that a drop that is cut short is done again.
+    await Promise.all(lost.map(({ id }) => mirror.forget(id)));
+    await keys.write('workspaces', workspaces);
+
+    // With no choice made, a new invitation could change the workspace under the user's hands.
+    const { chosenWorkspaceId } = store.getState();
+    if (!chosenWorkspaceId || lost.some(({ id }) => id === chosenWorkspaceId)) {
+      await switchTo(selectWorkspace(store.getState())?.id ?? null);
+    }
+  });
+
+  const switchTo = (workspaceId) => keep('chosenWorkspaceId', workspaceId);
+
+  return {
+    switchTo,
+    acceptProfileChange: (fields) => keep('profile', { ...store.getState().profile, ...fields }),
+
+    async load() {
+      const pairs = await Promise.all(STORED.map(async (name) => [name, await keys.read(name)]));
+      store.setState(Object.fromEntries(pairs));
+    },
+
+    watchProfile: (onFailure) => services.records.watchProfile(userId, acceptProfile, onFailure),
+    watchWorkspaces: (onFailure) =>
+      services.records.watchWorkspaces(userId, acceptWorkspaces, onFailure),
+  };
+}

@@ -1,0 +1,13 @@
+const RESTART_AFTER_MS = 15 * 1000;
+
+/** Firestore ends a listener for good at its first error. This starts it again. */
+export function keepWatching(delay, watch) {
+  let stop;
+  function start() {
+    stop = watch(() => {
+      stop = delay(RESTART_AFTER_MS, start);
+    });
+  }
+  start();
+  return () => stop();
+}

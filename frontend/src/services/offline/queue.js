@@ -1,0 +1,113 @@
+import { oneAtATime } from '../../utils/oneAtATime';
+import { Setback } from './Setback';
+
+const FIRST_WAIT_MS = 1000;
+const LONGEST_WAIT_MS = 60 * 1000;
+
+const toStoredFailure = ({ reason = 'common.unexpected', values = {} }) => ({ reason, values });
+
+/**
+ * Work that is saved on the phone first and sent later, in order. `pickNext(waiting)` chooses the
+ * entries to send together. An entry leaves when `send` resolves. After a Setback it is tried
+ * again; after any other failure it stays, with its `failure`, until retried or removed.
+ */
+export function createQueue({ keys, delay, pickNext, send, onChange }) {
+  let entries = [];
+  let lastPlace = 0;
+  let setback = null;
+  let waitMs = FIRST_WAIT_MS;
+  let cancelWait = null;
+
+  function publish(next) {
+    entries = next;
+    onChange(entries, setback);
+  }
+
+  const save = (changed) => keys.writeAll(changed.map((entry) => [entry.place, entry]));
+  // Storage and memory change together, so that a late update cannot bring back a removed entry.
+  const inTurn = oneAtATime((edit) => edit());
+
+  const change = (places, fields) =>
+    inTurn(async () => {
+      const isChosen = ({ place }) => places.includes(place);
+      const next = entries.map((entry) => (isChosen(entry) ? { ...entry, ...fields } : entry));
+      await save(next.filter(isChosen));
+      publish(next);
+    });
+
+  const remove = (places) =>
+    inTurn(async () => {
+      await keys.removeAll(places);
+      publish(entries.filter(({ place }) => !places.includes(place)));
+    });
+
+  async function sendOne(entry) {
+    try {
+      await send(entry);
+    } catch (failure) {
+      if (failure instanceof Setback) throw failure;
+      return change([entry.place], { failure: toStoredFailure(failure) });
+    }
+    return remove([entry.place]);
+  }
+
+  function noteSetback(failure) {
+    if (failure === setback) return;
+    setback = failure;
+    publish(entries);
+  }
+
+  /** Sends until nothing waits or a setback stops it. Never rejects. */
+  const drain = oneAtATime(async () => {
+    cancelWait?.();
+    noteSetback(null);
+    while (keys.isOpen()) {
+      const batch = pickNext(entries.filter(({ failure }) => !failure));
+      if (batch.length === 0) return;
+      const results = await Promise.allSettled(batch.map(sendOne));
+      const stopped = results.find(({ status }) => status === 'rejected');
+      if (stopped) return backOff(stopped.reason);
+      waitMs = FIRST_WAIT_MS;
+    }
+  });
+
+  function backOff(failure) {
+    if (!keys.isOpen()) return;
+    noteSetback(failure);
+    cancelWait = delay(waitMs, drain);
+    waitMs = Math.min(2 * waitMs, LONGEST_WAIT_MS);
+  }
+
+  /** For when the cause of a setback has probably passed. */
+  function sendNow() {
+    waitMs = FIRST_WAIT_MS;
+    return drain();
+  }
+
+  return {
+    change,
+    remove,
+    sendNow,
+    stop: () => cancelWait?.(),
+
+    async load() {
+      const stored = (await keys.readAll()).sort((a, b) => a.place - b.place);
+      lastPlace = stored.at(-1)?.place ?? 0;
+      publish(stored);
+    },
+
+    async add(items) {
+      await inTurn(async () => {
+        const added = items.map((item) => ({ ...item, place: ++lastPlace, failure: null }));
+        await save(added);
+        publish([...entries, ...added]);
+      });
+      drain();
+    },
+
+    async retry(places) {
+      await change(places, { failure: null });
+      await sendNow();
+    },
+  };
+}

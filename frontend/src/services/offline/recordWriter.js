@@ -1,0 +1,85 @@
+import { Refusal } from '@leafwall/core/records/Refusal.js';
+import { profileSchema } from '@leafwall/core/records/schemas/profile.js';
+import { WRITABLE } from '@leafwall/core/records/writable.js';
+import isEqual from 'fast-deep-equal';
+import { selectProfile } from '../../stores/selectors';
+import { visibleRecords } from '../../stores/visibleRecords';
+
+const validate = (schema, fields) => schema.validateSync(fields, { stripUnknown: true });
+
+const differences = (before, after, names = Object.keys(after)) =>
+  Object.fromEntries(
+    names.filter((name) => !isEqual(before[name], after[name])).map((name) => [name, after[name]]),
+  );
+
+function cannotSave() {
+  throw new Refusal('sync.cannotSave');
+}
+
+/** Turns what the user entered into queued writes. Each call resolves once saved on the phone. */
+export function createRecordWriter({ services, userId, store, writes, mediaFiles }) {
+  const { clock, newId } = services;
+
+  const find = ({ workspaceId, collection, id }) =>
+    visibleRecords(store.getState(), workspaceId, collection).get(id);
+
+  const enqueue = (list) =>
+    writes
+      .add(list.map((write) => ({ ...write, opId: newId(), queuedAt: clock.now() })))
+      .catch(cannotSave);
+
+  /** The plot's name goes with the write, which may have to be shown after the plot has gone. */
+  function toWrite(kind, address, record, fields) {
+    const plotId = record.plotId ?? address.id;
+    const plot = record.plotId ? find({ ...address, collection: 'plots', id: plotId }) : record;
+    const { ownerId = userId } = record;
+    return { kind, ...address, plotId, plotName: plot?.name ?? null, ownerId, fields };
+  }
+
+  function toCreate({ id = newId(), ...place }, entered) {
+    if (!place.workspaceId) throw new Refusal('sync.noWorkspace');
+    const fields = validate(WRITABLE[place.collection].schema, entered);
+    return toWrite('create', { ...place, id }, fields, fields);
+  }
+
+  async function holdFiles({ files, finish }) {
+    for (const file of files) await mediaFiles.hold(file).catch(cannotSave);
+    return { files: files.map(({ key, contentType }) => ({ key, contentType })), finish };
+  }
+
+  return {
+    async create(address, entered, upload) {
+      const write = toCreate(address, entered);
+      if (!find(write))
+        await enqueue([{ ...write, upload: upload ? await holdFiles(upload) : null }]);
+      return write.id;
+    },
+
+    async createMany(place, list) {
+      const created = list.map((entered) => toCreate(place, entered));
+      await enqueue(created);
+      return created.map(({ id }) => id);
+    },
+
+    async update(address, entered, opened) {
+      const record = find(address);
+      if (!record) throw new Refusal('sync.deleted');
+      const { schema, editable } = WRITABLE[address.collection];
+      const edited = validate(schema, { ...record, ...differences(opened ?? record, entered) });
+      const fields = differences(record, edited, editable);
+      if (Object.keys(fields).length > 0)
+        await enqueue([toWrite('update', address, record, fields)]);
+    },
+
+    async remove(address) {
+      const record = find(address);
+      if (record) await enqueue([toWrite('remove', address, record, {})]);
+    },
+
+    async updateProfile(entered) {
+      const profile = selectProfile(store.getState());
+      const fields = differences(profile, validate(profileSchema, { ...profile, ...entered }));
+      if (Object.keys(fields).length > 0) await enqueue([{ kind: 'profile', fields }]);
+    },
+  };
+}

@@ -1,0 +1,27 @@
+import { createQueue } from './queue';
+import { createWriteSender } from './sendWrite';
+
+const NEW_PLOTS_AT_ONCE = 20;
+
+const isNewPlot = ({ kind, collection }) => kind === 'create' && collection === 'plots';
+
+/** One write at a time, except that the plots of an import depend on nothing and go together. */
+function pickNext(waiting) {
+  const front = waiting.slice(0, NEW_PLOTS_AT_ONCE);
+  const firstOther = front.findIndex((write) => !isNewPlot(write));
+  return firstOther === -1 ? front : front.slice(0, Math.max(1, firstOther));
+}
+
+export function createWriteQueue({ services, keys, store, confirmUser, ...partners }) {
+  const sendWrite = createWriteSender({ services, ...partners });
+  return createQueue({
+    keys,
+    delay: services.delay,
+    pickNext,
+    async send(write) {
+      await confirmUser();
+      await sendWrite(write);
+    },
+    onChange: (writes, writeSetback) => store.setState({ writes, writeSetback }),
+  });
+}

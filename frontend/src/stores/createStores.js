@@ -1,0 +1,74 @@
+import { createStore } from 'zustand';
+import { createUserData } from '../services/offline/createUserData';
+import { phoneKeys } from '../services/offline/userKeys';
+import { delay } from '../utils/delay';
+import { oneAtATime } from '../utils/oneAtATime';
+import { createSessionActions } from './sessionActions';
+
+/** The session store, which holds who is signed in and that user's `data`, and what changes it. */
+export function createStores(givenServices) {
+  const services = { delay, ...givenServices };
+  const phone = phoneKeys(services.storage);
+  // Never opened, so hooks find empty data instead of none while nobody is signed in.
+  const nobody = createUserData(services, null);
+  const session = createStore(() => ({ known: false, user: null, data: nobody, heldStatus: null }));
+  const inTurn = oneAtATime((step) => step());
+
+  async function show(user) {
+    let { data } = session.getState();
+    if (data.userId !== (user?.uid ?? null)) {
+      data.close();
+      data = user ? createUserData(services, user.uid) : nobody;
+      if (user) await data.open();
+    }
+    session.setState({ known: true, user, data });
+  }
+
+  // Firebase Auth checks a stored session with its server before it tells of it, which can take a
+  // minute on a bad signal. The last user's plots open meanwhile; nothing is sent until it agrees.
+  async function restoreLastUser() {
+    const user = await phone.read('lastUser');
+    if (user) await show(user);
+  }
+
+  /** A session can end unasked, as when the password changes. Unsent work then waits for them. */
+  const follow = (user) =>
+    inTurn(async () => {
+      const before = session.getState().data;
+      await show(user);
+      await (user ? phone.write('lastUser', user) : phone.remove('lastUser'));
+      if (before.userId && before.userId !== user?.uid) {
+        await Promise.all([before.wipeCopies(), services.notifier.clear()]);
+      }
+    });
+
+  function shutDown() {
+    session.getState().data.close();
+    session.setState(session.getInitialState());
+  }
+
+  let holders = 0;
+  let stopFollowing;
+
+  /** The screens and the background task each start the stores. They run until both stop. */
+  function start() {
+    holders += 1;
+    if (holders === 1) {
+      inTurn(restoreLastUser);
+      stopFollowing = services.account.watch(follow);
+    }
+    return async function stop() {
+      holders -= 1;
+      if (holders > 0) return;
+      stopFollowing();
+      await inTurn(shutDown);
+    };
+  }
+
+  return {
+    session,
+    start,
+    restored: () => inTurn(() => session.getState().data),
+    actions: createSessionActions({ services, session, follow }),
+  };
+}

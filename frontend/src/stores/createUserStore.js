@@ -1,0 +1,27 @@
+import { createStore } from 'zustand';
+import { subscribeWithSelector } from 'zustand/middleware';
+
+/** What the screens know of one user's data. The services in offline/ write it. */
+export const createUserStore = () =>
+  createStore(
+    subscribeWithSelector(() => ({
+      // The profile and the list are null until storage or the server has given them.
+      profile: null,
+      needsProfile: false,
+      workspaces: null,
+      chosenWorkspaceId: null,
+
+      // The server's records, by workspace and then by collection.
+      copies: {},
+      mirrorFailure: null,
+
+      writes: [],
+      writeSetback: null,
+      uploads: [],
+      uploadSetback: null,
+      uploadProgress: null,
+
+      connected: true,
+      reachable: true,
+    })),
+  );
