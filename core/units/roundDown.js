@@ -10,7 +10,8 @@ export function roundDown(value, digits) {
 }
 
 /** A zone's rate of spray mix. It carries the product, so it is cut short as the product is. */
-export function mixRateFigure(format, waterLHa) {
+export function mixRateText(format, waterLHa) {
   const { digits } = QUANTITIES.waterRate[format.units];
-  return format.number(roundDown(fromMetric('waterRate', waterLHa, format.units), digits), digits);
+  const figure = roundDown(fromMetric('waterRate', waterLHa, format.units), digits);
+  return `${format.number(figure, digits)} ${format.unit('waterRate')}`;
 }

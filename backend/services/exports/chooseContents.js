@@ -1,0 +1,50 @@
+import { measuredScans } from '@leafwall/core/agronomy/canopy.js';
+import { outdatedBy, scansOfMap, warningsNow } from '@leafwall/core/agronomy/mapBasis.js';
+import { DATED_CONTENTS, exportedRecords } from '@leafwall/core/records/exportedRecords.js';
+import { Refusal } from '@leafwall/core/records/Refusal.js';
+import { layerOf, MAP_LAYERS } from '@leafwall/core/records/schemas/map.js';
+import { drawMap } from '../maps/drawMap.js';
+
+function drawnMap(layer, { plots: [plot], maps, scans }, now) {
+  const map = maps.find((candidate) => layerOf(candidate) === layer);
+  if (!map) throw new Refusal('maps.notBuilt');
+  if (outdatedBy(map, plot, scans)) throw new Refusal('maps.outdated');
+  const usedScans = scansOfMap(map, plot, scans);
+  const warnings = warningsNow(map, plot, scans, now);
+  return { ...map, ...drawMap(map, plot, usedScans), layer, scans: usedScans, warnings };
+}
+
+const { compare } = new Intl.Collator('en', { numeric: true });
+const timeOf = (record) => record.capturedAt ?? `${record.startTime ?? ''} ${record.createdAt}`;
+
+const byPlotThenTime = (a, b) =>
+  compare(a.plot.name, b.plot.name) ||
+  compare(a.plot.id, b.plot.id) ||
+  compare(a.day, b.day) ||
+  compare(timeOf(a), timeOf(b));
+
+function datedRecords(content, records, range) {
+  return exportedRecords(content, records, range)
+    .map(({ record, plot }) => ({
+      ...(content === 'scans' ? measuredScans([record], plot)[0] : record),
+      plot,
+      day: DATED_CONTENTS[content].dayOf(record, plot),
+    }))
+    .sort(byPlotThenTime);
+}
+
+/**
+ * What a request asks for: its `maps`, drawn, and its `lists` of records by content, oldest first.
+ * Each record carries its `plot` and its `day`.
+ */
+export function chooseContents(request, records, now) {
+  const chosen = (names) => names.filter((name) => request.contents.includes(name));
+  const lists = chosen(Object.keys(DATED_CONTENTS)).map((content) => [
+    content,
+    datedRecords(content, records, request),
+  ]);
+  return {
+    maps: chosen(MAP_LAYERS).map((layer) => drawnMap(layer, records, now)),
+    lists: Object.fromEntries(lists),
+  };
+}

@@ -1,0 +1,85 @@
+import { MISSING } from '@leafwall/core/units/createFormat.js';
+import { COLOURS, TONES } from './look.js';
+
+// The report's building blocks, as pdfmake content.
+
+const NOTE_LINES = 15;
+
+const padding = (across, down) => ({
+  paddingLeft: () => across,
+  paddingRight: () => across,
+  paddingTop: () => down,
+  paddingBottom: () => down,
+});
+
+const RULED = {
+  ...padding(4, 3.5),
+  hLineWidth: (line) => (line === 0 ? 0 : 0.5),
+  vLineWidth: () => 0,
+  hLineColor: () => COLOURS.edge,
+};
+
+export const caption = (text, margin = [0, 4, 0, 4]) => ({ text, style: 'caption', margin });
+
+/** A heading that stays on the same page as `opening`, the first of what follows it. */
+export const headed = (title, ...opening) => ({
+  stack: [{ text: title, style: 'heading' }, ...opening],
+  unbreakable: true,
+});
+
+/** Equal cells on a coloured ground. */
+export const box = (cells, fillColor, inset = 8) => ({
+  table: { widths: cells.map(() => '*'), body: [cells] },
+  layout: { ...padding(inset, inset), defaultBorder: false, fillColor: () => fillColor },
+});
+
+export const warning = (text) => ({
+  ...box([{ text, fontSize: 8, color: TONES.caution.color }], TONES.caution.fillColor, 5),
+  margin: [0, 4, 0, 0],
+});
+
+export const factTable = (facts) => ({
+  table: {
+    widths: ['auto', '*'],
+    body: facts.map(({ name, value }) => [
+      { text: name, color: COLOURS.inkMuted },
+      { text: value ?? MISSING, bold: true, alignment: 'right' },
+    ]),
+  },
+  layout: RULED,
+});
+
+/**
+ * `columns` are `{ title, width, alignment }`, and a cell is text or pdfmake content. The titles
+ * repeat on each page, under `heading` if there is one.
+ */
+export function dataTable(columns, rows, heading) {
+  const aligned = (cell, index) => ({
+    alignment: columns[index].alignment,
+    ...(typeof cell === 'string' ? { text: cell } : cell),
+  });
+  const titles = columns.map(({ title }) => ({ text: title, style: 'columnTitle' }));
+  const header = [titles.map(aligned)];
+  if (heading) {
+    const cell = { text: heading, style: 'heading', margin: [-4, 14, 0, 0], border: [] };
+    header.unshift([{ ...cell, colSpan: columns.length }, ...columns.slice(1).map(() => '')]);
+  }
+  return {
+    table: {
+      headerRows: header.length,
+      keepWithHeaderRows: 1,
+      dontBreakRows: true,
+      widths: columns.map(({ width = '*' }) => width),
+      body: [...header, ...rows.map((row) => row.map(aligned))],
+    },
+    layout: RULED,
+  };
+}
+
+export const figureColumn = (title, width) => ({ title, width, alignment: 'right' });
+
+/** A note keeps its first lines and runs the rest together, so that it always fits one page. */
+export function noteText(notes) {
+  const lines = notes.split(/\s*\n\s*/);
+  return [...lines.slice(0, NOTE_LINES), lines.slice(NOTE_LINES).join(' ')].join('\n').trim();
+}

@@ -1,0 +1,74 @@
+import { verdictOf } from '@leafwall/core/diagnosis/verdict.js';
+import pMap from 'p-map';
+import sharp from 'sharp';
+import { caption, dataTable, factTable, noteText } from './blocks.js';
+import { COLOURS, TONES } from './look.js';
+import { positionText } from './plotSection.js';
+
+const PHOTO = { width: 120, height: 90 };
+/** About 220 dots an inch. */
+const PIXELS_PER_POINT = 3;
+const PHOTOS_AT_ONCE = 8;
+
+/** Only a photo that was identified is known to have arrived and to be an image. */
+async function photoCell({ status, photoKey }, { media, t }) {
+  if (status !== 'identified') return caption(t('report.observations.noPhoto'), 0);
+  const image = await sharp(await media.read(photoKey))
+    .autoOrient()
+    .resize(PHOTO.width * PIXELS_PER_POINT, PHOTO.height * PIXELS_PER_POINT, {
+      fit: 'contain',
+      background: COLOURS.tint,
+    })
+    .jpeg()
+    .toBuffer();
+  return { image: `data:image/jpeg;base64,${image.toString('base64')}`, ...PHOTO };
+}
+
+function findingCell(observation, { plot, t, format }) {
+  const { capturedAt, organ, location, locationSource, ownDiagnosis, notes } = observation;
+  const when = format.dateTime(capturedAt, plot.timeZone);
+  const located = locationSource !== 'centroid';
+  const lines = [
+    { text: `${when} · ${t(`terms.organ.${organ}`)}`, bold: true },
+    caption(located ? positionText(location) : t('report.observations.noPosition'), [0, 1, 0, 4]),
+    ownDiagnosis && t('report.observations.ownDiagnosis', { ownDiagnosis }),
+    notes && noteText(notes),
+  ];
+  return { stack: lines.filter(Boolean) };
+}
+
+function candidatesCell(observation, { t, format }) {
+  if (observation.status !== 'identified') return t('report.observations.verdict.unranked');
+  const verdict = verdictOf(observation);
+  const candidates = observation.candidates.map(({ disease, probability }) => ({
+    name: t(`diseases.${disease}.name`),
+    value: format.measure('percent', 100 * probability),
+  }));
+  const isClear = verdict === 'healthy' || verdict === 'diseased';
+  const remark = (text) => ({ text, color: TONES.caution.color, margin: [0, 4, 0, 0] });
+  const lines = [
+    candidates.length > 0 && { ...factTable(candidates), margin: [-4, -3.5, -4, 0] },
+    !isClear && remark(t(`report.observations.verdict.${verdict}`)),
+    candidates.length > 0 && observation.gap && remark(t('report.observations.untaught')),
+  ];
+  return { stack: lines.filter(Boolean) };
+}
+
+export async function observationSection(observations, report) {
+  const { t } = report;
+  const columns = [
+    { title: t('report.observations.photo'), width: PHOTO.width },
+    { title: t('report.observations.finding'), width: 205 },
+    { title: t('report.observations.candidates') },
+  ];
+  const rowOf = async (observation) => [
+    await photoCell(observation, report),
+    findingCell(observation, report),
+    candidatesCell(observation, report),
+  ];
+  const rows = await pMap(observations.toReversed(), rowOf, { concurrency: PHOTOS_AT_ONCE });
+  return [
+    dataTable(columns, rows, t('report.section.observations')),
+    caption(t('report.observations.method')),
+  ];
+}

@@ -1,0 +1,49 @@
+import { centroid } from '@leafwall/core/geo/centroid.js';
+import { box, factTable, headed } from './blocks.js';
+import { COLOURS, COLUMN_GAP } from './look.js';
+import { mapPicture } from './mapPicture.js';
+
+const PICTURE = { width: 230, height: 150 };
+
+function periodText({ from, to }, t, format) {
+  const days = { from: format.day(from), to: format.day(to) };
+  if (from) return t(to ? 'report.period.between' : 'report.period.since', days);
+  return t(to ? 'report.period.until' : 'report.period.all', days);
+}
+
+export function titleSection({ plot, workspace, author, request, today, t, format }) {
+  const line = (text) => ({ text, color: COLOURS.paper, margin: [0, 2, 0, 0] });
+  const stack = [
+    { text: `Leafwall · ${t('report.title')}`, color: COLOURS.lime, bold: true, fontSize: 10 },
+    { text: plot.name, style: 'title', margin: [0, 4, 0, 2] },
+    line(`${workspace.name} · ${periodText(request, t, format)}`),
+    line(t('report.preparedBy', { name: author.displayName, day: format.day(today) })),
+  ];
+  return box([{ stack }], COLOURS.forest, 16);
+}
+
+export function positionText({ coordinates: [lng, lat] }) {
+  // Points and signs in every language, so that it can be typed into any map.
+  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}
+
+export function plotSection({ plot, t, format }) {
+  const values = {
+    crop: t(plot.species ? `terms.species.${plot.species}` : `terms.crop.${plot.crop}`),
+    variety: plot.variety,
+    plantingYear: plot.plantingYear?.toString(),
+    area: format.measure('area', plot.areaHa),
+    rowSpacing: format.measure('length', plot.rowSpacingM),
+    plantSpacing: format.measure('length', plot.plantSpacingM),
+    rowOrientation: plot.rowOrientation && t(`terms.rowOrientation.${plot.rowOrientation}`),
+    centre: positionText(centroid(plot.boundary)),
+  };
+  const facts = Object.entries(values).map(([fact, value]) => ({
+    name: t(`report.plot.${fact}`),
+    value,
+  }));
+  return headed(t('report.plot.title'), {
+    columns: [factTable(facts), mapPicture(plot, PICTURE, format)],
+    columnGap: COLUMN_GAP,
+  });
+}

@@ -1,0 +1,77 @@
+import { Refusal } from '@leafwall/core/records/Refusal.js';
+import { createFormat } from '@leafwall/core/units/createFormat.js';
+import pdfmake from 'pdfmake';
+import fonts from 'pdfmake/fonts/Roboto.js';
+import { caption, headed } from './blocks.js';
+import { canopySection } from './canopySection.js';
+import { COLOURS, PAPER, STYLES, TEXT_WIDTH } from './look.js';
+import { mapSection } from './mapSection.js';
+import { observationSection } from './observationSection.js';
+import { plotSection, titleSection } from './plotSection.js';
+import { riskSection } from './riskSection.js';
+import { translatorFor } from './translate.js';
+import { doseSection, operationSection } from './workSections.js';
+
+/** Scans, observations, doses and operations together. Longer lists belong in a spreadsheet. */
+const MAX_RECORDS = 1000;
+
+pdfmake.setFonts(fonts);
+pdfmake.setUrlAccessPolicy(() => false);
+pdfmake.setLocalAccessPolicy((file) => Object.values(fonts.Roboto).includes(file));
+
+async function sectionsOf(report) {
+  const { lists, maps, risks, request, t } = report;
+  function listed(content, section) {
+    if (!lists[content]) return [];
+    if (lists[content].length > 0) return section(lists[content], report);
+    return headed(t(`report.section.${content}`), caption(t('report.noRecords')));
+  }
+  return [
+    titleSection(report),
+    plotSection(report),
+    listed('scans', canopySection),
+    maps.map((map) => mapSection(map, report)),
+    request.contents.includes('risk') ? riskSection(risks[0], report) : [],
+    await listed('observations', observationSection),
+    listed('doses', doseSection),
+    listed('operations', operationSection),
+  ];
+}
+
+function footerOf({ plot, today, t, format }, sideMargin) {
+  return (page, pages) => ({
+    columns: [
+      `Leafwall · ${plot.name} · ${format.day(today)}`,
+      { text: t('report.page', { page, pages }), width: 'auto' },
+    ],
+    style: 'caption',
+    margin: [sideMargin, 16],
+  });
+}
+
+export async function writeFiles(job) {
+  const { request, plot, author, lists, stem } = job;
+  if (Object.values(lists).flat().length > MAX_RECORDS) {
+    throw new Refusal('exports.reportTooLong', { most: MAX_RECORDS });
+  }
+
+  const t = await translatorFor(request.language);
+  const report = { ...job, t, format: createFormat(request) };
+  const pageSize = PAPER[request.units];
+  const sideMargin = (pageSize.width - TEXT_WIDTH) / 2;
+  const pdf = pdfmake.createPdf({
+    info: {
+      title: `${t('report.title')}: ${plot.name}`,
+      author: author.displayName,
+      creator: 'Leafwall',
+    },
+    language: request.language,
+    pageSize,
+    pageMargins: [sideMargin, 36, sideMargin, 48],
+    defaultStyle: { fontSize: 9, color: COLOURS.ink },
+    styles: STYLES,
+    content: await sectionsOf(report),
+    footer: footerOf(report, sideMargin),
+  });
+  return { [`${stem}_report.pdf`]: await pdf.getBuffer() };
+}

@@ -1,0 +1,35 @@
+import { array, boolean, object } from 'yup';
+import { LANGUAGES, UNIT_SYSTEMS } from '../enums.js';
+import { choiceOf, day, id, INVALID, optional } from './fields.js';
+import { MAP_LAYERS } from './map.js';
+
+export const CONTENTS_BY_FORMAT = {
+  pdf: [...MAP_LAYERS, 'scans', 'risk', 'observations', 'doses', 'operations'],
+  csv: ['scans', 'observations', 'operations', 'sprays'],
+  tiff: MAP_LAYERS,
+  shp: [...MAP_LAYERS, 'scans'],
+  isoxml: ['prescription'],
+};
+export const EXPORT_FORMATS = Object.keys(CONTENTS_BY_FORMAT);
+
+export const exportRequestSchema = object({
+  format: choiceOf(EXPORT_FORMATS),
+  // Without a plot, a CSV covers the whole workspace.
+  plotId: id().when('format', { is: 'csv', then: optional }),
+  contents: array()
+    .required()
+    .min(1, { key: 'exports.chooseContents' })
+    .test('ofFormat', INVALID, (contents, { parent }) =>
+      contents?.every((content) => CONTENTS_BY_FORMAT[parent.format]?.includes(content)),
+    ),
+  from: optional(day()),
+  to: optional(day()).test({
+    name: 'afterFrom',
+    message: { key: 'exports.endsBeforeStart' },
+    skipAbsent: true,
+    test: (to, { parent }) => !parent.from || parent.from <= to,
+  }),
+  decimalComma: boolean().default(false),
+  language: choiceOf(LANGUAGES).default('en'),
+  units: choiceOf(UNIT_SYSTEMS).default('metric'),
+});
