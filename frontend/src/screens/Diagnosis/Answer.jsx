@@ -1,0 +1,26 @@
+import { verdictOf } from '@leafwall/core/diagnosis/verdict.js';
+import { useTranslation } from 'react-i18next';
+import NoticeBox from '../../components/NoticeBox';
+import CandidateCard from './CandidateCard';
+
+/** The three candidates, under the reason for doubting them if there is one. */
+export default function Answer({ result }) {
+  const { t } = useTranslation();
+  const verdict = verdictOf(result);
+  const doubted = !['healthy', 'diseased'].includes(verdict);
+  const reason = (result.plant && result.gap) || verdict;
+  return (
+    <>
+      {doubted && (
+        <NoticeBox
+          tone="caution"
+          title={t(`diagnosis.verdict.${verdict}`)}
+          message={t(`diagnosis.why.${reason}`)}
+        />
+      )}
+      {result.candidates.map((candidate, index) => (
+        <CandidateCard key={candidate.disease} {...candidate} leading={index === 0 && !doubted} />
+      ))}
+    </>
+  );
+}

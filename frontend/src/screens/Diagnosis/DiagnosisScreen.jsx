@@ -1,0 +1,104 @@
+import { ORGANS } from '@leafwall/core/records/enums.js';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { mixed } from 'yup';
+import BlankState from '../../components/BlankState';
+import ChoiceGroup from '../../components/ChoiceGroup';
+import Disclosure from '../../components/Disclosure';
+import Form from '../../components/forms/Form';
+import LeaveGuard from '../../components/forms/LeaveGuard';
+import SubmitButton from '../../components/forms/SubmitButton';
+import Panel from '../../components/Panel';
+import ScrollPage from '../../components/ScrollPage';
+import { usePlot } from '../../hooks/usePlot';
+import { usePlotPosition } from '../../hooks/usePlotPosition';
+import { useRole } from '../../hooks/useRole';
+import { useSaveObservation } from '../../hooks/useSaveObservation';
+import Identification from './Identification';
+import KnownDiseases from './KnownDiseases';
+import OwnDiagnosisFields, { ownDiagnosisSchema } from './OwnDiagnosisFields';
+import PhotoButtons from './PhotoButtons';
+import PlacePanel from './PlacePanel';
+import SymptomGuide from './SymptomGuide';
+import SymptomPhoto from './SymptomPhoto';
+
+const schema = ownDiagnosisSchema.shape({ photo: mixed().required() });
+const BLANK = { photo: null, ownDiagnosis: null, notes: null };
+
+function DiagnosisForm() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const plot = usePlot();
+  const saveObservation = useSaveObservation(plot);
+  const here = usePlotPosition(plot);
+  const [organ, setOrgan] = useState('leaf');
+  // The observation belongs where the photo was taken, even if the user walks on before saving.
+  const [pinnedPlace, setPinnedPlace] = useState(null);
+  const place = pinnedPlace ?? here.place;
+  const subject = { crop: plot.crop, species: plot.species, organ };
+
+  async function save(values) {
+    const observationId = await saveObservation({ ...values, organ, ...place });
+    navigation.replace('Observation', { plotId: plot.id, observationId });
+  }
+
+  return (
+    <Form schema={schema} initialValues={BLANK} onSubmit={save}>
+      {({ values: { photo }, setFieldValue }) => (
+        <ScrollPage>
+          <LeaveGuard />
+          <Panel>
+            <ChoiceGroup
+              label={t('diagnosis.organ')}
+              options={ORGANS}
+              labelOf={(option) => t(`terms.organ.${option}`)}
+              value={organ}
+              onChange={setOrgan}
+            />
+            {photo && <SymptomPhoto uri={photo.uri} />}
+            <PhotoButtons
+              first={!photo}
+              onChosen={(chosen) => {
+                setFieldValue('photo', chosen);
+                setPinnedPlace(here.place.locationSource === 'gps' ? here.place : null);
+              }}
+            />
+          </Panel>
+          {photo && <Identification uri={photo.uri} subject={subject} />}
+          <KnownDiseases subject={subject} answered={Boolean(photo)} />
+          <SymptomGuide subject={subject} />
+          {photo && (
+            <>
+              <PlacePanel
+                place={place}
+                locating={here.locating && !pinnedPlace}
+                fromGallery={photo.fromGallery}
+                onMove={setPinnedPlace}
+              />
+              <Disclosure label={t('diagnosis.own.add')}>
+                <Panel>
+                  <OwnDiagnosisFields subject={subject} />
+                </Panel>
+              </Disclosure>
+              <SubmitButton label={t('diagnosis.save')} icon="checkmark-outline" />
+            </>
+          )}
+        </ScrollPage>
+      )}
+    </Form>
+  );
+}
+
+export default function DiagnosisScreen() {
+  const { t } = useTranslation();
+  const { canEdit } = useRole();
+  if (canEdit) return <DiagnosisForm />;
+  return (
+    <BlankState
+      icon="eye-outline"
+      title={t('terms.role.viewer')}
+      message={t('access.refusal.viewOnly')}
+    />
+  );
+}

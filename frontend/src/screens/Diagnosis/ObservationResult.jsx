@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import FailureNotice from '../../components/FailureNotice';
+import NoticeBox from '../../components/NoticeBox';
+import { useAction } from '../../hooks/useAction';
+import { useCallable } from '../../hooks/useCallable';
+import { useRole } from '../../hooks/useRole';
+import { useSyncState } from '../../hooks/useSyncState';
+import { useUpload } from '../../hooks/useUpload';
+import Answer from './Answer';
+
+/** A saved observation's answer, or what it is still waiting for. */
+export default function ObservationResult({ observation }) {
+  const { t } = useTranslation();
+  const { canEdit } = useRole();
+  const { online } = useSyncState();
+  const upload = useUpload(observation.id);
+  const call = useCallable();
+  const diagnose = useAction(() => call('diagnoseObservation', { observationId: observation.id }));
+  const retryBy = (onPress) => canEdit && { label: t('common.retry'), onPress };
+  const stored = observation.error && {
+    reason: observation.error,
+    values: observation.errorValues,
+  };
+  const failure = diagnose.failure ?? stored;
+
+  if (observation.status === 'identified') return <Answer result={observation} />;
+  if (upload?.failure)
+    return <FailureNotice failure={upload.failure} action={retryBy(upload.retry)} />;
+  if (upload && !online)
+    return <NoticeBox icon="cloud-offline-outline" message={t('diagnosis.queued')} />;
+  if (upload || diagnose.busy)
+    return <NoticeBox icon="cloud-upload-outline" message={t('diagnosis.sending')} />;
+  if (failure) return <FailureNotice failure={failure} action={retryBy(diagnose.run)} />;
+  return (
+    <NoticeBox
+      icon="time-outline"
+      message={t('diagnosis.waiting')}
+      action={retryBy(diagnose.run)}
+    />
+  );
+}

@@ -1,0 +1,97 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import ActionButton from '../../components/ActionButton';
+import BlankState from '../../components/BlankState';
+import BusyState from '../../components/BusyState';
+import FactRow from '../../components/FactRow';
+import FailureNotice from '../../components/FailureNotice';
+import Panel from '../../components/Panel';
+import ScrollPage from '../../components/ScrollPage';
+import { useAction } from '../../hooks/useAction';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useFormat } from '../../hooks/useFormat';
+import { useObservationPhoto } from '../../hooks/useObservationPhoto';
+import { usePlot } from '../../hooks/usePlot';
+import { useRecord } from '../../hooks/useRecord';
+import { useRecordWriter } from '../../hooks/useRecordWriter';
+import { useRole } from '../../hooks/useRole';
+import ObservationResult from './ObservationResult';
+import OwnDiagnosisPanel from './OwnDiagnosisPanel';
+import PlacePanel from './PlacePanel';
+import SymptomGuide from './SymptomGuide';
+import SymptomPhoto from './SymptomPhoto';
+
+function ObservationDetails({ observation }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const plot = usePlot();
+  const { canEdit } = useRole();
+  const writer = useRecordWriter();
+  const confirm = useConfirm();
+  const photo = useObservationPhoto(observation);
+  const subject = { crop: plot.crop, species: plot.species, organ: observation.organ };
+  const move = (place) => writer.update('observations', observation.id, place);
+
+  const deletion = useAction(async () => {
+    const question = {
+      title: t('diagnosis.deleteTitle'),
+      message: t('diagnosis.deleteMessage'),
+      confirmLabel: t('common.delete'),
+    };
+    if (!(await confirm(question))) return;
+    await writer.remove('observations', observation.id);
+    navigation.goBack();
+  });
+
+  return (
+    <ScrollPage>
+      <Panel>
+        {photo.failure ? (
+          <FailureNotice
+            failure={photo.failure}
+            action={{ label: t('diagnosis.loadPhoto'), onPress: photo.retry }}
+          />
+        ) : (
+          <SymptomPhoto uri={photo.uri} />
+        )}
+        <FactRow name={t('diagnosis.organ')} value={t(`terms.organ.${observation.organ}`)} />
+        <FactRow
+          name={t('diagnosis.recorded')}
+          value={format.dateTime(observation.capturedAt, plot.timeZone)}
+        />
+      </Panel>
+      <OwnDiagnosisPanel observation={observation} subject={subject} />
+      <ObservationResult observation={observation} />
+      <SymptomGuide subject={subject} />
+      <PlacePanel place={observation} onMove={canEdit && move} />
+      <FailureNotice failure={deletion.failure} />
+      {canEdit && (
+        <ActionButton
+          kind="destroy"
+          icon="trash-outline"
+          label={t('diagnosis.delete')}
+          busy={deletion.busy}
+          onPress={deletion.run}
+        />
+      )}
+    </ScrollPage>
+  );
+}
+
+export default function ObservationScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { record, loading } = useRecord('observations', useRoute().params.observationId);
+
+  if (record) return <ObservationDetails observation={record} />;
+  if (loading) return <BusyState message={t('diagnosis.list.loading')} />;
+  return (
+    <BlankState
+      icon="leaf-outline"
+      title={t('diagnosis.goneTitle')}
+      message={t('diagnosis.gone')}
+      action={{ label: t('common.goBack'), onPress: navigation.goBack }}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import ActionButton from '../../components/ActionButton';
+import FormPanel from '../../components/forms/FormPanel';
+import Panel from '../../components/Panel';
+import Words from '../../components/Words';
+import { useRecordWriter } from '../../hooks/useRecordWriter';
+import { useRole } from '../../hooks/useRole';
+import DoseLink from './DoseLink';
+import OwnDiagnosisFields, { ownDiagnosisSchema } from './OwnDiagnosisFields';
+
+/** What a person made of the symptom, which stands beside the model's answer and never replaces it. */
+export default function OwnDiagnosisPanel({ observation: { id, ownDiagnosis, notes }, subject }) {
+  const { t } = useTranslation();
+  const { canEdit } = useRole();
+  const writer = useRecordWriter();
+  const [opened, setOpened] = useState(null);
+  const open = () => setOpened({ ownDiagnosis, notes });
+  const written = Boolean(ownDiagnosis || notes);
+
+  return (
+    <>
+      {written && (
+        <Panel
+          icon="person-outline"
+          title={t('diagnosis.own.title')}
+          link={canEdit && { label: t('common.edit'), onPress: open }}
+        >
+          {ownDiagnosis && <Words variant="title">{ownDiagnosis}</Words>}
+          {notes && <Words>{notes}</Words>}
+          {ownDiagnosis && <DoseLink target={ownDiagnosis} />}
+        </Panel>
+      )}
+      {!written && canEdit && (
+        <ActionButton
+          kind="tinted"
+          icon="create-outline"
+          label={t('diagnosis.own.add')}
+          onPress={open}
+        />
+      )}
+      {opened && (
+        <FormPanel
+          title={t('diagnosis.own.title')}
+          schema={ownDiagnosisSchema}
+          initialValues={opened}
+          submit={{ label: t('common.save') }}
+          onSubmit={(values) => writer.update('observations', id, values, { opened })}
+          onClose={() => setOpened(null)}
+        >
+          <OwnDiagnosisFields subject={subject} />
+        </FormPanel>
+      )}
+    </>
+  );
+}

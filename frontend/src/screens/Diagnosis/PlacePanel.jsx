@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import ActionButton from '../../components/ActionButton';
+import FailureNotice from '../../components/FailureNotice';
+import PlaceNotice from '../../components/map/PlaceNotice';
+import PlotMap from '../../components/map/PlotMap';
+import NoticeBox from '../../components/NoticeBox';
+import Panel from '../../components/Panel';
+import SlideUpPanel from '../../components/SlideUpPanel';
+import Words from '../../components/Words';
+import { tones } from '../../constants/colors';
+import { useAction } from '../../hooks/useAction';
+import { usePlot } from '../../hooks/usePlot';
+
+const pinAt = (point) => [{ id: 'observation', point, color: tones.caution.mark }];
+
+/** To about a metre, and as map apps read it in every language. */
+const coordinatesOf = ({ coordinates: [lng, lat] }) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+
+/** Where an observation was made. With `onMove`, the user can correct it on the map. */
+export default function PlacePanel({ place, locating, fromGallery, onMove }) {
+  const { t } = useTranslation();
+  const plot = usePlot();
+  const [movedTo, setMovedTo] = useState(null);
+  const move = useAction(async () => {
+    await onMove({ location: movedTo, locationSource: 'manual', locationAccuracyM: null });
+    setMovedTo(null);
+  });
+  const link = onMove && {
+    label: t('diagnosis.place.correct'),
+    onPress: () => setMovedTo(place.location),
+  };
+
+  return (
+    <Panel icon="location-outline" title={t('diagnosis.place.title')} link={link}>
+      {locating ? (
+        <Words>{t('diagnosis.place.locating')}</Words>
+      ) : (
+        <>
+          {fromGallery && place.locationSource === 'gps' && (
+            <NoticeBox message={t('diagnosis.place.fromGallery')} />
+          )}
+          <PlaceNotice place={place} plot={plot} />
+          <PlotMap boundary={plot.boundary} points={pinAt(place.location)} height={140} />
+          <Words variant="caption" selectable>
+            {t(`diagnosis.place.source.${place.locationSource}`, {
+              coordinates: coordinatesOf(place.location),
+            })}
+          </Words>
+        </>
+      )}
+      {movedTo && (
+        <SlideUpPanel
+          title={t('diagnosis.place.tap')}
+          onClose={() => setMovedTo(null)}
+          footer={
+            <ActionButton
+              label={t('diagnosis.place.use')}
+              disabled={movedTo === place.location}
+              busy={move.busy}
+              onPress={move.run}
+            />
+          }
+        >
+          <FailureNotice failure={move.failure} />
+          <PlotMap
+            boundary={plot.boundary}
+            points={pinAt(movedTo)}
+            height={340}
+            onPressPoint={setMovedTo}
+          />
+        </SlideUpPanel>
+      )}
+    </Panel>
+  );
+}
