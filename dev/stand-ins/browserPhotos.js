@@ -2,7 +2,8 @@ import { pickPhoto } from '@leafwall/frontend/src/services/device/pickPhoto';
 import { saveSmallJpeg } from '@leafwall/frontend/src/services/device/saveSmallJpeg';
 import { readSampleFilm } from './readSampleFilm';
 
-const shrink = (photo) => saveSmallJpeg(photo.uri);
+// Encoding is slow in a browser, and the samples are small JPEGs already.
+const shrink = async (photo) => (photo.isSample ? photo : saveSmallJpeg(photo.uri));
 
 /** Picking and resizing are the phone's own code. A browser cannot film, and has no cache to free. */
 export const createBrowserPhotos = () => ({

@@ -1,6 +1,6 @@
 import SampleViewfinder from './SampleViewfinder';
 
-const asPhoto = (uri) => ({ uri, width: 720, height: 960, focal35mm: null });
+const asPhoto = (uri) => ({ uri, width: 720, height: 960, focal35mm: null, isSample: true });
 
 /** A camera that sees the walk in `uris` and, for a single photo, `closeUpUri`. */
 export function createSampleCamera({ uris, closeUpUri = uris[0], granted = true }) {

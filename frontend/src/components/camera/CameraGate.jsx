@@ -17,7 +17,7 @@ export default function CameraGate({ reason, children }) {
       title={t('scans.camera.deniedTitle')}
       message={reason}
       action={{
-        label: t('scans.camera.openSettings'),
+        label: t('common.openSettings'),
         icon: 'settings-outline',
         onPress: () => Linking.openSettings(),
       }}

@@ -55,7 +55,9 @@ export default function Viewfinder({
         onMountError={() => onFailure?.(new Refusal('scans.cameraUnavailable'))}
         style={StyleSheet.absoluteFill}
       />
-      {lineUpWith && <Image aria-hidden source={{ uri: lineUpWith.uri }} style={styles.faint} />}
+      {lineUpWith?.uri && (
+        <Image aria-hidden source={{ uri: lineUpWith.uri }} style={styles.faint} />
+      )}
     </View>
   );
 }

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import FailureNotice from '../../components/FailureNotice';
+import PlaceNotice from '../../components/map/PlaceNotice';
+import NoticeBox from '../../components/NoticeBox';
+import Panel from '../../components/Panel';
+import ScrollPage from '../../components/ScrollPage';
+import StageTrail from '../../components/StageTrail';
+import { useSyncState } from '../../hooks/useSyncState';
+import { useUpload } from '../../hooks/useUpload';
+import NewScanButton from './NewScanButton';
+import { stageOf, STAGES } from './scanState';
+import UploadProgress from './UploadProgress';
+
+function waitOf(scan, upload, online) {
+  if (scan.status === 'processing') return 'server';
+  if (!upload) return 'otherPhone';
+  return online ? 'upload' : 'connection';
+}
+
+/** A scan on its way: being uploaded, or being measured by the server. */
+export default function PendingScan({ scan, plot, children }) {
+  const { t } = useTranslation();
+  const { online } = useSyncState();
+  const upload = useUpload(scan.id);
+  const uploading = scan.status === 'uploading';
+
+  return (
+    <ScrollPage>
+      <Panel
+        icon={uploading ? 'cloud-upload-outline' : 'cube-outline'}
+        title={t(`terms.scanStatus.${scan.status}`)}
+      >
+        {uploading && upload && <UploadProgress upload={upload} />}
+        <StageTrail
+          stages={STAGES.map((stage) => t(`scans.stage.${stage}`))}
+          reached={STAGES.indexOf(stageOf(scan))}
+          waiting={!online || Boolean(upload?.failure)}
+        />
+      </Panel>
+      {online && upload?.failure ? (
+        <FailureNotice
+          failure={upload.failure}
+          action={{ label: t('common.retry'), onPress: upload.retry }}
+        />
+      ) : (
+        <NoticeBox message={t(`scans.waiting.${waitOf(scan, upload, online)}`)} />
+      )}
+      <PlaceNotice place={scan} plot={plot} />
+      <NewScanButton kind="tinted" label={t('scans.result.scanAnother')} />
+      {children}
+    </ScrollPage>
+  );
+}

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import BusyState from '../../components/BusyState';
+import CameraGate from '../../components/camera/CameraGate';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useMarkerSide } from '../../hooks/useMarkerSide';
+import { usePlot } from '../../hooks/usePlot';
+import { useWalk } from '../../hooks/useWalk';
+import WalkCamera from './WalkCamera';
+import WalkGuide from './WalkGuide';
+
+function GuideThenCamera({ navigation }) {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const plot = usePlot();
+  const walk = useWalk(plot);
+  const marker = useMarkerSide();
+  const [walking, setWalking] = useState(false);
+
+  async function start({ markerSideMm }) {
+    await marker.remember(markerSideMm);
+    setWalking(true);
+  }
+
+  async function finish() {
+    const scanId = await walk.finish(marker.sideMm);
+    if (navigation.isFocused()) navigation.replace('ScanResult', { plotId: plot.id, scanId });
+  }
+
+  async function discard() {
+    const sure = await confirm({
+      title: t('scans.discard.title'),
+      message: t('scans.discard.message', { count: walk.photoCount }),
+      confirmLabel: t('scans.discard.action'),
+    });
+    if (!sure) return;
+    await walk.discard();
+    setWalking(false);
+  }
+
+  if (walk.loading || marker.loading) return <BusyState message={t('scans.camera.opening')} />;
+  if (walking) return <WalkCamera walk={walk} onFinish={finish} onDiscard={discard} />;
+  return <WalkGuide walk={walk} markerSideMm={marker.sideMm} onStart={start} onDiscard={discard} />;
+}
+
+export default function ScanCaptureScreen({ navigation }) {
+  const { t } = useTranslation();
+  return (
+    <CameraGate reason={t('scans.camera.reason')}>
+      <GuideThenCamera navigation={navigation} />
+    </CameraGate>
+  );
+}

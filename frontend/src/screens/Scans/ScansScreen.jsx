@@ -1,0 +1,65 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { measuredScans } from '@leafwall/core/agronomy/canopy.js';
+import ActionButton from '../../components/ActionButton';
+import AddButton from '../../components/AddButton';
+import BlankState from '../../components/BlankState';
+import BusyState from '../../components/BusyState';
+import FailureNotice from '../../components/FailureNotice';
+import FailureState from '../../components/FailureState';
+import ListPage from '../../components/ListPage';
+import { usePlot } from '../../hooks/usePlot';
+import { useRecords } from '../../hooks/useRecords';
+import { useRole } from '../../hooks/useRole';
+import { useShareMarker } from '../../hooks/useShareMarker';
+import ScanCard from './ScanCard';
+import SeasonChart from './SeasonChart';
+
+function NoScans({ canEdit, onScan }) {
+  const { t } = useTranslation();
+  const shareMarker = useShareMarker();
+  const blank = { icon: 'cube-outline', title: t('scans.list.emptyTitle') };
+
+  if (!canEdit) return <BlankState {...blank} message={t('scans.list.emptyForViewer')} />;
+  return (
+    <BlankState
+      {...blank}
+      message={t('scans.list.empty')}
+      action={{ label: t('scans.list.add'), icon: 'camera-outline', onPress: onScan }}
+    >
+      <ActionButton
+        kind="tinted"
+        label={t('scans.list.printMarker')}
+        icon="print-outline"
+        onPress={shareMarker.run}
+      />
+      <FailureNotice failure={shareMarker.failure} />
+    </BlankState>
+  );
+}
+
+export default function ScansScreen({ navigation }) {
+  const { t } = useTranslation();
+  const plot = usePlot();
+  const { canEdit } = useRole();
+  const { records, loading, failure, retry } = useRecords('scans', plot.id);
+  const scans = useMemo(() => measuredScans(records, plot), [records, plot]);
+
+  const scanRow = () => navigation.navigate('ScanCapture', { plotId: plot.id });
+  const open = (scan) => navigation.navigate('ScanResult', { plotId: plot.id, scanId: scan.id });
+
+  if (scans.length === 0 && failure) return <FailureState failure={failure} onRetry={retry} />;
+  if (scans.length === 0 && loading) return <BusyState message={t('scans.list.loading')} />;
+  return (
+    <>
+      <ListPage
+        underAddButton={canEdit}
+        data={scans}
+        renderItem={({ item }) => <ScanCard scan={item} plot={plot} onPress={() => open(item)} />}
+        ListHeaderComponent={<SeasonChart scans={scans} plot={plot} />}
+        ListEmptyComponent={<NoScans canEdit={canEdit} onScan={scanRow} />}
+      />
+      {canEdit && scans.length > 0 && <AddButton label={t('scans.list.add')} onPress={scanRow} />}
+    </>
+  );
+}

@@ -1,0 +1,12 @@
+import { SCAN_STAGES } from '@leafwall/core/records/enums.js';
+
+export const STAGES = ['uploading', ...SCAN_STAGES];
+
+/** How far an unfinished scan has got. One that is waiting for the server is at its first stage. */
+export const stageOf = ({ status, stage }) =>
+  status === 'uploading' ? 'uploading' : (stage ?? SCAN_STAGES[0]);
+
+export const failureOf = ({ error, errorValues }) => ({ reason: error, values: errorValues });
+
+/** Whether the photos themselves are the cause, so that a new walk helps more than a retry. */
+export const needsNewWalk = ({ error }) => error.startsWith('walk.');

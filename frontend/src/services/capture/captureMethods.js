@@ -1,0 +1,46 @@
+import { FRAME_GAP_SECONDS, frameTimes } from './frameTimes';
+
+/** The least time between automatic photos. A slow camera takes longer. */
+export const PHOTO_GAP_MS = 500;
+
+const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+
+async function takeOne({ viewfinder, photos, keep }) {
+  const original = await viewfinder.takePhoto();
+  if (!original) return false;
+  const small = await photos.shrink(original);
+  photos.discard(original);
+  // Shrinking drops the EXIF, so the focal length goes along separately.
+  await keep({ ...small, focal35mm: original.focal35mm, filmed: false });
+  return true;
+}
+
+async function takeSeries(capture) {
+  for (let taken = 0; taken < capture.room && capture.isWanted(); taken++) {
+    const [gotPhoto] = await Promise.all([takeOne(capture), pause(PHOTO_GAP_MS)]);
+    if (!gotPhoto) return;
+  }
+}
+
+async function takeFilm({ viewfinder, photos, keep, room, onFilmed }) {
+  const film = await viewfinder.film({ maxSeconds: Math.ceil(room * FRAME_GAP_SECONDS) });
+  onFilmed();
+  try {
+    await photos.readFilm(film, async ({ durationSeconds, frameAt }) => {
+      for (const seconds of frameTimes(durationSeconds).slice(0, room)) {
+        await keep({ ...(await frameAt(seconds)), filmed: true });
+      }
+    });
+  } finally {
+    photos.discard(film);
+  }
+}
+
+/** The ways to photograph a walk. Each hands at most `room` small photos to `keep`, in order. */
+export const CAPTURE_METHODS = { auto: takeSeries, manual: takeOne, film: takeFilm };
+
+/** Film and photos see through different crops of the lens, so one walk never mixes them. */
+export function methodsFor(walk) {
+  const methods = Object.keys(CAPTURE_METHODS);
+  return walk ? methods.filter((method) => (method === 'film') === walk.filmed) : methods;
+}
