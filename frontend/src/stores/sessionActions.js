@@ -1,5 +1,6 @@
+import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { DELETE_TIMEOUT_MS } from '../services/offline/sendWrite';
-import { selectLanguage } from './selectors';
+import { selectLanguage, selectUnsentCount } from './selectors';
 
 export function createSessionActions({ services, session, follow }) {
   const { account, callables, locale } = services;
@@ -46,6 +47,13 @@ export function createSessionActions({ services, session, follow }) {
         await finishProfile(profile);
       }),
 
+    /** What exists nowhere else, and so would be lost by signing out. */
+    async countWorkOnPhone() {
+      const { store, keys } = session.getState().data;
+      const drafts = await keys.within('drafts').count();
+      return { unsent: selectUnsentCount(store.getState()), drafts };
+    },
+
     async reloadUser() {
       const user = await account.reload();
       if (user.uid === (await account.currentUserId())) await follow(user);
@@ -54,7 +62,11 @@ export function createSessionActions({ services, session, follow }) {
 
     deleteAccount: (password) =>
       holding('signedIn', async () => {
-        await account.confirmPassword(password);
+        await account.confirmPassword(password).catch((failure) => {
+          throw failure.reason === 'auth.wrongLogin'
+            ? new Refusal('settings.wrongPassword')
+            : failure;
+        });
         await callables.call('deleteAccount', {}, { timeoutMs: DELETE_TIMEOUT_MS });
         await leave(account.remove);
       }),

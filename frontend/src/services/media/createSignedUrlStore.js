@@ -1,5 +1,8 @@
 import { Setback } from '../offline/Setback';
 
+// Every key begins with `workspaces/{workspaceId}/`.
+const addressOf = (key) => ({ workspaceId: key.split('/')[1], key });
+
 /**
  * The phone's MediaStore. The server checks the user's role and signs a short-lived address for
  * one key; the bytes go straight to storage. A `file` is `{ uri, contentType }`, and `onProgress`
@@ -8,7 +11,7 @@ import { Setback } from '../offline/Setback';
 export const createSignedUrlStore = ({ callables, files }) => ({
   async put(key, { uri, contentType }, onProgress) {
     const size = await files.sizeOf(uri);
-    const { url } = await callables.call('signUpload', { key, size, contentType });
+    const { url } = await callables.call('signUpload', { ...addressOf(key), size, contentType });
     const { status } = await files.upload(uri, url, { contentType, onProgress }).catch(() => {
       throw new Setback();
     });
@@ -17,11 +20,11 @@ export const createSignedUrlStore = ({ callables, files }) => ({
   },
 
   async getUrl(key) {
-    const { url } = await callables.call('signDownload', { key });
+    const { url } = await callables.call('signDownload', addressOf(key));
     return url;
   },
 
   async remove(key) {
-    await callables.call('removeMedia', { key });
+    await callables.call('removeMedia', addressOf(key));
   },
 });

@@ -1,4 +1,4 @@
-import isEqual from 'fast-deep-equal';
+import isEqual from 'react-fast-compare';
 import { oneAtATime } from '../../utils/oneAtATime';
 import { advanceCursor, fetchSince } from './cursor';
 import { openPages } from './pages';

@@ -6,6 +6,11 @@ const LONGEST_WAIT_MS = 60 * 1000;
 
 const toStoredFailure = ({ reason = 'common.unexpected', values = {} }) => ({ reason, values });
 
+function isAmong(chosen) {
+  const places = new Set(chosen.map(({ place }) => place));
+  return ({ place }) => places.has(place);
+}
+
 /**
  * Work that is saved on the phone first and sent later, in order. `pickNext(waiting)` chooses the
  * entries to send together. An entry leaves when `send` resolves. After a Setback it is tried
@@ -27,18 +32,19 @@ export function createQueue({ keys, delay, pickNext, send, onChange }) {
   // Storage and memory change together, so that a late update cannot bring back a removed entry.
   const inTurn = oneAtATime((edit) => edit());
 
-  const change = (places, fields) =>
+  const change = (chosen, fields) =>
     inTurn(async () => {
-      const isChosen = ({ place }) => places.includes(place);
+      const isChosen = isAmong(chosen);
       const next = entries.map((entry) => (isChosen(entry) ? { ...entry, ...fields } : entry));
       await save(next.filter(isChosen));
       publish(next);
     });
 
-  const remove = (places) =>
+  const remove = (chosen) =>
     inTurn(async () => {
-      await keys.removeAll(places);
-      publish(entries.filter(({ place }) => !places.includes(place)));
+      const isChosen = isAmong(chosen);
+      await keys.removeAll(chosen.map(({ place }) => place));
+      publish(entries.filter((entry) => !isChosen(entry)));
     });
 
   async function sendOne(entry) {
@@ -46,9 +52,9 @@ export function createQueue({ keys, delay, pickNext, send, onChange }) {
       await send(entry);
     } catch (failure) {
       if (failure instanceof Setback) throw failure;
-      return change([entry.place], { failure: toStoredFailure(failure) });
+      return change([entry], { failure: toStoredFailure(failure) });
     }
-    return remove([entry.place]);
+    return remove([entry]);
   }
 
   function noteSetback(failure) {
@@ -105,9 +111,12 @@ export function createQueue({ keys, delay, pickNext, send, onChange }) {
       drain();
     },
 
-    async retry(places) {
-      await change(places, { failure: null });
-      await sendNow();
+    async retry(chosen) {
+      await change(
+        chosen.filter(({ failure }) => failure),
+        { failure: null },
+      );
+      sendNow();
     },
   };
 }

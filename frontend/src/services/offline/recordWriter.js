@@ -1,16 +1,14 @@
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { profileSchema } from '@leafwall/core/records/schemas/profile.js';
 import { WRITABLE } from '@leafwall/core/records/writable.js';
-import isEqual from 'fast-deep-equal';
 import { selectProfile } from '../../stores/selectors';
 import { visibleRecords } from '../../stores/visibleRecords';
+import { changedFields } from '../../utils/changedFields';
 
 const validate = (schema, fields) => schema.validateSync(fields, { stripUnknown: true });
 
-const differences = (before, after, names = Object.keys(after)) =>
-  Object.fromEntries(
-    names.filter((name) => !isEqual(before[name], after[name])).map((name) => [name, after[name]]),
-  );
+const validChanges = (schema, record, entered) =>
+  changedFields(record, validate(schema, { ...record, ...entered }));
 
 function cannotSave() {
   throw new Refusal('sync.cannotSave');
@@ -61,12 +59,10 @@ export function createRecordWriter({ services, userId, store, writes, mediaFiles
       return created.map(({ id }) => id);
     },
 
-    async update(address, entered, opened) {
+    async update(address, entered) {
       const record = find(address);
       if (!record) throw new Refusal('sync.deleted');
-      const { schema, editable } = WRITABLE[address.collection];
-      const edited = validate(schema, { ...record, ...differences(opened ?? record, entered) });
-      const fields = differences(record, edited, editable);
+      const fields = validChanges(WRITABLE[address.collection].schema, record, entered);
       if (Object.keys(fields).length > 0)
         await enqueue([toWrite('update', address, record, fields)]);
     },
@@ -78,7 +74,7 @@ export function createRecordWriter({ services, userId, store, writes, mediaFiles
 
     async updateProfile(entered) {
       const profile = selectProfile(store.getState());
-      const fields = differences(profile, validate(profileSchema, { ...profile, ...entered }));
+      const fields = validChanges(profileSchema, profile, entered);
       if (Object.keys(fields).length > 0) await enqueue([{ kind: 'profile', fields }]);
     },
   };

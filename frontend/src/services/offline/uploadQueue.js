@@ -31,10 +31,10 @@ export function createUploadQueue({ services, keys, store, confirmUser, mediaFil
   }
 
   async function send(upload) {
-    const { id, place, workspaceId, files, finish } = upload;
+    const { id, workspaceId, files, finish } = upload;
     for (let index = upload.sent; index < files.length; index += 1) {
       await sendFile(upload, index);
-      await queue.change([place], { sent: index + 1 });
+      await queue.change([upload], { sent: index + 1 });
       if (!isQueued(id)) return;
     }
     await confirmUser();
@@ -43,7 +43,7 @@ export function createUploadQueue({ services, keys, store, confirmUser, mediaFil
   }
 
   async function discard(uploads) {
-    await queue.remove(uploads.map(({ place }) => place));
+    await queue.remove(uploads);
     await Promise.all(uploads.map(mediaFiles.release));
   }
 
@@ -67,11 +67,8 @@ export function createUploadQueue({ services, keys, store, confirmUser, mediaFil
       const turnedDown = uploads.filter(
         ({ failure, sent, files }) => failure && sent === files.length,
       );
-      await queue.change(
-        turnedDown.map(({ place }) => place),
-        { sent: 0 },
-      );
-      await queue.retry(uploads.map(({ place }) => place));
+      await queue.change(turnedDown, { sent: 0 });
+      await queue.retry(uploads);
     },
   };
 }

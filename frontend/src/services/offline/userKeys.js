@@ -27,6 +27,7 @@ function keySpace(storage, prefix, isParentOpen = () => true) {
     read: async (name) => JSON.parse(await storage.getItem(prefix + name)),
     write: (name, value) => writeAll([[name, value]]),
     remove: (name) => removeAll([name]),
+    count: async () => (await listKeys()).length,
 
     /** Every value, in no particular order. */
     async readAll() {

@@ -12,9 +12,9 @@ function pickNext(waiting) {
   return firstOther === -1 ? front : front.slice(0, Math.max(1, firstOther));
 }
 
-export function createWriteQueue({ services, keys, store, confirmUser, ...partners }) {
+export function createWriteQueue({ services, keys, store, confirmUser, mediaFiles, ...partners }) {
   const sendWrite = createWriteSender({ services, ...partners });
-  return createQueue({
+  const queue = createQueue({
     keys,
     delay: services.delay,
     pickNext,
@@ -24,4 +24,11 @@ export function createWriteQueue({ services, keys, store, confirmUser, ...partne
     },
     onChange: (writes, writeSetback) => store.setState({ writes, writeSetback }),
   });
+
+  async function discard(writes) {
+    await queue.remove(writes);
+    await Promise.all(writes.filter(({ upload }) => upload).map(mediaFiles.release));
+  }
+
+  return { ...queue, discard };
 }

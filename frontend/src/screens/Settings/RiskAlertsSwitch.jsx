@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { Linking, StyleSheet, Switch, View } from 'react-native';
+import FailureNotice from '../../components/FailureNotice';
+import LinkRow from '../../components/LinkRow';
+import NoticeBox from '../../components/NoticeBox';
+import { palette } from '../../constants/colors';
+import { useAction } from '../../hooks/useAction';
+import { useNotificationAccess } from '../../hooks/useNotificationAccess';
+import { useProfile } from '../../hooks/useProfile';
+
+export default function RiskAlertsSwitch() {
+  const { t } = useTranslation();
+  const { profile, updateProfile } = useProfile();
+  const { access, ask } = useNotificationAccess();
+  const { riskAlerts } = profile;
+
+  const toggle = useAction(async () => {
+    await updateProfile({ riskAlerts: !riskAlerts });
+    if (!riskAlerts && access === 'undetermined') await ask();
+  });
+
+  const remedy = {
+    undetermined: { label: t('settings.allowNotifications'), onPress: ask },
+    denied: { label: t('common.openSettings'), onPress: () => Linking.openSettings() },
+  }[access];
+
+  return (
+    <>
+      <LinkRow
+        role="switch"
+        aria-checked={riskAlerts}
+        icon="notifications-outline"
+        title={t('settings.riskAlerts')}
+        subtitle={t('settings.riskAlertsHint')}
+        onPress={toggle.run}
+        trailing={
+          // The whole row is the control, and the switch only shows its state.
+          <View aria-hidden style={styles.inert}>
+            <Switch
+              value={riskAlerts}
+              trackColor={{ false: palette.outline, true: palette.action }}
+              ios_backgroundColor={palette.outline}
+              thumbColor={palette.surface}
+            />
+          </View>
+        }
+      />
+      <FailureNotice failure={toggle.failure} />
+      {riskAlerts && remedy && (
+        <NoticeBox
+          tone="caution"
+          icon="notifications-off-outline"
+          message={t('settings.notificationsOff')}
+          action={remedy}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  inert: { pointerEvents: 'none' },
+});

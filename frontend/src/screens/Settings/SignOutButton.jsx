@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import ActionButton from '../../components/ActionButton';
+import FailureNotice from '../../components/FailureNotice';
+import { useAction } from '../../hooks/useAction';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useSession } from '../../hooks/useSession';
+
+export default function SignOutButton() {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const { countWorkOnPhone, signOut } = useSession();
+
+  const { run, busy, failure } = useAction(async () => {
+    const { unsent, drafts } = await countWorkOnPhone();
+    const losses = [
+      unsent > 0 && t('settings.losesUnsent', { count: unsent }),
+      drafts > 0 && t('settings.losesDrafts', { count: drafts }),
+    ].filter(Boolean);
+    const confirmed = await confirm({
+      title: t('settings.signOutTitle'),
+      message: [...losses, t('settings.signOutMessage')].join(' '),
+      confirmLabel: losses.length > 0 ? t('settings.signOutAnyway') : t('settings.signOut'),
+    });
+    if (confirmed) await signOut();
+  });
+
+  return (
+    <>
+      <FailureNotice failure={failure} />
+      <ActionButton
+        kind="tinted"
+        icon="log-out-outline"
+        label={t('settings.signOut')}
+        busy={busy}
+        onPress={run}
+      />
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import CardActions from '../../components/CardActions';
+import FactRow from '../../components/FactRow';
+import FailureNotice from '../../components/FailureNotice';
+import IconDisc from '../../components/IconDisc';
+import MeterBar from '../../components/MeterBar';
+import Panel from '../../components/Panel';
+import Words from '../../components/Words';
+import { space } from '../../constants/metrics';
+import { useFormat } from '../../hooks/useFormat';
+import { enteredFacts } from './enteredFacts';
+
+export default function UnsentCard({ entry, onDiscard }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { kind, collection = 'profile', plotName, queuedAt, fields, failure } = entry;
+  const title = t(`sync.work.${kind}`, { what: t(`sync.record.${collection}`) });
+
+  return (
+    <Panel>
+      <View style={styles.top}>
+        <IconDisc
+          icon={failure ? 'close' : 'cloud-upload-outline'}
+          tone={failure ? 'danger' : 'info'}
+        />
+        <View style={styles.words}>
+          <Words variant="heading">{title}</Words>
+          <Words variant="caption">
+            {[plotName, format.dateTime(queuedAt)].filter(Boolean).join(' · ')}
+          </Words>
+        </View>
+      </View>
+      {kind === 'upload' && (
+        <MeterBar
+          share={entry.sent / entry.files.length}
+          text={`${entry.sent}/${entry.files.length}`}
+          label={title}
+        />
+      )}
+      {failure && (
+        <>
+          <FailureNotice failure={failure} />
+          {enteredFacts(fields, { t, format }).map((fact, index) => (
+            <FactRow key={index} {...fact} />
+          ))}
+          {fields.notes && <Words selectable>{fields.notes}</Words>}
+          <CardActions
+            subject={title}
+            actions={[{ label: t('forms.discard'), destroys: true, onPress: onDiscard }]}
+          />
+        </>
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+});

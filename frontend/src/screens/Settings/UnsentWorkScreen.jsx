@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import ActionButton from '../../components/ActionButton';
+import BlankState from '../../components/BlankState';
+import FailureNotice from '../../components/FailureNotice';
+import ListPage from '../../components/ListPage';
+import NoticeBox from '../../components/NoticeBox';
+import { useAction } from '../../hooks/useAction';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useSyncState } from '../../hooks/useSyncState';
+import { useUnsentWork } from '../../hooks/useUnsentWork';
+import UnsentCard from './UnsentCard';
+
+export default function UnsentWorkScreen() {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const { online } = useSyncState();
+  const { refused, waiting, setback, retryAll, discard } = useUnsentWork();
+  const retry = useAction(retryAll);
+
+  const askAndDiscard = useAction(async (entries) => {
+    const confirmed = await confirm({
+      title: t('sync.discardTitle', { count: entries.length }),
+      message: t('sync.discardMessage'),
+      confirmLabel: t('forms.discard'),
+    });
+    if (confirmed) await discard(entries);
+  });
+
+  if (refused.length + waiting.length === 0) {
+    return (
+      <BlankState
+        icon="cloud-done-outline"
+        title={t('sync.allSentTitle')}
+        message={t('sync.allSent')}
+      />
+    );
+  }
+  return (
+    <ListPage
+      data={[...refused, ...waiting]}
+      keyExtractor={({ kind, opId }) => `${kind}/${opId}`}
+      renderItem={({ item }) => (
+        <UnsentCard entry={item} onDiscard={() => askAndDiscard.run([item])} />
+      )}
+      ListHeaderComponent={
+        <>
+          {!online && waiting.length > 0 && (
+            <NoticeBox tone="caution" icon="cloud-offline-outline" message={t('sync.safeHere')} />
+          )}
+          <FailureNotice failure={retry.failure ?? askAndDiscard.failure ?? setback} />
+          {(refused.length > 0 || setback) && (
+            <ActionButton icon="refresh-outline" label={t('sync.sendAgain')} onPress={retry.run} />
+          )}
+          {refused.length > 1 && (
+            <ActionButton
+              kind="destroy"
+              label={t('sync.discardRefused')}
+              onPress={() => askAndDiscard.run(refused)}
+            />
+          )}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import { Refusal } from '@leafwall/core/records/Refusal.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import CardActions from '../../components/CardActions';
+import FailureNotice from '../../components/FailureNotice';
+import NoticeBox from '../../components/NoticeBox';
+import Panel from '../../components/Panel';
+import Words from '../../components/Words';
+import { useAction } from '../../hooks/useAction';
+import { useSession } from '../../hooks/useSession';
+
+export default function VerifyEmailPanel() {
+  const { t } = useTranslation();
+  const { user, sendVerification, reloadUser } = useSession();
+  const [resent, setResent] = useState(false);
+  const { run, busy, failure } = useAction((step) => step());
+
+  async function resend() {
+    await sendVerification();
+    setResent(true);
+  }
+
+  async function check() {
+    const { emailVerified } = await reloadUser();
+    if (!emailVerified) throw new Refusal('settings.notVerified');
+  }
+
+  const actions = [
+    { label: t('settings.resend'), onPress: () => run(resend) },
+    { label: t('settings.checkVerified'), onPress: () => run(check) },
+  ];
+  return (
+    <Panel icon="mail-unread-outline" title={t('settings.verifyTitle')}>
+      <Words>{t('settings.verify')}</Words>
+      {resent && !failure && <NoticeBox tone="good" message={t('settings.resent')} />}
+      <FailureNotice failure={failure} />
+      <CardActions subject={user.email} actions={actions} disabled={busy} />
+    </Panel>
+  );
+}

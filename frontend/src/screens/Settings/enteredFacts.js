@@ -1,0 +1,68 @@
+import { productText } from '@leafwall/core/units/product.js';
+
+const COORDINATE_DIGITS = 5;
+
+/** For each field that a user types or chooses, in the order shown: its label's key and its text. */
+function shownFields(fields, { t, format }) {
+  const term = (group) => (value) => t(`terms.${group}.${value}`);
+  const measure = (quantity) => (value) => format.measure(quantity, value);
+  const dose = (value) => productText(format, value, fields.unit ?? fields.productUnit, 'perArea');
+  const labelled = (keyOf, texts) =>
+    Object.entries(texts).map(([field, textOf]) => ({ field, labelKey: keyOf(field), textOf }));
+
+  return [
+    ...labelled((field) => `sync.field.${field}`, {
+      name: String,
+      displayName: String,
+      crop: term('crop'),
+      species: term('species'),
+      variety: String,
+      plantingYear: String,
+      rowSpacingM: measure('length'),
+      plantSpacingM: measure('length'),
+      rowOrientation: term('rowOrientation'),
+      growthStage: term('growthStage'),
+      areaHa: measure('area'),
+      type: term('operationType'),
+      status: (status) => t([`terms.operationStatus.${status}`, `terms.scanStatus.${status}`]),
+      plannedFor: format.day,
+      doneOn: format.day,
+      organ: term('organ'),
+      ownDiagnosis: String,
+      location: ({ coordinates: [lng, lat] }) =>
+        `${lat.toFixed(COORDINATE_DIGITS)}, ${lng.toFixed(COORDINATE_DIGITS)}`,
+      productName: String,
+      disease: String,
+      sprayerType: term('sprayer'),
+      trvM3Ha: measure('trv'),
+    }),
+    ...labelled((field) => `operations.field.${field}`, {
+      authorisationNumber: String,
+      labelDosePerHa: dose,
+      dosePerHa: dose,
+      reentryHours: (count) => t('operations.hours', { count }),
+      preHarvestDays: (count) => t('operations.days', { count }),
+      target: String,
+      waterLHa: measure('waterRate'),
+      tankL: measure('water'),
+      treatedAreaHa: measure('area'),
+      startTime: String,
+      endTime: String,
+      bbchStage: String,
+      eppoCode: String,
+      operator: String,
+    }),
+  ];
+}
+
+/** What a refused write held, as `{ name, value }` rows, so that it can be entered again. */
+export function enteredFacts(fields, wording) {
+  const own = shownFields(fields, wording)
+    .filter(({ field }) => (fields[field] ?? null) !== null)
+    .map(({ field, labelKey, textOf }) => ({
+      name: wording.t(labelKey),
+      value: textOf(fields[field]),
+    }));
+  const ofProducts = (fields.products ?? []).flatMap((product) => enteredFacts(product, wording));
+  return [...own, ...ofProducts];
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import ActionButton from '../../components/ActionButton';
+import FailureNotice from '../../components/FailureNotice';
+import SlideUpPanel from '../../components/SlideUpPanel';
+import Words from '../../components/Words';
+import { useAction } from '../../hooks/useAction';
+import { useCallable } from '../../hooks/useCallable';
+import { useDeletionPreview } from '../../hooks/useDeletionPreview';
+import { DELETE_TIMEOUT_MS } from '../../services/offline/sendWrite';
+import DeletionPreview from './DeletionPreview';
+
+export default function DeleteWorkspacePanel({ workspace, onClose }) {
+  const { t } = useTranslation();
+  const call = useCallable();
+  const preview = useDeletionPreview('workspace', workspace.id);
+  const { run, busy, failure } = useAction(() =>
+    call('deleteWorkspace', { workspaceId: workspace.id }, { timeoutMs: DELETE_TIMEOUT_MS }),
+  );
+
+  return (
+    <SlideUpPanel
+      title={t('sharing.deleteTitle', { name: workspace.name })}
+      onClose={onClose}
+      footer={
+        <>
+          <FailureNotice failure={failure} />
+          <ActionButton
+            kind="destroy"
+            icon="trash-outline"
+            label={t('sharing.deleteWorkspace')}
+            disabled={!preview.value}
+            busy={busy}
+            onPress={run}
+          />
+        </>
+      }
+    >
+      <Words>{t('sharing.deleteMessage')}</Words>
+      <DeletionPreview preview={preview} workspaces={[workspace]} onLeave={onClose} />
+    </SlideUpPanel>
+  );
+}

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import ActionButton from '../../components/ActionButton';
+import BusyState from '../../components/BusyState';
+import FactRow from '../../components/FactRow';
+import FailureNotice from '../../components/FailureNotice';
+import NoticeBox from '../../components/NoticeBox';
+import Panel from '../../components/Panel';
+import { useFormat } from '../../hooks/useFormat';
+import { useWorkspace } from '../../hooks/useWorkspace';
+
+const COUNTED = ['plots', 'scans', 'observations', 'operations', 'sprays', 'members'];
+
+/** Counts what deleting `workspaces` erases, and offers to export each of them first. */
+export default function DeletionPreview({ preview, workspaces, onLeave }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { switchTo } = useWorkspace();
+  const { value: counts, failure, retry } = preview;
+
+  function openExport(workspaceId) {
+    switchTo(workspaceId);
+    onLeave();
+    navigation.navigate('Export');
+  }
+
+  if (failure) {
+    return (
+      <FailureNotice failure={failure} action={{ label: t('common.retry'), onPress: retry }} />
+    );
+  }
+  if (!counts) return <BusyState message={t('sharing.counting')} />;
+  return (
+    <>
+      <Panel>
+        {COUNTED.map((name) => (
+          <FactRow
+            key={name}
+            name={t(`sharing.count.${name}`)}
+            value={format.number(counts[name])}
+          />
+        ))}
+      </Panel>
+      {counts.sprays > 0 && <NoticeBox tone="caution" message={t('sharing.keepSprays')} />}
+      {counts.plots > 0 &&
+        workspaces.map(({ id, name }) => (
+          <ActionButton
+            key={id}
+            kind="tinted"
+            icon="share-outline"
+            label={t('sharing.exportFirst', { name })}
+            onPress={() => openExport(id)}
+          />
+        ))}
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import NoticeBox from '../../components/NoticeBox';
+import { useRecords } from '../../hooks/useRecords';
+
+const NAMES_AT_FIRST = 8;
+const NAMES_PER_PRESS = 100;
+
+/** Access is to a whole workspace, so the owner sees what an invitation opens before sending it. */
+export default function ExposedPlots() {
+  const { t } = useTranslation();
+  const { records: plots } = useRecords('plots');
+  const [shownCount, setShownCount] = useState(NAMES_AT_FIRST);
+
+  if (plots.length === 0) return <NoticeBox icon="eye-outline" message={t('sharing.willSeeAll')} />;
+
+  const hasMore = plots.length > shownCount;
+  const shown = plots
+    .map(({ name }) => name)
+    .sort()
+    .slice(0, shownCount);
+  const showMore = () => setShownCount(shownCount + NAMES_PER_PRESS);
+  return (
+    <NoticeBox
+      tone="caution"
+      icon="eye-outline"
+      message={t('sharing.willSee', {
+        count: plots.length,
+        names: shown.join(', ') + (hasMore ? '…' : ''),
+      })}
+      action={hasMore && { label: t('sharing.morePlots'), onPress: showMore }}
+    />
+  );
+}

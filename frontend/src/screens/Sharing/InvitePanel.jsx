@@ -1,0 +1,48 @@
+import { INVITABLE_ROLES } from '@leafwall/core/records/roles.js';
+import { choiceOf, email } from '@leafwall/core/records/schemas/fields.js';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+import ChoiceField from '../../components/forms/ChoiceField';
+import EmailField from '../../components/forms/EmailField';
+import Form from '../../components/forms/Form';
+import LeaveGuard from '../../components/forms/LeaveGuard';
+import SubmitButton from '../../components/forms/SubmitButton';
+import NoticeBox from '../../components/NoticeBox';
+import Panel from '../../components/Panel';
+import { useCallable } from '../../hooks/useCallable';
+import ExposedPlots from './ExposedPlots';
+
+const invitationSchema = object({ email: email(), role: choiceOf(INVITABLE_ROLES) });
+
+export default function InvitePanel() {
+  const { t } = useTranslation();
+  const call = useCallable();
+
+  async function invite(invitation, { resetForm }) {
+    await call('inviteMember', invitation);
+    resetForm({ status: { invited: invitation.email } });
+  }
+
+  return (
+    <Form schema={invitationSchema} initialValues={{ email: '', role: 'viewer' }} onSubmit={invite}>
+      {({ values, status }) => (
+        <Panel icon="person-add-outline" title={t('sharing.inviteTitle')}>
+          <LeaveGuard />
+          <EmailField hint={t('sharing.emailHint')} autoComplete="off" />
+          <ChoiceField
+            name="role"
+            label={t('sharing.role')}
+            hint={t(`sharing.roleHint.${values.role}`)}
+            options={INVITABLE_ROLES}
+            labelOf={(role) => t(`terms.role.${role}`)}
+          />
+          <ExposedPlots />
+          {status?.invited && (
+            <NoticeBox tone="good" message={t('sharing.invited', { email: status.invited })} />
+          )}
+          <SubmitButton icon="person-add-outline" label={t('sharing.invite')} />
+        </Panel>
+      )}
+    </Form>
+  );
+}

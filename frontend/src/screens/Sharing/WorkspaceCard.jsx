@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import CardActions from '../../components/CardActions';
+import FailureNotice from '../../components/FailureNotice';
+import Icon from '../../components/Icon';
+import LinkRow from '../../components/LinkRow';
+import Panel from '../../components/Panel';
+import { palette } from '../../constants/colors';
+import { useAction } from '../../hooks/useAction';
+import { useCallable } from '../../hooks/useCallable';
+import { useConfirm } from '../../hooks/useConfirm';
+import DeleteWorkspacePanel from './DeleteWorkspacePanel';
+import WorkspaceNamePanel from './WorkspaceNamePanel';
+
+export default function WorkspaceCard({ workspace, isCurrent, onChoose }) {
+  const { t } = useTranslation();
+  const call = useCallable();
+  const confirm = useConfirm();
+  const [panel, setPanel] = useState(null);
+  const { id: workspaceId, name, role } = workspace;
+
+  const leave = useAction(async () => {
+    const confirmed = await confirm({
+      title: t('sharing.leaveTitle', { name }),
+      message: t('sharing.leaveMessage'),
+      confirmLabel: t('sharing.leave'),
+    });
+    if (confirmed) await call('leaveWorkspace', { workspaceId });
+  });
+
+  const ownerActions = [
+    { label: t('sharing.rename'), onPress: () => setPanel('rename') },
+    { label: t('common.delete'), destroys: true, onPress: () => setPanel('delete') },
+  ];
+  const guestActions = [{ label: t('sharing.leave'), destroys: true, onPress: leave.run }];
+
+  return (
+    <Panel>
+      <LinkRow
+        role="radio"
+        aria-checked={isCurrent}
+        icon={role === 'owner' ? 'home-outline' : 'people-outline'}
+        title={name}
+        subtitle={t(`terms.role.${role}`)}
+        onPress={onChoose}
+        trailing={
+          <Icon
+            name={isCurrent ? 'checkmark-circle' : 'ellipse-outline'}
+            size={24}
+            color={isCurrent ? palette.action : palette.outline}
+          />
+        }
+      />
+      <FailureNotice failure={leave.failure} />
+      {isCurrent && (
+        <CardActions
+          subject={name}
+          actions={role === 'owner' ? ownerActions : guestActions}
+          disabled={leave.busy}
+        />
+      )}
+      {panel === 'rename' && (
+        <WorkspaceNamePanel
+          name={name}
+          title={t('sharing.renameTitle')}
+          submit={{ label: t('common.save') }}
+          onSubmit={(values) => call('renameWorkspace', { workspaceId, ...values })}
+          onClose={() => setPanel(null)}
+        />
+      )}
+      {panel === 'delete' && (
+        <DeleteWorkspacePanel workspace={workspace} onClose={() => setPanel(null)} />
+      )}
+    </Panel>
+  );
+}
