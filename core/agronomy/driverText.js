@@ -1,18 +1,25 @@
+import { fromMetric } from '../units/quantities.js';
+
 /** Below this, rain would read "0.00 in". */
 const TRACE_RAIN_MM = 0.13;
 
 /** Any rain counts, so a trace gets the digits that it needs to show. */
-export function rainText(rainMm, format) {
-  const isTrace = format.units === 'us' && rainMm > 0 && rainMm < TRACE_RAIN_MM;
-  return format.measure('rain', rainMm, isTrace ? 3 : undefined);
-}
+export const rainDigits = (rainMm, { units }) =>
+  units === 'us' && rainMm > 0 && rainMm < TRACE_RAIN_MM ? 3 : undefined;
+
+export const rainText = (rainMm, format) =>
+  format.measure('rain', rainMm, rainDigits(rainMm, format));
+
+// A limit shows a decimal only where it has one: 8 °C, but 46.4 °F.
+const limitText = (tempC, format) =>
+  `${format.number(fromMetric('temperature', tempC, format.units), 1, 0)} ${format.unit('temperature')}`;
 
 const WRITERS = {
   hours: (value, format) => format.number(value, 1, 0),
   points: (value, format) => format.number(value),
   tempC: (value, format) => format.measure('temperature', value, 1),
-  minC: (value, format) => format.measure('temperature', value),
-  maxC: (value, format) => format.measure('temperature', value),
+  minC: limitText,
+  maxC: limitText,
   deltaC: (value, format) => format.measure('temperatureGap', value),
   rhPct: (value, format) => format.measure('percent', value),
   minPct: (value, format) => format.measure('percent', value),

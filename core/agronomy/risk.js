@@ -14,6 +14,14 @@ export function riskLevel(index) {
 export const riskBasis = (plot) =>
   [plot.crop, plot.species, plot.growthStage, forecastPlace(plot)].join(' ');
 
+export const unknownRisk = (day) => ({ day, index: null, drivers: [{ code: 'noData' }] });
+
+/** A model's risk on each of `days`, unknown where it has none. Out of season it has no days. */
+export function riskOnDays(model, days) {
+  if (model.outOfSeason) return [];
+  return days.map((day) => model.days.find((risk) => risk.day === day) ?? unknownRisk(day));
+}
+
 /** The highest `{ model, day, index }` on any of `days`, the earliest on a tie; or null. */
 export function highestRisk(models, days) {
   const known = models.flatMap((model) =>

@@ -1,6 +1,6 @@
 import { meanOf, readingsOf } from '@leafwall/core/agronomy/forecast.js';
-import { HIGH_RISK, MAX_RISK } from '@leafwall/core/agronomy/risk.js';
-import { missingHours, unknownRisk } from './missingHours.js';
+import { HIGH_RISK, MAX_RISK, unknownRisk } from '@leafwall/core/agronomy/risk.js';
+import { missingHours } from './missingHours.js';
 import { riskIndex } from './riskIndex.js';
 
 const HARSH_DAY_MOST_RISK = 30;

@@ -2,8 +2,6 @@ import { hasReadings } from '@leafwall/core/agronomy/forecast.js';
 
 const MOST_MISSING_SHARE = 0.25;
 
-export const unknownRisk = (day) => ({ day, index: null, drivers: [{ code: 'noData' }] });
-
 /** Whether a day lacks `tooMany` hours to be given an index, and the `drivers` that say so. */
 export function missingHours(hours, readingNames) {
   const missing = hours.filter((hour) => !hasReadings(hour, readingNames)).length;

@@ -1,6 +1,6 @@
 import { PAST_DAYS } from '@leafwall/core/agronomy/forecast.js';
-import { HIGH_RISK, MAX_RISK } from '@leafwall/core/agronomy/risk.js';
-import { missingHours, unknownRisk } from './missingHours.js';
+import { HIGH_RISK, MAX_RISK, unknownRisk } from '@leafwall/core/agronomy/risk.js';
+import { missingHours } from './missingHours.js';
 
 const MILD = { minC: 21, maxC: 30 };
 const MILD_HOURS_NEEDED = 6;

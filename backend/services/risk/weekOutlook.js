@@ -1,15 +1,15 @@
 import { shownDays } from '@leafwall/core/agronomy/forecast.js';
-import { highestRisk, riskBasis } from '@leafwall/core/agronomy/risk.js';
+import { highestRisk, riskBasis, riskOnDays } from '@leafwall/core/agronomy/risk.js';
 import { instantOf } from '@leafwall/core/time/days.js';
 import { alertDays } from './alertDays.js';
 import { assessRisk } from './assessRisk.js';
-import { unknownRisk } from './missingHours.js';
 
 const withinWeek = (model, week, now) => ({
   ...model,
-  days: model.outOfSeason
-    ? []
-    : week.map(({ day }) => model.days.find((risk) => risk.day === day) ?? unknownRisk(day)),
+  days: riskOnDays(
+    model,
+    week.map(({ day }) => day),
+  ),
   infections: model.infections.filter(
     ({ metAt, endsAt }) => endsAt > now && metAt < week.at(-1).endsAt,
   ),

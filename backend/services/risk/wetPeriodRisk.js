@@ -1,7 +1,7 @@
 import { meanOf, totalOf } from '@leafwall/core/agronomy/forecast.js';
-import { HIGH_RISK } from '@leafwall/core/agronomy/risk.js';
+import { HIGH_RISK, unknownRisk } from '@leafwall/core/agronomy/risk.js';
 import { addHours } from '@leafwall/core/time/days.js';
-import { missingHours, unknownRisk } from './missingHours.js';
+import { missingHours } from './missingHours.js';
 import { ROUNDING_ERROR } from './riskIndex.js';
 import { wetSpells } from './wetSpells.js';
 

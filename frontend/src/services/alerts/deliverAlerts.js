@@ -1,5 +1,6 @@
 import { createFormat } from '@leafwall/core/units/createFormat.js';
 import { createTranslator } from '../../i18n/createTranslator';
+import { oneAtATime } from '../../utils/oneAtATime';
 import { userKeys } from '../offline/userKeys';
 import { riskNotifications } from './riskNotifications';
 import { scanNotifications } from './scanNotifications';
@@ -36,7 +37,7 @@ async function deliver({ services, userId, language, riskAlerts = true }, alerts
 }
 
 // The listener and the background task can both be at work, and must not show one alert twice.
-let lastDelivery = Promise.resolve();
+const deliverInTurn = oneAtATime(deliver);
 
 /**
  * Makes the phone's notifications match the user's alerts: shows what is due, schedules the coming
@@ -44,7 +45,5 @@ let lastDelivery = Promise.resolve();
  */
 export async function deliverAlerts({ alerts, ...recipient }) {
   const current = alerts ?? (await recipient.services.records.fetchAlerts(recipient.userId));
-  const run = () => deliver(recipient, current);
-  lastDelivery = lastDelivery.then(run, run);
-  return lastDelivery;
+  await deliverInTurn(recipient, current);
 }

@@ -1,0 +1,94 @@
+import { HOUR_MS } from '@leafwall/core/time/hours.js';
+import { parse } from 'csv-parse/sync';
+import { isPlausible, READING_RANGES } from './readings.js';
+import { readStationTime } from './readStationTime.js';
+
+const READINGS = ['tempC', 'rhPct', 'rainMm', 'windMs', 'leafWetMin'];
+const COLUMNS = ['time', ...READINGS];
+const OPTIONAL_COLUMNS = ['windMs', 'leafWetMin'];
+const BLANK = /^(|-+|n\/?a|#n\/a|nan|null|none)$/i;
+// No reading reaches 1,000, so a comma can only be a decimal mark.
+const DECIMAL = /^[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?$/i;
+/** A longer series has a mistyped year in it. */
+const MOST_YEARS = 50;
+
+const letters = (heading) => heading.toLowerCase().replace(/[^a-z\d]/g, '');
+
+function columnsOf(headings, notes) {
+  const names = headings.map((heading) =>
+    COLUMNS.find((name) => letters(name) === letters(heading)),
+  );
+  for (const name of COLUMNS) {
+    const count = names.filter((other) => other === name).length;
+    if (count > 1) throw new Error(`The header has ${count} columns named ${name}.`);
+    if (count === 0 && !OPTIONAL_COLUMNS.includes(name)) {
+      throw new Error(`The header has no ${name} column. It should read ${COLUMNS}.`);
+    }
+  }
+  if (!names.includes('leafWetMin')) notes.push('With no leafWetMin column, wetness is estimated.');
+  return names;
+}
+
+function rowsOf(text, notes) {
+  const lines = text.split(/\r\n?|\n/);
+  const headerAt = lines.findIndex((line) => /tempc|rhpct/.test(letters(line)));
+  if (headerAt === -1) throw new Error(`The file has no header. It should read ${COLUMNS}.`);
+  // Title lines are blanked and not cut, so that messages give true line numbers.
+  return parse(lines.fill('', 0, headerAt).join('\n'), {
+    delimiter: lines[headerAt].match(/[;\t|]/)?.[0] ?? ',',
+    columns: (headings) => columnsOf(headings, notes),
+    trim: true,
+    skip_empty_lines: true,
+    skip_records_with_empty_values: true,
+    relax_column_count_less: true,
+    on_record: (record, { lines: line }) => ({ line, ...record }),
+  });
+}
+
+function readingOf(row, name) {
+  const text = (row[name] ?? '').trim().replace('−', '-');
+  if (BLANK.test(text)) return null;
+  const value = DECIMAL.test(text) ? Number(text.replace(',', '.')) : NaN;
+  if (isPlausible(name, value)) return value;
+  const range = READING_RANGES[name].join(' to ');
+  throw new Error(
+    `Line ${row.line}: ${name} is "${text}". Give a number from ${range}, or leave it blank.`,
+  );
+}
+
+function rowsByInstant(rows, timeZone, notes) {
+  const rowAt = new Map();
+  for (const row of rows) {
+    const { line, time = '' } = row;
+    const instants = readStationTime(time.trim(), timeZone);
+    if (!instants) throw new Error(`Line ${line}: write the time "${time}" like 2024-05-31T14:00.`);
+    const instant = instants.find((each) => !rowAt.has(each));
+    if (instants.length === 0) {
+      notes.push(`Line ${line} is left out: the clocks of ${timeZone} skipped ${time}.`);
+    } else if (instant === undefined) {
+      throw new Error(`Line ${line}: ${time} is already on line ${rowAt.get(instants[0]).line}.`);
+    } else {
+      rowAt.set(instant, row);
+    }
+  }
+  return [...rowAt].sort(([a], [b]) => a - b);
+}
+
+/** A station's CSV as `hours` in time order, with `notes` on what was left out or assumed. */
+export function readStationCsv(text, timeZone) {
+  const notes = [];
+  const rows = rowsByInstant(rowsOf(text, notes), timeZone, notes);
+  if (rows.length === 0) throw new Error('The file has no hours under its header.');
+
+  const [[firstMs, first]] = rows;
+  const hours = rows.map(([timeMs, row]) => {
+    const elapsedHours = (timeMs - firstMs) / HOUR_MS;
+    const fault = (why) =>
+      new Error(`Line ${row.line}: ${row.time} is ${why} after ${first.time}.`);
+    if (!Number.isInteger(elapsedHours)) throw fault('not a whole number of hours');
+    if (elapsedHours > MOST_YEARS * 366 * 24) throw fault(`more than ${MOST_YEARS} years`);
+    const readings = READINGS.map((name) => [name, readingOf(row, name)]);
+    return { time: new Date(timeMs).toISOString(), ...Object.fromEntries(readings) };
+  });
+  return { hours, notes };
+}

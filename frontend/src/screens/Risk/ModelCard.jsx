@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import Icon from '../../components/Icon';
+import Panel from '../../components/Panel';
+import StatusPill from '../../components/StatusPill';
+import Touchable from '../../components/Touchable';
+import { palette } from '../../constants/colors';
+import { useFormat } from '../../hooks/useFormat';
+import RiskBars from './RiskBars';
+
+export default function ModelCard({ model: { id, days, experimental, outOfSeason }, onPress }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const name = t(`infection.model.${id}`);
+
+  if (outOfSeason) {
+    return (
+      <Panel title={name}>
+        <StatusPill tone="neutral" icon="moon-outline" label={t('risk.outOfSeason')} />
+      </Panel>
+    );
+  }
+
+  const spokenDays = days.map(
+    ({ day, index }) => `${format.day(day, 'weekday')} ${index ?? t('risk.noData')}`,
+  );
+  const label = [name, experimental && t('risk.experimental'), ...spokenDays].filter(Boolean);
+  return (
+    <Touchable label={label.join(', ')} onPress={onPress}>
+      <Panel title={name} badge={<Icon name="chevron-forward" color={palette.outline} />}>
+        {experimental && (
+          <StatusPill tone="caution" icon="flask-outline" label={t('risk.experimental')} />
+        )}
+        <RiskBars days={days} />
+      </Panel>
+    </Touchable>
+  );
+}

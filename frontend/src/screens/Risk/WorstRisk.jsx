@@ -1,0 +1,42 @@
+import { HIGH_RISK } from '@leafwall/core/agronomy/risk.js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Words from '../../components/Words';
+import { tones } from '../../constants/colors';
+import { radius, space } from '../../constants/metrics';
+import { useFormat } from '../../hooks/useFormat';
+import { riskTone } from './riskTone';
+
+export default function WorstRisk({ risk: { model, day, index } }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { tint, text } = tones[riskTone(index)];
+  return (
+    <View accessible style={[styles.card, { backgroundColor: tint }]}>
+      {index > 0 && (
+        <View style={styles.top}>
+          <View style={styles.names}>
+            <Words variant="label" color={text}>
+              {t('risk.worst', { day: format.day(day, 'withWeekday') })}
+            </Words>
+            <Words variant="title" color={text}>
+              {t(`infection.model.${model.id}`)}
+            </Words>
+          </View>
+          <Words variant="figure" color={text}>
+            {index}
+          </Words>
+        </View>
+      )}
+      <Words color={text}>
+        {index >= HIGH_RISK ? t(`risk.whenHigh.${model.kind}`) : t('risk.noneHigh')}
+      </Words>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm, padding: space.lg, borderRadius: radius.card },
+  top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  names: { flex: 1 },
+});

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Icon from '../../components/Icon';
+import StatusPill from '../../components/StatusPill';
+import Words from '../../components/Words';
+import { palette } from '../../constants/colors';
+import { radius, space } from '../../constants/metrics';
+import { useFormat } from '../../hooks/useFormat';
+import { RATINGS } from './ratings';
+import { hourReadings, READING_ICONS } from './readings';
+
+const BESIDE_TEMPERATURE = ['rhPct', 'windMs', 'rainMm', 'leafWetMin'];
+
+export default function NowBanner({ hour }) {
+  const { t } = useTranslation();
+  const readings = hourReadings(hour, useFormat());
+  const { tone, icon } = RATINGS[hour.rating];
+  return (
+    <View style={styles.banner}>
+      <View style={styles.now}>
+        <Words variant="label" color={palette.skyText}>
+          {t('weather.now')}
+        </Words>
+        <Words variant="banner" color={palette.surface} aria-label={readings.tempC.text}>
+          {readings.tempC.figure}
+          <Words variant="title" color={palette.surface}>
+            {readings.tempC.unit}
+          </Words>
+        </Words>
+        <StatusPill tone={tone} icon={icon} label={t(`weather.rating.${hour.rating}`)} />
+      </View>
+      <View style={styles.readings}>
+        {BESIDE_TEMPERATURE.map((name) => (
+          <View key={name} accessible style={styles.reading}>
+            <Icon name={READING_ICONS[name]} size={16} color={palette.skyText} />
+            <Words variant="caption" color={palette.skyText} style={styles.name}>
+              {t(`weather.reading.${name}`)}
+            </Words>
+            <Words variant="label" color={palette.surface}>
+              {readings[name].text}
+            </Words>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.lg,
+    padding: space.lg,
+    borderRadius: radius.sheet,
+    backgroundColor: palette.sky,
+  },
+  now: { maxWidth: '100%' },
+  readings: { flexGrow: 1, flexBasis: 170, gap: space.sm },
+  reading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  name: { flex: 1 },
+});

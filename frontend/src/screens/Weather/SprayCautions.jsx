@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import NoticeBox from '../../components/NoticeBox';
+import Words from '../../components/Words';
+import { usePlot } from '../../hooks/usePlot';
+
+/** Goes wherever a spraying window is shown: good weather is not permission. */
+export default function SprayCautions() {
+  const { t } = useTranslation();
+  const { growthStage } = usePlot();
+  return (
+    <>
+      {growthStage === 'bloom' && (
+        <NoticeBox tone="caution" icon="flower-outline" message={t('weather.bees')} />
+      )}
+      <Words variant="caption">{t('weather.labelPrevails')}</Words>
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import { shownDays } from '@leafwall/core/agronomy/forecast.js';
+import { rateHours } from '@leafwall/core/agronomy/sprayWindow.js';
+import { hasPassed, splitIntoDays } from '@leafwall/core/time/hours.js';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Panel from '../../components/Panel';
+import ScrollPage from '../../components/ScrollPage';
+import Words from '../../components/Words';
+import { useForecast } from '../../hooks/useForecast';
+import { useFormat } from '../../hooks/useFormat';
+import { usePlot } from '../../hooks/usePlot';
+import DayHours from './DayHours';
+import DayRow from './DayRow';
+import ForecastAge from './ForecastAge';
+import ForecastOrigin from './ForecastOrigin';
+import NoForecast from './NoForecast';
+import NowBanner from './NowBanner';
+import SprayCautions from './SprayCautions';
+import StripLegend from './StripLegend';
+
+const WIND_HEIGHT_M = 10;
+
+function Week({ weather, now, timeZone }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [chosenDay, setChosenDay] = useState(null);
+  const hoursOn = useMemo(() => {
+    const days = splitIntoDays(rateHours(weather.hours), timeZone);
+    return new Map(days.map(({ day, hours }) => [day, hours]));
+  }, [weather.hours, timeZone]);
+
+  const week = shownDays(now, timeZone);
+  const presentHour = hoursOn.get(week[0])?.find((hour) => !hasPassed(hour, now));
+  const dayProps = (day) => ({
+    name: day === week[0] ? t('weather.today') : format.day(day, 'withWeekday'),
+    hours: hoursOn.get(day),
+    now,
+  });
+
+  return (
+    <>
+      {presentHour && <NowBanner hour={presentHour} />}
+      <ForecastOrigin weather={weather} />
+      <Panel icon="time-outline" title={t('weather.windows')}>
+        <StripLegend />
+        <SprayCautions />
+        {week.map((day) => (
+          <DayRow key={day} {...dayProps(day)} onPress={() => setChosenDay(day)} />
+        ))}
+      </Panel>
+      <Words variant="caption">
+        {t('weather.footnote', {
+          updated: format.dateTime(weather.fetchedAt, timeZone, 'short'),
+          height: format.measure('distance', WIND_HEIGHT_M),
+        })}
+      </Words>
+      {hoursOn.has(chosenDay) && (
+        <DayHours {...dayProps(chosenDay)} timeZone={timeZone} onClose={() => setChosenDay(null)} />
+      )}
+    </>
+  );
+}
+
+export default function WeatherScreen() {
+  const plot = usePlot();
+  const forecast = useForecast(plot);
+  const { weather, now } = forecast;
+  return (
+    <ScrollPage>
+      {weather ? (
+        <>
+          <ForecastAge forecast={forecast} />
+          <Week weather={weather} now={now} timeZone={plot.timeZone} />
+        </>
+      ) : (
+        <NoForecast forecast={forecast} />
+      )}
+    </ScrollPage>
+  );
+}
