@@ -1,6 +1,6 @@
 // Draws the printable scale marker that the app shares: node dev/artwork/marker.mjs
 import { createWriteStream } from 'node:fs';
-import PDFDocument from 'pdfkit';
+import { PDFDocument } from 'pdfkit';
 import { MARKER_ROWS } from '@leafwall/core/cloud/marker.js';
 import { MARKER_SIDE_MM } from '@leafwall/core/records/limits.js';
 

@@ -11,9 +11,9 @@ export function createSampleCamera({ uris, closeUpUri = uris[0], granted = true 
   return {
     hasAccess: async () => allowed,
     requestAccess: async () => allowed,
-    /** As if the user had switched the camera on in the phone's settings. */
-    allow() {
-      allowed = true;
+    /** As if the user had switched the camera on or off in the phone's settings. */
+    allow(switchedOn = true) {
+      allowed = switchedOn;
     },
     Viewfinder: ({ mode = 'single', ...props }) => (
       <SampleViewfinder samples={mode === 'single' ? closeUp : walk} mode={mode} {...props} />

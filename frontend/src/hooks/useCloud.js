@@ -1,13 +1,15 @@
-import { useCallback } from 'react';
+import { useCallback, useEffect, useEffectEvent } from 'react';
 import { decodeCloud } from '@leafwall/core/cloud/phoneCloud.js';
 import { useLoaded } from './useLoaded';
 import { useServices } from './useServices';
+import { useSyncState } from './useSyncState';
 import { useUserData } from './useUserData';
 
 /** A scan's decoded point cloud. Once downloaded it stays on the phone. */
 export function useCloud(modelKey) {
   const { files } = useServices();
   const { mediaFiles } = useUserData();
+  const { online } = useSyncState();
 
   const load = useCallback(async () => {
     const { uri, path } = await mediaFiles.open(modelKey);
@@ -21,5 +23,10 @@ export function useCloud(modelKey) {
   }, [files, mediaFiles, modelKey]);
 
   const { value: cloud, failure, retry } = useLoaded(load);
+  const retryIfFailed = useEffectEvent(() => failure && retry());
+  useEffect(() => {
+    if (online) retryIfFailed();
+  }, [online]);
+
   return { cloud, failure, retry };
 }

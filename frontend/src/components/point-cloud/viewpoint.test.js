@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { boxOnScreen, canopyBox } from './canopyBox';
 import { cameraAt, dragged, OPENING_VIEWPOINT, zoomed } from './viewpoint';
 

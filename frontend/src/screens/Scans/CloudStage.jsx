@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Icon from '../../components/Icon';
@@ -11,34 +12,53 @@ import { useSyncState } from '../../hooks/useSyncState';
 
 const SHARE_OF_SCREEN = 0.4;
 
-/** The dark top of a scan's result: its cloud, or why that is not there yet. */
-export default function CloudStage({ scan }) {
+function NoCloud({ failure, onRetry }) {
   const { t } = useTranslation();
-  const window = useWindowDimensions();
   const { online } = useSyncState();
-  const { cloud, failure, retry } = useCloud(scan.modelKey);
-  const size = { width: window.width, height: Math.round(window.height * SHARE_OF_SCREEN) };
 
-  if (cloud) return <CloudViewer cloud={cloud} scan={scan} size={size} covered={radius.sheet} />;
   if (!failure) {
     return (
-      <View style={[size, styles.message]}>
+      <View style={styles.message}>
         <ActivityIndicator size="large" color={palette.lime} />
         <Words color={palette.surface}>{t('scans.cloud.loading')}</Words>
       </View>
     );
   }
   return (
-    <View style={[size, styles.message]}>
+    <View style={styles.message}>
       <Icon name="cloud-offline-outline" size={32} color={palette.lime} />
       <Words color={palette.surface} centred>
         {online ? t('scans.cloud.failed') : t('scans.cloud.offline')}
       </Words>
-      <TextLink label={t('common.retry')} color={palette.lime} onPress={retry} />
+      {online && <TextLink label={t('common.retry')} color={palette.lime} onPress={onRetry} />}
+    </View>
+  );
+}
+
+/** The dark top of a scan's result: its cloud, or why that is not there yet. */
+export default function CloudStage({ scan }) {
+  const { cloud, failure, retry } = useCloud(scan.modelKey);
+  const window = useWindowDimensions();
+  const [width, setWidth] = useState(window.width);
+  const height = Math.round(window.height * SHARE_OF_SCREEN);
+
+  return (
+    <View style={{ height }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      {cloud && width > 0 ? (
+        <CloudViewer cloud={cloud} scan={scan} size={{ width, height }} covered={radius.sheet} />
+      ) : (
+        <NoCloud failure={failure} onRetry={retry} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  message: { alignItems: 'center', justifyContent: 'center', gap: space.sm, padding: space.xl },
+  message: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    padding: space.xl,
+  },
 });
