@@ -1,37 +1,49 @@
 import { operationDay } from '../agronomy/intervals.js';
-import { dayOf } from '../time/days.js';
+import { dayOf, instantOf } from '../time/days.js';
 
-const captureDay = (record, plot) => dayOf(record.capturedAt, plot.timeZone);
+const timedBy = (field) => ({
+  dayOf: (record, plot) => dayOf(record[field], plot.timeZone),
+  isIn: (record, { start, end }) => record[field] >= start && record[field] < end,
+});
+
+const workIsIn = (work, { from, to }) => operationDay(work) >= from && operationDay(work) <= to;
 
 /** The contents of an export that are dated records: where they are kept, and each one's day. */
 export const DATED_CONTENTS = {
-  scans: { collection: 'scans', dayOf: captureDay },
-  observations: { collection: 'observations', dayOf: captureDay },
-  doses: { collection: 'doses', dayOf: (dose, plot) => dayOf(dose.createdAt, plot.timeZone) },
-  operations: { collection: 'operations', dayOf: operationDay },
+  scans: { collection: 'scans', ...timedBy('capturedAt') },
+  observations: { collection: 'observations', ...timedBy('capturedAt') },
+  doses: { collection: 'doses', ...timedBy('createdAt') },
+  operations: { collection: 'operations', dayOf: operationDay, isIn: workIsIn },
   sprays: {
     collection: 'operations',
     dayOf: operationDay,
-    belongs: ({ type, status }) => type === 'spray' && status === 'done',
+    isIn: (work, period) =>
+      work.type === 'spray' && work.status === 'done' && workIsIn(work, period),
   },
 };
 
-/**
- * The records of one content as `{ record, plot }`. The range includes both of its days, on each
- * plot's clock, and a null end is open. The phone counts with this and the server exports with it.
- */
-export function exportedRecords(content, { plots, ...collections }, { from, to }) {
-  const { collection, dayOf: dayOfRecord, belongs = () => true } = DATED_CONTENTS[content];
-  const plotsById = new Map(plots.map((plot) => [plot.id, plot]));
+function periodOf(range, timeZone) {
+  const from = range.from ?? '1900-01-01';
+  const to = range.to ?? '2999-12-31';
+  return {
+    from,
+    to,
+    start: instantOf(from, '00:00', timeZone),
+    end: instantOf(to, '24:00', timeZone),
+  };
+}
 
-  function inRange({ record, plot }) {
-    if (!from && !to) return true;
-    const day = dayOfRecord(record, plot);
-    return day >= (from ?? day) && day <= (to ?? day);
-  }
+/**
+ * The records of one content that belong to `plots`, as `{ record, plot }`. The range includes both
+ * of its days, on each plot's clock, and a null end is open.
+ */
+export function exportedRecords(content, { plots, ...collections }, range) {
+  const { collection, isIn } = DATED_CONTENTS[content];
+  const plotsById = new Map(plots.map((plot) => [plot.id, plot]));
+  const timeZones = [...new Set(plots.map((plot) => plot.timeZone))];
+  const periods = new Map(timeZones.map((timeZone) => [timeZone, periodOf(range, timeZone)]));
 
   return collections[collection]
-    .filter((record) => plotsById.has(record.plotId) && belongs(record))
     .map((record) => ({ record, plot: plotsById.get(record.plotId) }))
-    .filter(inRange);
+    .filter(({ record, plot }) => plot && isIn(record, periods.get(plot.timeZone)));
 }

@@ -1,6 +1,7 @@
 import { MAPPED_FIELD } from '@leafwall/core/records/schemas/map.js';
-import { interpolate, samplesOf } from './interpolate.js';
+import { interpolate } from './interpolate.js';
 import { plotGrid } from './plotGrid.js';
+import { samplesOf } from './samples.js';
 import { zoneShapes } from './zoneShapes.js';
 import { prescriptionZoning, variabilityZoning } from './zoning.js';
 

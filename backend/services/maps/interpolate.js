@@ -1,25 +1,3 @@
-/** One sample for each cell that holds scans: their mean position, in cells, and mean value. */
-export function samplesOf(scans, field, grid) {
-  const sumsByCell = new Map();
-  for (const scan of scans) {
-    const [x, y] = grid.toCells(scan.location.coordinates);
-    const cell = `${Math.floor(x)},${Math.floor(y)}`;
-    const sums = sumsByCell.get(cell) ?? { x: 0, y: 0, value: 0, count: 0 };
-    sums.x += x;
-    sums.y += y;
-    sums.value += scan[field];
-    sums.count += 1;
-    sumsByCell.set(cell, sums);
-  }
-  const means = [...sumsByCell.values()].map(({ x, y, value, count }) => ({
-    x: x / count,
-    y: y / count,
-    value: value / count,
-  }));
-  // UTM cannot place a position a quarter of the way round the Earth. It would carry no weight.
-  return means.filter(({ x }) => Number.isFinite(x));
-}
-
 /** Keeps the weight finite where a sample sits on a cell's centre. */
 const LEAST_SQUARED_DISTANCE = 1e-12;
 

@@ -1,6 +1,6 @@
 import { array, boolean, object } from 'yup';
 import { LANGUAGES, UNIT_SYSTEMS } from '../enums.js';
-import { choiceOf, day, id, INVALID, optional } from './fields.js';
+import { choiceOf, day, id, INVALID, optional, REQUIRED } from './fields.js';
 import { MAP_LAYERS } from './map.js';
 
 export const CONTENTS_BY_FORMAT = {
@@ -18,7 +18,7 @@ export const exportRequestSchema = object({
   plotId: id().when('format', { is: 'csv', then: optional }),
   contents: array()
     .required()
-    .min(1, { key: 'exports.chooseContents' })
+    .min(1, REQUIRED)
     .test('ofFormat', INVALID, (contents, { parent }) =>
       contents?.every((content) => CONTENTS_BY_FORMAT[parent.format]?.includes(content)),
     ),

@@ -21,6 +21,9 @@ const RULED = {
 
 export const caption = (text, margin = [0, 4, 0, 4]) => ({ text, style: 'caption', margin });
 
+/** Blocks under one another, leaving out those that are absent. */
+export const stackOf = (...blocks) => ({ stack: blocks.filter(Boolean) });
+
 /** A heading that stays on the same page as `opening`, the first of what follows it. */
 export const headed = (title, ...opening) => ({
   stack: [{ text: title, style: 'heading' }, ...opening],
@@ -79,7 +82,8 @@ export function dataTable(columns, rows, heading) {
 export const figureColumn = (title, width) => ({ title, width, alignment: 'right' });
 
 /** A note keeps its first lines and runs the rest together, so that it always fits one page. */
-export function noteText(notes) {
+export function note(notes) {
   const lines = notes.split(/\s*\n\s*/);
-  return [...lines.slice(0, NOTE_LINES), lines.slice(NOTE_LINES).join(' ')].join('\n').trim();
+  const kept = [...lines.slice(0, NOTE_LINES), lines.slice(NOTE_LINES).join(' ')];
+  return { text: kept.join('\n').trim(), italics: true };
 }

@@ -39,7 +39,7 @@ export function mapPicture({ boundary, areas = [], points = [] }, { width, heigh
     `<circle cx="${x}" cy="${y}" r="2.2" fill="${COLOURS.paper}" stroke="${COLOURS.ink}" stroke-width="0.8"/>`;
 
   const shapes = [
-    `<rect width="${width}" height="${height}" rx="6" fill="${COLOURS.tint}"/>`,
+    `<rect x="1" y="1" width="${width - 2}" height="${height - 2}" rx="6" fill="none" stroke="${COLOURS.edge}"/>`,
     filled(boundary.coordinates, TONES.good.fillColor),
     ...areas.flatMap(({ geometry, colour }) =>
       geometry.coordinates.map((rings) => filled(rings, colour)),

@@ -1,7 +1,7 @@
 import { verdictOf } from '@leafwall/core/diagnosis/verdict.js';
 import pMap from 'p-map';
 import sharp from 'sharp';
-import { caption, dataTable, factTable, noteText } from './blocks.js';
+import { caption, dataTable, factTable, note, stackOf } from './blocks.js';
 import { COLOURS, TONES } from './look.js';
 import { positionText } from './plotSection.js';
 
@@ -28,13 +28,12 @@ function findingCell(observation, { plot, t, format }) {
   const { capturedAt, organ, location, locationSource, ownDiagnosis, notes } = observation;
   const when = format.dateTime(capturedAt, plot.timeZone);
   const located = locationSource !== 'centroid';
-  const lines = [
+  return stackOf(
     { text: `${when} · ${t(`terms.organ.${organ}`)}`, bold: true },
     caption(located ? positionText(location) : t('report.observations.noPosition'), [0, 1, 0, 4]),
     ownDiagnosis && t('report.observations.ownDiagnosis', { ownDiagnosis }),
-    notes && noteText(notes),
-  ];
-  return { stack: lines.filter(Boolean) };
+    notes && note(notes),
+  );
 }
 
 function candidatesCell(observation, { t, format }) {
@@ -46,12 +45,11 @@ function candidatesCell(observation, { t, format }) {
   }));
   const isClear = verdict === 'healthy' || verdict === 'diseased';
   const remark = (text) => ({ text, color: TONES.caution.color, margin: [0, 4, 0, 0] });
-  const lines = [
+  return stackOf(
     candidates.length > 0 && { ...factTable(candidates), margin: [-4, -3.5, -4, 0] },
     !isClear && remark(t(`report.observations.verdict.${verdict}`)),
     candidates.length > 0 && observation.gap && remark(t('report.observations.untaught')),
-  ];
-  return { stack: lines.filter(Boolean) };
+  );
 }
 
 export async function observationSection(observations, report) {

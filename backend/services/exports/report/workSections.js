@@ -1,10 +1,10 @@
 import { MISSING } from '@leafwall/core/units/createFormat.js';
 import { productText } from '@leafwall/core/units/product.js';
-import { caption, dataTable, figureColumn, noteText } from './blocks.js';
+import { caption, dataTable, figureColumn, note, stackOf } from './blocks.js';
 
 export function doseSection(doses, { t, format }) {
   const columns = [
-    { title: t('report.date'), width: 54 },
+    { title: t('report.date'), width: 58 },
     { title: t('report.product'), width: 100 },
     { title: t('mapping.fact.sprayer'), width: 52 },
     figureColumn(`TRV (${format.unit('trv')})`, 46),
@@ -16,7 +16,7 @@ export function doseSection(doses, { t, format }) {
     const perArea = (amount) => productText(format, amount, dose.productUnit, 'perArea');
     return [
       format.day(dose.day),
-      { stack: [dose.productName ?? MISSING, caption(dose.disease ?? '', 0)] },
+      stackOf(dose.productName ?? MISSING, dose.disease && caption(dose.disease, 0)),
       t(`terms.sprayer.${dose.sprayerType}`),
       format.figure('trv', dose.trvM3Ha),
       format.measure('waterRate', dose.waterLHa),
@@ -27,33 +27,45 @@ export function doseSection(doses, { t, format }) {
   return [dataTable(columns, rows, t('report.section.doses')), caption(t('report.doses.method'))];
 }
 
-function detailsOf({ products, target, waterLHa, treatedAreaHa, operator, notes }, { t, format }) {
-  const productLines = products.map(({ name, dosePerHa, unit }) => ({
-    text: [
-      { text: name ?? t('report.product'), bold: true },
-      `  ${productText(format, dosePerHa, unit, 'perArea')}`,
-    ],
-  }));
+const smallPrint = (parts) =>
+  parts.some(Boolean) && caption(parts.filter(Boolean).join(' · '), [0, 0, 0, 2]);
+
+function productLines(product, { t, format }) {
+  const { name, dosePerHa, unit, authorisationNumber, reentryHours, preHarvestDays } = product;
+  const dose = productText(format, dosePerHa, unit, 'perArea');
+  return [
+    { text: [{ text: name ?? t('report.product'), bold: true }, `  ${dose}`] },
+    smallPrint([
+      authorisationNumber && t('report.operations.authorisation', { authorisationNumber }),
+      reentryHours !== null &&
+        t('report.operations.reentry', { hours: format.plain(reentryHours) }),
+      preHarvestDays !== null && t('report.operations.preHarvest', { count: preHarvestDays }),
+    ]),
+  ];
+}
+
+function detailsOf({ products, target, waterLHa, treatedAreaHa, operator, notes }, report) {
+  const { t, format } = report;
   const circumstances = [
     target,
     waterLHa && `${t('report.water')} ${format.measure('waterRate', waterLHa)}`,
     treatedAreaHa && format.measure('area', treatedAreaHa),
     operator,
   ];
-  return [
-    ...productLines,
-    caption(circumstances.filter(Boolean).join(' · '), 0),
-    noteText(notes ?? ''),
-  ];
+  return stackOf(
+    circumstances.filter(Boolean).join(' · '),
+    ...products.flatMap((product) => productLines(product, report)),
+    notes && note(notes),
+  );
 }
 
 export function operationSection(operations, report) {
   const { t, format } = report;
   const columns = [
-    { title: t('report.date'), width: 54 },
+    { title: t('report.date'), width: 58 },
     { title: t('report.operations.type'), width: 66 },
     { title: t('report.status'), width: 55 },
-    { title: t('report.operations.details'), width: 300 },
+    { title: t('report.operations.details'), width: 296 },
   ];
   const rows = operations
     .toReversed()
@@ -61,7 +73,7 @@ export function operationSection(operations, report) {
       format.day(operation.day),
       t(`terms.operationType.${operation.type}`),
       t(`terms.operationStatus.${operation.status}`),
-      { stack: detailsOf(operation, report) },
+      detailsOf(operation, report),
     ]);
   return dataTable(columns, rows, t('report.section.operations'));
 }

@@ -1,0 +1,61 @@
+import { dayOf } from '@leafwall/core/time/days.js';
+import { useFormikContext } from 'formik';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import SubmitButton from '../../components/forms/SubmitButton';
+import WhenField from '../../components/forms/WhenField';
+import NoticeBox from '../../components/NoticeBox';
+import Panel from '../../components/Panel';
+import ScrollPage from '../../components/ScrollPage';
+import SideBySide from '../../components/SideBySide';
+import Words from '../../components/Words';
+import { useNow } from '../../hooks/useNow';
+import { useSyncState } from '../../hooks/useSyncState';
+import ContentsPanel from './ContentsPanel';
+import { offeredContents } from './exportContents';
+import FormatPanel from './FormatPanel';
+import PlotChoice from './PlotChoice';
+
+export default function ExportForm({ records }) {
+  const { t } = useTranslation();
+  const { values } = useFormikContext();
+  const { online, unsentCount } = useSyncState();
+  const today = dayOf(useNow(), records.plots[0].timeZone);
+
+  const offers = useMemo(() => offeredContents(values, records), [values, records]);
+  const included = offers.filter((offer) => offer.included);
+  const recordCount = included.reduce((sum, { count = 0 }) => sum + count, 0);
+  const mapCount = included.filter(({ map }) => map).length;
+  const summary = [
+    recordCount > 0 && t('exports.records', { count: recordCount }),
+    mapCount > 0 && t('exports.maps', { count: mapCount }),
+    values.contents.includes('risk') && t('exports.content.risk'),
+  ].filter(Boolean);
+
+  return (
+    <ScrollPage>
+      <PlotChoice plots={records.plots} />
+      <FormatPanel />
+      {offers.some((offer) => 'count' in offer) && (
+        <Panel icon="calendar-outline" title={t('exports.dates')}>
+          <SideBySide>
+            <WhenField name="from" label={t('exports.from')} opensAt={today} clearable />
+            <WhenField name="to" label={t('exports.to')} opensAt={today} clearable />
+          </SideBySide>
+          <Words variant="caption">{t('exports.datesHint')}</Words>
+        </Panel>
+      )}
+      <ContentsPanel offers={offers} />
+      {!online && <NoticeBox tone="caution" message={t('exports.offline')} />}
+      {online && unsentCount > 0 && <NoticeBox tone="caution" message={t('exports.unsent')} />}
+      <Words variant="label" centred aria-live="polite">
+        {summary.join(' · ') || t('exports.refusal.nothingToExport')}
+      </Words>
+      <SubmitButton
+        icon="share-outline"
+        label={t('exports.export', { format: t(`exports.format.${values.format}`) })}
+        disabled={!online || summary.length === 0}
+      />
+    </ScrollPage>
+  );
+}

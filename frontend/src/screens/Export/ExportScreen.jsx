@@ -1,0 +1,52 @@
+import { exportRequestSchema } from '@leafwall/core/records/schemas/exportRequest.js';
+import { useTranslation } from 'react-i18next';
+import BlankState from '../../components/BlankState';
+import BusyState from '../../components/BusyState';
+import FailureState from '../../components/FailureState';
+import Form from '../../components/forms/Form';
+import { useExport } from '../../hooks/useExport';
+import { useExportableRecords } from '../../hooks/useExportableRecords';
+import { useFormat } from '../../hooks/useFormat';
+import { usePlot } from '../../hooks/usePlot';
+import { formatChoice, offeredContents } from './exportContents';
+import ExportForm from './ExportForm';
+
+const formSchema = exportRequestSchema.omit(['language', 'units']);
+
+export default function ExportScreen() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const plot = usePlot();
+  const shareExport = useExport();
+  const { records, loading, failure, retry } = useExportableRecords();
+
+  if (failure) return <FailureState failure={failure} onRetry={retry} />;
+  if (loading) return <BusyState message={t('exports.loading')} />;
+  if (records.plots.length === 0) {
+    return (
+      <BlankState
+        icon="share-outline"
+        title={t('exports.emptyTitle')}
+        message={t('exports.empty')}
+      />
+    );
+  }
+
+  function submit(choices) {
+    const included = offeredContents(choices, records).filter((offer) => offer.included);
+    return shareExport({ ...choices, contents: included.map((offer) => offer.content) });
+  }
+
+  const initialValues = {
+    ...formatChoice(plot ? 'pdf' : 'csv'),
+    plotId: plot?.id ?? null,
+    from: null,
+    to: null,
+    decimalComma: format.plain(0.5).includes(','),
+  };
+  return (
+    <Form schema={formSchema} initialValues={initialValues} onSubmit={submit}>
+      <ExportForm records={records} />
+    </Form>
+  );
+}

@@ -1,0 +1,76 @@
+import { useFormikContext } from 'formik';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import LinkRow from '../../components/LinkRow';
+import Panel from '../../components/Panel';
+import SlideUpPanel from '../../components/SlideUpPanel';
+import Words from '../../components/Words';
+import { useFormat } from '../../hooks/useFormat';
+import { search } from '../../utils/textSearch';
+import SearchBox from '../Plots/SearchBox';
+import { formatChoice } from './exportContents';
+
+/** A slide-up panel draws every row, so a longer list is reached by searching. */
+const LISTED_PLOTS = 30;
+const { compare } = new Intl.Collator(undefined, { numeric: true });
+
+export default function PlotChoice({ plots }) {
+  const { values, setValues } = useFormikContext();
+  const [choosing, setChoosing] = useState(false);
+
+  function choose(plotId) {
+    const needsCsv = plotId === null && values.format !== 'csv';
+    setValues({ ...values, plotId, ...(needsCsv && formatChoice('csv')) });
+    setChoosing(false);
+  }
+
+  return (
+    <Panel>
+      <PlotRow
+        plot={plots.find(({ id }) => id === values.plotId)}
+        onPress={() => setChoosing(true)}
+      />
+      {choosing && (
+        <PlotPicker plots={plots} onChoose={choose} onClose={() => setChoosing(false)} />
+      )}
+    </Panel>
+  );
+}
+
+function PlotPicker({ plots, onChoose, onClose }) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const found = [...search(plots, query, (plot) => plot.name)].sort((a, b) =>
+    compare(a.name, b.name),
+  );
+  return (
+    <SlideUpPanel title={t('exports.plot')} onClose={onClose}>
+      {plots.length > LISTED_PLOTS && (
+        <SearchBox label={t('exports.search')} query={query} onChange={setQuery} />
+      )}
+      <PlotRow onPress={() => onChoose(null)} />
+      {found.slice(0, LISTED_PLOTS).map((plot) => (
+        <PlotRow key={plot.id} plot={plot} onPress={() => onChoose(plot.id)} />
+      ))}
+      {found.length > LISTED_PLOTS && <Words centred>{t('exports.morePlots')}</Words>}
+    </SlideUpPanel>
+  );
+}
+
+/** One plot or, without one, all of them. */
+function PlotRow({ plot, onPress }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (!plot) {
+    return (
+      <LinkRow
+        icon="albums-outline"
+        title={t('exports.allPlots')}
+        subtitle={t('exports.allPlotsHint')}
+        onPress={onPress}
+      />
+    );
+  }
+  const subtitle = `${t(`terms.crop.${plot.crop}`)} · ${format.measure('area', plot.areaHa)}`;
+  return <LinkRow icon="leaf-outline" title={plot.name} subtitle={subtitle} onPress={onPress} />;
+}

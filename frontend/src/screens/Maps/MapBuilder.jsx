@@ -1,0 +1,71 @@
+import { mappableScans, MIN_MAP_SCANS } from '@leafwall/core/agronomy/mapScans.js';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import ActionButton from '../../components/ActionButton';
+import FailureNotice from '../../components/FailureNotice';
+import NoticeBox from '../../components/NoticeBox';
+import Words from '../../components/Words';
+import { useAction } from '../../hooks/useAction';
+import { usePlot } from '../../hooks/usePlot';
+import { useRole } from '../../hooks/useRole';
+import { useSyncState } from '../../hooks/useSyncState';
+import PrescriptionPanel from './PrescriptionPanel';
+
+/** The button that builds a layer's map, and whatever stands in its way. */
+export default function MapBuilder({ layer, map, outdated, scans, onBuild }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const plot = usePlot();
+  const { canEdit } = useRole();
+  const { online } = useSyncState();
+  const [prescribing, setPrescribing] = useState(false);
+  const building = useAction(() => onBuild({ kind: 'variability', variable: layer }));
+
+  const isPrescription = layer === 'prescription';
+  const ready = mappableScans(scans, plot, isPrescription ? 'trv' : layer).length;
+  const scanLink = {
+    label: t('maps.scanRow'),
+    onPress: () => navigation.navigate('ScanCapture', { plotId: plot.id }),
+  };
+
+  return (
+    <>
+      {!map && <Words>{t(`maps.about.${layer}`)}</Words>}
+      {outdated && (
+        <NoticeBox
+          tone="caution"
+          title={t('maps.outdatedTitle')}
+          message={t(`maps.outdated.${outdated}`)}
+        />
+      )}
+      {ready < MIN_MAP_SCANS && (
+        <NoticeBox
+          tone="caution"
+          message={t('maps.refusal.tooFewScans', { needed: MIN_MAP_SCANS, ready })}
+          action={canEdit && scanLink}
+        />
+      )}
+      {!map && !canEdit && <NoticeBox message={t('maps.editorsBuild')} />}
+      <FailureNotice failure={building.failure} />
+      {canEdit && (
+        <ActionButton
+          kind={map ? 'plain' : 'solid'}
+          icon={map ? 'refresh-outline' : 'layers-outline'}
+          label={t(map ? 'maps.buildAgain' : 'maps.build')}
+          busy={building.busy}
+          disabled={!online || ready < MIN_MAP_SCANS}
+          onPress={isPrescription ? () => setPrescribing(true) : building.run}
+        />
+      )}
+      {!online && (
+        <Words variant="caption" centred>
+          {t('maps.offline')}
+        </Words>
+      )}
+      {prescribing && (
+        <PrescriptionPanel previous={map} onBuild={onBuild} onClose={() => setPrescribing(false)} />
+      )}
+    </>
+  );
+}

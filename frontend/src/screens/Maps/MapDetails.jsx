@@ -1,0 +1,42 @@
+import { warningsNow } from '@leafwall/core/agronomy/mapBasis.js';
+import { mapSourceText, prescriptionFacts, variableText } from '@leafwall/core/agronomy/mapText.js';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import FactRow from '../../components/FactRow';
+import NoticeBox from '../../components/NoticeBox';
+import Panel from '../../components/Panel';
+import Words from '../../components/Words';
+import { useFormat } from '../../hooks/useFormat';
+import { useNow } from '../../hooks/useNow';
+import { usePlot } from '../../hooks/usePlot';
+import MapLegend from './MapLegend';
+
+export default function MapDetails({ map, scans }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const warnings = warningsNow(map, usePlot(), scans, useNow());
+  const title = t(`maps.title.${map.kind}`, { variable: variableText(map, format) });
+
+  return (
+    <>
+      <View>
+        <Words variant="heading" role="heading">
+          {map.spray?.productName ?? title}
+        </Words>
+        <Words variant="caption">{mapSourceText(map, t, format)}</Words>
+      </View>
+      <MapLegend map={map} />
+      {warnings.map((code) => (
+        <NoticeBox key={code} tone="caution" message={t(`mapping.warning.${code}`)} />
+      ))}
+      {map.spray && (
+        <Panel icon="flask-outline" title={t('maps.mixing')}>
+          {prescriptionFacts(map, t, format).map((fact) => (
+            <FactRow key={fact.name} {...fact} />
+          ))}
+          <Words variant="caption">{t('mapping.oneMix')}</Words>
+        </Panel>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { CONTENTS_BY_FORMAT } from '@leafwall/core/records/schemas/exportRequest.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import ActionButton from '../../components/ActionButton';
+import FailureNotice from '../../components/FailureNotice';
+import { space } from '../../constants/metrics';
+import { useAction } from '../../hooks/useAction';
+import { useExport } from '../../hooks/useExport';
+import { usePlot } from '../../hooks/usePlot';
+import { useSyncState } from '../../hooks/useSyncState';
+
+const MAP_FORMATS = ['tiff', 'shp', 'isoxml'];
+
+export default function MapExports({ layer }) {
+  const { t } = useTranslation();
+  const plot = usePlot();
+  const { online } = useSyncState();
+  const shareExport = useExport();
+  const [pressed, setPressed] = useState(null);
+  const sharing = useAction((format) => {
+    setPressed(format);
+    return shareExport({ plotId: plot.id, format, contents: [layer] });
+  });
+
+  return (
+    <>
+      <FailureNotice failure={sharing.failure} />
+      <View style={styles.buttons}>
+        {MAP_FORMATS.filter((format) => CONTENTS_BY_FORMAT[format].includes(layer)).map(
+          (format) => (
+            <ActionButton
+              key={format}
+              kind="tinted"
+              icon="share-outline"
+              label={t(`exports.format.${format}`)}
+              busy={sharing.busy && pressed === format}
+              disabled={!online || sharing.busy}
+              onPress={() => sharing.run(format)}
+              style={styles.button}
+            />
+          ),
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  button: { flexGrow: 1 },
+});

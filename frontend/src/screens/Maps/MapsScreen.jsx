@@ -1,0 +1,83 @@
+import { layerOf, MAP_KINDS, MAP_VARIABLES } from '@leafwall/core/records/schemas/map.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import BusyState from '../../components/BusyState';
+import ChoiceGroup from '../../components/ChoiceGroup';
+import FailureNotice from '../../components/FailureNotice';
+import FailureState from '../../components/FailureState';
+import { palette } from '../../constants/colors';
+import { radius, space } from '../../constants/metrics';
+import { useMaps } from '../../hooks/useMaps';
+import { usePageStyle } from '../../hooks/usePageStyle';
+import { usePlot } from '../../hooks/usePlot';
+import MapBuilder from './MapBuilder';
+import MapDetails from './MapDetails';
+import MapExports from './MapExports';
+import ZoneMap from './ZoneMap';
+
+export default function MapsScreen() {
+  const { t } = useTranslation();
+  const plot = usePlot();
+  const pageStyle = usePageStyle();
+  const { layers, scans, loading, failure, retry, build } = useMaps(plot);
+  const [kind, setKind] = useState('variability');
+  const [variable, setVariable] = useState('lai');
+
+  if (failure) return <FailureState failure={failure} onRetry={retry} />;
+  if (loading) return <BusyState message={t('maps.loading')} />;
+
+  const layer = layerOf({ kind, variable });
+  const { map, outdated, shapes } = layers[layer];
+  return (
+    <>
+      <View style={styles.map}>
+        <ZoneMap map={map} zones={shapes.zones} scans={scans} />
+      </View>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.panel}
+        contentContainerStyle={pageStyle}
+      >
+        <View style={styles.choices}>
+          <ChoiceGroup
+            options={MAP_KINDS}
+            labelOf={(option) => t(`maps.kind.${option}`)}
+            value={kind}
+            onChange={setKind}
+          />
+          {kind === 'variability' && (
+            <ChoiceGroup
+              options={MAP_VARIABLES}
+              labelOf={(option) => option.toUpperCase()}
+              value={variable}
+              onChange={setVariable}
+            />
+          )}
+        </View>
+        <FailureNotice
+          failure={shapes.failure}
+          action={{ label: t('common.retry'), onPress: shapes.retry }}
+        />
+        <View key={layer} style={styles.layer}>
+          {map && <MapDetails map={map} scans={scans} />}
+          {map && <MapExports layer={layer} />}
+          <MapBuilder layer={layer} map={map} outdated={outdated} scans={scans} onBuild={build} />
+        </View>
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { height: '42%' },
+  panel: {
+    flex: 1,
+    marginTop: -radius.sheet,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: palette.surface,
+  },
+  choices: { gap: space.sm },
+  layer: { gap: space.md },
+});

@@ -1,0 +1,24 @@
+import { readyScans } from '@leafwall/core/agronomy/canopy.js';
+import { scansOfMap } from '@leafwall/core/agronomy/mapBasis.js';
+import PlotMap from '../../components/map/PlotMap';
+import { palette } from '../../constants/colors';
+import { usePlot } from '../../hooks/usePlot';
+import { zoneColor } from './zoneColor';
+
+/** A map's zones and the scans behind it. With no map, it shows where the plot has been scanned. */
+export default function ZoneMap({ map, zones, scans }) {
+  const plot = usePlot();
+  const shownScans = map ? scansOfMap(map, plot, scans) : readyScans(scans, plot);
+  const areas = zones.map(({ index, geometry }) => ({
+    id: `zone${index}`,
+    geometry,
+    color: zoneColor(map, index),
+    outline: map.kind === 'prescription' ? palette.ink : undefined,
+  }));
+  const points = shownScans.map(({ id, location }) => ({
+    id,
+    point: location,
+    color: palette.ink,
+  }));
+  return <PlotMap boundary={plot.boundary} areas={areas} points={points} />;
+}
