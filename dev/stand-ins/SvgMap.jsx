@@ -46,6 +46,7 @@ export default function SvgMap({
   const moveBy = (gesture) => setView({ ...view, camera: atRest.cameraAfter(gesture) });
 
   const { drag, responder } = useDrag({
+    draggable: interactive,
     onTap(pixel) {
       moveBy({});
       onPress?.(atRest.toDegrees(pixel));
@@ -54,10 +55,7 @@ export default function SvgMap({
   });
   const viewport = drag ? createViewport(atRest.cameraAfter(drag), size) : atRest;
   const scale = scaleOf(viewport, format);
-  const gestures = {
-    ...responder,
-    onWheel: ({ deltaY }) => moveBy({ zoom: 2 ** (-deltaY / WHEEL_PX_PER_DOUBLING) }),
-  };
+  const onWheel = ({ deltaY }) => moveBy({ zoom: 2 ** (-deltaY / WHEEL_PX_PER_DOUBLING) });
 
   useImperativeHandle(ref, () => ({ show: (bounds) => setView({ bounds, camera: null }) }));
   const reportView = useEffectEvent(() => onViewChange?.(atRest.bounds));
@@ -76,7 +74,8 @@ export default function SvgMap({
         role="img"
         aria-label={label}
         style={styles.sheet}
-        {...(interactive && gestures)}
+        onWheel={interactive ? onWheel : undefined}
+        {...responder}
       >
         <Svg width={size.width} height={size.height}>
           <Shapes

@@ -12,13 +12,13 @@ import {
 import { choiceOf, integerIn, INVALID, numberIn, optional, textUpTo, timeZone } from './fields.js';
 
 const boundary = mixed()
-  .required({ key: 'forms.boundary.tooFewCorners' })
+  .required({ key: 'plots.boundary.missing' })
   .test({
     name: 'boundary',
     skipAbsent: true,
     test(polygon, { createError }) {
       const fault = boundaryFault(polygon);
-      const message = { key: `forms.boundary.${fault}`, corners: MAX_BOUNDARY_CORNERS };
+      const message = { key: `plots.fault.${fault}`, corners: MAX_BOUNDARY_CORNERS };
       return fault === null || createError({ message });
     },
   });

@@ -9,7 +9,7 @@ function fingerGap({ touches }) {
 }
 
 /** Tells a tap from a drag or pinch. `drag` is { dx, dy, zoom } while one lasts, and then null. */
-export function useDrag({ onTap, onDrop }) {
+export function useDrag({ draggable = true, onTap, onDrop }) {
   const touch = useRef(null);
   const [drag, setDrag] = useState(null);
 
@@ -28,19 +28,19 @@ export function useDrag({ onTap, onDrop }) {
     } else if (!start.gap && (start.moved || Math.hypot(dx, dy) > TAP_SLOP_PX)) {
       start.moved = { dx, dy, zoom: 1 };
     }
-    setDrag(start.moved);
+    if (draggable) setDrag(start.moved);
   }
 
   function end() {
     const { moved, at } = touch.current;
     setDrag(null);
-    if (moved) onDrop(moved);
-    else onTap(at);
+    if (!moved) onTap(at);
+    else if (draggable) onDrop(moved);
   }
 
   const responder = {
     onStartShouldSetResponder: () => true,
-    onResponderTerminationRequest: () => false,
+    onResponderTerminationRequest: () => !draggable,
     onResponderGrant: begin,
     onResponderMove: move,
     onResponderRelease: end,

@@ -13,9 +13,9 @@ const LEAST_VIEW_M = 30;
 /**
  * A plot's boundary over `areas` ({ id, geometry, color, outline? }) and under `points`
  * ({ id, point, color, label?, onPress? }). With a `height` it is a still picture, which lets the
- * page scroll. Without one it fills its parent, pans and zooms.
+ * page scroll. Without one it fills its parent, pans and zooms. `onPressPoint` gets where it is tapped.
  */
-export default function PlotMap({ boundary, areas = [], points = [], height }) {
+export default function PlotMap({ boundary, areas = [], points = [], height, onPressPoint }) {
   const { t } = useTranslation();
   const { MapSurface } = useServices();
   const map = useRef(null);
@@ -33,6 +33,7 @@ export default function PlotMap({ boundary, areas = [], points = [], height }) {
         areas={areas.length > 0 ? areas : [boundaryFill(boundary)]}
         lines={boundaryLines(boundary)}
         points={points}
+        onPress={onPressPoint && ((coordinates) => onPressPoint({ type: 'Point', coordinates }))}
       />
       {interactive && (
         <MapPill

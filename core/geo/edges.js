@@ -1,0 +1,71 @@
+export const sameCorner = (a, b) => a[0] === b[0] && a[1] === b[1];
+
+/** A ring's corners, without its closing point or any corner that repeats the one before. */
+export function cornersOf(ring) {
+  const corners = ring.filter(
+    (corner, index) => index === 0 || !sameCorner(corner, ring[index - 1]),
+  );
+  return corners.length > 1 && isClosed(corners) ? corners.slice(0, -1) : corners;
+}
+
+export const isClosed = (ring) => sameCorner(ring[0], ring.at(-1));
+
+export const ringOf = (corners) => [...corners, ...corners.slice(0, 1)];
+
+export const polygonOf = (corners, holes = []) => ({
+  type: 'Polygon',
+  coordinates: [ringOf(corners), ...holes],
+});
+
+/** Which side of an edge a point is on: 1, -1, or 0 when in line with it. */
+const sideOf = ({ from, to }, [x, y]) =>
+  Math.sign((to[0] - from[0]) * (y - from[1]) - (to[1] - from[1]) * (x - from[0]));
+
+// For edges whose boxes overlap. Running along each other counts as crossing.
+function howEdgesMeet(a, b) {
+  const [bFrom, bTo] = [sideOf(a, b.from), sideOf(a, b.to)];
+  if (bFrom * bTo > 0) return null;
+  const [aFrom, aTo] = [sideOf(b, a.from), sideOf(b, a.to)];
+  if (aFrom * aTo > 0) return null;
+  if (bFrom === 0 && bTo === 0) {
+    const shareWidth = Math.min(a.east, b.east) > Math.max(a.west, b.west);
+    const shareHeight = Math.min(a.north, b.north) > Math.max(a.south, b.south);
+    return shareWidth || shareHeight ? 'cross' : 'touch';
+  }
+  return bFrom * bTo < 0 && aFrom * aTo < 0 ? 'cross' : 'touch';
+}
+
+function edgesOf(corners, ring) {
+  return corners.map((from, index) => {
+    const to = corners[(index + 1) % corners.length];
+    return {
+      ring,
+      index,
+      from,
+      to,
+      west: Math.min(from[0], to[0]),
+      east: Math.max(from[0], to[0]),
+      south: Math.min(from[1], to[1]),
+      north: Math.max(from[1], to[1]),
+    };
+  });
+}
+
+/**
+ * Each pair of edges that meet, other than neighbours at their shared corner, in rings given as
+ * corners. A sweep from west to east compares only edges whose boxes overlap.
+ */
+export function* meetingEdges(rings) {
+  const edges = rings.flatMap(edgesOf).sort((a, b) => a.west - b.west);
+  const areNeighbours = (a, b) =>
+    a.ring === b.ring && [1, rings[a.ring].length - 1].includes(Math.abs(a.index - b.index));
+
+  for (const [position, a] of edges.entries()) {
+    for (let next = position + 1; next < edges.length && edges[next].west <= a.east; next += 1) {
+      const b = edges[next];
+      if (b.south > a.north || b.north < a.south || areNeighbours(a, b)) continue;
+      const how = howEdgesMeet(a, b);
+      if (how) yield { edges: [a, b], how };
+    }
+  }
+}

@@ -1,0 +1,70 @@
+import fc from 'fast-check';
+import { at, metres, placed } from '../../tests/support/fieldShapes.mjs';
+import { areaHa } from './area.js';
+import { boundaryFault } from './boundaryFault.js';
+import { polygonOf } from './edges.js';
+import { isNewStep, stretchesOf, walkedCorners } from './walk.js';
+
+const STEPS_A_SIDE = 25;
+const ROUND_A_HECTARE = '0,0 100,0 100,100 0,100 0,0';
+
+/** Evenly spaced steps, in metres, from each waypoint to the next. */
+function stepsAlong(waypoints) {
+  return metres(waypoints)
+    .slice(1)
+    .flatMap(([east, north], index) => {
+      const [fromEast, fromNorth] = metres(waypoints)[index];
+      return Array.from({ length: STEPS_A_SIDE }, (_, step) => [
+        fromEast + ((east - fromEast) * step) / STEPS_A_SIDE,
+        fromNorth + ((north - fromNorth) * step) / STEPS_A_SIDE,
+      ]);
+    });
+}
+
+const fix = (place, accuracyM) => ({ point: { type: 'Point', coordinates: at(place) }, accuracyM });
+const boundaryOf = (steps) => polygonOf(walkedCorners(placed(steps)));
+
+test.each([
+  ['a good fix a few paces on is a step', fix([4, 0], 5), true],
+  ['a poor fix is no step', fix([40, 0], 60), false],
+  ['a fix of unknown accuracy is no step', fix([4, 0], null), false],
+  ['wander while standing still is no step', fix([1.5, 0], 5), false],
+])('%s', (_, newFix, expected) => {
+  expect(isNewStep([at([0, 0])], newFix)).toBe(expected);
+});
+
+test('a long jump between steps splits the track', () => {
+  const stretches = stretchesOf(placed(metres('0,0 4,0 8,0 60,0 64,0')));
+  expect(stretches.map((stretch) => stretch.length)).toEqual([3, 2]);
+});
+
+test('a walk round a square has four corners', () => {
+  expect(walkedCorners(placed(stepsAlong(ROUND_A_HECTARE)))).toHaveLength(4);
+});
+
+test.each([0, 1, 2])('a walk of %i steps has as many corners', (count) => {
+  expect(walkedCorners(placed(metres('0,0 9,0').slice(0, count)))).toHaveLength(count);
+});
+
+test('a figure of eight is left crossing, since half of it would be a wrong area', () => {
+  expect(boundaryFault(boundaryOf(stepsAlong('0,0 100,100 100,0 0,90 0,0')))).toBe('crossesItself');
+});
+
+test('a walk with 3 m of wander that passes its start is still a valid hectare', () => {
+  const lap = stepsAlong(ROUND_A_HECTARE);
+  const steps = [...lap, ...lap.slice(0, 8)];
+  const wanderM = fc.noBias(fc.integer({ min: -300, max: 300 })).map((cm) => cm / 100);
+  const wanders = fc.array(fc.tuple(wanderM, wanderM), {
+    minLength: steps.length,
+    maxLength: steps.length,
+  });
+
+  const property = fc.property(wanders, (offsets) => {
+    const boundary = boundaryOf(
+      steps.map(([east, north], index) => [east + offsets[index][0], north + offsets[index][1]]),
+    );
+    expect(boundaryFault(boundary)).toBeNull();
+    expect(Math.abs(areaHa(boundary) - 1)).toBeLessThan(0.03);
+  });
+  fc.assert(property, { seed: 1, endOnFailure: true });
+});

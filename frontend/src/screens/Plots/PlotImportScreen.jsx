@@ -1,0 +1,58 @@
+import { IMPORT_LIMITS } from '@leafwall/core/geo/importLimits.js';
+import { useTranslation } from 'react-i18next';
+import BlankState from '../../components/BlankState';
+import BusyState from '../../components/BusyState';
+import FailureNotice from '../../components/FailureNotice';
+import NoticeBox from '../../components/NoticeBox';
+import ScrollPage from '../../components/ScrollPage';
+import Words from '../../components/Words';
+import { useBoundaryImport } from '../../hooks/useBoundaryImport';
+import { useFormat } from '../../hooks/useFormat';
+import { useRecords } from '../../hooks/useRecords';
+import { useSyncState } from '../../hooks/useSyncState';
+import FieldChooser from './import/FieldChooser';
+
+export default function PlotImportScreen({ navigation }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { online } = useSyncState();
+  const { records: plots, loading } = useRecords('plots');
+  const { file, reading, failure, choose } = useBoundaryImport();
+
+  // Until the plots are known, a field that is already one of them would pass for new.
+  if (reading || (file && loading)) return <BusyState message={t('imports.reading')} />;
+  if (file) {
+    return (
+      <FieldChooser
+        file={file}
+        plots={plots}
+        onChooseAnother={choose}
+        onDone={() => navigation.popToTop()}
+      />
+    );
+  }
+  return (
+    <ScrollPage>
+      <FailureNotice failure={failure} />
+      {!online && <NoticeBox tone="caution" message={t('imports.offline')} />}
+      <BlankState
+        icon="download-outline"
+        title={t('imports.introTitle')}
+        message={t('imports.intro')}
+        action={{
+          icon: 'folder-open-outline',
+          label: t('imports.choose'),
+          disabled: !online,
+          onPress: choose,
+        }}
+      >
+        <Words variant="caption" centred>
+          {t('imports.limits', {
+            megabytes: IMPORT_LIMITS.fileMb,
+            fields: format.number(IMPORT_LIMITS.fields),
+          })}
+        </Words>
+      </BlankState>
+    </ScrollPage>
+  );
+}

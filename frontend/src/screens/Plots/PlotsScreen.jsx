@@ -1,0 +1,66 @@
+import { useCallback, useLayoutEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import AddButton from '../../components/AddButton';
+import InitialsDisc from '../../components/InitialsDisc';
+import ScrollPage from '../../components/ScrollPage';
+import Touchable from '../../components/Touchable';
+import { usePlotList } from '../../hooks/usePlotList';
+import { useProfile } from '../../hooks/useProfile';
+import { useRole } from '../../hooks/useRole';
+import { useWorkspace } from '../../hooks/useWorkspace';
+import NoPlots from './home/NoPlots';
+import PlotList from './home/PlotList';
+import WorkspaceHeading from './home/WorkspaceHeading';
+
+function SettingsButton({ onPress }) {
+  const { t } = useTranslation();
+  const { profile } = useProfile();
+  return (
+    <Touchable label={t('navigation.title.Settings')} onPress={onPress} style={styles.avatar}>
+      <InitialsDisc name={profile.displayName} size={36} />
+    </Touchable>
+  );
+}
+
+export default function PlotsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { workspace } = useWorkspace();
+  const { canEdit } = useRole();
+  const { rows, ...progress } = usePlotList();
+  const open = useCallback((plotId) => navigation.navigate('PlotDetail', { plotId }), [navigation]);
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: () => <SettingsButton onPress={() => navigation.navigate('Settings')} />,
+    });
+  }, [navigation]);
+
+  const heading = workspace && <WorkspaceHeading workspace={workspace} rows={rows} />;
+  if (rows.length === 0) {
+    return (
+      <ScrollPage>
+        {heading}
+        <NoPlots workspace={workspace} {...progress} />
+      </ScrollPage>
+    );
+  }
+  return (
+    <>
+      <PlotList
+        key={workspace.id}
+        rows={rows}
+        heading={heading}
+        underAddButton={canEdit}
+        onOpen={open}
+      />
+      {canEdit && (
+        <AddButton label={t('plots.home.add')} onPress={() => navigation.navigate('PlotEditor')} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: { alignItems: 'center', justifyContent: 'center' },
+});

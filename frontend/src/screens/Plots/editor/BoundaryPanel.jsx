@@ -1,0 +1,102 @@
+import { areaHa } from '@leafwall/core/geo/area.js';
+import { cornersOf, polygonOf } from '@leafwall/core/geo/edges.js';
+import { useFormikContext } from 'formik';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import ActionButton from '../../../components/ActionButton';
+import FieldFrame from '../../../components/FieldFrame';
+import PlotMap from '../../../components/map/PlotMap';
+import Panel from '../../../components/Panel';
+import SideBySide from '../../../components/SideBySide';
+import StatusPill from '../../../components/StatusPill';
+import TextLink from '../../../components/TextLink';
+import { useFormat } from '../../../hooks/useFormat';
+import { useFormField } from '../../../hooks/useFormField';
+import BoundaryDrawing from '../boundary/BoundaryDrawing';
+import BoundaryWalk from '../boundary/BoundaryWalk';
+import UnfinishedBoundary from './UnfinishedBoundary';
+
+const TOOLS = { draw: BoundaryDrawing, walk: BoundaryWalk };
+
+/** `sketch` is the draft that holds { tool, corners } from the first corner until the plot is saved. */
+export default function BoundaryPanel({ sketch }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { errors, setFieldTouched } = useFormikContext();
+  const { value: boundary, setValue, error } = useFormField('boundary');
+  const [opened, setOpened] = useState(null);
+  const [sketchIsInForm, setSketchIsInForm] = useState(false);
+  const [outerRing = [], ...holes] = boundary?.coordinates ?? [];
+  const Tool = TOOLS[opened?.tool];
+
+  function open(start) {
+    Keyboard.dismiss();
+    setOpened(start);
+  }
+
+  function keep(corners) {
+    setSketchIsInForm(false);
+    if (corners.length === 0) sketch.clear();
+    else sketch.save({ ...opened, corners });
+  }
+
+  function confirm(corners) {
+    setFieldTouched('boundary', true, false);
+    setValue(polygonOf(corners, holes));
+    setSketchIsInForm(true);
+    setOpened(null);
+  }
+
+  return (
+    <Panel
+      icon="map-outline"
+      title={t('plots.boundary.title')}
+      badge={
+        boundary &&
+        !errors.boundary && (
+          <StatusPill tone="good" label={format.measure('area', areaHa(boundary))} />
+        )
+      }
+    >
+      <FieldFrame error={error} hint={!boundary && t('plots.boundary.hint')}>
+        {boundary && <PlotMap boundary={boundary} height={180} />}
+      </FieldFrame>
+      {sketch.draft && !sketchIsInForm ? (
+        <UnfinishedBoundary onContinue={() => open(sketch.draft)} onDiscard={sketch.clear} />
+      ) : (
+        <SideBySide>
+          <ActionButton
+            kind="tinted"
+            icon="create-outline"
+            label={boundary ? t('plots.boundary.edit') : t('plots.boundary.draw')}
+            onPress={() =>
+              open({ tool: 'draw', corners: cornersOf(outerRing), reshaping: Boolean(boundary) })
+            }
+          />
+          <ActionButton
+            kind="tinted"
+            icon="walk-outline"
+            label={t('plots.boundary.walk')}
+            onPress={() => open({ tool: 'walk', corners: [] })}
+          />
+        </SideBySide>
+      )}
+      {holes.length > 0 && (
+        <TextLink
+          label={t('plots.boundary.fillHoles', { count: holes.length })}
+          onPress={() => setValue(polygonOf(cornersOf(outerRing)))}
+        />
+      )}
+      {Tool && (
+        <Tool
+          start={opened}
+          holes={holes}
+          onChange={keep}
+          onConfirm={confirm}
+          onClose={() => setOpened(null)}
+        />
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,37 @@
+import { CROPS, SPECIES_BY_CROP } from '@leafwall/core/records/enums.js';
+import { useFormikContext } from 'formik';
+import { useTranslation } from 'react-i18next';
+import ChoiceField from '../../../components/forms/ChoiceField';
+import { hasManySpecies } from '../cropName';
+
+export default function CropFields() {
+  const { t } = useTranslation();
+  const { values, setValues } = useFormikContext();
+
+  function chooseCrop(crop) {
+    if (crop === values.crop) return;
+    setValues({ ...values, crop, species: hasManySpecies(crop) ? null : SPECIES_BY_CROP[crop][0] });
+  }
+
+  return (
+    <>
+      <ChoiceField
+        name="crop"
+        label={t('plots.field.crop')}
+        options={CROPS}
+        labelOf={(crop) => t(`terms.crop.${crop}`)}
+        onChange={chooseCrop}
+      />
+      {hasManySpecies(values.crop) && (
+        <ChoiceField
+          name="species"
+          label={t('plots.field.species')}
+          hint={t('plots.editor.speciesHint')}
+          options={SPECIES_BY_CROP[values.crop]}
+          labelOf={(species) => t(`terms.species.${species}`)}
+          clearable
+        />
+      )}
+    </>
+  );
+}

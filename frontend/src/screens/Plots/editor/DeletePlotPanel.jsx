@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import ActionButton from '../../../components/ActionButton';
+import FactRow from '../../../components/FactRow';
+import FailureNotice from '../../../components/FailureNotice';
+import NoticeBox from '../../../components/NoticeBox';
+import SlideUpPanel from '../../../components/SlideUpPanel';
+import Words from '../../../components/Words';
+import { useAction } from '../../../hooks/useAction';
+import { useFormat } from '../../../hooks/useFormat';
+import { usePlotCounts } from '../../../hooks/usePlotCounts';
+import { useRecordWriter } from '../../../hooks/useRecordWriter';
+
+export default function DeletePlotPanel({ plot, onClose }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const writer = useRecordWriter();
+  const counts = usePlotCounts(plot.id);
+
+  const deletion = useAction(async () => {
+    await writer.remove('plots', plot.id);
+    navigation.popToTop();
+  });
+
+  function exportFirst() {
+    onClose();
+    navigation.navigate('Export', { plotId: plot.id });
+  }
+
+  return (
+    <SlideUpPanel
+      title={t('plots.delete.title')}
+      onClose={onClose}
+      footer={
+        <>
+          <FailureNotice failure={deletion.failure} />
+          <ActionButton
+            kind="tinted"
+            icon="share-outline"
+            label={t('plots.delete.exportFirst')}
+            onPress={exportFirst}
+          />
+          <ActionButton
+            kind="destroy"
+            icon="trash-outline"
+            label={t('plots.delete.confirm')}
+            busy={deletion.busy}
+            onPress={deletion.run}
+          />
+        </>
+      }
+    >
+      <Words>{t('plots.delete.message', { name: plot.name })}</Words>
+      {Object.entries(counts).map(([kind, count]) => (
+        <FactRow key={kind} name={t(`plots.delete.count.${kind}`)} value={format.number(count)} />
+      ))}
+      {counts.sprays !== 0 && <NoticeBox tone="caution" message={t('plots.delete.keepSprays')} />}
+    </SlideUpPanel>
+  );
+}

@@ -1,0 +1,48 @@
+import { GROWTH_STAGES, ROW_ORIENTATIONS } from '@leafwall/core/records/enums.js';
+import { useTranslation } from 'react-i18next';
+import ChoiceField from '../../../components/forms/ChoiceField';
+import FormField from '../../../components/forms/FormField';
+import NumberField from '../../../components/forms/NumberField';
+import Panel from '../../../components/Panel';
+import SideBySide from '../../../components/SideBySide';
+import SpacingFields from './SpacingFields';
+
+export default function PlantingPanel() {
+  const { t } = useTranslation();
+  const optional = t('plots.editor.optional');
+  return (
+    <Panel icon="grid-outline" title={t('plots.editor.planting')}>
+      <SpacingFields />
+      <SideBySide>
+        <FormField
+          name="variety"
+          label={t('plots.field.variety')}
+          placeholder={optional}
+          autoCapitalize="words"
+          autoCorrect={false}
+        />
+        <NumberField
+          name="plantingYear"
+          label={t('plots.field.plantingYear')}
+          placeholder={optional}
+          inputMode="numeric"
+        />
+      </SideBySide>
+      <ChoiceField
+        name="rowOrientation"
+        label={t('plots.field.rowOrientation')}
+        options={ROW_ORIENTATIONS}
+        labelOf={(orientation) => t(`terms.rowOrientation.${orientation}`)}
+        clearable
+      />
+      <ChoiceField
+        name="growthStage"
+        label={t('plots.field.growthStage')}
+        hint={t('plots.editor.growthStageHint')}
+        options={GROWTH_STAGES}
+        labelOf={(stage) => t(`terms.growthStage.${stage}`)}
+        clearable
+      />
+    </Panel>
+  );
+}

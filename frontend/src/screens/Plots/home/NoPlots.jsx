@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import ActionButton from '../../../components/ActionButton';
+import BlankState from '../../../components/BlankState';
+import BusyState from '../../../components/BusyState';
+import FailureState from '../../../components/FailureState';
+import { useRole } from '../../../hooks/useRole';
+
+/** What the home screen says when it has no plot to list. */
+export default function NoPlots({ workspace, loading, failure, retry }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { canEdit } = useRole();
+
+  if (failure) return <FailureState failure={failure} onRetry={retry} />;
+  if (loading) return <BusyState message={t('plots.home.loading')} />;
+  if (!workspace) {
+    return (
+      <BlankState
+        icon="business-outline"
+        title={t('plots.home.noWorkspaceTitle')}
+        message={t('plots.home.noWorkspace')}
+        action={{
+          icon: 'add',
+          label: t('plots.home.createWorkspace'),
+          onPress: () => navigation.navigate('Sharing', { tab: 'workspaces' }),
+        }}
+      />
+    );
+  }
+  if (!canEdit) {
+    return (
+      <BlankState
+        icon="map-outline"
+        title={t('plots.home.emptyTitle')}
+        message={t('plots.home.emptyForViewer')}
+      />
+    );
+  }
+  return (
+    <BlankState
+      icon="map-outline"
+      title={t('plots.home.emptyTitle')}
+      message={t('plots.home.empty')}
+      action={{
+        icon: 'add',
+        label: t('plots.home.addFirst'),
+        onPress: () => navigation.navigate('PlotEditor'),
+      }}
+    >
+      <ActionButton
+        kind="plain"
+        icon="download-outline"
+        label={t('plots.home.importFile')}
+        onPress={() => navigation.navigate('PlotImport')}
+      />
+    </BlankState>
+  );
+}

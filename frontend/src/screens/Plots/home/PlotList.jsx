@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import BlankState from '../../../components/BlankState';
+import ListPage from '../../../components/ListPage';
+import { search } from '../../../utils/textSearch';
+import { cropName } from '../cropName';
+import SearchBox from '../SearchBox';
+import PlotCard from './PlotCard';
+
+export default function PlotList({ rows, heading, underAddButton, onOpen }) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const textOf = ({ plot }) =>
+    [plot.name, plot.variety, t(`terms.crop.${plot.crop}`), cropName(plot, t)].join(' ');
+
+  return (
+    <ListPage
+      underAddButton={underAddButton}
+      keyboardDismissMode="on-drag"
+      data={search(rows, query, textOf)}
+      keyExtractor={({ plot }) => plot.id}
+      renderItem={({ item: { plot, lai, risk } }) => (
+        <PlotCard plot={plot} lai={lai} risk={risk} onOpen={onOpen} />
+      )}
+      ListHeaderComponent={
+        <>
+          {heading}
+          <SearchBox label={t('plots.home.search')} query={query} onChange={setQuery} />
+        </>
+      }
+      ListEmptyComponent={
+        <BlankState
+          icon="search-outline"
+          title={t('plots.home.noMatchTitle')}
+          message={t('plots.home.noMatch')}
+        />
+      }
+    />
+  );
+}

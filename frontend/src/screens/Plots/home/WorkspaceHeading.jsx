@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Icon from '../../../components/Icon';
+import StatusPill from '../../../components/StatusPill';
+import TextLink from '../../../components/TextLink';
+import Touchable from '../../../components/Touchable';
+import Words from '../../../components/Words';
+import { palette } from '../../../constants/colors';
+import { space } from '../../../constants/metrics';
+import { useFormat } from '../../../hooks/useFormat';
+import { useRole } from '../../../hooks/useRole';
+import WorkspacePicker from './WorkspacePicker';
+
+export default function WorkspaceHeading({ workspace, rows }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { canEdit } = useRole();
+  const [picking, setPicking] = useState(false);
+  const totalHa = rows.reduce((sum, { plot }) => sum + plot.areaHa, 0);
+
+  return (
+    <View style={styles.row}>
+      <Touchable
+        label={t('plots.home.switchFrom', { name: workspace.name })}
+        onPress={() => setPicking(true)}
+        style={styles.switcher}
+      >
+        <View style={styles.nameRow}>
+          <Words variant="title" style={styles.name}>
+            {workspace.name}
+          </Words>
+          <Icon name="chevron-down" color={palette.outline} />
+        </View>
+        {rows.length > 0 && (
+          <Words variant="caption">
+            {t('plots.home.totals', {
+              count: rows.length,
+              plots: format.number(rows.length),
+              area: format.measure('area', totalHa),
+            })}
+          </Words>
+        )}
+      </Touchable>
+      {canEdit && rows.length > 0 && (
+        <TextLink
+          label={t('plots.home.import')}
+          onPress={() => navigation.navigate('PlotImport')}
+        />
+      )}
+      {!canEdit && (
+        <StatusPill
+          tone="neutral"
+          icon="eye-outline"
+          label={t('plots.home.viewOnly')}
+          style={styles.role}
+        />
+      )}
+      {picking && <WorkspacePicker onClose={() => setPicking(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  switcher: { flex: 1, justifyContent: 'center' },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  name: { flexShrink: 1 },
+  role: { alignSelf: 'center' },
+});

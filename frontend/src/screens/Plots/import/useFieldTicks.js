@@ -1,0 +1,26 @@
+import { withTwinNames } from '@leafwall/core/geo/twins.js';
+import { useCallback, useMemo, useState } from 'react';
+
+export const isNewField = (field) => !field.fault && !field.twinName;
+
+/** A file's fields, the unusable first, and which are ticked: at first, all that are new. */
+export function useFieldTicks(found, plots) {
+  const fields = useMemo(() => {
+    const numbered = found.map((field, index) => ({ ...field, key: String(index) }));
+    const usable = numbered.filter((field) => !field.fault);
+    return [...numbered.filter((field) => field.fault), ...withTwinNames(usable, plots)];
+  }, [found, plots]);
+
+  const [keys, setKeys] = useState(() => new Set(fields.filter(isNewField).map(({ key }) => key)));
+  const isTicked = ({ key }) => keys.has(key);
+
+  const tick = useCallback((some, wanted) => {
+    setKeys((before) => {
+      const after = new Set(before);
+      some.forEach(({ key }) => (wanted ? after.add(key) : after.delete(key)));
+      return after;
+    });
+  }, []);
+
+  return { fields, isTicked, tick };
+}

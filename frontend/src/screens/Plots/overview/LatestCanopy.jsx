@@ -1,0 +1,41 @@
+import { deriveCanopy } from '@leafwall/core/agronomy/canopy.js';
+import { dayOf } from '@leafwall/core/time/days.js';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import CanopyMeasures from '../../../components/CanopyMeasures';
+import Panel from '../../../components/Panel';
+import Words from '../../../components/Words';
+import { useFormat } from '../../../hooks/useFormat';
+import { useRecord } from '../../../hooks/useRecord';
+
+export default function LatestCanopy({ plot }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { record: summary, loading } = useRecord('summaries', plot.id);
+  const scan = summary?.latestScan;
+
+  if (!scan) {
+    return (
+      <Panel icon="cube-outline" title={t('plots.overview.canopy')}>
+        <Words>{loading ? t('plots.overview.loadingCanopy') : t('plots.overview.noScan')}</Words>
+      </Panel>
+    );
+  }
+
+  const canopy = deriveCanopy(scan, plot.rowSpacingM);
+  const openScan = () => navigation.navigate('ScanResult', { plotId: plot.id, scanId: scan.id });
+  return (
+    <Panel
+      icon="cube-outline"
+      title={t('plots.overview.canopy')}
+      link={{ label: t('plots.overview.openScan'), onPress: openScan }}
+    >
+      <CanopyMeasures scan={canopy} names={['heightM', 'thicknessM', 'volumeM3PerM']} />
+      <CanopyMeasures scan={canopy} names={['lai', 'lwaM2Ha', 'trvM3Ha']} />
+      <Words variant="caption" centred>
+        {t('plots.overview.scannedOn', { day: format.day(dayOf(scan.capturedAt, plot.timeZone)) })}
+      </Words>
+    </Panel>
+  );
+}

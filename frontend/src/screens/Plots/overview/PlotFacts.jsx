@@ -1,0 +1,40 @@
+import { M2_PER_HA } from '@leafwall/core/geo/area.js';
+import { useTranslation } from 'react-i18next';
+import FactRow from '../../../components/FactRow';
+import Panel from '../../../components/Panel';
+import { useFormat } from '../../../hooks/useFormat';
+import { cropName } from '../cropName';
+
+export default function PlotFacts({ plot }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { rowOrientation, growthStage } = plot;
+  const plants = (plot.areaHa * M2_PER_HA) / (plot.rowSpacingM * plot.plantSpacingM);
+
+  return (
+    <Panel icon="information-circle-outline" title={t('plots.overview.facts')}>
+      <FactRow name={t('plots.field.crop')} value={cropName(plot, t)} />
+      <FactRow name={t('plots.field.variety')} value={plot.variety} />
+      <FactRow name={t('plots.field.area')} value={format.measure('area', plot.areaHa)} />
+      <FactRow
+        name={t('plots.field.rowSpacing')}
+        value={format.measure('length', plot.rowSpacingM)}
+      />
+      <FactRow
+        name={t('plots.field.plantSpacing')}
+        value={format.measure('length', plot.plantSpacingM)}
+      />
+      <FactRow name={t('plots.field.plants')} value={format.number(plants)} />
+      <FactRow
+        name={t('plots.field.rowOrientation')}
+        value={rowOrientation && t(`terms.rowOrientation.${rowOrientation}`)}
+      />
+      <FactRow name={t('plots.field.plantingYear')} value={plot.plantingYear} />
+      <FactRow
+        name={t('plots.field.growthStage')}
+        value={growthStage && t(`terms.growthStage.${growthStage}`)}
+      />
+      <FactRow name={t('plots.field.timeZone')} value={plot.timeZone.replaceAll('_', ' ')} />
+    </Panel>
+  );
+}

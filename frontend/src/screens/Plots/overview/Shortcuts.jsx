@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import IconDisc from '../../../components/IconDisc';
+import Touchable from '../../../components/Touchable';
+import Words from '../../../components/Words';
+import { space } from '../../../constants/metrics';
+import { useRole } from '../../../hooks/useRole';
+
+// A viewer may work out a dose, as a distributor does when advising, though not save it.
+const SHORTCUTS = [
+  { route: 'ScanCapture', icon: 'scan-outline', forViewers: false },
+  { route: 'Diagnosis', icon: 'leaf-outline', forViewers: false },
+  { route: 'Dose', icon: 'flask-outline', forViewers: true },
+];
+
+export default function Shortcuts({ plotId }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { canEdit } = useRole();
+  return (
+    <View style={styles.row}>
+      {SHORTCUTS.filter(({ forViewers }) => canEdit || forViewers).map(({ route, icon }) => (
+        <Touchable
+          key={route}
+          label={t(`plots.overview.shortcut.${route}`)}
+          onPress={() => navigation.navigate(route, { plotId })}
+          style={styles.shortcut}
+        >
+          <IconDisc icon={icon} size={56} />
+          <Words variant="label" centred>
+            {t(`plots.overview.shortcut.${route}`)}
+          </Words>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.sm, paddingVertical: space.xs },
+  shortcut: { flex: 1, alignItems: 'center', gap: space.xs },
+});

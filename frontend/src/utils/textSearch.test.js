@@ -1,0 +1,18 @@
+import { search } from './textSearch';
+
+const NAMES = ['Côte nord', 'Viña del Sur', 'Weißburgunder (2)', "Sant'Anna"];
+const find = (query) => search(NAMES, query, (name) => name);
+
+test.each([
+  ['ignores case and accents', 'COTE', 'Côte nord'],
+  ['takes words in any order', ' sur  vina ', 'Viña del Sur'],
+  ['takes ss for ß', 'weiss', 'Weißburgunder (2)'],
+  ['takes brackets as text', '(2', 'Weißburgunder (2)'],
+  ['takes a curly apostrophe for a straight one', 'sant’a', "Sant'Anna"],
+])('%s', (_, query, name) => {
+  expect(find(query)).toEqual([name]);
+});
+
+test('a blank query finds everything', () => {
+  expect(find('  ')).toEqual(NAMES);
+});
