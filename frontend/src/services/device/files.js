@@ -40,8 +40,9 @@ export const files = {
   share: (path, { mimeType }) => shareAsync(fileAt(path).uri, { mimeType }),
 
   async remove(path) {
-    const found = [new Directory(Paths.document, path), fileAt(path)].find(({ exists }) => exists);
-    found?.delete();
+    const folder = new Directory(Paths.document, path);
+    const entry = folder.exists ? folder : fileAt(path);
+    if (entry.exists) entry.delete();
   },
 
   async download(url, path) {

@@ -1,0 +1,99 @@
+import { openSimulatedPhone, settle } from '../../../../tests/support/simulation/simulatedPhone';
+import { createSimulatedServer } from '../../../../tests/support/simulation/simulatedServer';
+
+let server, phone;
+
+beforeEach(async () => {
+  server = createSimulatedServer();
+  phone = await openSimulatedPhone(server);
+});
+
+const notesOnPhone = () => phone.list('operations').map(({ notes }) => notes);
+
+test('a write made offline shows at once, marked as unsent', async () => {
+  server.set({ online: false });
+  await phone.create('operations', { notes: 'Copper' });
+  expect(phone.list('operations')).toMatchObject([{ notes: 'Copper', unsent: true }]);
+});
+
+test('a write made offline is sent when the server is back', async () => {
+  server.set({ online: false });
+  await phone.create('operations', { notes: 'Copper' });
+  server.set({ online: true });
+  await settle();
+  expect(server.list('operations')).toMatchObject([{ notes: 'Copper' }]);
+});
+
+test('a sent write stays on screen while its snapshot is still on the way', async () => {
+  server.set({ snapshotsHeld: true, outcomes: ['unreachable'] });
+  await phone.create('operations', { notes: 'Copper' });
+  const seen = new Set();
+  phone.data().store.subscribe(() => seen.add(notesOnPhone().join()));
+  await phone.passTime();
+  expect(phone.state().writes).toEqual([]);
+  expect([...seen]).toEqual(['Copper']);
+});
+
+test('the wait doubles after each setback, up to a minute', async () => {
+  server.set({ online: false });
+  await phone.create('operations', {});
+  const waitsS = [];
+  while (waitsS.length < 8) {
+    waitsS.push(phone.waitsMs()[0] / 1000);
+    await phone.passTime();
+  }
+  expect(waitsS).toEqual([1, 2, 4, 8, 16, 32, 60, 60]);
+});
+
+test('an edit sends only the fields that it changed', async () => {
+  const id = await phone.create('operations', { notes: 'Copper', type: 'spray' });
+  await phone.update('operations', id, { notes: 'Sulphur', type: 'spray' });
+  expect(server.applied.at(-1).fields).toEqual({ notes: 'Sulphur' });
+});
+
+test('a write that the phone cannot store fails and is not shown as saved', async () => {
+  phone.services.storage.multiSet = () => Promise.reject(new Error('The disk is full.'));
+  await expect(phone.create('operations', {})).rejects.toMatchObject({ reason: 'sync.cannotSave' });
+  expect(phone.list('operations')).toEqual([]);
+});
+
+test('a record waits for its plot, although new plots are sent together', async () => {
+  server.set({ online: false });
+  await phone.create('plots', { id: 'other' });
+  await phone.create('plots', { id: 'plot' });
+  await phone.create('operations', { id: 'spray' });
+  server.set({ outcomes: ['ok', 'unreachable'], online: true });
+  await settle();
+  await phone.passTime();
+  expect(server.applied.map(({ id }) => id)).toEqual(['other', 'plot', 'spray']);
+});
+
+describe('a refused edit', () => {
+  beforeEach(async () => {
+    const id = await phone.create('operations', { notes: 'Copper' });
+    server.set({ outcomes: ['refused'] });
+    await phone.update('operations', id, { notes: 'Sulphur' });
+  });
+
+  test('rolls back', () => {
+    expect(notesOnPhone()).toEqual(['Copper']);
+  });
+
+  test('keeps its reason and what was typed through a restart', async () => {
+    await phone.restart();
+    expect(phone.state().writes).toMatchObject([
+      { fields: { notes: 'Sulphur' }, failure: { reason: 'access.viewOnly' } },
+    ]);
+  });
+
+  test('does not hold up later writes', async () => {
+    await phone.create('operations', { notes: 'Lime' });
+    expect(server.list('operations')).toHaveLength(2);
+  });
+
+  test('can be sent again', async () => {
+    await phone.data().writes.retry(phone.state().writes);
+    await settle();
+    expect(server.list('operations')).toMatchObject([{ notes: 'Sulphur' }]);
+  });
+});

@@ -1,0 +1,198 @@
+import { recordPrefix, scanPhotoKeys } from '@leafwall/core/records/mediaKeys.js';
+import { screen, waitFor } from '@testing-library/react-native';
+import { existsSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { Setback } from '../../frontend/src/services/offline/Setback';
+import { selectCopy, selectUnsentCount } from '../../frontend/src/stores/selectors';
+import { openApp, server } from '../support/phone';
+import { sampleFields } from '../support/sampleRecords.mjs';
+import { fill, openPlot, tap } from '../support/user';
+
+let owner, plot, phone;
+
+beforeEach(async () => {
+  owner = await server.newAccount();
+  plot = await server.addPlot(owner, { timeZone: 'America/Santiago' });
+});
+
+const onServer = (collection) => server.collection(collection).list(owner.workspaceId);
+const userData = () => phone.stores.session.getState().data;
+const untilState = (select, value) =>
+  waitFor(() => expect(select(userData().store.getState())).toBe(value));
+const untilAllSent = () => untilState(selectUnsentCount, 0);
+
+async function openTab(tab, account = owner, device = {}) {
+  phone = await openApp(account, device);
+  await openPlot(plot.name, tab);
+  await untilState((state) => selectCopy(state, tab.toLowerCase())?.status, 'fresh');
+}
+
+async function saveNotes(button, notes) {
+  await tap(button);
+  await fill('Notes', notes);
+  await tap('Save');
+  await screen.findByText(notes);
+}
+
+/** The next `times` such writes reach the server, but the phone never hears so. */
+function loseReplies(write, times, meanwhile) {
+  const send = phone.services.records[write];
+  const lose = async (entry) => {
+    await send(entry);
+    if (spy.mock.calls.length === 1) await meanwhile(entry);
+    throw new Setback();
+  };
+  const spy = jest.spyOn(phone.services.records, write);
+  for (let lost = 0; lost < times; lost += 1) spy.mockImplementationOnce(lose);
+  return spy;
+}
+
+const editAs =
+  (editor, notes) =>
+  ({ collection, id }) =>
+    editor.call('updateRecord', { collection, id, changes: { notes }, opId: 'colleague' });
+
+/** Its photos are not pictures, so the server spends no time on measuring them. */
+async function queueScan(photoCount) {
+  const scan = { id: 'walk', workspaceId: owner.workspaceId, plotId: plot.id, photoCount };
+  const uri = path.join(phone.folder, 'photo.jpg');
+  writeFileSync(uri, 'a photo');
+  await userData().writer.create(
+    { workspaceId: scan.workspaceId, collection: 'scans', id: scan.id },
+    sampleFields('scans', scan),
+    {
+      files: scanPhotoKeys(scan).map((key) => ({ key, uri, contentType: 'image/jpeg' })),
+      finish: { name: 'startScan', data: { scanId: scan.id } },
+    },
+  );
+  return scan;
+}
+
+test('after a cold start with no network, plots and unsent work show under a banner', async () => {
+  await openTab('Operations');
+  await phone.faults.set({ offline: true });
+  await saveNotes('Add an operation', 'Copper on the lower rows');
+
+  await phone.restart({ offline: true });
+
+  expect(await screen.findByText('Offline. 1 change is waiting to be sent.')).toBeVisible();
+  await openPlot(plot.name, 'Operations');
+  expect(await screen.findByText('Copper on the lower rows')).toBeVisible();
+  expect(screen.getByText('Not sent yet')).toBeVisible();
+});
+
+test('a lost reply and two replays leave one operation, with its notes intact', async () => {
+  const editor = await server.joinAs('editor', owner);
+  await openTab('Operations');
+  const create = loseReplies('create', 2, editAs(editor, 'Copper, and mind the bees'));
+
+  await saveNotes('Add an operation', 'Copper');
+  await untilAllSent();
+
+  expect(create).toHaveBeenCalledTimes(3);
+  expect(await onServer('operations')).toMatchObject([{ notes: 'Copper, and mind the bees' }]);
+});
+
+test('a replayed edit does not undo a colleague’s later edit', async () => {
+  const editor = await server.joinAs('editor', owner);
+  await server.addRecord(owner, 'operations', { plotId: plot.id });
+  await openTab('Operations');
+  loseReplies('update', 1, editAs(editor, 'Later'));
+
+  await saveNotes('Edit', 'Earlier');
+  await untilAllSent();
+
+  expect(await onServer('operations')).toMatchObject([{ notes: 'Later' }]);
+});
+
+test('when the store refuses photo 17 of 30, the photos stay and the upload resumes', async () => {
+  await openTab('Scans');
+  await phone.faults.set({ media: 'refuse', mediaKeyEnding: '017.jpg' });
+  const scan = await queueScan(30);
+  const uploaded = () => server.media.list(recordPrefix('scans', scan));
+  const isOnPhone = (key) => existsSync(path.join(phone.folder, userData().folder, 'unsent', key));
+
+  await untilState(({ uploadSetback }) => uploadSetback?.reason, 'sync.storageRefused');
+  expect(await uploaded()).toHaveLength(16);
+  expect(scanPhotoKeys(scan).filter(isOnPhone)).toHaveLength(30);
+  expect(await onServer('scans')).toMatchObject([{ status: 'uploading' }]);
+
+  await phone.faults.set({ media: 'normal' });
+  await untilAllSent();
+  expect(await uploaded()).toHaveLength(30);
+  expect(await onServer('scans')).not.toMatchObject([{ status: 'uploading' }]);
+});
+
+test('three queued operations outlast a server snapshot, and are all sent', async () => {
+  await openTab('Operations');
+  const create = jest.spyOn(phone.services.records, 'create').mockRejectedValue(new Setback());
+  for (const notes of ['First', 'Second', 'Third']) await saveNotes('Add an operation', notes);
+
+  await server.addRecord(owner, 'operations', { plotId: plot.id, notes: 'From the office' });
+  await screen.findByText('From the office');
+  expect(screen.getAllByText(/^(First|Second|Third)$/)).toHaveLength(3);
+
+  create.mockRestore();
+  await untilAllSent();
+  expect(await onServer('operations')).toHaveLength(4);
+});
+
+test('a scan uploaded 10 km away keeps its position', async () => {
+  await openTab('Scans');
+  await phone.faults.set({ offline: true });
+  await queueScan(1);
+
+  phone.services.position.moveTo([11.3312, 43.5612]);
+  await phone.faults.set({ offline: false });
+  await untilAllSent();
+
+  expect(await onServer('scans')).toMatchObject([
+    { location: { coordinates: [11.3312, 43.4712] } },
+  ]);
+});
+
+test('a queued edit does not revive a deleted plot, and the phone says why it was refused', async () => {
+  await openTab('Operations');
+  await phone.faults.set({ offline: true });
+  await tap('Edit plot');
+  await fill('Variety', 'Sangiovese');
+  await tap('Save plot');
+  await untilState(selectUnsentCount, 1);
+
+  await owner.call('deleteRecord', { collection: 'plots', id: plot.id });
+  await phone.faults.set({ offline: false });
+  await tap('1 change was not accepted. See why.');
+
+  expect(await screen.findByText('This record or its plot has been deleted.')).toBeVisible();
+  expect(screen.getByLabelText('Variety: Sangiovese')).toBeVisible();
+  expect(await onServer('plots')).toEqual([]);
+});
+
+test('15 January planned in America/Santiago stays 15 January for everyone', async () => {
+  const lateEveningThere = { now: () => '2027-01-16T01:30:00.000Z' };
+  await openTab('Operations', owner, { clock: lateEveningThere });
+  await saveNotes('Add an operation', 'Sulphur');
+  await untilAllSent();
+  expect(screen.getByText('15 Jan 2027')).toBeVisible();
+  expect(await onServer('operations')).toMatchObject([{ plannedFor: '2027-01-15' }]);
+
+  await openTab('Operations', await server.joinAs('viewer', owner));
+  expect(await screen.findByText('15 Jan 2027')).toBeVisible();
+});
+
+test('work refused to a demoted editor is sent once they are an editor again', async () => {
+  const editor = await server.joinAs('editor', owner);
+  await openTab('Operations', editor);
+  await phone.faults.set({ offline: true });
+  await saveNotes('Add an operation', 'A day’s work');
+
+  await owner.call('changeRole', { userId: editor.uid, role: 'viewer' });
+  await phone.faults.set({ offline: false });
+  await tap('1 change was not accepted. See why.');
+  await screen.findByText(/^You are now a viewer/);
+
+  await owner.call('changeRole', { userId: editor.uid, role: 'editor' });
+  await tap('Try sending again');
+  await screen.findByText('Everything is sent');
+  expect(await onServer('operations')).toMatchObject([{ notes: 'A day’s work' }]);
+});
