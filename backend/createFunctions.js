@@ -60,7 +60,7 @@ export function createFunctions(adapters, { region, secrets = [] }) {
 
     updateRecord: callable(records.updateRecord, LIGHT),
     deleteRecord: callable(records.deleteRecord, BULK),
-    completePurges: scheduled('every 15 minutes', purges.completeSettledPurges),
+    completePurges: scheduled('every 15 minutes', purges.completePurges),
 
     signUpload: callable(media.signUpload, LIGHT),
     signDownload: callable(media.signDownload, LIGHT),

@@ -14,7 +14,7 @@ service cloud.firestore {
       return value == null || value.matches('(?s).{1,80}');
     }
     function isOptionalNotes(value) {
-      return value == null || (value is string && value.size() <= 2000);
+      return value == null || (value.size() <= 2000 && value.trim() != '');
     }
     function isId(value) {
       return value.matches('[\\w-]{1,128}');
@@ -94,8 +94,11 @@ service cloud.firestore {
           && isId(record.plotId)
           && existsAfter(pathOf('plots', record.plotId));
       }
+      // By lastOpId a phone that missed the reply sees that its edit has arrived.
       function editsOwn(fields) {
-        return changesOnly(fields.concat(['updatedAt'])) && isOwnWrite(request.resource.data);
+        return changesOnly(fields.concat(['updatedAt', 'lastOpId']))
+          && isOwnWrite(request.resource.data)
+          && isId(request.resource.data.lastOpId);
       }
       function hasPlaceAndTime(record) {
         let point = record.location;
@@ -200,44 +203,60 @@ service cloud.firestore {
       }
 
       match /operations/{id} {
+        // A full mix comes close to the limit on expressions. A list costs fewer than a chain of &&,
+        // and a check written out costs fewer than a call.
+        function allHold(checks) {
+          return checks.hasOnly([true]);
+        }
         function isProduct(product) {
+          let number = product.authorisationNumber;
           let label = product.labelDosePerHa;
-          return product.size() == 7
-            && isOptionalName(product.name)
-            && isOptionalName(product.authorisationNumber)
-            && product.unit in [null, 'L', 'kg']
-            && isOptionalBetween(label, 0.001, 100)
-            && isOptionalBetween(product.dosePerHa, 0.000001, label == null ? 100 : label)
-            && isOptionalBetween(product.reentryHours, 0, 2160)
-            && isOptionalWhole(product.preHarvestDays, 0, 365);
+          let dose = product.dosePerHa;
+          let hours = product.reentryHours;
+          let days = product.preHarvestDays;
+          return allHold([
+            product.size() == 7,
+            product.name == null || product.name.matches('(?s).{1,80}'),
+            number == null || number.matches('(?s).{1,80}'),
+            product.unit in [null, 'L', 'kg'],
+            label == null || (label >= 0.001 && label <= 100),
+            dose == null || (dose >= 0.000001 && dose <= (label == null ? 100 : label)),
+            hours == null || (hours >= 0 && hours <= 2160),
+            days == null || (days is int && days >= 0 && days <= 365)
+          ]);
         }
         function isMix(products) {
           let count = products.size();
-          return products is list && count <= 5
-            && (count < 1 || isProduct(products[0]))
-            && (count < 2 || isProduct(products[1]))
-            && (count < 3 || isProduct(products[2]))
-            && (count < 4 || isProduct(products[3]))
-            && (count < 5 || isProduct(products[4]));
+          return allHold([
+            products is list,
+            count <= 5,
+            count < 1 || isProduct(products[0]),
+            count < 2 || isProduct(products[1]),
+            count < 3 || isProduct(products[2]),
+            count < 4 || isProduct(products[3]),
+            count < 5 || isProduct(products[4])
+          ]);
         }
         function isOperation(operation) {
-          return operation.type in ['spray', 'fertilize', 'harvest', 'other']
-            && operation.status in ['planned', 'done', 'cancelled']
-            && isDay(operation.plannedFor)
-            && (operation.doneOn == null ? operation.status != 'done' : isDay(operation.doneOn))
-            && (operation.doneAt == null ? operation.status != 'done' : isInstant(operation.doneAt))
-            && isOptionalNotes(operation.notes)
-            && (operation.doseCalcId == null || isId(operation.doseCalcId))
-            && isOptionalName(operation.target)
-            && isMix(operation.products)
-            && isOptionalBetween(operation.waterLHa, 1, 10000)
-            && isOptionalBetween(operation.tankL, 5, 10000)
-            && isOptionalBetween(operation.treatedAreaHa, 0.0001, 10000)
-            && isOptionalTime(operation.startTime)
-            && isOptionalTime(operation.endTime)
-            && isOptionalWhole(operation.bbchStage, 0, 99)
-            && isOptionalName(operation.eppoCode)
-            && isOptionalName(operation.operator);
+          return allHold([
+            operation.type in ['spray', 'fertilize', 'harvest', 'other'],
+            operation.status in ['planned', 'done', 'cancelled'],
+            isDay(operation.plannedFor),
+            (operation.doneOn == null ? operation.status != 'done' : isDay(operation.doneOn)),
+            (operation.doneAt == null ? operation.status != 'done' : isInstant(operation.doneAt)),
+            isOptionalNotes(operation.notes),
+            (operation.doseCalcId == null || isId(operation.doseCalcId)),
+            isOptionalName(operation.target),
+            isMix(operation.products),
+            isOptionalBetween(operation.waterLHa, 1, 10000),
+            isOptionalBetween(operation.tankL, 5, 10000),
+            isOptionalBetween(operation.treatedAreaHa, 0.0001, 10000),
+            isOptionalTime(operation.startTime),
+            isOptionalTime(operation.endTime),
+            isOptionalWhole(operation.bbchStage, 0, 99),
+            isOptionalName(operation.eppoCode),
+            isOptionalName(operation.operator)
+          ]);
         }
 
         allow create: if createsOwnInPlot(id, request.resource.data, 18)

@@ -2,11 +2,10 @@ import { createFunctions } from '@leafwall/backend/createFunctions.js';
 import { createForecastSource } from '@leafwall/backend/services/weather/forecastSource.js';
 import { initializeApp } from 'firebase-admin/app';
 import { beforeUserCreated } from 'firebase-functions/v2/identity';
-import addresses from '../stack/addresses.json' with { type: 'json' };
+import { projectId, region, urlOf } from '../stack/environment.mjs';
 import { createLocalMedia } from '../stand-ins/localMedia.mjs';
 import { createSampleForecast } from '../stand-ins/sampleForecast.mjs';
 
-const { projectId, region, host, ports } = addresses;
 const { MEDIA_PUBLIC_URL, FORECAST_URL, FORECAST_API_KEY } = process.env;
 
 // Without a service account's name, the Admin SDK asks Google's metadata server for one.
@@ -14,7 +13,7 @@ initializeApp({ projectId, serviceAccountId: `dev@${projectId}.invalid` });
 
 const clock = { now: () => new Date().toISOString() };
 const media = createLocalMedia({
-  url: `http://${host}:${ports.media}`,
+  url: urlOf('media'),
   publicUrl: MEDIA_PUBLIC_URL,
 });
 const fetchForecast = FORECAST_URL

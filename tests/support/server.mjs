@@ -1,27 +1,22 @@
 import { Member } from '@leafwall/backend/models/Member.js';
 import { Workspace } from '@leafwall/backend/models/Workspace.js';
-import { workspaceCollection } from '@leafwall/backend/models/workspaceCollection.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { profileSchema } from '@leafwall/core/records/schemas/profile.js';
-import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { randomUUID } from 'node:crypto';
-import addresses from '../../dev/stack/addresses.json' with { type: 'json' };
-import { createLocalMedia } from '../../dev/stand-ins/localMedia.mjs';
-import { sampleFields } from './sampleRecords.mjs';
+import { functionUrl, projectId, urlOf } from '../../dev/stack/environment.mjs';
+import { clock, connectAdmin } from './admin.mjs';
 
-const { projectId, region, host, ports } = addresses;
-const AUTH_URL = `http://${host}:${ports.auth}/identitytoolkit.googleapis.com/v1`;
-const FUNCTIONS_URL = `http://${host}:${ports.functions}/${projectId}/${region}`;
+export { Member };
+export { Alert } from '@leafwall/backend/models/Alert.js';
+export { Summary } from '@leafwall/backend/models/Summary.js';
+export { workspaceCollection as collection } from '@leafwall/backend/models/workspaceCollection.js';
+export { addFile, addPlot, addRecord, addUploadedScan, clock, media } from './admin.mjs';
+
+const AUTH_URL = `${urlOf('auth')}/identitytoolkit.googleapis.com/v1`;
 const PASSWORD = 'not-a-secret';
 
-process.env.METADATA_SERVER_DETECTION = 'none';
-process.env.FIRESTORE_EMULATOR_HOST = `${host}:${ports.firestore}`;
-process.env.FIREBASE_AUTH_EMULATOR_HOST = `${host}:${ports.auth}`;
-initializeApp({ projectId, serviceAccountId: `dev@${projectId}.invalid` });
-
-export const media = createLocalMedia({ url: `http://${host}:${ports.media}` });
-export const clock = { now: () => new Date().toISOString() };
+connectAdmin(projectId);
 
 async function post(url, body, headers) {
   const response = await fetch(url, {
@@ -35,16 +30,16 @@ async function post(url, body, headers) {
 /** Calls a function on the emulator. A refusal is thrown as the Refusal that the route threw. */
 export async function callFunction(name, data, idToken) {
   const headers = idToken && { authorization: `Bearer ${idToken}` };
-  const { result, error } = await post(`${FUNCTIONS_URL}/${name}`, { data }, headers);
+  const { result, error } = await post(functionUrl(name), { data }, headers);
   if (error?.details) throw new Refusal(error.details.reason, error.details.values);
   if (error) throw new Error(`${name} failed: ${error.status}`);
   return result;
 }
 
 /** Someone who has signed up and has no profile yet. */
-export async function newLogin({ emailVerified = true } = {}) {
+export async function newLogin() {
   const email = `${randomUUID()}@example.test`;
-  const { uid } = await getAuth().createUser({ email, password: PASSWORD, emailVerified });
+  const { uid } = await getAuth().createUser({ email, password: PASSWORD, emailVerified: true });
   const { idToken } = await post(`${AUTH_URL}/accounts:signInWithPassword?key=demo`, {
     email,
     password: PASSWORD,
@@ -81,17 +76,3 @@ export async function joinAs(role, { workspaceId }) {
   await Member.add({ workspaceId, userId: account.uid, email: account.email, role });
   return within(workspaceId, account);
 }
-
-/** Stores a valid record that the account owns, and returns it. `fields` may be the server's too. */
-export async function addRecord(
-  { uid, workspaceId },
-  collection,
-  { id = randomUUID(), ...fields },
-) {
-  const records = workspaceCollection(collection);
-  const record = sampleFields(collection, { ownerId: uid, createdAt: clock.now(), ...fields });
-  await records.set(workspaceId, id, record);
-  return records.get(workspaceId, id);
-}
-
-export const addPlot = (account, overrides = {}) => addRecord(account, 'plots', overrides);

@@ -1,0 +1,108 @@
+import { Scan } from '@leafwall/backend/models/Scan.js';
+import { Summary } from '@leafwall/backend/models/Summary.js';
+import { User } from '@leafwall/backend/models/User.js';
+import { scanPhotoKeys } from '@leafwall/core/records/mediaKeys.js';
+import { readdir, readFile } from 'node:fs/promises';
+import { eventually, outcomeOf } from '../support/outcomes.mjs';
+import { addPlot, addUploadedScan, media, newAccount } from '../support/server.mjs';
+
+const WALK = new URL('../../dev/samples/walk/', import.meta.url);
+const TRUE_HEIGHT_M = 1.084;
+
+let owner, plotId;
+
+const current = (scan) => Scan.get(scan.workspaceId, scan.id);
+const finished = (scan) =>
+  eventually(async () => {
+    const stored = await current(scan);
+    expect(stored.status).not.toBe('processing');
+    return stored;
+  });
+
+beforeAll(async () => {
+  owner = await newAccount();
+  plotId = (await addPlot(owner, { rowSpacingM: 2.6 })).id;
+});
+
+describe('the sample walk, once started,', () => {
+  const stages = new Set();
+  let scan;
+
+  beforeAll(async () => {
+    const names = (await readdir(WALK)).filter((name) => name.endsWith('.jpg')).sort();
+    const photos = await Promise.all(names.map((name) => readFile(new URL(name, WALK))));
+    const uploaded = await addUploadedScan(owner, { plotId, photos });
+    const stopWatching = Scan.ref(owner.workspaceId, uploaded.id).onSnapshot((snapshot) =>
+      stages.add(snapshot.get('stage')),
+    );
+    await owner.call('startScan', { scanId: uploaded.id });
+    scan = await finished(uploaded).finally(stopWatching);
+  });
+
+  test('becomes ready with the height of the rendered row, within 10%', () => {
+    expect(scan).toMatchObject({ status: 'ready', error: null, stage: null });
+    expect(Math.abs(scan.heightM / TRUE_HEIGHT_M - 1)).toBeLessThan(0.1);
+  });
+
+  test('shows its stages on the way', () => {
+    expect([...stages]).toEqual(expect.arrayContaining(['matching', 'depth']));
+  });
+
+  test('has a cloud of at most 2 MB for the phone', async () => {
+    expect((await media.read(scan.modelKey)).length).toBeLessThanOrEqual(2e6);
+  });
+
+  test('has its full cloud as PLY', async () => {
+    const header = (await media.read(scan.plyKey)).toString('latin1', 0, 400);
+    expect(header).toContain(`element vertex ${scan.points}\n`);
+  });
+
+  test("becomes its plot's latest scan", () =>
+    eventually(async () => {
+      const { latestScan } = await Summary.get(owner.workspaceId, plotId);
+      expect(latestScan).toMatchObject({ id: scan.id, leafAreaM2PerM: scan.leafAreaM2PerM });
+    }));
+
+  test('is announced to whoever made it', () =>
+    eventually(async () => {
+      const { docs } = await User.ref(owner.uid).collection('alerts').get();
+      expect(docs.map((alert) => alert.data())).toContainEqual(
+        expect.objectContaining({ kind: 'scanReady', scanId: scan.id }),
+      );
+    }));
+});
+
+test("a walk of under 30 photos fails with the engine's reason", async () => {
+  const scan = await addUploadedScan(owner, { plotId });
+  await owner.call('startScan', { scanId: scan.id });
+  expect(await finished(scan)).toMatchObject({ status: 'failed', error: 'walk.tooFewPhotos' });
+});
+
+test('startScan starts nothing while a photo is missing', async () => {
+  const scan = await addUploadedScan(owner, { plotId });
+  await media.remove(scanPhotoKeys(scan)[1]);
+  expect(await outcomeOf(owner.call('startScan', { scanId: scan.id }))).toBe('scans.photosMissing');
+  expect(await current(scan)).toEqual(scan);
+});
+
+test('retryScan processes a failed scan again', async () => {
+  const scan = await addUploadedScan(owner, { plotId, status: 'failed', error: 'scans.stalled' });
+  await owner.call('retryScan', { scanId: scan.id });
+  expect((await finished(scan)).error).toBe('walk.tooFewPhotos');
+});
+
+test.each([
+  ['startScan', 'processing'],
+  ['startScan', 'ready'],
+  ['startScan', 'failed'],
+  ['retryScan', 'processing'],
+  ['retryScan', 'ready'],
+])('%s leaves a %s scan as it is', async (name, status) => {
+  const scan = await addUploadedScan(owner, { plotId, status });
+  await owner.call(name, { scanId: scan.id });
+  expect(await current(scan)).toEqual(scan);
+});
+
+test.each(['startScan', 'retryScan'])('%s refuses a deleted scan', async (name) => {
+  expect(await outcomeOf(owner.call(name, { scanId: 'deleted' }))).toBe('access.gone');
+});
