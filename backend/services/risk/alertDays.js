@@ -1,8 +1,4 @@
 import { HIGH_RISK } from '@leafwall/core/agronomy/risk.js';
-import { instantOf } from '@leafwall/core/time/days.js';
-
-/** Early enough to use the morning's spraying window. */
-const ALERT_TIME = '06:00';
 
 const isHigh = (risk) => risk?.index >= HIGH_RISK;
 
@@ -18,12 +14,7 @@ function warningsOf({ id, kind, days }, day) {
 }
 
 /** The days of the `week` that get an alert, each with its one list of `warnings`. */
-export const alertDays = (models, week, timeZone) =>
+export const alertDays = (models, week) =>
   week
-    .map(({ day, endsAt }) => ({
-      day,
-      endsAt,
-      warnings: models.flatMap((model) => warningsOf(model, day)),
-    }))
-    .filter(({ warnings }) => warnings.length > 0)
-    .map((alert) => ({ ...alert, showAt: instantOf(alert.day, ALERT_TIME, timeZone) }));
+    .map((each) => ({ ...each, warnings: models.flatMap((model) => warningsOf(model, each.day)) }))
+    .filter(({ warnings }) => warnings.length > 0);

@@ -1,8 +1,7 @@
-import { shownDays } from '@leafwall/core/agronomy/forecast.js';
 import { highestRisk, riskBasis, riskOnDays } from '@leafwall/core/agronomy/risk.js';
-import { instantOf } from '@leafwall/core/time/days.js';
 import { alertDays } from './alertDays.js';
 import { assessRisk } from './assessRisk.js';
+import { weekAhead } from './weekAhead.js';
 
 const withinWeek = (model, week, now) => ({
   ...model,
@@ -22,16 +21,13 @@ function badgeOn({ day, endsAt }, models) {
 
 /** What a forecast means for a plot: its `risks`, the home list's `badges` and the `alerts`. */
 export function weekOutlook(plot, { hours, fetchedAt, sample, credit }, now) {
-  const week = shownDays(now, plot.timeZone).map((day) => ({
-    day,
-    endsAt: instantOf(day, '24:00', plot.timeZone),
-  }));
+  const week = weekAhead(now, plot.timeZone);
   const assessed = assessRisk(plot, hours);
   const models = assessed.map((model) => withinWeek(model, week, now));
   const basis = riskBasis(plot);
   return {
     risks: { basis, fetchedAt, sample, credit, models },
     badges: { basis, days: week.map((day) => badgeOn(day, models)) },
-    alerts: alertDays(assessed, week, plot.timeZone),
+    alerts: alertDays(assessed, week),
   };
 }

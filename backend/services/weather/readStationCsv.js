@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@leafwall/core/time/hours.js';
 import { parse } from 'csv-parse/sync';
 import { isPlausible, READING_RANGES } from './readings.js';
-import { readStationTime } from './readStationTime.js';
+import { createTimeReader } from './stationTimes.js';
 
 const READINGS = ['tempC', 'rhPct', 'rainMm', 'windMs', 'leafWetMin'];
 const COLUMNS = ['time', ...READINGS];
@@ -45,22 +45,25 @@ function rowsOf(text, notes) {
   });
 }
 
-function readingOf(row, name) {
+function readingOf(row, name, notes) {
   const text = (row[name] ?? '').trim().replace('−', '-');
   if (BLANK.test(text)) return null;
-  const value = DECIMAL.test(text) ? Number(text.replace(',', '.')) : NaN;
+  if (!DECIMAL.test(text)) {
+    throw new Error(`Line ${row.line}: ${name} is "${text}". Give a number, or leave it blank.`);
+  }
+  const value = Number(text.replace(',', '.'));
   if (isPlausible(name, value)) return value;
   const range = READING_RANGES[name].join(' to ');
-  throw new Error(
-    `Line ${row.line}: ${name} is "${text}". Give a number from ${range}, or leave it blank.`,
-  );
+  notes.push(`Line ${row.line}: ${name} ${text} is outside ${range}, and is taken as missing.`);
+  return null;
 }
 
 function rowsByInstant(rows, timeZone, notes) {
+  const readTime = createTimeReader(timeZone);
   const rowAt = new Map();
   for (const row of rows) {
     const { line, time = '' } = row;
-    const instants = readStationTime(time.trim(), timeZone);
+    const instants = readTime(time.trim());
     if (!instants) throw new Error(`Line ${line}: write the time "${time}" like 2024-05-31T14:00.`);
     const instant = instants.find((each) => !rowAt.has(each));
     if (instants.length === 0) {
@@ -87,7 +90,7 @@ export function readStationCsv(text, timeZone) {
       new Error(`Line ${row.line}: ${row.time} is ${why} after ${first.time}.`);
     if (!Number.isInteger(elapsedHours)) throw fault('not a whole number of hours');
     if (elapsedHours > MOST_YEARS * 366 * 24) throw fault(`more than ${MOST_YEARS} years`);
-    const readings = READINGS.map((name) => [name, readingOf(row, name)]);
+    const readings = READINGS.map((name) => [name, readingOf(row, name, notes)]);
     return { time: new Date(timeMs).toISOString(), ...Object.fromEntries(readings) };
   });
   return { hours, notes };

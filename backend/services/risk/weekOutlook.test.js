@@ -1,0 +1,71 @@
+import { todaysRisk } from '@leafwall/core/agronomy/todaysRisk.js';
+import { addHours } from '@leafwall/core/time/days.js';
+import { sampleFields } from '../../../tests/support/sampleRecords.mjs';
+import {
+  fair,
+  forecastOf,
+  hoursFrom,
+  movedEast,
+  wet,
+} from '../../../tests/support/weatherHours.mjs';
+import { weekOutlook } from './weekOutlook.js';
+
+const YESTERDAY = '2026-05-31T00:00:00.000Z';
+const NOW = '2026-06-01T09:00:00.000Z';
+const orchard = sampleFields('plots', { crop: 'fruit', species: 'apple', timeZone: 'UTC' });
+
+/** From yesterday on, each day has this many wet hours. Six make apple scab high. */
+function outlookOf(wetHoursByDay) {
+  const days = wetHoursByDay.map((count) => [...wet(count, 20), ...fair(24 - count)]);
+  return weekOutlook(orchard, forecastOf(hoursFrom(YESTERDAY, ...days)), NOW);
+}
+
+test('the risks hold seven days from today, with no index beyond the forecast', () => {
+  const [{ days }] = outlookOf([6, 1, 2, 3]).risks.models;
+  expect(days.map(({ index }) => index)).toEqual([10, 20, 30, null, null, null, null]);
+});
+
+describe('alerts', () => {
+  test('come on a high day and on the day before it, and name its date', () => {
+    const warnings = [
+      { model: 'appleScab', firstDay: '2026-06-04', lastDay: '2026-06-04', isNew: true },
+    ];
+    expect(outlookOf([0, 0, 0, 0, 6, 0]).alerts).toMatchObject([
+      { showAt: '2026-06-03T06:00:00.000Z', warnings },
+      { showAt: '2026-06-04T06:00:00.000Z', warnings },
+    ]);
+  });
+
+  test('do not come below 60', () => {
+    expect(outlookOf([5, 5, 5]).alerts).toEqual([]);
+  });
+
+  test('mark a risk that was already high yesterday as continuing', () => {
+    expect(outlookOf([6, 6, 0]).alerts).toMatchObject([{ warnings: [{ isNew: false }] }]);
+  });
+});
+
+describe('the badge', () => {
+  const summary = { risk: outlookOf([0, 6, 2]).badges };
+
+  test("is today's highest risk", () => {
+    expect(todaysRisk(summary, orchard, NOW)).toMatchObject({ index: 60, model: 'appleScab' });
+  });
+
+  test('moves on at midnight without a new forecast', () => {
+    expect(todaysRisk(summary, orchard, '2026-06-02T00:00:00.000Z').index).toBe(20);
+  });
+
+  test.each([3, 30])('is absent %d days on, beyond the forecast', (days) => {
+    expect(todaysRisk(summary, orchard, addHours(NOW, days * 24))).toBeNull();
+  });
+
+  test.each([
+    ['crop', 'vine'],
+    ['species', 'pear'],
+    ['growthStage', 'dormant'],
+    ['boundary', movedEast(orchard.boundary, 1)],
+  ])("is absent once the plot's %s has changed", (field, value) => {
+    expect(todaysRisk(summary, { ...orchard, [field]: value }, NOW)).toBeNull();
+  });
+});

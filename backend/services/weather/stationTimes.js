@@ -1,0 +1,46 @@
+import { DateTime } from 'luxon';
+
+const YEAR_FIRST = /^(?<year>\d{4})[-/](?<month>\d\d?)[-/](?<day>\d\d?)[T ]+(?<clock>.+)$/;
+// With dots the day always comes first. With slashes it may not, so those are not read.
+const DAY_FIRST = /^(?<day>\d\d?)\.(?<month>\d\d?)\.(?<year>\d{4})[T ]+(?<clock>.+)$/;
+const CLOCK =
+  /^(?<hour>[01]?\d|2[0-4]):(?<minute>[0-5]\d)(:00(\.0+)?)? ?(?<offset>Z|UTC|[+-]\d\d(:?\d\d)?)?$/;
+const MINUTE_MS = 60 * 1000;
+
+const twoDigits = (digits) => digits.padStart(2, '0');
+
+/** When a day began, or null if it is no day or its clocks changed. */
+function startOfSteadyDay(day, timeZone) {
+  const start = DateTime.fromISO(day, { zone: timeZone });
+  const isSteady = start.hour === 0 && start.plus({ hours: 24 }).hour === 0;
+  return isSteady ? start.toMillis() : null;
+}
+
+/**
+ * Makes a reader of a station's times, which are local unless they have an offset. It gives the
+ * instants, in milliseconds, that a time may stand for: two when the clocks go back, none when
+ * they skip it, and null when it is no time.
+ */
+export function createTimeReader(timeZone) {
+  // Consulting a time zone is slow, so it is done once a day where that is enough.
+  const dayStarts = new Map();
+
+  return function readTime(text) {
+    const date = (YEAR_FIRST.exec(text) ?? DAY_FIRST.exec(text))?.groups;
+    const clock = date && CLOCK.exec(date.clock)?.groups;
+    if (!clock) return null;
+    const day = `${date.year}-${twoDigits(date.month)}-${twoDigits(date.day)}`;
+    const { hour, minute, offset = '' } = clock;
+
+    if (!dayStarts.has(day)) dayStarts.set(day, startOfSteadyDay(day, timeZone));
+    if (!offset && dayStarts.get(day) !== null) {
+      return [dayStarts.get(day) + (Number(hour) * 60 + Number(minute)) * MINUTE_MS];
+    }
+
+    const iso = `${day}T${twoDigits(hour)}:${minute}${offset.replace('UTC', 'Z')}`;
+    const time = DateTime.fromISO(iso, { zone: timeZone, setZone: true });
+    if (!time.isValid) return null;
+    const wasSkipped = time.hour !== Number(hour) % 24;
+    return wasSkipped ? [] : time.getPossibleOffsets().map((each) => each.toMillis());
+  };
+}
