@@ -1,4 +1,4 @@
-// From the EPPO Global Database. A code that ends in SS names a genus.
+// EPPO plant codes. One that ends in SS names a genus. The user can correct it on each spray.
 const EPPO_CODES = {
   vine: 'VITVI',
   grape: 'VITVI',

@@ -1,5 +1,6 @@
 import { MISSING } from './createFormat.js';
 import { HA_PER_AC, L_PER_US_GAL } from './quantities.js';
+import { roundDown, ROUNDING_SLACK } from './roundDown.js';
 
 const KG_PER_LB = 0.45359237;
 
@@ -43,8 +44,6 @@ const BASES = {
 
 const SHOWN_FIGURES = 4;
 const MOST_DECIMALS = 3;
-/** Keeps 1.28, held as 1.2799999999999998, from being cut to 1.279. */
-const ROUNDING_SLACK = 1 + 1e-12;
 
 export const productUnitOf = (doseUnit) => AMOUNTS[doseUnit].productUnit;
 
@@ -70,8 +69,7 @@ export function typedDoseUnit(basis, doseUnit, units) {
 // Cutting the figure, never rounding it up, means that nothing shown exceeds the label.
 function cutShort(value) {
   const wholeDigits = String(Math.floor(value)).length;
-  const scale = 10 ** Math.max(0, Math.min(MOST_DECIMALS, SHOWN_FIGURES - wholeDigits));
-  return Math.floor(value * scale * ROUNDING_SLACK) / scale;
+  return roundDown(value, Math.max(0, Math.min(MOST_DECIMALS, SHOWN_FIGURES - wholeDigits)));
 }
 
 /** An amount of product, stored in `productUnit` (L or kg), as `{ figure, unit }`. */

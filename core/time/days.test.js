@@ -1,0 +1,21 @@
+import { addDays, dayOf, daysBetween, instantOf, isDay } from './days.js';
+
+test("an instant's day is the one on the plot's clock", () => {
+  expect(dayOf('2027-01-16T01:00:00.000Z', 'America/Santiago')).toBe('2027-01-15');
+});
+
+test('a clock change does not shorten a count of days', () => {
+  expect(daysBetween('2027-03-27', '2027-03-29')).toBe(2);
+});
+
+test('adding days runs into the next year', () => {
+  expect(addDays('2026-12-25', 21)).toBe('2027-01-15');
+});
+
+test('a time of day follows summer time', () => {
+  expect(instantOf('2027-07-01', '06:00', 'Europe/Rome')).toBe('2027-07-01T04:00:00.000Z');
+});
+
+test.each(['2027-02-30', '15/01/2027', '2027-01-15T00:00'])('%s is not a day', (text) => {
+  expect(isDay(text)).toBe(false);
+});

@@ -1,0 +1,39 @@
+import { createFormat, MISSING } from './createFormat.js';
+
+const metric = createFormat({ language: 'en', units: 'metric' });
+const us = createFormat({ language: 'en', units: 'us' });
+
+test.each([
+  ['length', 2.5, '8.20 ft'],
+  ['area', 1, '2.47 ac'],
+  ['lwa', 16000, '69,696 ft²/ac'],
+  ['trv', 6400, '91,465 ft³/ac'],
+  ['volumePerLength', 1.6, '17.2 ft³/ft'],
+  ['waterRate', 640, '68.4 US gal/ac'],
+  ['temperature', 25, '77 °F'],
+  ['temperatureGap', 5, '9.0 °F'],
+  ['wind', 4, '8.9 mph'],
+  ['rain', 25.4, '1.00 in'],
+])('%s of %d in metric reads %s in US units', (quantity, value, text) => {
+  expect(us.measure(quantity, value)).toBe(text);
+});
+
+test('Italian writes a decimal comma', () => {
+  expect(createFormat({ language: 'it', units: 'metric' }).measure('length', 2.5)).toBe('2,50 m');
+});
+
+test('a missing temperature is a dash, not 32 °F', () => {
+  expect(us.measure('temperature', null)).toBe(MISSING);
+});
+
+test('a value just under zero has no minus sign', () => {
+  expect(metric.measure('temperature', -0.2)).toBe('0 °C');
+});
+
+test('a day is written as it is stored, in any time zone', () => {
+  expect(metric.day('2027-01-15')).toBe('15 Jan 2027');
+});
+
+test("an instant is shown on the plot's clock", () => {
+  expect(metric.time('2027-01-15T02:00:00.000Z', 'America/Santiago')).toBe('23:00');
+});
