@@ -32,5 +32,5 @@ export const tones = {
   },
 };
 
-export const vigourRamp = ['#DCFCE7', '#16A34A', '#14532D'];
+export const vigourRamp = ['#DCFCE7', '#79D099', '#16A34A', '#157B3C', '#14532D'];
 export const doseRamp = ['#DBEAFE', '#60A5FA', '#1D4ED8'];

@@ -1,5 +1,6 @@
 import diseases from '@leafwall/core/wording/en/diseases.json';
 import infection from '@leafwall/core/wording/en/infection.json';
+import mapping from '@leafwall/core/wording/en/mapping.json';
 import terms from '@leafwall/core/wording/en/terms.json';
 import walk from '@leafwall/core/wording/en/walk.json';
 import access from './access.json';
@@ -34,6 +35,7 @@ export const en = {
   forms,
   imports,
   infection,
+  mapping,
   maps,
   navigation,
   operations,

@@ -1,5 +1,6 @@
 import diseases from '@leafwall/core/wording/es/diseases.json';
 import infection from '@leafwall/core/wording/es/infection.json';
+import mapping from '@leafwall/core/wording/es/mapping.json';
 import terms from '@leafwall/core/wording/es/terms.json';
 import walk from '@leafwall/core/wording/es/walk.json';
 import access from './access.json';
@@ -34,6 +35,7 @@ export const es = {
   forms,
   imports,
   infection,
+  mapping,
   maps,
   navigation,
   operations,

@@ -1,5 +1,6 @@
 import diseases from '@leafwall/core/wording/it/diseases.json';
 import infection from '@leafwall/core/wording/it/infection.json';
+import mapping from '@leafwall/core/wording/it/mapping.json';
 import terms from '@leafwall/core/wording/it/terms.json';
 import walk from '@leafwall/core/wording/it/walk.json';
 import access from './access.json';
@@ -34,6 +35,7 @@ export const it = {
   forms,
   imports,
   infection,
+  mapping,
   maps,
   navigation,
   operations,

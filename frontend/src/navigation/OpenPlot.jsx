@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import BlankState from '../components/BlankState';
+import BusyState from '../components/BusyState';
+import { useRecord } from '../hooks/useRecord';
+import { OpenPlotContext } from './OpenPlotContext';
+
+/** A plot can vanish while it is open. Its screens are only ever drawn while it exists. */
+export default function OpenPlot({ plotId, onLeave, children }) {
+  const { t } = useTranslation();
+  const { record: plot, loading } = useRecord('plots', plotId);
+
+  if (plot) {
+    return (
+      <OpenPlotContext key={plotId} value={plot}>
+        {children}
+      </OpenPlotContext>
+    );
+  }
+  if (loading) return <BusyState message={t('navigation.openingPlot')} />;
+  return (
+    <BlankState
+      icon="map-outline"
+      title={t('navigation.plotGoneTitle')}
+      message={t('navigation.plotGone')}
+      action={{ label: t('navigation.backToPlots'), onPress: onLeave }}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import FinishProfileScreen from '../screens/Auth/FinishProfileScreen';
+import PasswordResetScreen from '../screens/Auth/PasswordResetScreen';
+import SignInScreen from '../screens/Auth/SignInScreen';
+import SignUpScreen from '../screens/Auth/SignUpScreen';
+import DiagnosisScreen from '../screens/Diagnosis/DiagnosisScreen';
+import ObservationScreen from '../screens/Diagnosis/ObservationScreen';
+import DoseScreen from '../screens/Dose/DoseScreen';
+import ExportScreen from '../screens/Export/ExportScreen';
+import PlotEditorScreen from '../screens/Plots/PlotEditorScreen';
+import PlotImportScreen from '../screens/Plots/PlotImportScreen';
+import PlotsScreen from '../screens/Plots/PlotsScreen';
+import ScanCaptureScreen from '../screens/Scans/ScanCaptureScreen';
+import ScanResultScreen from '../screens/Scans/ScanResultScreen';
+import SettingsScreen from '../screens/Settings/SettingsScreen';
+import UnsentWorkScreen from '../screens/Settings/UnsentWorkScreen';
+import SharingScreen from '../screens/Sharing/SharingScreen';
+import PlotTabs from './PlotTabs';
+
+/** The screens of each session status, the opening one first, with their params. */
+export const ROUTES = {
+  signedOut: {
+    SignIn: SignInScreen,
+    SignUp: SignUpScreen,
+    PasswordReset: PasswordResetScreen, // { email }
+  },
+  needsProfile: {
+    FinishProfile: FinishProfileScreen,
+  },
+  signedIn: {
+    Plots: PlotsScreen,
+    PlotEditor: PlotEditorScreen, // { plotId? }
+    PlotImport: PlotImportScreen,
+    PlotDetail: PlotTabs, // { plotId, screen? }, where `screen` names a tab
+    ScanCapture: ScanCaptureScreen, // { plotId }
+    ScanResult: ScanResultScreen, // { plotId, scanId }
+    Diagnosis: DiagnosisScreen, // { plotId }
+    Observation: ObservationScreen, // { plotId, observationId }
+    Dose: DoseScreen, // { plotId, scanId?, target?, plannedFor?, startTime? }
+    Export: ExportScreen, // { plotId? }
+    Sharing: SharingScreen, // { tab? }
+    Settings: SettingsScreen,
+    UnsentWork: UnsentWorkScreen,
+  },
+};

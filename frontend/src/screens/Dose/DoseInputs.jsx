@@ -1,0 +1,47 @@
+import { SPRAYERS } from '@leafwall/core/records/enums.js';
+import { useFormikContext } from 'formik';
+import { useTranslation } from 'react-i18next';
+import Disclosure from '../../components/Disclosure';
+import ChoiceField from '../../components/forms/ChoiceField';
+import DoseAmountField from '../../components/forms/DoseAmountField';
+import FormField from '../../components/forms/FormField';
+import LabelDoseFields from '../../components/forms/LabelDoseFields';
+import MeasureField from '../../components/forms/MeasureField';
+import Panel from '../../components/Panel';
+import SideBySide from '../../components/SideBySide';
+import CanopyChoice from './CanopyChoice';
+
+const OTHER_AMOUNTS = {
+  labelMinPerHa: 'perArea',
+  labelMaxPer100L: 'perMix',
+  appliedPerHa: 'perArea',
+};
+
+export default function DoseInputs({ plot, sources }) {
+  const { t } = useTranslation();
+  const { values, errors } = useFormikContext();
+  return (
+    <Panel icon="leaf-outline" title={plot.name}>
+      <CanopyChoice sources={sources} trvSource={values.trvSource} />
+      <ChoiceField
+        name="sprayerType"
+        label={t('dose.sprayer')}
+        options={SPRAYERS}
+        labelOf={(sprayer) => t(`terms.sprayer.${sprayer}`)}
+      />
+      <SideBySide>
+        <MeasureField name="tankL" quantity="water" label={t('dose.tank')} />
+        <FormField name="productName" label={t('dose.productName')} />
+      </SideBySide>
+      <FormField name="disease" label={t('dose.target')} hint={t('dose.targetHint')} />
+      <LabelDoseFields otherAmounts={OTHER_AMOUNTS} />
+      <Disclosure
+        label={t('dose.labelLimits')}
+        mustShow={Boolean(errors.labelMinPerHa || errors.labelMaxPer100L)}
+      >
+        <DoseAmountField name="labelMinPerHa" label={t('dose.labelMinimum')} />
+        <DoseAmountField name="labelMaxPer100L" basis="perMix" label={t('dose.labelMaximum')} />
+      </Disclosure>
+    </Panel>
+  );
+}

@@ -1,0 +1,92 @@
+import { harvestClashes, worstClash } from '@leafwall/core/agronomy/intervals.js';
+import { OPERATION_STATUSES, OPERATION_TYPES } from '@leafwall/core/records/enums.js';
+import { dayOf } from '@leafwall/core/time/days.js';
+import { useTranslation } from 'react-i18next';
+import ChoiceField from '../../components/forms/ChoiceField';
+import FormField from '../../components/forms/FormField';
+import FormPanel from '../../components/forms/FormPanel';
+import WhenField from '../../components/forms/WhenField';
+import NoticeBox from '../../components/NoticeBox';
+import { useFormat } from '../../hooks/useFormat';
+import { useNow } from '../../hooks/useNow';
+import { usePlot } from '../../hooks/usePlot';
+import { useRecordWriter } from '../../hooks/useRecordWriter';
+import { useServices } from '../../hooks/useServices';
+import { changedFields } from '../../utils/changedFields';
+import ClashNotice from './ClashNotice';
+import MissingNotice from './MissingNotice';
+import {
+  blankOperationForm,
+  operationFormSchema,
+  toOperationFields,
+  toOperationForm,
+} from './operationForm';
+import SprayFields from './SprayFields';
+
+/** Adds an operation, edits the `saved` one, or marks it done: `task` is add, edit or finish. */
+export default function OperationPanel({ task, saved, operations, onClose }) {
+  const { t } = useTranslation();
+  const { units } = useFormat();
+  const { clock } = useServices();
+  const plot = usePlot();
+  const { create, update } = useRecordWriter();
+  const today = dayOf(useNow(), plot.timeZone);
+  const form = saved ? toOperationForm(saved, plot, units) : blankOperationForm(plot, today);
+  const fieldsOf = (values) =>
+    toOperationFields(values, { saved, timeZone: plot.timeZone, now: clock.now() });
+
+  const save = (values) =>
+    saved
+      ? update('operations', saved.id, changedFields(saved, fieldsOf(values)))
+      : create('operations', { ...fieldsOf(values), plotId: plot.id });
+
+  function clashOf(values) {
+    const draft = { ...fieldsOf(values), id: 'draft' };
+    const others = operations.filter(({ id }) => id !== saved?.id);
+    return worstClash(harvestClashes([...others, draft], plot.timeZone), draft.id);
+  }
+
+  return (
+    <FormPanel
+      title={t(`operations.task.${task}`)}
+      schema={operationFormSchema(today)}
+      initialValues={task === 'finish' ? { ...form, status: 'done', day: today } : form}
+      submit={{ label: t('common.save'), icon: 'checkmark' }}
+      onSubmit={save}
+      onClose={onClose}
+    >
+      {({ values }) => (
+        <>
+          {task !== 'finish' && (
+            <>
+              <ChoiceField
+                name="type"
+                label={t('operations.type')}
+                options={OPERATION_TYPES}
+                labelOf={(type) => t(`terms.operationType.${type}`)}
+              />
+              <ChoiceField
+                name="status"
+                label={t('operations.status')}
+                options={saved ? OPERATION_STATUSES : ['planned', 'done']}
+                labelOf={(status) => t(`terms.operationStatus.${status}`)}
+              />
+            </>
+          )}
+          {saved?.type === 'spray' && values.type !== 'spray' && (
+            <NoticeBox tone="caution" message={t('operations.dropsRecord')} />
+          )}
+          <WhenField
+            name="day"
+            label={values.status === 'done' ? t('operations.doneOn') : t('operations.date')}
+            latest={values.status === 'done' ? today : undefined}
+          />
+          <ClashNotice clash={clashOf(values)} />
+          <FormField name="notes" label={t('operations.notes')} multiline />
+          <SprayFields />
+          <MissingNotice operation={values} />
+        </>
+      )}
+    </FormPanel>
+  );
+}

@@ -1,0 +1,67 @@
+import { worstClash } from '@leafwall/core/agronomy/intervals.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import AddButton from '../../components/AddButton';
+import BlankState from '../../components/BlankState';
+import BusyState from '../../components/BusyState';
+import FailureState from '../../components/FailureState';
+import ListPage from '../../components/ListPage';
+import Words from '../../components/Words';
+import { useOperations } from '../../hooks/useOperations';
+import { usePlot } from '../../hooks/usePlot';
+import { useRole } from '../../hooks/useRole';
+import IntervalNotices from './IntervalNotices';
+import OperationCard from './OperationCard';
+import OperationPanel from './OperationPanel';
+
+const section = (heading, operations) =>
+  operations.length > 0 ? [{ id: heading, heading }, ...operations] : [];
+
+export default function OperationsScreen() {
+  const { t } = useTranslation();
+  const { canEdit } = useRole();
+  const { operations, planned, logged, clashes, loading, failure, retry } =
+    useOperations(usePlot());
+  const [panel, setPanel] = useState(null);
+  const add = { label: t('operations.task.add'), onPress: () => setPanel({ task: 'add' }) };
+  const rows = [...section(t('operations.plan'), planned), ...section(t('operations.log'), logged)];
+
+  if (loading) return <BusyState message={t('operations.loading')} />;
+  if (failure && rows.length === 0) return <FailureState failure={failure} onRetry={retry} />;
+
+  const renderRow = ({ item }) =>
+    item.heading ? (
+      <Words variant="heading" role="heading">
+        {item.heading}
+      </Words>
+    ) : (
+      <OperationCard
+        operation={item}
+        clash={worstClash(clashes, item.id)}
+        onOpen={(task) => setPanel({ task, saved: item })}
+      />
+    );
+
+  return (
+    <>
+      <ListPage
+        underAddButton={canEdit}
+        data={rows}
+        renderItem={renderRow}
+        ListHeaderComponent={<IntervalNotices withClashes={false} />}
+        ListEmptyComponent={
+          <BlankState
+            icon="calendar-outline"
+            title={t('operations.emptyTitle')}
+            message={t('operations.empty')}
+            action={canEdit && { ...add, icon: 'add' }}
+          />
+        }
+      />
+      {canEdit && rows.length > 0 && <AddButton {...add} />}
+      {panel && (
+        <OperationPanel {...panel} operations={operations} onClose={() => setPanel(null)} />
+      )}
+    </>
+  );
+}
