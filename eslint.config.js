@@ -68,7 +68,11 @@ module.exports = [
   },
   {
     files: ['backend/**', 'training/**', 'dev/**', 'tests/**', '**/*.config.*'],
-    languageOptions: { globals: globals.node },
+    languageOptions: {
+      globals: globals.node,
+      ecmaVersion: 'latest',
+      parserOptions: { ecmaVersion: 'latest' },
+    },
     rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
   },
   { files: TESTS, languageOptions: { globals: { ...globals.node, ...globals.jest, vi: false } } },

@@ -1,0 +1,6 @@
+module.exports = {
+  name: 'Leafwall',
+  slug: 'leafwall-preview',
+  platforms: ['web'],
+  web: { favicon: '../../frontend/assets/icon.png' },
+};

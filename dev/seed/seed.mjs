@@ -1,0 +1,58 @@
+import { Operation } from '@leafwall/backend/models/Operation.js';
+import { Plot } from '@leafwall/backend/models/Plot.js';
+import { finishedAt } from '@leafwall/core/agronomy/intervals.js';
+import { sprayDefaults } from '@leafwall/core/agronomy/sprayRecord.js';
+import { boundaryFields } from '@leafwall/core/geo/boundaryFields.js';
+import { localPlane } from '@leafwall/core/geo/localPlane.js';
+import { operationSchema } from '@leafwall/core/records/schemas/operation.js';
+import { plotSchema } from '@leafwall/core/records/schemas/plot.js';
+import { addDays, dayOf } from '@leafwall/core/time/days.js';
+import { initializeApp } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
+import { projectId, urlOf } from '../stack/environment.mjs';
+import { createLocalMedia } from '../stand-ins/localMedia.mjs';
+import { FARM_CENTRE, OPERATIONS, PLOTS } from './sampleFarm.mjs';
+import { seedMembers } from './seedMembers.mjs';
+
+// Every id is fixed, so a seed that was interrupted can simply run again.
+const WORKSPACE_ID = 'sample-farm';
+
+async function seedPlots(author) {
+  const plots = {};
+  for (const { id, corners, ...fields } of PLOTS) {
+    const ring = [...corners, corners[0]].map(localPlane(FARM_CENTRE).toDegrees);
+    const place = boundaryFields({ type: 'Polygon', coordinates: [ring] });
+    await Plot.set(WORKSPACE_ID, id, { ...author, ...plotSchema.cast({ ...fields, ...place }) });
+    plots[id] = await Plot.get(WORKSPACE_ID, id);
+  }
+  return plots;
+}
+
+async function seedOperations(plots, author) {
+  const now = author.createdAt;
+  for (const [index, { inDays, ...fields }] of OPERATIONS.entries()) {
+    const plot = plots[fields.plotId];
+    const day = addDays(dayOf(now, plot.timeZone), inDays);
+    const doneAt = finishedAt({ ...fields, doneOn: day }, plot.timeZone, now);
+    const operation = operationSchema.cast({
+      ...fields,
+      ...(fields.type === 'spray' && sprayDefaults(plot)),
+      ...(inDays < 0 ? { status: 'done', doneOn: day, doneAt } : { status: 'planned' }),
+      plannedFor: day,
+    });
+    await Operation.set(WORKSPACE_ID, `sample-operation-${index + 1}`, { ...author, ...operation });
+  }
+}
+
+initializeApp({ projectId, serviceAccountId: `dev@${projectId}.invalid` });
+const seeded = getFirestore().doc('dev/seeded');
+
+if (!(await seeded.get()).exists) {
+  const createdAt = new Date().toISOString();
+  const author = { ownerId: await seedMembers(WORKSPACE_ID, createdAt), createdAt };
+  const plots = await seedPlots(author);
+  await seedOperations(plots, author);
+  const { seedScans } = await import('./seedScans.mjs');
+  await seedScans(plots, { author, media: createLocalMedia({ url: urlOf('media') }) });
+  await seeded.set({ createdAt });
+}
