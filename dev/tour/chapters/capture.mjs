@@ -38,8 +38,10 @@ async function takeOwnPhotosOutside({ t, page, tap, fill, see, shot }) {
 async function comeBackAndDiscard({ t, page, openPlot, tap, see, shot }, plot) {
   await page.reload();
   await openPlot(plot.name, 'Scans');
-  await tap(t('scans.list.add'));
   await see(t('scans.unfinished.title'));
+  await shot('reminder');
+  await tap(t('scans.unfinished.continue'));
+  await see(t('scans.guide.step.marker'));
   await shot('unfinished');
   await tap(t('scans.unfinished.continue'));
   await see(counted(t, 3));

@@ -1,15 +1,15 @@
 import { useEffect, useRef } from 'react';
 import { scanPhotoKeys } from '@leafwall/core/records/mediaKeys.js';
 import { placeOfWalk, startWalk, withPhoto } from '../services/capture/walkDraft';
-import { useDraft } from './useDraft';
 import { usePlotPosition } from './usePlotPosition';
 import { useRecordWriter } from './useRecordWriter';
 import { useServices } from './useServices';
+import { useWalkDraft } from './useWalkDraft';
 
 /** The plot's unfinished scan. Each photo is saved as it comes, so closing the app loses none. */
 export function useWalk(plot) {
   const { clock, files, newId, photos } = useServices();
-  const { loading, draft, save, clear, folder } = useDraft(`walk-${plot.id}`);
+  const { loading, draft, save, clear, folder } = useWalkDraft(plot);
   const { place, locating } = usePlotPosition(plot);
   const writer = useRecordWriter();
 

@@ -4,19 +4,20 @@ import Touchable from '../../components/Touchable';
 import Words from '../../components/Words';
 import { palette, tones } from '../../constants/colors';
 import { radius } from '../../constants/metrics';
+import { CAPTURE_METHODS } from '../../services/capture/captureMethods';
 
 /** The capture methods on one line, which chips would not keep to on a small phone. */
-export default function MethodSwitch({ methods, chosen, disabled, onChoose }) {
+export default function MethodSwitch({ allowed, chosen, onChoose }) {
   const { t } = useTranslation();
   return (
     <View role="radiogroup" aria-label={t('scans.methodLabel')} style={styles.track}>
-      {methods.map((method) => (
+      {Object.keys(CAPTURE_METHODS).map((method) => (
         <Touchable
           key={method}
           role="radio"
           label={t(`scans.method.${method}`)}
           aria-checked={method === chosen}
-          disabled={disabled}
+          disabled={!allowed.includes(method)}
           onPress={() => onChoose(method)}
           style={[styles.segment, method === chosen && styles.chosen]}
         >

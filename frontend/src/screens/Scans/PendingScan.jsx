@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import ActionButton from '../../components/ActionButton';
 import FailureNotice from '../../components/FailureNotice';
 import PlaceNotice from '../../components/map/PlaceNotice';
 import NoticeBox from '../../components/NoticeBox';
 import Panel from '../../components/Panel';
 import ScrollPage from '../../components/ScrollPage';
 import StageTrail from '../../components/StageTrail';
+import { useNotificationAccess } from '../../hooks/useNotificationAccess';
 import { useSyncState } from '../../hooks/useSyncState';
 import { useUpload } from '../../hooks/useUpload';
 import NewScanButton from './NewScanButton';
@@ -22,6 +24,7 @@ export default function PendingScan({ scan, plot, children }) {
   const { t } = useTranslation();
   const { online } = useSyncState();
   const upload = useUpload(scan.id);
+  const notifications = useNotificationAccess();
   const uploading = scan.status === 'uploading';
 
   return (
@@ -44,6 +47,13 @@ export default function PendingScan({ scan, plot, children }) {
         />
       ) : (
         <NoticeBox message={t(`scans.waiting.${waitOf(scan, upload, online)}`)} />
+      )}
+      {notifications.access === 'undetermined' && (
+        <ActionButton
+          label={t('scans.result.notifyMe')}
+          icon="notifications-outline"
+          onPress={notifications.ask}
+        />
       )}
       <PlaceNotice place={scan} plot={plot} />
       <NewScanButton kind="tinted" label={t('scans.result.scanAnother')} />

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { measuredScans } from '@leafwall/core/agronomy/canopy.js';
@@ -12,8 +13,10 @@ import { usePlot } from '../../hooks/usePlot';
 import { useRecords } from '../../hooks/useRecords';
 import { useRole } from '../../hooks/useRole';
 import { useShareMarker } from '../../hooks/useShareMarker';
+import { useWalkDraft } from '../../hooks/useWalkDraft';
 import ScanCard from './ScanCard';
 import SeasonChart from './SeasonChart';
+import UnfinishedNotice from './UnfinishedNotice';
 
 function NoScans({ canEdit, onScan }) {
   const { t } = useTranslation();
@@ -38,10 +41,19 @@ function NoScans({ canEdit, onScan }) {
   );
 }
 
+/** Mounted afresh each time the tab is shown, so that it sees a walk that was just left. */
+function WalkReminder({ plot, onContinue }) {
+  const { t } = useTranslation();
+  const { draft } = useWalkDraft(plot);
+  const action = { label: t('scans.unfinished.continue'), onPress: onContinue };
+  return draft && <UnfinishedNotice draft={draft} action={action} />;
+}
+
 export default function ScansScreen({ navigation }) {
   const { t } = useTranslation();
   const plot = usePlot();
   const { canEdit } = useRole();
+  const shown = useIsFocused();
   const { records, loading, failure, retry } = useRecords('scans', plot.id);
   const scans = useMemo(() => measuredScans(records, plot), [records, plot]);
 
@@ -56,7 +68,12 @@ export default function ScansScreen({ navigation }) {
         underAddButton={canEdit}
         data={scans}
         renderItem={({ item }) => <ScanCard scan={item} plot={plot} onPress={() => open(item)} />}
-        ListHeaderComponent={<SeasonChart scans={scans} plot={plot} />}
+        ListHeaderComponent={
+          <>
+            {canEdit && shown && <WalkReminder plot={plot} onContinue={scanRow} />}
+            <SeasonChart scans={scans} plot={plot} />
+          </>
+        }
         ListEmptyComponent={<NoScans canEdit={canEdit} onScan={scanRow} />}
       />
       {canEdit && scans.length > 0 && <AddButton label={t('scans.list.add')} onPress={scanRow} />}

@@ -62,9 +62,8 @@ export default function WalkCamera({ walk, onFinish, onDiscard }) {
         <FailureNotice failure={finish.failure ?? shutter.failure ?? cameraFailure} />
         <WalkStatus photoCount={photoCount} place={walk.place} locating={walk.locating} />
         <MethodSwitch
-          methods={methods}
+          allowed={phase === 'idle' ? methods : [method]}
           chosen={method}
-          disabled={phase !== 'idle'}
           onChoose={setMethod}
         />
         <ShutterRow

@@ -5,12 +5,11 @@ import Form from '../../components/forms/Form';
 import MeasureField from '../../components/forms/MeasureField';
 import SubmitButton from '../../components/forms/SubmitButton';
 import PlaceNotice from '../../components/map/PlaceNotice';
-import NoticeBox from '../../components/NoticeBox';
 import Panel from '../../components/Panel';
 import ScrollPage from '../../components/ScrollPage';
-import { useFormat } from '../../hooks/useFormat';
 import { usePlot } from '../../hooks/usePlot';
 import { useShareMarker } from '../../hooks/useShareMarker';
+import UnfinishedNotice from './UnfinishedNotice';
 import WalkSteps from './WalkSteps';
 
 const markerSchema = scanSchema.pick(['markerSideMm']);
@@ -18,7 +17,6 @@ const markerSchema = scanSchema.pick(['markerSideMm']);
 /** What to do before the camera opens, and the way back into an unfinished walk. */
 export default function WalkGuide({ walk, markerSideMm, onStart, onDiscard }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const plot = usePlot();
   const shareMarker = useShareMarker();
 
@@ -27,12 +25,8 @@ export default function WalkGuide({ walk, markerSideMm, onStart, onDiscard }) {
       <ScrollPage>
         {walk.draft && (
           <>
-            <NoticeBox
-              title={t('scans.unfinished.title')}
-              message={t('scans.unfinished.saved', {
-                count: walk.photoCount,
-                when: format.dateTime(walk.draft.capturedAt, plot.timeZone),
-              })}
+            <UnfinishedNotice
+              draft={walk.draft}
               action={{ label: t('scans.discard.action'), onPress: onDiscard }}
             />
             <SubmitButton label={t('scans.unfinished.continue')} icon="camera-outline" />

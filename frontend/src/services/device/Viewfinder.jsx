@@ -37,7 +37,7 @@ export default function Viewfinder({
     },
     /** Resolves with the film once it is stopped, runs out of time or is interrupted. */
     film: ({ maxSeconds }) => view.current.recordAsync({ maxDuration: maxSeconds }),
-    stopFilming: () => view.current?.stopRecording(),
+    stopFilming: () => filming && view.current?.stopRecording(),
   }));
 
   return (

@@ -5,12 +5,14 @@ import { saveSmallJpeg } from './saveSmallJpeg';
 
 const FRAME_LIMITS = { maxWidth: PHOTO_LONG_SIDE_PX, maxHeight: PHOTO_LONG_SIDE_PX };
 
-// Until the player is ready, it has no duration and iOS gives no frames.
+// Until the film is loaded it has no duration, and iOS gives no frames.
 const load = (player, uri) =>
   new Promise((resolve, reject) => {
+    const resolveIfLoaded = () => player.duration > 0 && resolve();
+    player.addListener('sourceLoad', resolveIfLoaded);
     player.addListener('statusChange', ({ status }) => {
-      if (status === 'readyToPlay') resolve();
       if (status === 'error') reject(new Refusal('scans.filmUnreadable'));
+      else resolveIfLoaded();
     });
     player.replaceAsync(uri).catch(reject);
   });
