@@ -19,8 +19,14 @@ export const forecastPoint = (plot) =>
     (degrees) => Math.round(degrees * CELLS_PER_DEGREE) / CELLS_PER_DEGREE,
   );
 
+// The list of plots asks for the place of every one each minute.
+const places = new WeakMap();
+
 /** A stored forecast is a plot's only for as long as its `place` equals this. */
-export const forecastPlace = (plot) => `${forecastPoint(plot)} ${plot.timeZone}`;
+export function forecastPlace(plot) {
+  if (!places.has(plot)) places.set(plot, `${forecastPoint(plot)} ${plot.timeZone}`);
+  return places.get(plot);
+}
 
 /** Midnight also ends a forecast's hour, because the week then needs one more day. */
 export const isFresh = ({ fetchedAt }, now, timeZone) =>

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { fair, hoursFrom } from '../../tests/support/weatherHours.mjs';
 import { deltaTC } from './sprayNotes.js';
 import { rateHours } from './sprayWindow.js';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { blank, fair, hoursFrom, wet } from '../../../tests/support/weatherHours.mjs';
 import { RISK_MODELS } from '../../data/riskModels.js';
 import { assessRisk } from './assessRisk.js';

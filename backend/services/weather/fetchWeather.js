@@ -4,6 +4,7 @@ import {
   forecastPoint,
   isComplete,
   isFresh,
+  PAST_DAYS,
 } from '@leafwall/core/agronomy/forecast.js';
 import { addDays, addHours, dayOf, instantOf } from '@leafwall/core/time/days.js';
 import { hoursBetween } from '@leafwall/core/time/hours.js';
@@ -21,13 +22,17 @@ async function fetchAnew(plot, fetchForecast, now) {
   const { timeZone } = plot;
   const { hours, sample, credit } = await fetchForecast({ point: forecastPoint(plot), timeZone });
 
+  const today = dayOf(now, timeZone);
+  const from = instantOf(addDays(today, -PAST_DAYS), '00:00', timeZone);
+  const until = instantOf(addDays(today, FETCHED_DAYS - 1), '23:59', timeZone);
+  const wanted = hours.filter(({ time }) => time >= from);
+  const series = wanted.length > 0 ? hourlySeries(wanted, until) : [];
+
   const tomorrow = addHours(now, 24);
-  const coming = hours.filter(({ time }) => time >= now && time < tomorrow);
+  const coming = series.filter(({ time }) => time >= now && time < tomorrow);
   if (coming.filter(isComplete).length < LEAST_COMPLETE_HOURS) {
     throw new Error('The forecast lacks most of the coming 24 hours.');
   }
-  const lastDay = addDays(dayOf(now, timeZone), FETCHED_DAYS - 1);
-  const series = hourlySeries(hours, instantOf(lastDay, '23:59', timeZone));
   return { place: forecastPlace(plot), fetchedAt: now, sample, credit, hours: series };
 }
 

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { deliverAlerts } from '../services/alerts/deliverAlerts';
+import { useNow } from './useNow';
 import { usePreferences } from './usePreferences';
 import { useProfile } from './useProfile';
 import { useServices } from './useServices';
@@ -27,6 +28,12 @@ export function useAlertDelivery() {
   useEffect(() => {
     if (hasAlerts) services.notifier.requestPermission().then(setPermission);
   }, [services, hasAlerts]);
+
+  // The answer can change in the phone's settings, unannounced.
+  const now = useNow();
+  useEffect(() => {
+    services.notifier.permission().then(setPermission);
+  }, [services, now]);
 
   useEffect(() => {
     if (!userId || riskAlerts === undefined) return undefined;

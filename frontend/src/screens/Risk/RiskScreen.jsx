@@ -19,10 +19,12 @@ function RiskWeek({ forecast, timeZone }) {
   const { t } = useTranslation();
   const [openId, setOpenId] = useState(null);
   const week = shownDays(forecast.now, timeZone);
-  const models = forecast.risks.models.map((model) => ({
-    ...model,
-    days: riskOnDays(model, week),
-  }));
+  const models = forecast.risks.models
+    .map((model) => ({
+      ...model,
+      days: riskOnDays(model, week),
+    }))
+    .sort((a, b) => a.outOfSeason - b.outOfSeason);
   const worst = highestRisk(models, week);
   const openModel = models.find(({ id }) => id === openId);
 
@@ -30,6 +32,7 @@ function RiskWeek({ forecast, timeZone }) {
     return (
       <BlankState
         icon="shield-outline"
+        tone="neutral"
         title={t('risk.state.noModel.title')}
         message={t('risk.state.noModel.detail')}
       />

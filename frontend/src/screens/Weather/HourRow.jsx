@@ -9,7 +9,7 @@ import Words from '../../components/Words';
 import { palette, tones } from '../../constants/colors';
 import { space } from '../../constants/metrics';
 import { useFormat } from '../../hooks/useFormat';
-import { RATINGS } from './ratings';
+import { RATINGS, reasonsText } from './ratings';
 import { hourReadings, READING_ICONS, spokenReadings } from './readings';
 
 const REASONS_ABOUT = {
@@ -49,7 +49,6 @@ export default function HourRow({ hour, timeZone, passed }) {
   const rating = t(`weather.rating.${hour.rating}`);
   const readings = hourReadings(hour, format);
   const spoils = (name) => hour.reasons.some(({ code }) => REASONS_ABOUT[name].includes(code));
-  const reasonText = (reason) => t(`weather.reason.${reason.code}`, figuresOf(reason, format));
 
   return (
     <View style={styles.hour}>
@@ -81,7 +80,7 @@ export default function HourRow({ hour, timeZone, passed }) {
             tone={tone}
             icon={icon}
             title={rating}
-            message={hour.reasons.map(reasonText).join('\n') || t('weather.allGood')}
+            message={reasonsText(hour, t, format)}
           />
           {hour.notes.map((note) => (
             <Words key={note.code} variant="caption">

@@ -6,14 +6,15 @@ import Words from '../../components/Words';
 import { palette } from '../../constants/colors';
 import { radius, space } from '../../constants/metrics';
 import { useFormat } from '../../hooks/useFormat';
-import { RATINGS } from './ratings';
+import { RATINGS, reasonsText } from './ratings';
 import { hourReadings, READING_ICONS } from './readings';
 
 const BESIDE_TEMPERATURE = ['rhPct', 'windMs', 'rainMm', 'leafWetMin'];
 
 export default function NowBanner({ hour }) {
   const { t } = useTranslation();
-  const readings = hourReadings(hour, useFormat());
+  const format = useFormat();
+  const readings = hourReadings(hour, format);
   const { tone, icon } = RATINGS[hour.rating];
   return (
     <View style={styles.banner}>
@@ -42,6 +43,9 @@ export default function NowBanner({ hour }) {
           </View>
         ))}
       </View>
+      <Words variant="caption" color={palette.skyText} style={styles.reasons}>
+        {reasonsText(hour, t, format)}
+      </Words>
     </View>
   );
 }
@@ -51,7 +55,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.lg,
+    columnGap: space.lg,
+    rowGap: space.md,
     padding: space.lg,
     borderRadius: radius.sheet,
     backgroundColor: palette.sky,
@@ -60,4 +65,5 @@ const styles = StyleSheet.create({
   readings: { flexGrow: 1, flexBasis: 170, gap: space.sm },
   reading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   name: { flex: 1 },
+  reasons: { width: '100%' },
 });
