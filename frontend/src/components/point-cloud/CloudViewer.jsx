@@ -9,7 +9,7 @@ import IconButton from '../IconButton';
 import Words from '../Words';
 import { boxOnScreen, canopyBox } from './canopyBox';
 import MeasureLines from './MeasureLines';
-import { cameraAt, dragged, OPENING_VIEWPOINT, zoomed } from './viewpoint';
+import { cameraAt, OPENING_VIEWPOINT, slid, turned, zoomed } from './viewpoint';
 
 const ZOOM_STEP = 1.5;
 
@@ -18,7 +18,10 @@ const turnAndPinch = (move) =>
     Gesture.Pan()
       .runOnJS(true)
       .averageTouches(true)
-      .onChange(({ changeX, changeY }) => move((from) => dragged(from, changeX, changeY))),
+      .onChange(({ changeX, changeY, numberOfPointers }) => {
+        const dragged = numberOfPointers > 1 ? slid : turned;
+        move((from) => dragged(from, changeX, changeY));
+      }),
     Gesture.Pinch()
       .runOnJS(true)
       .onChange(({ scaleChange }) => move((from) => zoomed(from, scaleChange))),

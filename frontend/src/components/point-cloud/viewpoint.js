@@ -3,19 +3,32 @@ import { MathUtils, PerspectiveCamera, Vector3 } from 'three';
 const { clamp, degToRad } = MathUtils;
 
 /** From the walker's side and towards one end, so that height and thickness both show. */
-export const OPENING_VIEWPOINT = { turn: degToRad(48), tilt: degToRad(14), zoom: 1 };
+export const OPENING_VIEWPOINT = {
+  turn: degToRad(48),
+  tilt: degToRad(14),
+  zoom: 1,
+  rightPx: 0,
+  downPx: 0,
+};
 
 const RADIANS_PER_PX = degToRad(0.5);
 const TILT = { min: 0, max: degToRad(85) };
-const ZOOM = { min: 0.5, max: 6 };
+const ZOOM = { min: 0.5, max: 12 };
 const FIELD_OF_VIEW_DEGREES = 30;
 /** The share of the picture that the canopy fills at first. The rest is for its labels. */
 const OPENING_FILL = 0.84;
 
-export const dragged = (viewpoint, rightPx, downPx) => ({
+export const turned = (viewpoint, rightPx, downPx) => ({
   ...viewpoint,
   turn: viewpoint.turn - rightPx * RADIANS_PER_PX,
   tilt: clamp(viewpoint.tilt + downPx * RADIANS_PER_PX, TILT.min, TILT.max),
+});
+
+/** The slide is kept as at zoom 1, so that zooming holds the middle of the picture still. */
+export const slid = (viewpoint, rightPx, downPx) => ({
+  ...viewpoint,
+  rightPx: viewpoint.rightPx + rightPx / viewpoint.zoom,
+  downPx: viewpoint.downPx + downPx / viewpoint.zoom,
 });
 
 export const zoomed = (viewpoint, factor) => ({
@@ -54,9 +67,11 @@ function zoomThatFits(box, aspect) {
   return OPENING_FILL / reach;
 }
 
-/** The three camera that looks at a canopy `box` from `viewpoint`, in a picture of `size`. */
-export function cameraAt(viewpoint, box, size) {
-  const aspect = size.width / size.height;
-  const zoom = viewpoint.zoom * zoomThatFits(box, aspect);
-  return orbitCamera({ ...viewpoint, zoom }, box, aspect);
+/** The three camera that looks at a canopy `box` from `viewpoint`, in a picture of this size. */
+export function cameraAt(viewpoint, box, { width, height }) {
+  const aspect = width / height;
+  const { zoom, rightPx, downPx } = viewpoint;
+  const camera = orbitCamera({ ...viewpoint, zoom: zoom * zoomThatFits(box, aspect) }, box, aspect);
+  camera.setViewOffset(width, height, -rightPx * zoom, -downPx * zoom, width, height);
+  return camera;
 }

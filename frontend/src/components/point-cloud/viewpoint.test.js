@@ -1,10 +1,9 @@
 import * as fc from 'fast-check';
 import { boxOnScreen, canopyBox } from './canopyBox';
-import { cameraAt, dragged, OPENING_VIEWPOINT, zoomed } from './viewpoint';
+import { cameraAt, OPENING_VIEWPOINT, slid, turned, zoomed } from './viewpoint';
 
 const SIZE = { width: 390, height: 340 };
 const VINE = { stretchM: 6.5, thicknessM: 0.5, foliageBaseM: 0.8, heightM: 1.1 };
-const FACING_THE_ROW = { turn: 0.2, tilt: 0, zoom: 1 };
 
 function seen(scan, viewpoint) {
   const box = canopyBox(scan);
@@ -29,20 +28,27 @@ test('a canopy of any size opens wholly inside the picture', () => {
 });
 
 test('seen from its end, the drawn height and thickness are in their measured proportion', () => {
-  const { height, thickness } = seen(VINE, { turn: Math.PI / 2, tilt: 0, zoom: 1 });
+  const { height, thickness } = seen(VINE, { ...OPENING_VIEWPOINT, turn: Math.PI / 2, tilt: 0 });
   expect(lengthPx(height) / lengthPx(thickness)).toBeCloseTo(1.1 / 0.5);
 });
 
 test('the near end of the row follows a drag to the right', () => {
   const footOf = (viewpoint) => seen(VINE, viewpoint).height[0];
-  expect(footOf(dragged(OPENING_VIEWPOINT, 30, 0)).x).toBeGreaterThan(footOf(OPENING_VIEWPOINT).x);
+  expect(footOf(turned(OPENING_VIEWPOINT, 30, 0)).x).toBeGreaterThan(footOf(OPENING_VIEWPOINT).x);
 });
 
 test('no drag takes the view under the ground', () => {
-  expect(dragged(OPENING_VIEWPOINT, 0, -5000).tilt).toBe(0);
+  expect(turned(OPENING_VIEWPOINT, 0, -5000).tilt).toBe(0);
 });
 
 test('spreading the fingers to twice their distance doubles the picture', () => {
   const heightPx = (viewpoint) => lengthPx(seen(VINE, viewpoint).height);
-  expect(heightPx(zoomed(FACING_THE_ROW, 2))).toBeCloseTo(2 * heightPx(FACING_THE_ROW));
+  expect(heightPx(zoomed(OPENING_VIEWPOINT, 2))).toBeCloseTo(2 * heightPx(OPENING_VIEWPOINT));
+});
+
+test('the picture stays under two sliding fingers at any zoom', () => {
+  const closeUp = zoomed(OPENING_VIEWPOINT, 3);
+  const [before] = seen(VINE, closeUp).height;
+  const [after] = seen(VINE, slid(closeUp, -40, 25)).height;
+  expect(after).toEqual({ x: expect.closeTo(before.x - 40), y: expect.closeTo(before.y + 25) });
 });
