@@ -2,6 +2,11 @@ import { getFirestore } from 'firebase-admin/firestore';
 
 const purges = () => getFirestore().collection('purges');
 
+async function isPending(kind, field, id) {
+  const { empty } = await purges().where('kind', '==', kind).where(field, '==', id).get();
+  return !empty;
+}
+
 /**
  * A note that something was deleted and that all under it must go too. It is written together
  * with the delete, so the cascade finishes even if the function that began it dies.
@@ -15,10 +20,8 @@ export const Purge = {
     return { id: ref.id, ...fields };
   },
 
-  ofAccount: (userId) => purges().where('kind', '==', 'account').where('userId', '==', userId),
-
-  ofWorkspace: (workspaceId) =>
-    purges().where('kind', '==', 'workspace').where('workspaceId', '==', workspaceId),
+  coversAccount: (userId) => isPending('account', 'userId', userId),
+  coversWorkspace: (workspaceId) => isPending('workspace', 'workspaceId', workspaceId),
 
   async listOlderThan(instant) {
     const { docs } = await purges().where('createdAt', '<', instant).get();

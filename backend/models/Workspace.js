@@ -27,12 +27,9 @@ export const Workspace = {
   /** Creates a profile together with its first workspace, unless the profile exists. */
   createFirst: ({ name, userId, email, profile }, now) =>
     getFirestore().runTransaction(async (transaction) => {
-      const [user, purges] = await Promise.all([
-        transaction.get(User.ref(userId)),
-        transaction.get(Purge.ofAccount(userId)),
-      ]);
+      const user = await transaction.get(User.ref(userId));
       if (user.exists) return;
-      if (!purges.empty) throw new Refusal('access.accountDeleted');
+      if (await Purge.coversAccount(userId)) throw new Refusal('access.accountDeleted');
       transaction.create(user.ref, { ...profile, authSubject: userId, createdAt: now });
       const owner = { userId, email, displayName: profile.displayName };
       addWithOwner(transaction, { workspaceId: crypto.randomUUID(), name, owner }, now);
@@ -44,8 +41,7 @@ export const Workspace = {
       if (!user.exists) throw new Refusal('access.accountDeleted');
       if (workspace.get('ownerId') === userId) return;
       if (workspace.exists) throw new Refusal('access.ownerOnly');
-      const purges = await transaction.get(Purge.ofWorkspace(workspaceId));
-      if (!purges.empty) throw new Refusal('access.gone');
+      if (await Purge.coversWorkspace(workspaceId)) throw new Refusal('access.gone');
       const owner = { userId, email, displayName: user.get('displayName') };
       addWithOwner(transaction, { workspaceId, name, owner }, now);
     }),

@@ -29,6 +29,11 @@ async function deleteMatches(query) {
   }
 }
 
+// The collections are flat, and batches are several times faster than the SDK's recursiveDelete.
+async function deleteEverythingUnder(document) {
+  await Promise.all((await document.listCollections()).map(deleteMatches));
+}
+
 const alertsAbout = (workspaceId) =>
   getFirestore().collectionGroup('alerts').where('workspaceId', '==', workspaceId);
 
@@ -59,7 +64,7 @@ const CASCADES = {
 
   async workspace({ workspaceId }, { media }) {
     await deleteMatches(alertsAbout(workspaceId));
-    await getFirestore().recursiveDelete(Workspace.ref(workspaceId));
+    await deleteEverythingUnder(Workspace.ref(workspaceId));
     await media.remove(workspacePrefix(workspaceId));
   },
 
@@ -72,7 +77,7 @@ const CASCADES = {
           : Member.remove(workspaceId, userId, now);
       await cascade(await removal, adapters);
     }
-    await getFirestore().recursiveDelete(User.ref(userId));
+    await deleteEverythingUnder(User.ref(userId));
   },
 };
 

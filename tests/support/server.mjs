@@ -11,6 +11,7 @@ export { Member };
 export { Alert } from '@leafwall/backend/models/Alert.js';
 export { Summary } from '@leafwall/backend/models/Summary.js';
 export { workspaceCollection as collection } from '@leafwall/backend/models/workspaceCollection.js';
+export { refreshForecast } from '@leafwall/backend/routes/forecasts.js';
 export { addFile, addPlot, addRecord, addUploadedScan, clock, media } from './admin.mjs';
 
 const AUTH_URL = `${urlOf('auth')}/identitytoolkit.googleapis.com/v1`;
