@@ -1,0 +1,73 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { openApp, server } from '../support/phone';
+import { fill, openPlot, pick, tap } from '../support/user';
+
+const clock = { now: () => '2026-09-02T08:00:00.000Z' };
+const copper = {
+  name: 'Copper',
+  authorisationNumber: null,
+  unit: 'kg',
+  labelDosePerHa: 2,
+  dosePerHa: 1.28,
+  reentryHours: 48,
+  preHarvestDays: 21,
+};
+const plannedSpray = { plannedFor: '2026-08-30', products: [copper] };
+
+async function openOperations(fields) {
+  const account = await server.newAccount();
+  const plot = await server.addPlot(account);
+  const saved =
+    fields && (await server.addRecord(account, 'operations', { plotId: plot.id, ...fields }));
+  const phone = await openApp(account, { clock });
+  await openPlot(plot.name, 'Operations');
+  return { phone, saved, stored: () => server.collection('operations').list(account.workspaceId) };
+}
+
+test('a plain operation needs only a type', async () => {
+  const { stored } = await openOperations();
+  await tap('Add an operation');
+  await tap('Fertilize');
+  await tap('Save');
+  await waitFor(async () =>
+    expect(await stored()).toMatchObject([{ type: 'fertilize', plannedFor: '2026-09-02' }]),
+  );
+});
+
+test('marking a spray done on its real day starts the pre-harvest interval from that day', async () => {
+  await openOperations(plannedSpray);
+  await tap('Mark done');
+  await pick('Done on', '2026-09-01');
+  await tap('Save');
+  expect(await screen.findByText(/^Harvest from 22 Sep/)).toBeVisible();
+});
+
+test('planning a harvest inside a pre-harvest interval warns before it is saved', async () => {
+  await openOperations(plannedSpray);
+  await screen.findByText(/^Copper/);
+  await tap('Add an operation');
+  await tap('Harvest');
+  expect(await screen.findByText(/too soon after the spray of 30 Aug/)).toBeVisible();
+});
+
+test('an edit keeps what a teammate changed while the form was open', async () => {
+  const { saved, stored } = await openOperations(plannedSpray);
+  await tap('Edit: Spray');
+  await server
+    .collection('operations')
+    .update(saved.workspaceId, saved.id, { plannedFor: '2026-09-05' });
+  await fill('Notes', 'East rows first');
+  await tap('Save');
+  await waitFor(async () =>
+    expect(await stored()).toMatchObject([{ plannedFor: '2026-09-05', notes: 'East rows first' }]),
+  );
+});
+
+test('a changed form stays open when the user declines to discard it', async () => {
+  const { phone } = await openOperations();
+  phone.services.dialogs.answer = false;
+  await tap('Add an operation');
+  await fill('Notes', 'Half written');
+  await tap('Close');
+  expect(screen.getByDisplayValue('Half written')).toBeVisible();
+});
