@@ -36,6 +36,7 @@ module.exports = {
     },
     // A restored backup would replay another phone's queue.
     allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   plugins: [
     '@react-native-community/datetimepicker',

@@ -23,6 +23,11 @@
         overflow: hidden;
         background: #f8fafc;
       }
+      /* The header would otherwise take another typeface than the rest. */
+      h1 {
+        font-family:
+          -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif !important;
+      }
     </style>
   </head>
   <body>

@@ -11,7 +11,7 @@ export default function CanopyMeasures({ scan, names }) {
     <MeasureRow
       measures={names.map((name) => ({
         figure: format.figure(CANOPY_QUANTITIES[name], scan[name]),
-        unit: format.unit(CANOPY_QUANTITIES[name]),
+        unit: name === 'lai' ? t('terms.estimate') : format.unit(CANOPY_QUANTITIES[name]),
         caption: t(`terms.measure.${name}`),
       }))}
     />

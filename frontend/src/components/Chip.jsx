@@ -24,12 +24,13 @@ export default function Chip({ label, chosen, role = 'radio', ...rest }) {
 
 const styles = StyleSheet.create({
   chip: {
+    minWidth: 60,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
-    paddingHorizontal: space.lg,
+    paddingHorizontal: space.md,
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: palette.outline,

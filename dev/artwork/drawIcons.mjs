@@ -1,4 +1,4 @@
-// Redraws the app's icons from mark.svg: node dev/art/drawIcons.mjs
+// Redraws the app's icons from mark.svg: node dev/artwork/drawIcons.mjs
 import sharp from 'sharp';
 
 const FOREST = '#012B13';
@@ -12,7 +12,7 @@ const ICONS = [
 ];
 
 for (const { name, side, markSide, background } of ICONS) {
-  const mark = await sharp('dev/art/mark.svg').resize(markSide).toBuffer();
+  const mark = await sharp('dev/artwork/mark.svg').resize(markSide).toBuffer();
   await sharp({ create: { width: side, height: side, channels: 4, background } })
     .composite([{ input: mark }])
     .toFile(`frontend/assets/${name}.png`);
