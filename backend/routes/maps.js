@@ -15,12 +15,12 @@ export const buildMap = {
       Plot.get(workspaceId, plotId),
       Scan.listForPlot(workspaceId, plotId),
     ]);
-    const { fields, shapes } = makeMap(recipe, plot, scans);
+    const { fields, shapesFile } = makeMap(recipe, plot, scans);
     const id = MapProduct.idOf(fields);
 
     // Phones keep files by key, so each build needs a key of its own.
     const key = `${recordPrefix('maps', { workspaceId, plotId, id })}${randomUUID()}.json`;
-    await media.put(key, Buffer.from(JSON.stringify(shapes)), { contentType: 'application/json' });
+    await media.put(key, shapesFile, { contentType: 'application/json' });
 
     const replaced = await MapProduct.find(workspaceId, id);
     const map = { ...fields, fileKeys: { shapes: key }, createdAt: clock.now() };

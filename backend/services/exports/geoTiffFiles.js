@@ -14,7 +14,8 @@ function bandsOf({ layer, values, zoneOfCell, zones, spray }) {
   if (layer === 'lai') return [{ name: 'LAI (m2/m2)', valueAt: (cell) => values[cell] }];
   if (layer === 'trv') return [{ name: 'TRV (m3/ha)', valueAt: (cell) => values[cell] }];
   const ratesByZone = new Map(zones.map((zone) => [zone.index, exportedRates(zone)]));
-  const rateAt = (rate) => (cell) => float32AtMost(ratesByZone.get(zoneOfCell[cell])[rate]);
+  const rateAt = (rate) => (cell) =>
+    float32AtMost(ratesByZone.get(zoneOfCell[cell])?.[rate] ?? NO_DATA);
   return [
     { name: 'water (L/ha)', valueAt: rateAt('waterLHa') },
     { name: `product (${spray.productUnit}/ha)`, valueAt: rateAt('productPerHa') },

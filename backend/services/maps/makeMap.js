@@ -15,7 +15,14 @@ function hasLittleSpread(scans, variable) {
   return ascending.at(-1) < ascending[0] * (1 + LEAST_SPREAD);
 }
 
-/** A new map from a plot's stored scans: the `fields` of its record, and its zones' `shapes`. */
+/** The zones' outlines for a phone to draw, to about a centimetre, which halves the download. */
+function shapesFileOf(zones) {
+  const shapes = zones.map(({ index, geometry }) => ({ index, geometry }));
+  const rounded = (_, value) => (typeof value === 'number' ? Number(value.toFixed(7)) : value);
+  return Buffer.from(JSON.stringify(shapes, rounded));
+}
+
+/** A new map from a plot's stored scans: the `fields` of its record, and its `shapesFile`. */
 export function makeMap({ kind, variable, spray }, plot, storedScans) {
   const scans = chooseMapScans(storedScans, plot, variable);
   const { zones, meanTrvM3Ha, positionCount } = drawMap({ kind, variable, spray }, plot, scans);
@@ -45,6 +52,6 @@ export function makeMap({ kind, variable, spray }, plot, storedScans) {
       warnings,
       basis: mapBasis(plot, scans),
     },
-    shapes: zones.map(({ index, geometry }) => ({ index, geometry })),
+    shapesFile: shapesFileOf(zones),
   };
 }

@@ -88,6 +88,17 @@ const operations = {
   ...idColumns('operation_id'),
 };
 
+const HEADER_OF_FIELD = {
+  name: 'product',
+  authorisationNumber: 'authorisation_number',
+  dosePerHa: 'dose_l_or_kg_per_ha',
+  treatedAreaHa: 'treated_area_ha',
+  eppoCode: 'crop_eppo_code',
+};
+
+const missingHeaders = (row) =>
+  missingFromRecord({ ...row, products: [row.product] }).map((field) => HEADER_OF_FIELD[field]);
+
 const sprays = {
   ...plotColumns,
   crop_eppo_code: (row) => row.eppoCode,
@@ -110,7 +121,7 @@ const sprays = {
   pre_harvest_days: ({ product }) => product.preHarvestDays,
   operator: (row) => row.operator,
   notes: (row) => row.notes,
-  missing_fields: (row) => missingFromRecord({ ...row, products: [row.product] }).join(' '),
+  missing_fields: (row) => missingHeaders(row).join(' '),
   ...idColumns('operation_id'),
 };
 

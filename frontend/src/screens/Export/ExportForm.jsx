@@ -18,7 +18,7 @@ import PlotChoice from './PlotChoice';
 
 export default function ExportForm({ records }) {
   const { t } = useTranslation();
-  const { values } = useFormikContext();
+  const { values, errors } = useFormikContext();
   const { online, unsentCount } = useSyncState();
   const today = dayOf(useNow(), records.plots[0].timeZone);
 
@@ -40,7 +40,13 @@ export default function ExportForm({ records }) {
         <Panel icon="calendar-outline" title={t('exports.dates')}>
           <SideBySide>
             <WhenField name="from" label={t('exports.from')} opensAt={today} clearable />
-            <WhenField name="to" label={t('exports.to')} opensAt={today} clearable />
+            <WhenField
+              name="to"
+              label={t('exports.to')}
+              error={errors.to && t('exports.endsBeforeStart')}
+              opensAt={today}
+              clearable
+            />
           </SideBySide>
           <Words variant="caption">{t('exports.datesHint')}</Words>
         </Panel>

@@ -1,0 +1,132 @@
+import { contains } from '@leafwall/core/geo/contains.js';
+import { sum } from 'd3-array';
+import {
+  fiveScans,
+  inTuscany,
+  LAI_MAP,
+  plotOf,
+  prescription,
+  scanAt,
+  square,
+  SQUARE_WITH_POND,
+} from '../../../tests/support/mappedPlots.mjs';
+import { makeMap } from './makeMap.js';
+
+const mapOf = (recipe, { plot = plotOf(), scans = fiveScans() } = {}) =>
+  makeMap(recipe, plot, scans);
+const warningsWith = (scans) => mapOf(prescription(), { scans }).fields.warnings;
+const refusal = (reason) => expect.objectContaining({ reason });
+
+function zonesAt({ shapesFile }, metres) {
+  const covering = JSON.parse(shapesFile).filter(({ geometry }) =>
+    contains(geometry, inTuscany(metres)),
+  );
+  return covering.map(({ index }) => index);
+}
+
+test('a variability map runs from the weakest scan to the strongest', () => {
+  const { zones } = mapOf(LAI_MAP).fields;
+  expect([zones[0].from, zones.at(-1).to]).toEqual([
+    expect.closeTo(1.75, 1),
+    expect.closeTo(2.75, 1),
+  ]);
+});
+
+test("a map uses the plot's present row spacing", () => {
+  const plot = plotOf([square(100)], { rowSpacingM: 5 });
+  expect(mapOf(prescription(), { plot }).fields.meanTrvM3Ha).toBeCloseTo(4500);
+});
+
+test('the low dose falls where the canopy is weak and the high dose where it is strong', () => {
+  const map = mapOf(prescription());
+  expect([zonesAt(map, [12, 12]), zonesAt(map, [88, 88])]).toEqual([[0], [2]]);
+});
+
+test('each dose covers about a third of the plot', () => {
+  const hectares = mapOf(prescription()).fields.zones.map((zone) => zone.areaHa);
+  expect(hectares).toEqual([0.33, 0.33, 0.34].map((share) => expect.closeTo(share, 1.5)));
+});
+
+test('a uniform plot is all medium', () => {
+  const scans = fiveScans({ thicknessM: 0.73 });
+  expect(mapOf(prescription(), { scans }).fields.zones).toMatchObject([
+    { zone: 'medium', areaHa: expect.closeTo(1, 4) },
+  ]);
+});
+
+test('a uniform plot has one class of variability', () => {
+  expect(mapOf(LAI_MAP, { scans: fiveScans({ leafAreaM2PerM: 3.3 }) }).fields.zones).toHaveLength(
+    1,
+  );
+});
+
+describe('a 100 m square with a 20 m square pond', () => {
+  const map = mapOf(prescription(), { plot: plotOf(SQUARE_WITH_POND) });
+
+  test('is 0.96 ha', () => {
+    expect(sum(map.fields.zones, (zone) => zone.areaHa)).toBeCloseTo(0.96, 4);
+  });
+
+  test('has no rate on the pond', () => {
+    const inPond = [
+      [40.5, 40.5],
+      [50, 50],
+      [59.5, 59.5],
+    ];
+    expect(inPond.flatMap((metres) => zonesAt(map, metres))).toEqual([]);
+  });
+});
+
+describe('warnings', () => {
+  const [, ...fourScans] = fiveScans();
+
+  test('five recent scans spread over the plot need none', () => {
+    expect(warningsWith(fiveScans())).toEqual([]);
+  });
+
+  test('scans more than 14 days apart', () => {
+    const old = scanAt([12, 12], 7000, { capturedAt: '2026-05-17T08:00:00.000Z' });
+    expect(warningsWith([...fourScans, old])).toEqual(['longSpan']);
+  });
+
+  test('scans at fewer than five different spots', () => {
+    const { location } = fourScans[0];
+    expect(warningsWith(fiveScans({ location, locationSource: 'centroid' }))).toEqual([
+      'fewPositions',
+    ]);
+  });
+
+  test('scans that differ by under 10%', () => {
+    const scans = fiveScans().map((scan, index) => ({ ...scan, thicknessM: 1 + index / 50 }));
+    expect(warningsWith(scans)).toEqual(['littleSpread']);
+  });
+
+  test('a scan outside the boundary', () => {
+    expect(warningsWith([...fourScans, scanAt([-30, 12], 7000)])).toEqual(['outsidePlot']);
+  });
+
+  test('a zone under half the label dose', () => {
+    expect(warningsWith(fiveScans({ heightM: 1 }))).toEqual(['underHalf']);
+  });
+
+  test('sample scans', () => {
+    expect(warningsWith(fiveScans({ sample: true }))).toEqual(['sampleScans']);
+  });
+});
+
+test('a plot that holds no centre of a cell is refused', () => {
+  expect(() => mapOf(LAI_MAP, { plot: plotOf([square(0.5)]) })).toThrow(
+    refusal('maps.plotTooSmall'),
+  );
+});
+
+test('a plot of over 5,000 ha is refused', () => {
+  expect(() => mapOf(LAI_MAP, { plot: plotOf([square(7200)]) })).toThrow(
+    refusal('maps.plotTooLarge'),
+  );
+});
+
+test('scans that were all taken far from the plot are refused', () => {
+  const plot = plotOf([square(100, [5000, 0])]);
+  expect(() => mapOf(LAI_MAP, { plot })).toThrow(refusal('maps.scansElsewhere'));
+});

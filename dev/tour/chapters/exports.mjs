@@ -1,0 +1,33 @@
+import { Plot } from '@leafwall/backend/models/Plot.js';
+import '../../../tests/support/server.mjs';
+import { buildEveryMap, exportEveryFormat } from '../exportSteps.mjs';
+
+export async function visit(visitor) {
+  const { t, page, signIn, openPlot, tap, pick, see, text, shot } = visitor;
+  const plot = await Plot.get('sample-farm', 'poggio-alto');
+
+  await signIn();
+  await openPlot(plot.name, 'Maps');
+  await buildEveryMap(visitor);
+  await shot('sample-prescription');
+
+  await tap(t('navigation.title.Export'));
+  await see(t('exports.formatHint.pdf'));
+  await shot('report');
+  await shot('report-contents', text(t('exports.contents')));
+  await exportEveryFormat(visitor, plot, 'sample-vineyard');
+  await shot('isoxml');
+
+  await tap(new RegExp(`^${plot.name}, ${t('terms.crop.vine')}`));
+  await shot('plot-picker');
+  await tap(new RegExp(`^${t('exports.allPlots')}`));
+  await see(t('exports.onePlotFormats'));
+  await pick(t('exports.from'), '2026-06-02');
+  await pick(t('exports.to'), '2026-06-01');
+  await see(t('exports.endsBeforeStart'));
+  await shot('workspace-csv');
+
+  await page.evaluate(() => window.leafwall.faults.set({ offline: true }));
+  await see(t('exports.offline'));
+  await shot('offline', text(t('exports.contents')));
+}

@@ -1,0 +1,61 @@
+import { Plot } from '@leafwall/backend/models/Plot.js';
+import { addScannedPlot } from '../../../tests/support/scannedPlot.mjs';
+import * as server from '../../../tests/support/server.mjs';
+
+async function buildPrescription({ t, format, tap, fill, see, text, shot }) {
+  await tap(t('maps.kind.prescription'));
+  await tap(t('maps.build'));
+  await see(t('dose.labelDose'));
+  await tap(t('maps.build'));
+  await see(t('forms.checkFields'));
+  await shot('prescription-errors');
+
+  await tap(t('terms.sprayer.axial'));
+  await fill(t('dose.productName'), 'Copper 20 WG');
+  await tap('kg/ha');
+  await fill(t('dose.labelDose'), '2');
+  await shot('prescription-form');
+  await tap(t('maps.build'));
+
+  for (const waterLHa of [630, 900, 1000]) {
+    await see(t('maps.waterRate', { water: format.measure('waterRate', waterLHa) }));
+  }
+  await shot('prescription');
+  await shot('prescription-totals', text(t('maps.mixing')));
+}
+
+export async function visit(visitor) {
+  const { t, page, signIn, openPlot, tap, see, named, shot, back } = visitor;
+  const setOffline = (offline) =>
+    page.evaluate((faults) => window.leafwall.faults.set(faults), { offline });
+  const owner = await server.newAccount();
+  const { plot } = await addScannedPlot(server, owner, 5);
+  const { plot: underScanned } = await addScannedPlot(server, owner, 4);
+  await Plot.update(owner.workspaceId, underScanned.id, { name: 'Low field' });
+
+  await signIn(owner);
+  await openPlot('Low field', 'Maps');
+  await tap(t('maps.kind.prescription'));
+  await see(t('maps.refusal.tooFewScans', { needed: 5, ready: 4 }));
+  await shot('too-few-scans');
+  await back();
+
+  await openPlot(plot.name, 'Maps');
+  await see(t('maps.about.lai'));
+  await shot('not-built');
+  await tap(t('maps.build'));
+  await see(t('maps.title.variability', { variable: 'LAI' }));
+  await buildPrescription(visitor);
+  await tap(t('maps.kind.variability'));
+  await shot('variability');
+
+  await setOffline(true);
+  await tap(t('maps.kind.prescription'));
+  await see(t('maps.offline'));
+  await shot('offline', named('TIFF'));
+  await setOffline(false);
+
+  await Plot.update(owner.workspaceId, plot.id, { rowSpacingM: 3 });
+  await see(t('maps.outdated.spacing'));
+  await shot('outdated');
+}

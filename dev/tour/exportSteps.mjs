@@ -1,0 +1,48 @@
+import { EXPORT_FORMATS } from '@leafwall/core/records/schemas/exportRequest.js';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+/** Builds the three maps of the plot whose Maps tab is open. */
+export async function buildEveryMap({ t, page, tap, fill, see }) {
+  const buildButton = new RegExp(`^(${t('maps.build')}|${t('maps.buildAgain')})$`);
+  const isBuilt = (response) => response.url().endsWith('/buildMap') && response.status() === 200;
+  const build = () => Promise.all([page.waitForResponse(isBuilt), tap(buildButton)]);
+
+  await build();
+  await tap('TRV');
+  await build();
+
+  await tap(t('maps.kind.prescription'));
+  await tap(buildButton);
+  await tap(t('terms.sprayer.axial'));
+  await fill(t('dose.productName'), 'Sample fungicide');
+  await tap('kg/ha');
+  await fill(t('dose.labelDose'), '2');
+  await build();
+  await see(t('maps.mixing'));
+}
+
+/**
+ * Exports every format from the open Export screen into exports/NAME in the tour's folder, beside
+ * the plot's boundary, which checkExports.mjs compares them with.
+ */
+export async function exportEveryFormat({ t, page, tap, folder }, plot, name) {
+  const target = path.join(folder, 'exports', name);
+  await rm(target, { recursive: true, force: true });
+  await mkdir(target, { recursive: true });
+  const feature = { type: 'Feature', geometry: plot.boundary, properties: { name: plot.name } };
+  await writeFile(path.join(target, 'boundary.geojson'), JSON.stringify(feature));
+
+  for (const format of EXPORT_FORMATS) {
+    const label = t(`exports.format.${format}`);
+    await tap(label);
+    for (const table of format === 'csv' ? ['observations', 'operations', 'sprays'] : []) {
+      await tap(new RegExp(`^${t(`exports.content.${table}`)},`));
+    }
+    const [download] = await Promise.all([
+      page.waitForEvent('download'),
+      tap(t('exports.export', { format: label })),
+    ]);
+    await download.saveAs(path.join(target, download.suggestedFilename()));
+  }
+}
