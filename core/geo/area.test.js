@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { field, fieldAt, square } from '../../tests/support/fieldShapes.mjs';
 import { areaHa } from './area.js';
 

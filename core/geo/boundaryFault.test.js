@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { field, fieldAt, metres, square } from '../../tests/support/fieldShapes.mjs';
 import { boundaryFault } from './boundaryFault.js';
 import { ringOf } from './edges.js';

@@ -90,7 +90,9 @@ export default function PlotEditorScreen({ navigation }) {
           />
         )}
       </ScrollPage>
-      {deleting && <DeletePlotPanel plot={plot} onClose={() => setDeleting(false)} />}
+      {deleting && (
+        <DeletePlotPanel plot={plot} sketch={sketch} onClose={() => setDeleting(false)} />
+      )}
     </Form>
   );
 }

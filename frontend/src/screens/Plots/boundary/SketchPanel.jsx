@@ -8,6 +8,7 @@ import ActionButton from '../../../components/ActionButton';
 import Words from '../../../components/Words';
 import { palette, tones } from '../../../constants/colors';
 import { radius, space } from '../../../constants/metrics';
+import { useFormat } from '../../../hooks/useFormat';
 
 /** The panel over the foot of the map: area and corners so far, a `hint`, and one `extra` control. */
 export default function SketchPanel({ corners, holes, hint, extra, onUndo, onConfirm, children }) {

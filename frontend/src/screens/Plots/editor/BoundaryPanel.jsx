@@ -59,7 +59,7 @@ export default function BoundaryPanel({ sketch }) {
         )
       }
     >
-      <FieldFrame error={error} hint={!boundary && t('plots.boundary.hint')}>
+      <FieldFrame error={error} hint={!boundary && !sketch.draft && t('plots.boundary.hint')}>
         {boundary && <PlotMap boundary={boundary} height={180} />}
       </FieldFrame>
       {sketch.draft && !sketchIsInForm ? (

@@ -11,7 +11,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { usePlotCounts } from '../../../hooks/usePlotCounts';
 import { useRecordWriter } from '../../../hooks/useRecordWriter';
 
-export default function DeletePlotPanel({ plot, onClose }) {
+export default function DeletePlotPanel({ plot, sketch, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -21,6 +21,7 @@ export default function DeletePlotPanel({ plot, onClose }) {
   const deletion = useAction(async () => {
     await writer.remove('plots', plot.id);
     navigation.popToTop();
+    await sketch.clear();
   });
 
   function exportFirst() {
