@@ -11,9 +11,13 @@ describe('the phone cloud', () => {
     const metres = fc.float({ min: -40, max: 40, noNaN: true });
     const roundTrip = fc.property(fc.array(fc.tuple(metres, metres, metres)), (points) => {
       const positions = Float32Array.from(points.flat());
-      const decoded = decodeCloud(encodeCloud({ positions, colors: new Uint8Array(positions.length) }));
+      const decoded = decodeCloud(
+        encodeCloud({ positions, colors: new Uint8Array(positions.length) }),
+      );
       expect(decoded.count).toBe(points.length);
-      positions.forEach((value, index) => expect(Math.abs(decoded.positions[index] - value)).toBeLessThan(0.001));
+      positions.forEach((value, index) =>
+        expect(Math.abs(decoded.positions[index] - value)).toBeLessThan(0.001),
+      );
     });
     fc.assert(roundTrip, { seed: 1 });
   });

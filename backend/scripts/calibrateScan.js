@@ -1,0 +1,29 @@
+// Refits the calibration of each crop that has scenes of known size in a folder.
+import { MARKER_SIDE_MM } from '@leafwall/core/records/limits.js';
+import { readFile, writeFile } from 'node:fs/promises';
+import { CALIBRATION_FILE, fitCalibration } from '../services/canopy/calibration.js';
+import { surveyWalk } from '../services/canopy/surveyWalk.js';
+import { photosIn, scenesIn, typedPath } from './walks/folders.js';
+
+if (process.argv.length !== 3) {
+  console.error('Usage: node backend/scripts/calibrateScan.js FOLDER_OF_SCENES');
+  process.exit(2);
+}
+
+const rows = [];
+for (const { name, folder, crop, truth } of await scenesIn(typedPath(process.argv[2]))) {
+  console.log(`Measuring ${name}`);
+  const { cloud, ...survey } = await surveyWalk({
+    photos: await photosIn(folder),
+    markerSideMm: MARKER_SIDE_MM.printed,
+  });
+  rows.push({ crop, survey, truth });
+}
+
+const calibration = JSON.parse(await readFile(CALIBRATION_FILE, 'utf8'));
+for (const crop of new Set(rows.map((row) => row.crop))) {
+  calibration.crops[crop] = fitCalibration(rows.filter((row) => row.crop === crop));
+}
+const rounded = (_, value) => (typeof value === 'number' ? Number(value.toFixed(3)) : value);
+await writeFile(CALIBRATION_FILE, `${JSON.stringify(calibration, rounded, 2)}\n`);
+console.table(calibration.crops);

@@ -1,0 +1,53 @@
+import { sum } from '../reconstruction/maths/statistics.js';
+import { CELL_M } from './densityGrid.js';
+import { profilesOf } from './profiles.js';
+
+/** Below this height are the soil and the grass. */
+export const FIRST_LEVEL = Math.round(0.16 / CELL_M);
+/** Above this height there are no weeds. */
+const WEED_FREE_LEVEL = Math.round(0.6 / CELL_M);
+/** Foliage has ended where it has thinned to this share of its densest. */
+const EMPTY_SHARE = 0.015;
+/** Once it has thinned to this share, a doubling is something else: weeds, or the next row. */
+const VALLEY_SHARE = 0.25;
+/** The row is the nearest thing with this share of the densest layer's density. */
+const ROW_SHARE = 0.15;
+
+const smooth = (profile) =>
+  profile.map((_, index) => sum(profile.slice(Math.max(0, index - 1), index + 2)));
+
+/** Walks a profile from `start` by `step`, to the last index that belongs to the same mass of foliage. */
+function edgeOfMass(profile, start, step) {
+  let peak = profile[start];
+  let thinnest = start;
+  for (let index = start; index >= 0 && index < profile.length; index += step) {
+    if (profile[thinnest] < VALLEY_SHARE * peak && profile[index] > 2 * profile[thinnest]) break;
+    if (profile[index] > peak || profile[index] <= profile[thinnest]) thinnest = index;
+    peak = Math.max(peak, profile[index]);
+    if (profile[index] < EMPTY_SHARE * peak) break;
+  }
+  return thinnest;
+}
+
+/** The box of cells that holds the scanned row's foliage, without the weeds below or the rows behind. */
+export function isolateRow(grid) {
+  const columns = [0, grid.columns];
+  const aboveWeeds = { columns, levels: [WEED_FREE_LEVEL, grid.levels], layers: [0, grid.layers] };
+  const byLayer = smooth(profilesOf(grid, grid.solid, aboveWeeds).byLayer);
+  const rowDensity = ROW_SHARE * Math.max(...byLayer);
+  const layers = [
+    0,
+    edgeOfMass(
+      byLayer,
+      byLayer.findIndex((density) => density >= rowDensity),
+      1,
+    ) + 1,
+  ];
+
+  const byLevel = smooth(
+    profilesOf(grid, grid.leaf, { columns, levels: [0, grid.levels], layers }).byLevel,
+  );
+  const densest = byLevel.lastIndexOf(Math.max(...byLevel.slice(WEED_FREE_LEVEL)));
+  const base = Math.max(FIRST_LEVEL, edgeOfMass(byLevel, densest, -1));
+  return { columns, layers, levels: [base, grid.levels] };
+}

@@ -1,0 +1,46 @@
+import { indices, sum } from '../reconstruction/maths/statistics.js';
+import { distance } from '../reconstruction/maths/vectors.js';
+
+/** Over about this length a row is straight and its ground is a plane, even on a contour. */
+const SECTION_M = 7;
+
+function partOfScene(scene, first, last) {
+  const points = scene.points
+    .filter(({ sightings }) => sightings[0].photo <= last && sightings.at(-1).photo >= first)
+    .map(({ position, sightings }) => ({
+      position,
+      sightings: sightings
+        .filter(({ photo }) => photo >= first && photo <= last)
+        .map(({ photo, x, y }) => ({ photo: photo - first, x, y })),
+    }));
+  const within = (items) => items.slice(first, last + 1);
+  return { ...scene, photos: within(scene.photos), cameras: within(scene.cameras), points };
+}
+
+/** Cuts a scene in metres into sections of equal length. Photos after the walk turns back are left out. */
+export function splitIntoSections(scene) {
+  const progress = scene.cameras.map(({ centre }) => distance(centre, scene.cameras[0].centre));
+  const walkedM = Math.max(...progress);
+  const count = Math.max(1, Math.round(walkedM / SECTION_M));
+  const cuts = indices(count + 1).map((cut) =>
+    progress.findIndex((metres) => metres >= walkedM * (cut / count)),
+  );
+  return indices(count).map((section) => partOfScene(scene, cuts[section], cuts[section + 1]));
+}
+
+/** The measures of a whole walk. Those of the foliage's outline are averaged over its leafy length. */
+export function combineSections(sections) {
+  const whole = ({ stretchM }) => stretchM;
+  const leafy = ({ stretchM, gapShare }) => stretchM * (1 - gapShare);
+  const average = (measure, lengthOf) =>
+    sum(sections.map((section) => section[measure] * lengthOf(section))) /
+    sum(sections.map(lengthOf));
+  return {
+    heightM: average('heightM', leafy),
+    thicknessM: average('thicknessM', leafy),
+    foliageBaseM: average('foliageBaseM', leafy),
+    leafAreaM2PerM: average('leafAreaM2PerM', whole),
+    gapShare: average('gapShare', whole),
+    stretchM: sum(sections.map(whole)),
+  };
+}

@@ -1,0 +1,34 @@
+import {
+  add,
+  angleBetween,
+  dot,
+  IDENTITY,
+  invert,
+  perpendicularPart,
+  subtract,
+  transform,
+  zeroMatrix,
+} from '../maths/vectors.js';
+import { rayThrough } from './lens.js';
+
+/** The point nearest to the rays through its sightings, each a { photo, x, y } (the midpoint method). */
+export function triangulate({ lens, cameras }, sightings) {
+  const matrix = zeroMatrix();
+  const rightSide = [0, 0, 0];
+  for (const sighting of sightings) {
+    const camera = cameras[sighting.photo];
+    const ray = rayThrough(lens, camera, sighting);
+    for (let axis = 0; axis < 3; axis++) {
+      const acrossRay = perpendicularPart(IDENTITY[axis], ray);
+      matrix[axis] = add(matrix[axis], acrossRay);
+      rightSide[axis] += dot(acrossRay, camera.centre);
+    }
+  }
+  return transform(invert(matrix), rightSide);
+}
+
+/** The angle at a point between the first and last cameras that saw it. Wider fixes it better. */
+export function parallaxAngle({ cameras }, position, sightings) {
+  const towards = ({ photo }) => subtract(cameras[photo].centre, position);
+  return angleBetween(towards(sightings[0]), towards(sightings.at(-1)));
+}

@@ -1,0 +1,74 @@
+import { project } from '../cameras/lens.js';
+import { bestBy } from '../maths/statistics.js';
+import { distance, radians } from '../maths/vectors.js';
+
+/**
+ * Depth is worked out at one size of pixel on the foliage and about one angle between the two
+ * views, so that the measures do not move with the lens, the distance or the number of photos.
+ */
+const PIXEL_M = +(process.env.GSD ?? 0.0045);
+const BASE_TO_RANGE = { min: 0.035, best: 0.08, max: 0.3 };
+/** A pair starts at least this share of the range after the one before. */
+const PAIR_SPACING = +(process.env.SP ?? 0.09);
+/** A step further off the row's direction than this is a stumble, and rectifies badly. */
+const MIN_ALONG_SHARE = Math.cos(radians(30));
+const PARTNERS_TO_TRY = 20;
+/** Depths are searched from this share of the range to the foliage outwards. */
+const NEAREST_SHARE = 0.8;
+
+/** For each photo: x, y and the misfit in x and y of each sparse point that it shows. */
+function misfitsOfPhotos({ lens, cameras, points }) {
+  const misfits = cameras.map(() => []);
+  for (const { position, sightings } of points) {
+    for (const seen of sightings) {
+      const { x, y } = project(lens, cameras[seen.photo], position);
+      misfits[seen.photo].push(x, y, seen.x - x, seen.y - y);
+    }
+  }
+  return misfits.map((values) => Float32Array.from(values));
+}
+
+function partnerOf({ camera: { centre } }, candidates, rangeM) {
+  const baseOf = (other) => distance(centre, other.camera.centre);
+  const suitable = candidates.filter(
+    (other) =>
+      baseOf(other) > BASE_TO_RANGE.min * rangeM &&
+      baseOf(other) < BASE_TO_RANGE.max * rangeM &&
+      Math.abs(other.camera.centre[0] - centre[0]) > MIN_ALONG_SHARE * baseOf(other),
+  );
+  return bestBy(suitable, (other) => -Math.abs(baseOf(other) - BASE_TO_RANGE.best * rangeM));
+}
+
+/**
+ * The pairs of photos to run dense stereo on, each ready for `pairRays`. The scene is in metres,
+ * with x along the row and y towards it; the foliage starts at `faceY`.
+ */
+export function choosePairs(scene) {
+  const misfits = misfitsOfPhotos(scene);
+  const shots = scene.cameras.map((camera, index) => ({
+    camera,
+    image: scene.photos[index].image,
+    misfits: misfits[index],
+  }));
+  const pairs = [];
+  let lastX = Infinity;
+  shots.forEach((shot, index) => {
+    const [x, y] = shot.camera.centre;
+    const rangeM = scene.faceY - y;
+    if (Math.abs(x - lastX) < PAIR_SPACING * rangeM) return;
+    const partner = partnerOf(shot, shots.slice(index + 1, index + 1 + PARTNERS_TO_TRY), rangeM);
+    if (!partner) return;
+    const [left, right] = x < partner.camera.centre[0] ? [shot, partner] : [partner, shot];
+    const focalPx = Math.min(scene.lens.focalPx, rangeM / PIXEL_M);
+    pairs.push({
+      lens: scene.lens,
+      left,
+      right,
+      forward: [0, 1, 0],
+      focalPx,
+      nearestM: NEAREST_SHARE * rangeM,
+    });
+    lastX = x;
+  });
+  return pairs;
+}

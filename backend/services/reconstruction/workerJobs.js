@@ -1,0 +1,4 @@
+// What a worker thread can be asked to do. Each job takes one object and returns plain data.
+export { pairRays } from './depth/pairRays.js';
+export { matchPhotos } from './features/matchPhotos.js';
+export { studyPhoto } from './photos/studyPhoto.js';

@@ -1,0 +1,27 @@
+import { availableParallelism } from 'node:os';
+import { Piscina } from 'piscina';
+
+/** Each thread costs about 100 MB, and beyond these the serial steps set the pace. */
+const MAX_THREADS = 6;
+
+/** Runs `work(workers)`, where `workers` offers each job of workerJobs.js on a pool of threads. */
+export async function withWorkers(work) {
+  const threads = Math.min(MAX_THREADS, availableParallelism());
+  const filename = new URL('./workerJobs.js', import.meta.url).href;
+  const pool = new Piscina({
+    filename,
+    name: 'studyPhoto',
+    minThreads: threads,
+    maxThreads: threads,
+  });
+  const job = (name) => (task) => pool.run(task, { name });
+  try {
+    return await work({
+      studyPhoto: job('studyPhoto'),
+      matchPhotos: job('matchPhotos'),
+      pairRays: job('pairRays'),
+    });
+  } finally {
+    await pool.destroy();
+  }
+}
