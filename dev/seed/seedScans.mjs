@@ -26,8 +26,8 @@ const resized = (walk, size) => ({
 
 export async function seedScans(plots, { author, media }) {
   const photos = sampleWalkPaths();
-  const { crop, rowSpacingM } = plots[WALKED_SCAN.plotId];
-  const walk = await measureWalk({ photos, crop, rowSpacingM, ...capture });
+  const { crop } = plots[WALKED_SCAN.plotId];
+  const walk = await measureWalk({ photos, crop, ...capture });
   const samples = [{ ...WALKED_SCAN, size: 1 }, ...COPIED_SCANS];
 
   for (const [index, { plotId, at, daysAgo, size }] of samples.entries()) {
