@@ -17,10 +17,13 @@ export default function WorstRisk({ risk: { model, day, index } }) {
         <View style={styles.top}>
           <View style={styles.names}>
             <Words variant="label" color={text}>
-              {t('risk.worst', { day: format.day(day, 'withWeekday') })}
+              {t('risk.worst')}
             </Words>
             <Words variant="title" color={text}>
               {t(`infection.model.${model.id}`)}
+            </Words>
+            <Words variant="label" color={text}>
+              {format.day(day, 'withWeekday')}
             </Words>
           </View>
           <Words variant="figure" color={text}>

@@ -48,9 +48,14 @@ export default function WindowAdvice({ advice: { window, next, underWay, tooOld 
         <Words variant="label" color={tones.good.text}>
           {next ? t('weather.advice.lastWindow') : t('weather.advice.nextWindow')}
         </Words>
-        <Words variant="title" color={tones.good.text}>
-          {format.day(plannedFor, 'withWeekday')}, {startTime} – {end}
-        </Words>
+        <View style={styles.when}>
+          <Words variant="title" color={tones.good.text}>
+            {format.day(plannedFor, 'withWeekday')}
+          </Words>
+          <Words variant="title" color={tones.good.text}>
+            {startTime} – {end}
+          </Words>
+        </View>
       </View>
       {window.night && (
         <Words variant="caption" color={tones.good.text}>
@@ -74,4 +79,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.input,
     backgroundColor: tones.good.tint,
   },
+  when: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
 });
