@@ -5,8 +5,10 @@ import path from 'node:path';
 /** Builds the three maps of the plot whose Maps tab is open. */
 export async function buildEveryMap({ t, page, tap, fill, see }) {
   const buildButton = new RegExp(`^(${t('maps.build')}|${t('maps.buildAgain')})$`);
-  const isBuilt = (response) => response.url().endsWith('/buildMap') && response.status() === 200;
-  const build = () => Promise.all([page.waitForResponse(isBuilt), tap(buildButton)]);
+  async function build() {
+    const isBuilt = (reply) => reply.url().endsWith('/buildMap') && reply.status() === 200;
+    await Promise.all([page.waitForResponse(isBuilt), tap(buildButton)]);
+  }
 
   await build();
   await tap('TRV');

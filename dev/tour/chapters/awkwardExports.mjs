@@ -14,7 +14,7 @@ const L_SHAPE = [
 
 /** An L-shaped plot with a pond, south of the equator, whose high zone is capped at the label. */
 export async function visit(visitor) {
-  const { t, signIn, openPlot, tap, shot } = visitor;
+  const { t, signIn, openPlot, tap, back, shot } = visitor;
   const owner = await newAccount();
   const rings = [L_SHAPE, square(20, [40, 40])];
   const plot = await addPlot(owner, plotOf(rings, { name: AWKWARD_NAME, place: inMendoza }));
@@ -23,7 +23,8 @@ export async function visit(visitor) {
   await signIn(owner);
   await openPlot(plot.name, 'Maps');
   await buildEveryMap(visitor);
-  await shot('pond');
   await tap(t('navigation.title.Export'));
   await exportEveryFormat(visitor, plot, 'southern-pond');
+  await back();
+  await shot('pond');
 }

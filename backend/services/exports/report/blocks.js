@@ -1,9 +1,9 @@
 import { MISSING } from '@leafwall/core/units/createFormat.js';
-import { COLOURS, TONES } from './look.js';
+import { COLOURS, TEXT_WIDTH, TONES } from './look.js';
 
 // The report's building blocks, as pdfmake content.
 
-const NOTE_LINES = 15;
+const SHORT_NOTE = { characters: 600, lines: 15 };
 
 const padding = (across, down) => ({
   paddingLeft: () => across,
@@ -30,9 +30,9 @@ export const headed = (title, ...opening) => ({
   unbreakable: true,
 });
 
-/** Equal cells on a coloured ground. */
+/** Equal cells across the page, on a coloured ground. */
 export const box = (cells, fillColor, inset = 8) => ({
-  table: { widths: cells.map(() => '*'), body: [cells] },
+  table: { widths: cells.map(() => TEXT_WIDTH / cells.length - 2 * inset), body: [cells] },
   layout: { ...padding(inset, inset), defaultBorder: false, fillColor: () => fillColor },
 });
 
@@ -41,9 +41,9 @@ export const warning = (text) => ({
   margin: [0, 4, 0, 0],
 });
 
-export const factTable = (facts) => ({
+export const factTable = (facts, valueWidth = 'auto') => ({
   table: {
-    widths: ['auto', '*'],
+    widths: ['*', valueWidth],
     body: facts.map(({ name, value }) => [
       { text: name, color: COLOURS.inkMuted },
       { text: value ?? MISSING, bold: true, alignment: 'right' },
@@ -56,7 +56,7 @@ export const factTable = (facts) => ({
  * `columns` are `{ title, width, alignment }`, and a cell is text or pdfmake content. The titles
  * repeat on each page, under `heading` if there is one.
  */
-export function dataTable(columns, rows, heading) {
+export function dataTable(columns, rows, { heading, hasTallRows = false } = {}) {
   const aligned = (cell, index) => ({
     alignment: columns[index].alignment,
     ...(typeof cell === 'string' ? { text: cell } : cell),
@@ -70,8 +70,9 @@ export function dataTable(columns, rows, heading) {
   return {
     table: {
       headerRows: header.length,
-      keepWithHeaderRows: 1,
-      dontBreakRows: true,
+      // pdfmake loses the end of a row that may not break and is taller than a page.
+      keepWithHeaderRows: hasTallRows ? 0 : 1,
+      dontBreakRows: !hasTallRows,
       widths: columns.map(({ width = '*' }) => width),
       body: [...header, ...rows.map((row) => row.map(aligned))],
     },
@@ -81,9 +82,7 @@ export function dataTable(columns, rows, heading) {
 
 export const figureColumn = (title, width) => ({ title, width, alignment: 'right' });
 
-/** A note keeps its first lines and runs the rest together, so that it always fits one page. */
-export function note(notes) {
-  const lines = notes.split(/\s*\n\s*/);
-  const kept = [...lines.slice(0, NOTE_LINES), lines.slice(NOTE_LINES).join(' ')];
-  return { text: kept.join('\n').trim(), italics: true };
-}
+export const note = (text) => ({ text, italics: true });
+
+export const hasLongNote = ({ notes }) =>
+  notes?.length > SHORT_NOTE.characters || notes?.split('\n').length > SHORT_NOTE.lines;

@@ -2,6 +2,7 @@ import { CANOPY_QUANTITIES } from '@leafwall/core/units/quantities.js';
 import { mean } from 'd3-array';
 import { box, caption, dataTable, figureColumn, headed, warning } from './blocks.js';
 import { COLOURS, COLUMN_GAP, TEXT_WIDTH } from './look.js';
+import { surveysOf } from './surveys.js';
 import { trendChart } from './trendChart.js';
 
 const MEASURES = Object.keys(CANOPY_QUANTITIES);
@@ -15,18 +16,18 @@ function titleOf(measure, { t, format }) {
 function latestFigures(ready, report) {
   const { t, format } = report;
   const { day } = ready.at(-1);
-  const ofDay = ready.filter((scan) => scan.day === day);
+  const survey = surveysOf(ready).at(-1);
   const tiles = MEASURES.map((measure) => {
-    const value = mean(ofDay, (scan) => scan[measure]);
+    const value = mean(survey, (scan) => scan[measure]);
     const figure = { text: format.figure(CANOPY_QUANTITIES[measure], value), style: 'figure' };
     return { stack: [figure, caption(titleOf(measure, report), 0)], alignment: 'center' };
   });
-  const source = t('report.canopy.latest', { count: ofDay.length, day: format.day(day) });
+  const source = t('report.canopy.latest', { count: survey.length, day: format.day(day) });
   return [box(tiles, COLOURS.tint, 7), caption(source)];
 }
 
 function trends(ready, report) {
-  if (ready[0].day === ready.at(-1).day) return [];
+  if (surveysOf(ready).length < 2) return [];
   const width = (TEXT_WIDTH - COLUMN_GAP) / 2;
   const columns = CHARTED.map((measure) => [
     { text: titleOf(measure, report), bold: true, margin: [0, 8, 0, 2] },
@@ -49,7 +50,7 @@ function scanTable(scans, report) {
       t(`terms.scanStatus.${scan.status}`),
       ...MEASURES.map((measure) => format.figure(CANOPY_QUANTITIES[measure], scan[measure])),
     ]);
-  return dataTable(columns, rows, t('report.canopy.everyScan'));
+  return dataTable(columns, rows, { heading: t('report.canopy.everyScan') });
 }
 
 export function canopySection(scans, report) {

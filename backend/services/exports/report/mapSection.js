@@ -8,7 +8,7 @@ import { caption, dataTable, factTable, figureColumn, headed, warning } from './
 import { COLOURS, COLUMN_GAP, RAMPS, TONES } from './look.js';
 import { mapPicture } from './mapPicture.js';
 
-const PICTURE = { width: 280, height: 215 };
+const PICTURE = { width: 280, height: 195 };
 const SWATCH_COLUMN = { title: '', width: 10 };
 
 const swatch = (color) => ({

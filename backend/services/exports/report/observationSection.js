@@ -1,7 +1,7 @@
 import { verdictOf } from '@leafwall/core/diagnosis/verdict.js';
 import pMap from 'p-map';
 import sharp from 'sharp';
-import { caption, dataTable, factTable, note, stackOf } from './blocks.js';
+import { caption, dataTable, factTable, hasLongNote, note, stackOf } from './blocks.js';
 import { COLOURS, TONES } from './look.js';
 import { positionText } from './plotSection.js';
 
@@ -10,10 +10,11 @@ const PHOTO = { width: 120, height: 90 };
 const PIXELS_PER_POINT = 3;
 const PHOTOS_AT_ONCE = 8;
 
-/** Only a photo that was identified is known to have arrived and to be an image. */
+/** Only a photo that was identified is known to be an image. A lost one does not stop the report. */
 async function photoCell({ status, photoKey }, { media, t }) {
-  if (status !== 'identified') return caption(t('report.observations.noPhoto'), 0);
-  const image = await sharp(await media.read(photoKey))
+  const photo = status === 'identified' && (await media.read(photoKey).catch(() => null));
+  if (!photo) return caption(t('report.observations.noPhoto'), 0);
+  const image = await sharp(photo)
     .autoOrient()
     .resize(PHOTO.width * PIXELS_PER_POINT, PHOTO.height * PIXELS_PER_POINT, {
       fit: 'contain',
@@ -66,7 +67,10 @@ export async function observationSection(observations, report) {
   ];
   const rows = await pMap(observations.toReversed(), rowOf, { concurrency: PHOTOS_AT_ONCE });
   return [
-    dataTable(columns, rows, t('report.section.observations')),
+    dataTable(columns, rows, {
+      heading: t('report.section.observations'),
+      hasTallRows: observations.some(hasLongNote),
+    }),
     caption(t('report.observations.method')),
   ];
 }

@@ -3,6 +3,8 @@ import { box, factTable, headed } from './blocks.js';
 import { COLOURS, COLUMN_GAP } from './look.js';
 import { mapPicture } from './mapPicture.js';
 
+/** Fixed, so that a long word wraps. */
+const VALUE_WIDTH = 135;
 const PICTURE = { width: 230, height: 150 };
 
 function periodText({ from, to }, t, format) {
@@ -43,7 +45,7 @@ export function plotSection({ plot, t, format }) {
     value,
   }));
   return headed(t('report.plot.title'), {
-    columns: [factTable(facts), mapPicture(plot, PICTURE, format)],
+    columns: [factTable(facts, VALUE_WIDTH), mapPicture(plot, PICTURE, format)],
     columnGap: COLUMN_GAP,
   });
 }

@@ -119,6 +119,13 @@ test('an observation comes with its photo', async () => {
   expect(bytes.includes('/Subtype /Image')).toBe(true);
 });
 
+test('a lost photo is reported as missing', async () => {
+  const media = { read: () => Promise.reject(new Error('No such key.')) };
+  expect(await textOf(['observations'], { ...photographed, media })).toContain(
+    'No photo is available.',
+  );
+});
+
 test('over 1,000 records are refused', async () => {
   const operations = Array(1001).fill(recordOf('operations'));
   await expect(exportOf('pdf', ['operations'], { operations })).rejects.toMatchObject({

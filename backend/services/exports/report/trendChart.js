@@ -1,7 +1,8 @@
 import { daysBetween } from '@leafwall/core/time/days.js';
 import { CANOPY_QUANTITIES, fromMetric } from '@leafwall/core/units/quantities.js';
-import { max, mean, nice, rollups, ticks } from 'd3-array';
+import { max, mean, nice, ticks } from 'd3-array';
 import { COLOURS } from './look.js';
+import { surveysOf } from './surveys.js';
 
 const HEIGHT = 118;
 const INSET = { left: 38, right: 6, top: 6, bottom: 16 };
@@ -10,15 +11,10 @@ const END_ROOM = 22;
 const DATE_ROOM = 52;
 const TICKS = 4;
 
-/** One canopy measure over time: a dot for each scan, and a line through each day's mean. */
+/** One canopy measure over time: a dot for each scan, and a line through each survey's mean. */
 export function trendChart(scans, measure, width, format) {
   const valueOf = (scan) => fromMetric(CANOPY_QUANTITIES[measure], scan[measure], format.units);
   const measured = scans.filter((scan) => scan[measure] !== null);
-  const dayMeans = rollups(
-    measured,
-    (ofDay) => mean(ofDay, valueOf),
-    (scan) => scan.day,
-  );
   const [, top] = nice(0, max(measured, valueOf) || 1, TICKS);
 
   const [left, right, foot] = [INSET.left, width - INSET.right, HEIGHT - INSET.bottom];
@@ -28,7 +24,7 @@ export function trendChart(scans, measure, width, format) {
   const y = (value) => foot - (value / top) * (foot - INSET.top);
 
   const labelledDays = [];
-  for (const [day] of dayMeans.toReversed()) {
+  for (const day of new Set(measured.map((scan) => scan.day).reverse())) {
     if (labelledDays.every((later) => x(later) - x(day) > DATE_ROOM)) labelledDays.push(day);
   }
   const dateStyle = firstDay.slice(0, 4) === lastDay.slice(0, 4) ? 'short' : 'full';
@@ -40,7 +36,8 @@ export function trendChart(scans, measure, width, format) {
     `<text x="${x(day)}" y="${HEIGHT - 4}" text-anchor="middle">${format.day(day, dateStyle)}</text>`;
   const dot = (scan) =>
     `<circle cx="${x(scan.day)}" cy="${y(valueOf(scan))}" r="2" fill="${COLOURS.green}" fill-opacity="0.55"/>`;
-  const line = dayMeans.map(([day, value]) => `${x(day)},${y(value)}`).join(' ');
+  const middleOf = (survey) => [mean(survey, ({ day }) => x(day)), y(mean(survey, valueOf))];
+  const line = surveysOf(measured).map(middleOf).join(' ');
 
   const shapes = [
     ...ticks(0, top, TICKS).map(gridLine),

@@ -1,14 +1,14 @@
 import { MISSING } from '@leafwall/core/units/createFormat.js';
 import { productText } from '@leafwall/core/units/product.js';
-import { caption, dataTable, figureColumn, note, stackOf } from './blocks.js';
+import { caption, dataTable, figureColumn, hasLongNote, note, stackOf } from './blocks.js';
 
 export function doseSection(doses, { t, format }) {
   const columns = [
     { title: t('report.date'), width: 58 },
-    { title: t('report.product'), width: 100 },
+    { title: t('report.product'), width: 94 },
     { title: t('mapping.fact.sprayer'), width: 52 },
     figureColumn(`TRV (${format.unit('trv')})`, 46),
-    figureColumn(t('report.water'), 68),
+    figureColumn(t('report.water'), 66),
     figureColumn(t('report.doses.dose')),
     figureColumn(t('mapping.fact.labelDose')),
   ];
@@ -24,7 +24,10 @@ export function doseSection(doses, { t, format }) {
       perArea(dose.labelDosePerHa),
     ];
   });
-  return [dataTable(columns, rows, t('report.section.doses')), caption(t('report.doses.method'))];
+  return [
+    dataTable(columns, rows, { heading: t('report.section.doses') }),
+    caption(t('report.doses.method')),
+  ];
 }
 
 const smallPrint = (parts) =>
@@ -64,8 +67,8 @@ export function operationSection(operations, report) {
   const columns = [
     { title: t('report.date'), width: 58 },
     { title: t('report.operations.type'), width: 66 },
-    { title: t('report.status'), width: 55 },
-    { title: t('report.operations.details'), width: 296 },
+    { title: t('report.status'), width: 62 },
+    { title: t('report.operations.details'), width: 289 },
   ];
   const rows = operations
     .toReversed()
@@ -75,5 +78,8 @@ export function operationSection(operations, report) {
       t(`terms.operationStatus.${operation.status}`),
       detailsOf(operation, report),
     ]);
-  return dataTable(columns, rows, t('report.section.operations'));
+  return dataTable(columns, rows, {
+    heading: t('report.section.operations'),
+    hasTallRows: operations.some(hasLongNote),
+  });
 }

@@ -7,7 +7,6 @@ import WhenField from '../../components/forms/WhenField';
 import NoticeBox from '../../components/NoticeBox';
 import Panel from '../../components/Panel';
 import ScrollPage from '../../components/ScrollPage';
-import SideBySide from '../../components/SideBySide';
 import Words from '../../components/Words';
 import { useNow } from '../../hooks/useNow';
 import { useSyncState } from '../../hooks/useSyncState';
@@ -38,16 +37,15 @@ export default function ExportForm({ records }) {
       <FormatPanel />
       {offers.some((offer) => 'count' in offer) && (
         <Panel icon="calendar-outline" title={t('exports.dates')}>
-          <SideBySide>
-            <WhenField name="from" label={t('exports.from')} opensAt={today} clearable />
-            <WhenField
-              name="to"
-              label={t('exports.to')}
-              error={errors.to && t('exports.endsBeforeStart')}
-              opensAt={today}
-              clearable
-            />
-          </SideBySide>
+          {/* One under the other, since the calendar that iOS opens needs the full width. */}
+          <WhenField name="from" label={t('exports.from')} opensAt={today} clearable />
+          <WhenField
+            name="to"
+            label={t('exports.to')}
+            error={errors.to && t('exports.endsBeforeStart')}
+            opensAt={today}
+            clearable
+          />
           <Words variant="caption">{t('exports.datesHint')}</Words>
         </Panel>
       )}

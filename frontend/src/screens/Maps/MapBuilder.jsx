@@ -1,6 +1,5 @@
 import { mappableScans, MIN_MAP_SCANS } from '@leafwall/core/agronomy/mapScans.js';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ActionButton from '../../components/ActionButton';
 import FailureNotice from '../../components/FailureNotice';
@@ -10,16 +9,14 @@ import { useAction } from '../../hooks/useAction';
 import { usePlot } from '../../hooks/usePlot';
 import { useRole } from '../../hooks/useRole';
 import { useSyncState } from '../../hooks/useSyncState';
-import PrescriptionPanel from './PrescriptionPanel';
 
 /** The button that builds a layer's map, and whatever stands in its way. */
-export default function MapBuilder({ layer, map, outdated, scans, onBuild }) {
+export default function MapBuilder({ layer, map, outdated, scans, onBuild, onPrescribe }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const plot = usePlot();
   const { canEdit } = useRole();
   const { online } = useSyncState();
-  const [prescribing, setPrescribing] = useState(false);
   const building = useAction(() => onBuild({ kind: 'variability', variable: layer }));
 
   const isPrescription = layer === 'prescription';
@@ -55,16 +52,13 @@ export default function MapBuilder({ layer, map, outdated, scans, onBuild }) {
           label={t(map ? 'maps.buildAgain' : 'maps.build')}
           busy={building.busy}
           disabled={!online || ready < MIN_MAP_SCANS}
-          onPress={isPrescription ? () => setPrescribing(true) : building.run}
+          onPress={isPrescription ? onPrescribe : building.run}
         />
       )}
       {!online && (
         <Words variant="caption" centred>
           {t('maps.offline')}
         </Words>
-      )}
-      {prescribing && (
-        <PrescriptionPanel previous={map} onBuild={onBuild} onClose={() => setPrescribing(false)} />
       )}
     </>
   );

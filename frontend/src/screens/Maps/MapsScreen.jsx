@@ -14,6 +14,7 @@ import { usePlot } from '../../hooks/usePlot';
 import MapBuilder from './MapBuilder';
 import MapDetails from './MapDetails';
 import MapExports from './MapExports';
+import PrescriptionPanel from './PrescriptionPanel';
 import ZoneMap from './ZoneMap';
 
 export default function MapsScreen() {
@@ -23,18 +24,22 @@ export default function MapsScreen() {
   const { layers, scans, loading, failure, retry, build } = useMaps(plot);
   const [kind, setKind] = useState('variability');
   const [variable, setVariable] = useState('lai');
+  const [prescribing, setPrescribing] = useState(false);
 
   if (failure) return <FailureState failure={failure} onRetry={retry} />;
   if (loading) return <BusyState message={t('maps.loading')} />;
 
   const layer = layerOf({ kind, variable });
   const { map, outdated, shapes } = layers[layer];
+  // As the panel's key, this brings it back to the legend after each build.
+  const builds = Object.values(layers).map((built) => built.map?.createdAt);
   return (
     <>
       <View style={styles.map}>
         <ZoneMap map={map} zones={shapes.zones} scans={scans} />
       </View>
       <ScrollView
+        key={builds.join()}
         keyboardShouldPersistTaps="handled"
         style={styles.panel}
         contentContainerStyle={pageStyle}
@@ -62,9 +67,19 @@ export default function MapsScreen() {
         <View key={layer} style={styles.layer}>
           {map && <MapDetails map={map} scans={scans} />}
           {map && <MapExports layer={layer} />}
-          <MapBuilder layer={layer} map={map} outdated={outdated} scans={scans} onBuild={build} />
+          <MapBuilder
+            layer={layer}
+            map={map}
+            outdated={outdated}
+            scans={scans}
+            onBuild={build}
+            onPrescribe={() => setPrescribing(true)}
+          />
         </View>
       </ScrollView>
+      {prescribing && (
+        <PrescriptionPanel previous={map} onBuild={build} onClose={() => setPrescribing(false)} />
+      )}
     </>
   );
 }
