@@ -1,0 +1,84 @@
+// Prints the model card's figures: every photo of `test/` through the path that the functions use.
+// Usage: node backend/scripts/evaluateDiseaseModel.js PHOTO_FOLDER [MODEL_FOLDER]
+import { coverageOf, isHealthy } from '@leafwall/core/diagnosis/coverage.js';
+import { verdictOf } from '@leafwall/core/diagnosis/verdict.js';
+import { groups, mean } from 'd3-array';
+import { loadIdentifier, SHIPPED_MODEL_FOLDER } from '../services/diagnosis/identifier.js';
+import { calibrationError } from './photos/calibrationError.js';
+import { labelledPhotos } from './photos/labelledPhotos.js';
+
+const CONFIDENT = 0.7;
+const SETS = {
+  field: ({ setting }) => setting === 'field',
+  lab: ({ setting }) => setting === 'lab',
+  plantdoc: ({ source }) => source === 'plantdoc',
+};
+
+const percent = (answers, score) => `${(100 * mean(answers, score)).toFixed(1)}%`;
+const counted = (answers, test) =>
+  `${percent(answers, test)} (${answers.filter(test).length} of ${answers.length})`;
+
+const firstRight = ({ disease, candidates }) => candidates[0]?.disease === disease;
+const amongThree = ({ disease, candidates }) =>
+  candidates.some((candidate) => candidate.disease === disease);
+const byChance =
+  (guesses) =>
+  ({ subject }) =>
+    guesses / coverageOf(subject).diseases.length;
+const rejected = ({ plant }) => !plant;
+const uncertain = (answer) => verdictOf(answer) === 'uncertain';
+const calledHealthy = (answer) => verdictOf(answer) === 'healthy';
+const surelyHealthy = (answer) =>
+  calledHealthy(answer) && answer.candidates[0].probability >= CONFIDENT;
+
+function accuracyRows(set, answers) {
+  return [['all', answers], ...groups(answers, ({ group }) => group)].map(([crop, ofCrop]) => ({
+    set,
+    crop,
+    photos: ofCrop.length,
+    first: percent(ofCrop, firstRight),
+    amongThree: percent(ofCrop, amongThree),
+    chance: `${percent(ofCrop, byChance(1))} / ${percent(ofCrop, byChance(3))}`,
+  }));
+}
+
+const [photoFolder, modelFolder = SHIPPED_MODEL_FOLDER] = process.argv.slice(2);
+const { classes, identify } = await loadIdentifier(modelFolder);
+const answers = [];
+for (const photo of await labelledPhotos(photoFolder)) {
+  if (photo.split === 'test')
+    answers.push({ ...photo, ...(await identify(await photo.read(), photo.subject)) });
+}
+
+const nonPlants = answers.filter(({ group }) => group === 'none');
+const plants = answers.filter(
+  ({ group, disease }) => group !== 'none' && classes.includes(disease),
+);
+const sick = plants.filter(({ disease }) => !isHealthy(disease));
+const stated = plants
+  .filter(({ plant }) => plant)
+  .map((answer) => ({ ...answer.candidates[0], right: firstRight(answer) }));
+console.table(
+  Object.entries(SETS).flatMap(([set, isIn]) => accuracyRows(set, plants.filter(isIn))),
+);
+console.table({
+  'Non-plants rejected': counted(nonPlants, rejected),
+  'Plants wrongly rejected': counted(plants, rejected),
+  'Plants marked uncertain': counted(plants, uncertain),
+  'Sick plants called healthy at 0.7 or more': counted(sick, surelyHealthy),
+  'Expected calibration error': calibrationError(stated).toFixed(3),
+});
+
+const leftOut = answers.filter(({ disease }) => !classes.includes(disease));
+if (leftOut.length > 0) {
+  console.table(
+    [['all', leftOut], ...groups(leftOut, ({ disease }) => disease)].map(([name, ofClass]) => ({
+      leftOutOfTraining: name,
+      photos: ofClass.length,
+      uncertain: percent(ofClass, uncertain),
+      calledHealthy: percent(ofClass, calledHealthy),
+      'at 0.7 or more': percent(ofClass, surelyHealthy),
+      noPlant: percent(ofClass, rejected),
+    })),
+  );
+}

@@ -1,0 +1,29 @@
+import { coverageOf } from './coverage.js';
+
+const speciesIn = (diseases) => [...new Set(diseases.map((disease) => disease.split('__')[0]))];
+
+test('a plot with no species draws on every species of its crop', () => {
+  expect(speciesIn(coverageOf({ crop: 'fruit' }).diseases)).toEqual(['apple', 'cherry', 'peach']);
+});
+
+test('a species with three classes draws on those alone', () => {
+  expect(speciesIn(coverageOf({ crop: 'tropical', species: 'guava' }).diseases)).toEqual(['guava']);
+});
+
+test('a species with two classes draws on its crop, but only its own count as taught', () => {
+  const { diseases, taught } = coverageOf({ crop: 'fruit', species: 'peach', organ: 'leaf' });
+  expect(speciesIn(diseases)).toEqual(['apple', 'cherry', 'peach']);
+  expect(taught).toEqual(['peach__bacterial_spot', 'peach__healthy']);
+});
+
+test.each([
+  [{ crop: 'vine', species: 'grape', organ: 'leaf' }, null],
+  [{ crop: 'citrus', species: 'lemon', organ: 'fruit' }, null],
+  [{ crop: 'tropical', species: 'coconut', organ: 'trunk' }, null],
+  [{ crop: 'vine', species: null, organ: 'flower' }, 'organ'],
+  [{ crop: 'tropical', species: 'guava', organ: 'leaf' }, 'organ'],
+  [{ crop: 'fruit', species: 'pear', organ: 'leaf' }, 'species'],
+  [{ crop: 'olive', species: 'olive', organ: 'leaf' }, 'crop'],
+])('the gap for %o is %s', (subject, gap) => {
+  expect(coverageOf(subject).gap).toBe(gap);
+});

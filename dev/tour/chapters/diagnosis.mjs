@@ -1,0 +1,98 @@
+import { addPlot, newAccount } from '../../../tests/support/server.mjs';
+import { LEAF_PHOTO, SKY_PHOTO } from '../../samples/closeUpPaths.mjs';
+
+async function pickFromGallery({ page, t, tap }, photo) {
+  const chooser = page.waitForEvent('filechooser');
+  await tap(t('diagnosis.gallery'));
+  await (await chooser).setFiles(photo);
+}
+
+const seeThreeCandidates = ({ page }) =>
+  page.getByRole('progressbar').filter({ hasText: '%' }).nth(2).waitFor();
+
+const setOffline = ({ page }, offline) =>
+  page.evaluate((faults) => window.leafwall.faults.set(faults), { offline });
+
+async function identifyOnVine(visitor) {
+  const { t, tap, see, shot, text } = visitor;
+  await see(t('diagnosis.known.title'));
+  await shot('start');
+
+  await pickFromGallery(visitor, SKY_PHOTO);
+  await see(t('diagnosis.verdict.noPlant'));
+  await shot('no-plant');
+
+  await tap(t('terms.organ.fruit'));
+  await pickFromGallery(visitor, LEAF_PHOTO);
+  await see(t('diagnosis.verdict.uncertain'));
+  await shot('untaught-organ', text(t('diagnosis.verdict.uncertain')));
+
+  await tap(t('terms.organ.leaf'));
+  await seeThreeCandidates(visitor);
+  await shot('candidates');
+  await shot('before-saving', text(t('diagnosis.place.fromGallery')));
+  await tap(t('diagnosis.save'));
+  await see(t('diagnosis.recorded'));
+  await seeThreeCandidates(visitor);
+  await shot('observation');
+}
+
+async function annotate({ page, t, tap, fill, see, shot, text, back }) {
+  await tap(t('diagnosis.own.add'));
+  await tap(t('diseases.grape__downy_mildew.name'));
+  await fill(t('diagnosis.own.notes'), 'Row 12, by the ditch.');
+  await shot('own-diagnosis-form');
+  await tap(t('common.save'));
+  await see(t('common.edit'));
+  await shot('own-diagnosis');
+
+  await tap(t('diagnosis.place.correct'));
+  await page
+    .getByRole('dialog')
+    .getByLabel(t('plots.map.label'))
+    .click({ position: { x: 110, y: 120 } });
+  await shot('correct-position');
+  await tap(t('diagnosis.place.use'));
+  await shot('position', text(t('diagnosis.place.source.manual', { coordinates: '' })));
+  await back();
+  await shot('list', text(t('diseases.grape__downy_mildew.name')));
+}
+
+async function photographOliveOffline(visitor) {
+  const { t, tap, see, shot } = visitor;
+  await see(t('diagnosis.why.crop'));
+  await shot('olive');
+  await setOffline(visitor, true);
+  await tap(t('diagnosis.camera'));
+  await see(t('diagnosis.takePhoto'));
+  await shot('camera');
+  await tap(t('diagnosis.takePhoto'));
+  await see(t('diagnosis.offline'));
+  await shot('offline');
+  await tap(t('diagnosis.save'));
+  await see(t('diagnosis.queued'));
+  await shot('queued');
+  await setOffline(visitor, false);
+  await see(t('diagnosis.verdict.unranked'));
+  await shot('olive-observation');
+  await tap(t('diagnosis.delete'));
+  await see(t('diagnosis.list.empty'));
+}
+
+export async function visit(visitor) {
+  const { t, signIn, openPlot, tap, back } = visitor;
+  const account = await newAccount();
+  await addPlot(account, { name: 'Vigna Nuova' });
+  await addPlot(account, { name: 'Oliveta', crop: 'olive' });
+  await signIn(account);
+
+  await openPlot('Vigna Nuova');
+  await tap(t('plots.overview.shortcut.Diagnosis'));
+  await identifyOnVine(visitor);
+  await annotate(visitor);
+
+  await back();
+  await openPlot('Oliveta');
+  await tap(t('plots.overview.shortcut.Diagnosis'));
+  await photographOliveOffline(visitor);
+}

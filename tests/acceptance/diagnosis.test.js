@@ -1,0 +1,110 @@
+import { act, screen } from '@testing-library/react-native';
+import { LEAF_PHOTO, SKY_PHOTO } from '../../dev/samples/closeUpPaths.mjs';
+import { tapMap } from '../support/map';
+import { openApp, server } from '../support/phone';
+import { openPlot, tap } from '../support/user';
+
+const probabilities = () => screen.findAllByLabelText(/^Probability: /);
+
+async function openIdentification(plotFields) {
+  const account = await server.newAccount();
+  const plot = await server.addPlot(account, plotFields);
+  const phone = await openApp(account);
+  await openPlot(plot.name);
+  await tap('Identify');
+  return phone;
+}
+
+async function pickFromGallery(phone, photo) {
+  phone.services.photos.willPick(photo);
+  await tap('Gallery');
+}
+
+async function save() {
+  await tap('Save observation');
+  await screen.findByLabelText('Delete observation');
+}
+
+async function openEscaObservation(role) {
+  const owner = await server.newAccount();
+  const plot = await server.addPlot(owner);
+  const candidates = [{ disease: 'grape__esca', probability: 0.812 }];
+  await server.addRecord(owner, 'observations', {
+    plotId: plot.id,
+    status: 'identified',
+    plant: true,
+    candidates,
+  });
+  await openApp(await server.joinAs(role, owner));
+  await openPlot(plot.name);
+  await tap(/^Esca · 81\.2%/);
+}
+
+test('8. Disease identification: a gallery leaf gives three diseases with probabilities, and saving creates an observation with a location', async () => {
+  const phone = await openIdentification();
+  await pickFromGallery(phone, LEAF_PHOTO);
+  expect(await probabilities()).toHaveLength(3);
+  expect(screen.getAllByText(/^\d+\.\d%$/)).toHaveLength(3);
+
+  await save();
+  expect(await probabilities()).toHaveLength(3);
+  expect(screen.getByText('From GPS: 43.47120, 11.33120')).toBeVisible();
+});
+
+test('a photo with no plant in it says so', async () => {
+  await pickFromGallery(await openIdentification(), SKY_PHOTO);
+  expect(await screen.findByText('No plant detected')).toBeVisible();
+});
+
+test('an organ that the model was not taught is uncertain, beside its symptom guide', async () => {
+  const phone = await openIdentification();
+  await tap('Flower');
+  await pickFromGallery(phone, LEAF_PHOTO);
+  expect(await probabilities()).toHaveLength(3);
+  expect(screen.getByText('Uncertain result')).toBeVisible();
+  expect(screen.getByText('Grey mould (botrytis)')).toBeVisible();
+});
+
+test('a photo saved offline outlasts a restart and is identified once back online', async () => {
+  const phone = await openIdentification();
+  await act(() => phone.faults.set({ offline: true }));
+  await pickFromGallery(phone, LEAF_PHOTO);
+  await save();
+  expect(screen.getByText(/^Saved on this phone/)).toBeVisible();
+
+  await phone.restart();
+  await openPlot('Top field');
+  await tap(/, Leaf · /);
+  expect(await probabilities()).toHaveLength(3);
+});
+
+test("an olive observation keeps the user's diagnosis and corrected position", async () => {
+  await pickFromGallery(await openIdentification({ crop: 'olive' }), LEAF_PHOTO);
+  await tap('Correct');
+  await act(async () => tapMap(150, 150));
+  await tap('Use this position');
+  await tap('Add your diagnosis');
+  await tap('Peacock spot');
+  await save();
+  expect(await screen.findByText('No automatic diagnosis')).toBeVisible();
+  expect(screen.getByLabelText('Calculate a dose: Peacock spot')).toBeVisible();
+  expect(screen.getByText(/^Set on the map/)).toBeVisible();
+});
+
+test('a candidate becomes the target of the dose calculator', async () => {
+  await openEscaObservation('editor');
+  await tap('Calculate a dose: Esca');
+  expect(await screen.findByDisplayValue('Esca')).toBeVisible();
+});
+
+test('a deleted observation leaves the plot', async () => {
+  await openEscaObservation('editor');
+  await tap('Delete observation');
+  expect(await screen.findByText(/^None yet/)).toBeVisible();
+});
+
+test('a viewer reads an observation with no edit controls', async () => {
+  await openEscaObservation('viewer');
+  await probabilities();
+  expect(screen.queryByLabelText(/^(Delete observation|Add your diagnosis|Correct)$/)).toBeNull();
+});

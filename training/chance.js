@@ -1,0 +1,14 @@
+export const between = (random, low, high) => low + random() * (high - low);
+
+export const oneOf = (random, items) => items[Math.floor(random() * items.length)];
+
+/** Yields the items for ever, in shuffled rounds in which each appears about as often as its weight. */
+export function* drawByWeight(random, items, weightOf) {
+  for (;;) {
+    yield* items
+      .flatMap((item) => Array(Math.floor(weightOf(item) + random())).fill(item))
+      .map((item) => ({ item, place: random() }))
+      .sort((a, b) => a.place - b.place)
+      .map(({ item }) => item);
+  }
+}

@@ -1,0 +1,41 @@
+import tf from '@tensorflow/tfjs-node';
+
+const MOMENTUM = 0.9;
+const WEIGHT_DECAY = 0.1;
+// Muon (Jordan et al. 2024): this polynomial, applied a few times, brings a matrix's singular values near 1.
+const [LINEAR, CUBIC, QUINTIC] = [3.4445, -4.775, 2.0315];
+const ORTHOGONALISING_STEPS = 4;
+// Gives a Muon step the size of an Adam step, so that one learning rate serves both (Liu et al. 2025).
+const ADAM_STEP_SIZE = 0.2;
+
+function orthogonalise(direction) {
+  let matrix = direction.reshape([-1, direction.shape.at(-1)]);
+  matrix = matrix.mul(matrix.square().sum().add(1e-14).rsqrt());
+  const diagonal = tf.oneHot(tf.range(0, matrix.shape[1], 1, 'int32'), matrix.shape[1]).mul(LINEAR);
+  for (let step = 0; step < ORTHOGONALISING_STEPS; step++) {
+    const gram = tf.matMul(matrix, matrix, true);
+    matrix = matrix.matMul(diagonal.add(gram.mul(CUBIC)).add(gram.matMul(gram).mul(QUINTIC)));
+  }
+  return matrix.mul(ADAM_STEP_SIZE * Math.sqrt(Math.max(...matrix.shape))).reshape(direction.shape);
+}
+
+/** Muon for the convolutions after the first, and Adam for the rest. Returns the function that takes one step. */
+export function createOptimiser(network) {
+  const adam = tf.train.adam(0, 0.9, 0.99, 1e-8);
+  const kernels = network.layers
+    .slice(1)
+    .map(({ kernel }) => ({ kernel, velocity: tf.variable(tf.zerosLike(kernel), false) }));
+
+  return function takeStep(gradients, learningRate) {
+    const forAdam = { ...gradients };
+    for (const { kernel, velocity } of kernels) {
+      const gradient = gradients[kernel.name];
+      delete forAdam[kernel.name];
+      velocity.assign(velocity.mul(MOMENTUM).add(gradient));
+      const direction = orthogonalise(velocity.mul(MOMENTUM).add(gradient));
+      kernel.assign(kernel.mul(1 - learningRate * WEIGHT_DECAY).sub(direction.mul(learningRate)));
+    }
+    adam.learningRate = learningRate;
+    adam.applyGradients(forAdam);
+  };
+}
