@@ -75,6 +75,8 @@ module.exports = [
     },
     rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
   },
+  // Its packages are installed only by whoever trains the model.
+  { files: ['training/**'], rules: { 'import/no-unresolved': 'off' } },
   { files: TESTS, languageOptions: { globals: { ...globals.node, ...globals.jest, vi: false } } },
   { files: ['frontend/**', 'core/**'], ignores: TESTS, rules: hermes },
   imports(['core/**'], DEV, FRONTEND, BACKEND, FIREBASE, PLATFORMS),

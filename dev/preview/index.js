@@ -3,7 +3,9 @@ import { basics } from '@leafwall/frontend/src/services/device/basics';
 import CloudSurface from '@leafwall/frontend/src/services/device/CloudSurface';
 import { createFirebaseServices } from '@leafwall/frontend/src/services/firebase/createFirebaseServices';
 import { createSignedUrlStore } from '@leafwall/frontend/src/services/media/createSignedUrlStore';
+import { Asset } from 'expo-asset';
 import { browserLocalPersistence } from 'firebase/auth';
+import closeUp from '../samples/close-ups/leaf.jpg';
 import { sampleWalkUris } from '../samples/sampleWalk';
 import { createBrowserFiles } from '../stand-ins/browserFiles';
 import { createBrowserPhotos } from '../stand-ins/browserPhotos';
@@ -27,7 +29,7 @@ const services = {
   ...server,
   media: createSignedUrlStore({ callables: server.callables, files }),
   backgroundTask: { define() {} },
-  camera: createSampleCamera({ uris: sampleWalkUris() }),
+  camera: createSampleCamera({ uris: sampleWalkUris(), closeUpUri: Asset.fromModule(closeUp).uri }),
   dialogs: { confirm: async ({ title, message }) => window.confirm(`${title}\n\n${message}`) },
   files,
   network: steadyNetwork,
