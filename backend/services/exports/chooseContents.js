@@ -3,15 +3,15 @@ import { outdatedBy, scansOfMap, warningsNow } from '@leafwall/core/agronomy/map
 import { DATED_CONTENTS, exportedRecords } from '@leafwall/core/records/exportedRecords.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { layerOf, MAP_LAYERS } from '@leafwall/core/records/schemas/map.js';
-import { drawMap } from '../maps/drawMap.js';
+import { drawCells, drawMap } from '../maps/drawMap.js';
 
-function drawnMap(layer, { plots: [plot], maps, scans }, now) {
+function drawnMap(layer, { plots: [plot], maps, scans }, { draw, now }) {
   const map = maps.find((candidate) => layerOf(candidate) === layer);
   if (!map) throw new Refusal('maps.notBuilt');
   if (outdatedBy(map, plot, scans)) throw new Refusal('maps.outdated');
   const usedScans = scansOfMap(map, plot, scans);
   const warnings = warningsNow(map, plot, scans, now);
-  return { ...map, ...drawMap(map, plot, usedScans), layer, scans: usedScans, warnings };
+  return { ...map, ...draw(map, plot, usedScans), layer, scans: usedScans, warnings };
 }
 
 const { compare } = new Intl.Collator('en', { numeric: true });
@@ -43,8 +43,10 @@ export function chooseContents(request, records, now) {
     content,
     datedRecords(content, records, request),
   ]);
+  // Outlines take most of a map's time, and a raster has none.
+  const draw = request.format === 'tiff' ? drawCells : drawMap;
   return {
-    maps: chosen(MAP_LAYERS).map((layer) => drawnMap(layer, records, now)),
+    maps: chosen(MAP_LAYERS).map((layer) => drawnMap(layer, records, { draw, now })),
     lists: Object.fromEntries(lists),
   };
 }

@@ -13,9 +13,8 @@ const float32AtMost = (value) => (Math.fround(value) > value ? value * (1 - 2 **
 function bandsOf({ layer, values, zoneOfCell, zones, spray }) {
   if (layer === 'lai') return [{ name: 'LAI (m2/m2)', valueAt: (cell) => values[cell] }];
   if (layer === 'trv') return [{ name: 'TRV (m3/ha)', valueAt: (cell) => values[cell] }];
-  const ratesByZone = new Map(zones.map((zone) => [zone.index, exportedRates(zone)]));
-  const rateAt = (rate) => (cell) =>
-    float32AtMost(ratesByZone.get(zoneOfCell[cell])?.[rate] ?? NO_DATA);
+  const ratesByZone = zones.map(exportedRates);
+  const rateAt = (rate) => (cell) => float32AtMost(ratesByZone[zoneOfCell[cell]][rate]);
   return [
     { name: 'water (L/ha)', valueAt: rateAt('waterLHa') },
     { name: `product (${spray.productUnit}/ha)`, valueAt: rateAt('productPerHa') },

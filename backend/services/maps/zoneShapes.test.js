@@ -1,5 +1,5 @@
 import { sum } from 'd3-array';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import GeoJSONReader from 'jsts/org/locationtech/jts/io/GeoJSONReader.js';
 import IsValidOp from 'jsts/org/locationtech/jts/operation/valid/IsValidOp.js';
 import { plotOf, square } from '../../../tests/support/mappedPlots.mjs';

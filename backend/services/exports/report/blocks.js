@@ -33,7 +33,12 @@ export const headed = (title, ...opening) => ({
 /** Equal cells across the page, on a coloured ground. */
 export const box = (cells, fillColor, inset = 8) => ({
   table: { widths: cells.map(() => TEXT_WIDTH / cells.length - 2 * inset), body: [cells] },
-  layout: { ...padding(inset, inset), defaultBorder: false, fillColor: () => fillColor },
+  layout: {
+    ...padding(inset, inset),
+    hLineWidth: () => 0,
+    vLineWidth: () => 0,
+    fillColor: () => fillColor,
+  },
 });
 
 export const warning = (text) => ({
