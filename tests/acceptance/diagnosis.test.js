@@ -80,7 +80,7 @@ test('a photo saved offline outlasts a restart and is identified once back onlin
 
 test("an olive observation keeps the user's diagnosis and corrected position", async () => {
   await pickFromGallery(await openIdentification({ crop: 'olive' }), LEAF_PHOTO);
-  await tap('Correct');
+  await tap('Change');
   await act(async () => tapMap(150, 150));
   await tap('Use this position');
   await tap('Add your diagnosis');
@@ -106,5 +106,5 @@ test('a deleted observation leaves the plot', async () => {
 test('a viewer reads an observation with no edit controls', async () => {
   await openEscaObservation('viewer');
   await probabilities();
-  expect(screen.queryByLabelText(/^(Delete observation|Add your diagnosis|Correct)$/)).toBeNull();
+  expect(screen.queryByLabelText(/^(Delete observation|Add your diagnosis|Change)$/)).toBeNull();
 });

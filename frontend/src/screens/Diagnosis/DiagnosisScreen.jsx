@@ -15,6 +15,7 @@ import { usePlot } from '../../hooks/usePlot';
 import { usePlotPosition } from '../../hooks/usePlotPosition';
 import { useRole } from '../../hooks/useRole';
 import { useSaveObservation } from '../../hooks/useSaveObservation';
+import GapNotice from './GapNotice';
 import Identification from './Identification';
 import KnownDiseases from './KnownDiseases';
 import OwnDiagnosisFields, { ownDiagnosisSchema } from './OwnDiagnosisFields';
@@ -65,9 +66,13 @@ function DiagnosisForm() {
               }}
             />
           </Panel>
-          {photo && <Identification uri={photo.uri} subject={subject} />}
-          <KnownDiseases subject={subject} answered={Boolean(photo)} />
+          {photo ? (
+            <Identification uri={photo.uri} subject={subject} />
+          ) : (
+            <GapNotice subject={subject} />
+          )}
           <SymptomGuide subject={subject} />
+          <KnownDiseases subject={subject} />
           {photo && (
             <>
               <PlacePanel

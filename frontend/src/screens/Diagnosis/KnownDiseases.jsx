@@ -1,37 +1,32 @@
 import { coverageOf, isHealthy } from '@leafwall/core/diagnosis/coverage.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import NoticeBox from '../../components/NoticeBox';
 import Panel from '../../components/Panel';
 import StatusPill from '../../components/StatusPill';
 import Words from '../../components/Words';
 import { space } from '../../constants/metrics';
 
-/** What the model can name on this plot. Once `answered`, the answer itself tells of any gap. */
-export default function KnownDiseases({ subject, answered }) {
+/** What the model can name on this plot. */
+export default function KnownDiseases({ subject }) {
   const { t } = useTranslation();
-  const { diseases, gap } = coverageOf(subject);
+  const { diseases } = coverageOf(subject);
+  if (diseases.length === 0) return null;
   return (
-    <>
-      {gap && !answered && <NoticeBox message={t(`diagnosis.why.${gap}`)} />}
-      {diseases.length > 0 && (
-        <Panel icon="school-outline" title={t('diagnosis.known.title')}>
-          <View style={styles.names}>
-            {diseases
-              .filter((disease) => !isHealthy(disease))
-              .map((disease) => (
-                <StatusPill
-                  key={disease}
-                  tone="neutral"
-                  icon="checkmark"
-                  label={t(`diseases.${disease}.name`)}
-                />
-              ))}
-          </View>
-          <Words variant="caption">{t('diagnosis.known.limit')}</Words>
-        </Panel>
-      )}
-    </>
+    <Panel icon="school-outline" title={t('diagnosis.known.title')}>
+      <View style={styles.names}>
+        {diseases
+          .filter((disease) => !isHealthy(disease))
+          .map((disease) => (
+            <StatusPill
+              key={disease}
+              tone="neutral"
+              icon="checkmark"
+              label={t(`diseases.${disease}.name`)}
+            />
+          ))}
+      </View>
+      <Words variant="caption">{t('diagnosis.known.limit')}</Words>
+    </Panel>
   );
 }
 
