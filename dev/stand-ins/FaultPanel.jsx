@@ -19,7 +19,7 @@ export default function FaultPanel({ faults }) {
       <Pressable
         role="button"
         aria-label="Developer faults"
-        hitSlop={{ right: 8 }}
+        hitSlop={{ right: 12 }}
         onPress={() => setOpen(true)}
         style={[styles.tab, (offline || media !== 'normal') && styles.active]}
       />
@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     top: '60%',
-    width: 10,
+    width: 6,
     height: 48,
     borderTopRightRadius: 6,
     borderBottomRightRadius: 6,

@@ -27,11 +27,16 @@ async function openTab(tab, account = owner, device = {}) {
   await untilState((state) => selectCopy(state, tab.toLowerCase())?.status, 'fresh');
 }
 
-async function saveNotes(button, notes) {
-  await tap(button);
+async function saveNotes(notes) {
   await fill('Notes', notes);
   await tap('Save');
   await screen.findByText(notes);
+}
+
+async function planSpray(notes) {
+  await tap('Add an operation');
+  await tap('Spray');
+  await saveNotes(notes);
 }
 
 /** The next `times` such writes reach the server, but the phone never hears so. */
@@ -71,7 +76,7 @@ async function queueScan(photoCount) {
 test('after a cold start with no network, plots and unsent work show under a banner', async () => {
   await openTab('Operations');
   await phone.faults.set({ offline: true });
-  await saveNotes('Add an operation', 'Copper on the lower rows');
+  await planSpray('Copper on the lower rows');
 
   await phone.restart({ offline: true });
 
@@ -86,7 +91,7 @@ test('a lost reply and two replays leave one operation, with its notes intact', 
   await openTab('Operations');
   const create = loseReplies('create', 2, editAs(editor, 'Copper, and mind the bees'));
 
-  await saveNotes('Add an operation', 'Copper');
+  await planSpray('Copper');
   await untilAllSent();
 
   expect(create).toHaveBeenCalledTimes(3);
@@ -99,7 +104,8 @@ test('a replayed edit does not undo a colleague’s later edit', async () => {
   await openTab('Operations');
   loseReplies('update', 1, editAs(editor, 'Later'));
 
-  await saveNotes('Edit', 'Earlier');
+  await tap(/^Edit: /);
+  await saveNotes('Earlier');
   await untilAllSent();
 
   expect(await onServer('operations')).toMatchObject([{ notes: 'Later' }]);
@@ -126,7 +132,7 @@ test('when the store refuses photo 17 of 30, the photos stay and the upload resu
 test('three queued operations outlast a server snapshot, and are all sent', async () => {
   await openTab('Operations');
   const create = jest.spyOn(phone.services.records, 'create').mockRejectedValue(new Setback());
-  for (const notes of ['First', 'Second', 'Third']) await saveNotes('Add an operation', notes);
+  for (const notes of ['First', 'Second', 'Third']) await planSpray(notes);
 
   await server.addRecord(owner, 'operations', { plotId: plot.id, notes: 'From the office' });
   await screen.findByText('From the office');
@@ -171,7 +177,7 @@ test('a queued edit does not revive a deleted plot, and the phone says why it wa
 test('15 January planned in America/Santiago stays 15 January for everyone', async () => {
   const lateEveningThere = { now: () => '2027-01-16T01:30:00.000Z' };
   await openTab('Operations', owner, { clock: lateEveningThere });
-  await saveNotes('Add an operation', 'Sulphur');
+  await planSpray('Sulphur');
   await untilAllSent();
   expect(screen.getByText('15 Jan 2027')).toBeVisible();
   expect(await onServer('operations')).toMatchObject([{ plannedFor: '2027-01-15' }]);
@@ -184,7 +190,7 @@ test('work refused to a demoted editor is sent once they are an editor again', a
   const editor = await server.joinAs('editor', owner);
   await openTab('Operations', editor);
   await phone.faults.set({ offline: true });
-  await saveNotes('Add an operation', 'A day’s work');
+  await planSpray('A day’s work');
 
   await owner.call('changeRole', { userId: editor.uid, role: 'viewer' });
   await phone.faults.set({ offline: false });

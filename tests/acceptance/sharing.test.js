@@ -5,7 +5,7 @@ import { openApp, server } from '../support/phone';
 import { fill, openPlot, tap } from '../support/user';
 
 const EDIT_CONTROLS =
-  /^(Add a plot|Edit plot|Scan|Identify|Scan a row|Add an operation|Mark done|Edit|Cancel operation)$/;
+  /^(Add a plot|Edit plot|Scan|Identify|Scan a row|Add an operation|Mark done.*|Edit: .*|Cancel operation.*)$/;
 
 let owner, plot;
 
@@ -57,7 +57,7 @@ describe('sharing', () => {
   test('an editor’s change to the owner’s record reaches the server', async () => {
     await openApp(await server.joinAs('editor', owner));
     await openPlot(plot.name, 'Operations');
-    await tap('Cancel operation');
+    await tap(/^Cancel operation/);
     await waitFor(async () =>
       expect(await onServer('operations')).toMatchObject([
         { status: 'cancelled', ownerId: owner.uid },

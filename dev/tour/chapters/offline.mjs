@@ -19,6 +19,7 @@ async function planWithNoSignal(visitor, plot) {
   await toggleOffline(visitor);
   await see(t('sync.banner.offline'));
   await tap(t('operations.task.add'));
+  await tap(t('terms.operationType.spray'));
   await fill(t('operations.notes'), 'Copper on the lower rows');
   await tap(t('common.save'));
   await see(t('operations.unsent'));
@@ -37,7 +38,7 @@ async function startOnADeadSignal({ t, page, see, shot }, plot) {
   await shot('cold-start');
 }
 
-async function comeBackAsViewer({ t, page, open, tap, see, shot }, setRole) {
+async function comeBackAsViewer({ t, page, problems, open, tap, see, shot }, setRole) {
   await setRole('viewer');
   await page.goto('about:blank');
   await page.unrouteAll();
@@ -47,6 +48,8 @@ async function comeBackAsViewer({ t, page, open, tap, see, shot }, setRole) {
   await tap(t('sync.banner.refused', { count: 1 }));
   await see(t('sync.refusal.viewOnly'));
   await shot('refused');
+  // Firestore logs each write that the rules turn down.
+  problems.delete([...problems].find((problem) => problem.includes('permission-denied')));
 
   await setRole('editor');
   await tap(t('sync.sendAgain'));

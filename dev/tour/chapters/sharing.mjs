@@ -50,6 +50,14 @@ async function leaveAndDelete({ t, text, tap, see, shot }) {
   await text('Home farm').waitFor({ state: 'hidden' });
 }
 
+async function lookWithNoSignal({ t, page, tap, see, shot, back }) {
+  await back();
+  await page.evaluate(() => window.leafwall.faults.set({ offline: true }));
+  await tap(`${t('settings.sharing')}, Rossi farm`);
+  await see(t('sharing.offlineTitle'));
+  await shot('offline');
+}
+
 export async function visit(visitor) {
   const { t, signIn, tap } = visitor;
   const owner = await newAccount({ displayName: 'Ada Moretti' });
@@ -68,4 +76,5 @@ export async function visit(visitor) {
   await tap(t('sharing.workspaces'));
   await createAndRename(visitor);
   await leaveAndDelete(visitor);
+  await lookWithNoSignal(visitor);
 }

@@ -9,13 +9,16 @@ import Panel from '../../components/Panel';
 import Words from '../../components/Words';
 import { space } from '../../constants/metrics';
 import { useFormat } from '../../hooks/useFormat';
+import { useWorkspace } from '../../hooks/useWorkspace';
 import { enteredFacts } from './enteredFacts';
 
 export default function UnsentCard({ entry, onDiscard }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { kind, collection = 'profile', plotName, queuedAt, fields, failure } = entry;
-  const title = t(`sync.work.${kind}`, { what: t(`sync.record.${collection}`) });
+  const { kind, collection, workspaceId, plotName, queuedAt, fields, failure } = entry;
+  const title =
+    kind === 'profile' ? t('sync.settingsChanged') : t(`sync.work.${collection}.${kind}`);
+  const workspace = useWorkspace().workspaces.find(({ id }) => id === workspaceId);
 
   return (
     <Panel>
@@ -27,7 +30,7 @@ export default function UnsentCard({ entry, onDiscard }) {
         <View style={styles.words}>
           <Words variant="heading">{title}</Words>
           <Words variant="caption">
-            {[plotName, format.dateTime(queuedAt)].filter(Boolean).join(' · ')}
+            {[plotName, workspace?.name, format.dateTime(queuedAt)].filter(Boolean).join(' · ')}
           </Words>
         </View>
       </View>

@@ -4,6 +4,7 @@ import BlankState from '../../components/BlankState';
 import FailureNotice from '../../components/FailureNotice';
 import ListPage from '../../components/ListPage';
 import NoticeBox from '../../components/NoticeBox';
+import ScrollPage from '../../components/ScrollPage';
 import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useSyncState } from '../../hooks/useSyncState';
@@ -28,11 +29,13 @@ export default function UnsentWorkScreen() {
 
   if (refused.length + waiting.length === 0) {
     return (
-      <BlankState
-        icon="cloud-done-outline"
-        title={t('sync.allSentTitle')}
-        message={t('sync.allSent')}
-      />
+      <ScrollPage>
+        <BlankState
+          icon="cloud-done-outline"
+          title={t('sync.allSentTitle')}
+          message={t('sync.allSent')}
+        />
+      </ScrollPage>
     );
   }
   return (

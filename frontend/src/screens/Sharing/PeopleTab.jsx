@@ -4,6 +4,7 @@ import BusyState from '../../components/BusyState';
 import FailureState from '../../components/FailureState';
 import ListPage from '../../components/ListPage';
 import NoticeBox from '../../components/NoticeBox';
+import ScrollPage from '../../components/ScrollPage';
 import Words from '../../components/Words';
 import { useSyncState } from '../../hooks/useSyncState';
 import InvitePanel from './InvitePanel';
@@ -18,12 +19,14 @@ export default function PeopleTab({ workspace, members, failure, retry }) {
   if (!members && online) return <BusyState message={t('sharing.loading')} />;
   if (!members) {
     return (
-      <BlankState
-        icon="cloud-offline-outline"
-        tone="caution"
-        title={t('sharing.offlineTitle')}
-        message={t('sharing.offline')}
-      />
+      <ScrollPage>
+        <BlankState
+          icon="cloud-offline-outline"
+          tone="caution"
+          title={t('sharing.offlineTitle')}
+          message={t('sharing.offline')}
+        />
+      </ScrollPage>
     );
   }
   return (

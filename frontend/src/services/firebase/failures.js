@@ -1,5 +1,5 @@
 import { Refusal } from '@leafwall/core/records/Refusal.js';
-import { Setback } from '../offline/Setback';
+import { Setback, UNEXPECTED } from '../offline/Setback';
 
 export const DENIED = 'sync.denied';
 
@@ -22,6 +22,7 @@ const UNREACHABLE_CODES = [
   'auth/network-request-failed',
   'unavailable',
   'deadline-exceeded',
+  'functions/unavailable',
   'functions/deadline-exceeded',
   // A callable goes out with no token when the token could not be renewed.
   'functions/unauthenticated',
@@ -40,7 +41,7 @@ export function toFailure(error) {
     return new Failure(details.reason, details.values);
   }
   const reason = REASON_BY_CODE[code];
-  return reason ? new Refusal(reason) : new Setback('common.unexpected');
+  return reason ? new Refusal(reason) : new Setback(UNEXPECTED);
 }
 
 export function throwFailure(error) {

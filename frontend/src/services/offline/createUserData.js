@@ -47,8 +47,11 @@ export function createUserData(services, userId) {
     if (selectHomeIsFresh(store.getState())) mirror.fetchOthers();
   }
 
+  /** For when the signal is back, or the app has come to the front. */
   function resume() {
-    if (store.getState().mirrorFailure) mirror.watchCurrent();
+    const { connected, reachable, mirrorFailure } = store.getState();
+    if (connected && !reachable) services.records.reconnect();
+    if (mirrorFailure) mirror.watchCurrent();
     fetchOthers();
     sendAll();
   }

@@ -1,4 +1,4 @@
-const RESTART_AFTER_MS = 15 * 1000;
+const RESTART_AFTER_MS = 5 * 1000;
 
 /** Firestore ends a listener for good at its first error. This starts it again. */
 export function keepWatching(delay, watch) {

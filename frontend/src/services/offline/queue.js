@@ -1,10 +1,12 @@
 import { oneAtATime } from '../../utils/oneAtATime';
-import { Setback } from './Setback';
+import { Setback, UNEXPECTED } from './Setback';
 
 const FIRST_WAIT_MS = 1000;
 const LONGEST_WAIT_MS = 60 * 1000;
+/** An entry that keeps making the server fail is set aside, so that the rest can go. */
+export const MOST_SERVER_ERRORS = 10;
 
-const toStoredFailure = ({ reason = 'common.unexpected', values = {} }) => ({ reason, values });
+const toStoredFailure = ({ reason = UNEXPECTED, values = {} }) => ({ reason, values });
 
 function isAmong(chosen) {
   const places = new Set(chosen.map(({ place }) => place));
@@ -22,6 +24,8 @@ export function createQueue({ keys, delay, pickNext, send, onChange }) {
   let setback = null;
   let waitMs = FIRST_WAIT_MS;
   let cancelWait = null;
+  let nextRound = null;
+  const serverErrors = new Map();
 
   function publish(next) {
     entries = next;
@@ -47,11 +51,18 @@ export function createQueue({ keys, delay, pickNext, send, onChange }) {
       publish(entries.filter((entry) => !isChosen(entry)));
     });
 
+  function isWorthAnotherTry({ place }, failure) {
+    if (!(failure instanceof Setback)) return false;
+    if (failure.reason !== UNEXPECTED) return true;
+    serverErrors.set(place, (serverErrors.get(place) ?? 0) + 1);
+    return serverErrors.get(place) < MOST_SERVER_ERRORS;
+  }
+
   async function sendOne(entry) {
     try {
       await send(entry);
     } catch (failure) {
-      if (failure instanceof Setback) throw failure;
+      if (isWorthAnotherTry(entry, failure)) throw failure;
       return change([entry], { failure: toStoredFailure(failure) });
     }
     return remove([entry]);
@@ -64,7 +75,8 @@ export function createQueue({ keys, delay, pickNext, send, onChange }) {
   }
 
   /** Sends until nothing waits or a setback stops it. Never rejects. */
-  const drain = oneAtATime(async () => {
+  const sendRound = oneAtATime(async () => {
+    nextRound = null;
     cancelWait?.();
     noteSetback(null);
     while (keys.isOpen()) {
@@ -76,6 +88,9 @@ export function createQueue({ keys, delay, pickNext, send, onChange }) {
       waitMs = FIRST_WAIT_MS;
     }
   });
+
+  /** However often it is asked during a round, only one more follows. */
+  const drain = () => (nextRound ??= sendRound());
 
   function backOff(failure) {
     if (!keys.isOpen()) return;

@@ -1,5 +1,7 @@
 import { openSimulatedPhone, settle } from '../../../../tests/support/simulation/simulatedPhone';
 import { createSimulatedServer } from '../../../../tests/support/simulation/simulatedServer';
+import { MOST_SERVER_ERRORS } from './queue';
+import { Setback, UNEXPECTED } from './Setback';
 
 let server, phone;
 
@@ -43,6 +45,22 @@ test('the wait doubles after each setback, up to a minute', async () => {
     await phone.passTime();
   }
   expect(waitsS).toEqual([1, 2, 4, 8, 16, 32, 60, 60]);
+});
+
+test('a write is never given up on for want of a signal', async () => {
+  server.set({ online: false });
+  await phone.create('operations', {});
+  for (let tries = 0; tries < 100; tries += 1) await phone.passTime();
+  expect(phone.state().writes).toMatchObject([{ failure: null }]);
+});
+
+test('a write that keeps making the server fail is set aside, and the next one goes', async () => {
+  const id = await phone.create('operations', {});
+  phone.services.records.update = () => Promise.reject(new Setback(UNEXPECTED));
+  await phone.update('operations', id, { notes: 'Copper' });
+  await phone.create('operations', {});
+  for (let tries = 0; tries < MOST_SERVER_ERRORS; tries += 1) await phone.passTime();
+  expect(phone.state().writes).toMatchObject([{ kind: 'update', failure: { reason: UNEXPECTED } }]);
 });
 
 test('an edit sends only the fields that it changed', async () => {
