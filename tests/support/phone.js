@@ -1,7 +1,7 @@
 import { render } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 import { signInWithEmailAndPassword } from 'firebase/auth';
-import { terminate } from 'firebase/firestore';
+import { doc, getDocFromServer, terminate } from 'firebase/firestore';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -51,6 +51,9 @@ export async function openApp(account, overrides) {
     const app = render(<App services={phone.services} stores={phone.stores} />);
     phone.close = async () => {
       app.unmount();
+      await phone.stores.restored();
+      // A last round trip carries the unsubscribes out. Listeners left behind slow the emulator.
+      await getDocFromServer(doc(firebase.db, 'users/nobody')).catch(() => {});
       await terminate(firebase.db);
       await deleteApp(firebase.app);
     };
