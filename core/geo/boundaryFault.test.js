@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { field, fieldAt, metres, square } from '../../tests/support/fieldShapes.mjs';
+import { field, fieldAt, metres, roundField, square } from '../../tests/support/fieldShapes.mjs';
 import { boundaryFault } from './boundaryFault.js';
 import { ringOf } from './edges.js';
 
@@ -12,12 +12,6 @@ const onGrid = (...rings) => ({
 });
 
 const SQUARE = '0,0 8,0 8,8 0,8';
-
-const roundField = (radiiM) =>
-  radiiM.map((radiusM, index) => {
-    const angle = (2 * Math.PI * index) / radiiM.length;
-    return [radiusM * Math.cos(angle), radiusM * Math.sin(angle)];
-  });
 
 test.each([
   ['a triangle', onGrid('0,0 8,0 0,8')],

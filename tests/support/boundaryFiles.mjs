@@ -10,6 +10,11 @@ export function zipOf(files) {
   return Buffer.from(zipSync(Object.fromEntries(entries), { level: 1 }));
 }
 
+export const zipShapefile = (parts) =>
+  zipOf(
+    Object.fromEntries(Object.entries(parts).map(([ending, bytes]) => [`farm.${ending}`, bytes])),
+  );
+
 /** The { shp, dbf, prj, cpg } that GDAL writes for some features in a coordinate system. */
 export async function shapefileOf(features, crs = 'EPSG:4326', encoding = 'UTF-8') {
   const id = randomUUID();

@@ -17,6 +17,13 @@ export const metres = (text) => text.split(' ').map((pair) => pair.split(',').ma
 export const square = (side, [east, north] = [0, 0]) =>
   metres('0,0 1,0 1,1 0,1').map(([x, y]) => [east + side * x, north + side * y]);
 
+/** Corners in metres, at even angles round the origin. */
+export const roundField = (radiiM) =>
+  radiiM.map((radiusM, index) => {
+    const angle = (2 * Math.PI * index) / radiiM.length;
+    return [radiusM * Math.cos(angle), radiusM * Math.sin(angle)];
+  });
+
 export const placed = (corners, origin) => corners.map((corner) => at(corner, origin));
 
 export const fieldAt = (origin, ...rings) => ({

@@ -34,9 +34,12 @@ function tellingColumns(features) {
         .map(({ properties }) => textOf(properties[column]))
         .filter((text) => /\p{L}{2}/u.test(text)),
     );
-  return Object.keys(features[0].properties).filter(
-    (column) => !STYLE_COLUMN.test(column) && wordsIn(column).size > 1,
-  );
+  return Object.keys(features[0].properties)
+    .filter((column) => !STYLE_COLUMN.test(column))
+    .map((column) => ({ column, variety: wordsIn(column).size }))
+    .filter(({ variety }) => variety > 1)
+    .sort((a, b) => b.variety - a.variety)
+    .map(({ column }) => column);
 }
 
 /** " 1", " 2"... for each name that occurs more than once, and "" for the others. */

@@ -1,6 +1,11 @@
 import { distanceM } from '@leafwall/core/geo/localPlane.js';
 import { ringOf } from '@leafwall/core/geo/edges.js';
-import { kmlText, shapefileOf, zipOf } from '../../../tests/support/boundaryFiles.mjs';
+import {
+  kmlText,
+  shapefileOf,
+  zipOf,
+  zipShapefile,
+} from '../../../tests/support/boundaryFiles.mjs';
 import {
   feature,
   field,
@@ -20,10 +25,6 @@ const { shp, dbf, prj, cpg } = shapefile;
 
 const read = (content, fileName = 'farm.any') => readFields(fileName, Buffer.from(content));
 const readOne = async (content) => (await read(content)).fields[0];
-const zipShapefile = (parts) =>
-  zipOf(
-    Object.fromEntries(Object.entries(parts).map(([ending, bytes]) => [`farm.${ending}`, bytes])),
-  );
 
 const inMetres = (crsName) =>
   geoJsonText(

@@ -14,7 +14,7 @@ const lineFeature = ({ coordinates, color, dashed = false }) =>
 
 const dotFeature = ({ point, color, label = '' }) => feature(point, { color, label });
 
-// Mapbox on iOS rejects a whole source for one ring that is still being drawn.
+// A ring of one or two corners, still being drawn, is not valid GeoJSON.
 const isSurface = ({ geometry }) =>
   geometry.type !== 'Polygon' || geometry.coordinates[0].length >= 4;
 

@@ -46,11 +46,15 @@ function MapboxSurface({
   const { units } = useFormat();
   const camera = useRef(null);
   const margin = fitMargin(interactive);
-  const [opening] = useState(() => cameraOn(initialBounds, margin));
+  const [opening, setOpening] = useState(() => cameraOn(initialBounds, margin));
 
   useImperativeHandle(ref, () => ({
-    show: (bounds) =>
-      camera.current?.setCamera({ ...cameraOn(bounds, margin), animationDuration: FLIGHT_MS }),
+    show(bounds) {
+      const stop = cameraOn(bounds, margin);
+      // MapView mounts its Camera only after its first layout.
+      if (camera.current) camera.current.setCamera({ ...stop, animationDuration: FLIGHT_MS });
+      else setOpening(stop);
+    },
   }));
 
   return (

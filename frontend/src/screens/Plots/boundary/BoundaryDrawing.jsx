@@ -50,7 +50,11 @@ export default function BoundaryDrawing({ start, holes, onChange, onConfirm, onC
   const [view, setView] = useState(() => viewOfCorners(landmarks));
   const locate = useLocateMe({
     atOnce: landmarks.length === 0,
-    onFound: (fix) => map.current?.show(viewOfFix(fix)),
+    onFound(fix) {
+      map.current?.show(viewOfFix(fix));
+      // Mapbox reports a view only once its tiles are in, which in the field can take long.
+      setView(viewOfFix(fix));
+    },
   });
 
   const handles = corners

@@ -3,12 +3,19 @@ import { useCallback, useMemo, useState } from 'react';
 
 export const isNewField = (field) => !field.fault && !field.twinName;
 
-/** A file's fields, the unusable first, and which are ticked: at first, all that are new. */
+/** A file's fields (unusable, then new, then known), and which are ticked: at first, the new. */
 export function useFieldTicks(found, plots) {
   const fields = useMemo(() => {
     const numbered = found.map((field, index) => ({ ...field, key: String(index) }));
-    const usable = numbered.filter((field) => !field.fault);
-    return [...numbered.filter((field) => field.fault), ...withTwinNames(usable, plots)];
+    const usable = withTwinNames(
+      numbered.filter((field) => !field.fault),
+      plots,
+    );
+    return [
+      ...numbered.filter((field) => field.fault),
+      ...usable.filter(isNewField),
+      ...usable.filter((field) => field.twinName),
+    ];
   }, [found, plots]);
 
   const [keys, setKeys] = useState(() => new Set(fields.filter(isNewField).map(({ key }) => key)));
