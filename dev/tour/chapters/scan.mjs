@@ -41,7 +41,9 @@ async function sendAfterTimeOffline({ t, page, tap, see, named, shot }) {
   await shot('uploading');
   await see(t('scans.waiting.server'));
   await shot('processing');
-  await named(t('scans.cloud.label')).waitFor({ timeout: PROCESSING_MS });
+  const failed = named(t('scans.result.scanAgain'));
+  await named(t('scans.cloud.label')).or(failed).waitFor({ timeout: PROCESSING_MS });
+  assert.ok(await failed.isHidden(), 'The scan of the sample walk failed.');
 }
 
 async function checkMeasures({ t, named }) {

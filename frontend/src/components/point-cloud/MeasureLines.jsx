@@ -54,7 +54,7 @@ export default function MeasureLines({ scan, outline, size }) {
       <Svg width={size.width} height={size.height}>
         <G stroke={palette.surface}>
           <Polygon points={pathOf(outline.face)} fill="none" strokeDasharray="4 4" opacity={0.6} />
-          <Polygon points={pathOf(outline.end)} fill={palette.surface} fillOpacity={0.18} />
+          <Polygon points={pathOf(outline.section)} fill={palette.surface} fillOpacity={0.18} />
         </G>
         <Dimension ends={outline.height} />
         <Dimension ends={outline.thickness} />

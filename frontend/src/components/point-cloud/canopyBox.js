@@ -1,5 +1,8 @@
 import { Vector3 } from 'three';
 
+const EDGE_MARGIN_PX = 12;
+const STEPS_ALONG_ROW = 200;
+
 /** The measured foliage, as a box in the cloud's frame: centred on the walk and on the row. */
 export const canopyBox = ({ stretchM, thicknessM, foliageBaseM, heightM }) => ({
   halfLengthM: stretchM / 2,
@@ -9,8 +12,8 @@ export const canopyBox = ({ stretchM, thicknessM, foliageBaseM, heightM }) => ({
 });
 
 /**
- * The box as `camera` sees it, in pixels: its nearer `end`, the nearer long `face`, and the edges
- * of that end that stand for `height` and `thickness`.
+ * The box as `camera` sees it, in pixels: its nearer long `face`, a `section` across it, and the
+ * edges of that section that stand for `height` and `thickness`.
  */
 export function boxOnScreen(box, camera, { width, height }) {
   function pixel(x, y, z) {
@@ -21,11 +24,21 @@ export function boxOnScreen(box, camera, { width, height }) {
 
   const nearX = camera.position.x >= 0 ? box.halfLengthM : -box.halfLengthM;
   const nearY = camera.position.y >= 0 ? box.halfThicknessM : -box.halfThicknessM;
-  const nearest = post(nearX, nearY);
-  const across = post(nearX, -nearY);
+  const isInView = ({ x }) => x >= EDGE_MARGIN_PX && x <= width - EDGE_MARGIN_PX;
+
+  // The section stands at the nearer end, and moves along the row when that leaves the picture.
+  const places = Array.from(
+    { length: STEPS_ALONG_ROW },
+    (_, step) => nearX * (1 - (2 * step) / STEPS_ALONG_ROW),
+  );
+  const sectionX =
+    places.find((x) => [nearY, -nearY].every((y) => isInView(pixel(x, y, box.topM)))) ?? nearX;
+
+  const nearest = post(sectionX, nearY);
+  const across = post(sectionX, -nearY);
   const along = post(-nearX, nearY);
   return {
-    end: [nearest.foot, nearest.top, across.top, across.foot],
+    section: [nearest.foot, nearest.top, across.top, across.foot],
     face: [nearest.foot, nearest.top, along.top, along.foot],
     height: [nearest.foot, nearest.top],
     thickness: [nearest.top, across.top],

@@ -1,4 +1,4 @@
-import { MathUtils, PerspectiveCamera, Vector3 } from 'three';
+import { Box2, MathUtils, PerspectiveCamera, Vector2, Vector3 } from 'three';
 
 const { clamp, degToRad } = MathUtils;
 
@@ -16,7 +16,7 @@ const TILT = { min: 0, max: degToRad(85) };
 const ZOOM = { min: 0.5, max: 12 };
 const FIELD_OF_VIEW_DEGREES = 30;
 /** The share of the picture that the canopy fills at first. The rest is for its labels. */
-const OPENING_FILL = 0.84;
+const OPENING_FILL = 0.86;
 
 export const turned = (viewpoint, rightPx, downPx) => ({
   ...viewpoint,
@@ -53,25 +53,28 @@ function orbitCamera({ turn, tilt, zoom }, box, aspect) {
   return camera;
 }
 
-function zoomThatFits(box, aspect) {
-  const camera = orbitCamera(OPENING_VIEWPOINT, box, aspect);
-  let reach = 0;
+/** The zoom and slide that make the plants, from the ground up, fill the opening picture. */
+function openingFit(box, { width, height }) {
+  const camera = orbitCamera(OPENING_VIEWPOINT, box, width / height);
+  const seen = new Box2();
   for (const x of [-box.halfLengthM, box.halfLengthM]) {
     for (const y of [-box.halfThicknessM, box.halfThicknessM]) {
-      for (const z of [0, box.topM]) {
-        const seen = new Vector3(x, y, z).project(camera);
-        reach = Math.max(reach, Math.abs(seen.x), Math.abs(seen.y));
-      }
+      for (const z of [0, box.topM]) seen.expandByPoint(new Vector3(x, y, z).project(camera));
     }
   }
-  return OPENING_FILL / reach;
+  // Projected points run from -1 to 1 across the picture, with y upwards.
+  const extent = seen.getSize(new Vector2());
+  const zoom = (2 * OPENING_FILL) / Math.max(extent.x, extent.y);
+  const middle = seen.getCenter(new Vector2()).multiplyScalar(zoom / 2);
+  return { zoom, rightPx: -middle.x * width, downPx: middle.y * height };
 }
 
 /** The three camera that looks at a canopy `box` from `viewpoint`, in a picture of this size. */
-export function cameraAt(viewpoint, box, { width, height }) {
-  const aspect = width / height;
-  const { zoom, rightPx, downPx } = viewpoint;
-  const camera = orbitCamera({ ...viewpoint, zoom: zoom * zoomThatFits(box, aspect) }, box, aspect);
-  camera.setViewOffset(width, height, -rightPx * zoom, -downPx * zoom, width, height);
+export function cameraAt({ turn, tilt, zoom, rightPx, downPx }, box, { width, height }) {
+  const fit = openingFit(box, { width, height });
+  const camera = orbitCamera({ turn, tilt, zoom: zoom * fit.zoom }, box, width / height);
+  const offsetX = -(fit.rightPx + rightPx) * zoom;
+  const offsetY = -(fit.downPx + downPx) * zoom;
+  camera.setViewOffset(width, height, offsetX, offsetY, width, height);
   return camera;
 }

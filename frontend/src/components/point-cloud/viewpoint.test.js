@@ -21,8 +21,8 @@ test('a canopy of any size opens wholly inside the picture', () => {
   });
   const isInside = ({ x, y }) => x > 0 && x < SIZE.width && y > 0 && y < SIZE.height;
   const opensInside = fc.property(scans, (scan) => {
-    const { end, face } = seen(scan, OPENING_VIEWPOINT);
-    expect([...end, ...face].every(isInside)).toBe(true);
+    const { section, face } = seen(scan, OPENING_VIEWPOINT);
+    expect([...section, ...face].every(isInside)).toBe(true);
   });
   fc.assert(opensInside, { seed: 1 });
 });
@@ -51,4 +51,9 @@ test('the picture stays under two sliding fingers at any zoom', () => {
   const [before] = seen(VINE, closeUp).height;
   const [after] = seen(VINE, slid(closeUp, -40, 25)).height;
   expect(after).toEqual({ x: expect.closeTo(before.x - 40), y: expect.closeTo(before.y + 25) });
+});
+
+test('the measures stay in the picture when the end of the row is zoomed out of it', () => {
+  const { section } = seen(VINE, zoomed(OPENING_VIEWPOINT, 2));
+  expect(Math.max(...section.map(({ x }) => x))).toBeLessThan(SIZE.width);
 });

@@ -10,7 +10,7 @@ import { radius, space } from '../../constants/metrics';
 import { useCloud } from '../../hooks/useCloud';
 import { useSyncState } from '../../hooks/useSyncState';
 
-const SHARE_OF_SCREEN = 0.4;
+const SHARE_OF_SCREEN = 0.42;
 
 function NoCloud({ failure, onRetry }) {
   const { t } = useTranslation();

@@ -53,13 +53,13 @@ export default function ReadyScan({ scan, plot, children }) {
               })}
             />
           )}
+          {scan.sample && <NoticeBox message={t('scans.sample.note')} />}
           <PlaceNotice place={scan} plot={plot} />
           <ActionButton
             label={t('scans.result.dose')}
             icon="flask-outline"
             onPress={() => navigation.navigate('Dose', { plotId: plot.id, scanId: scan.id })}
           />
-          {scan.sample && <NoticeBox message={t('scans.sample.note')} />}
           <ScanFacts scan={scan} plot={plot} />
           <FailureNotice failure={shareCloud.failure} />
           <ActionButton
