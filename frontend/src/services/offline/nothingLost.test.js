@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { openSimulatedPhone, settle } from '../../../../tests/support/simulation/simulatedPhone';
 import { createSimulatedServer } from '../../../../tests/support/simulation/simulatedServer';
 
