@@ -24,6 +24,7 @@ const DIAGNOSIS = { memory: '1GiB', timeoutSeconds: 60, concurrency: 4 };
 const MAP = { memory: '1GiB', timeoutSeconds: 120, concurrency: 4 };
 const EXPORT = { memory: '2GiB', timeoutSeconds: 300, concurrency: 4 };
 const IMPORT = { memory: '2GiB', timeoutSeconds: 120, concurrency: 1 };
+// A function's disk is its memory: this holds the engine and up to 400 downloaded photos.
 const SCAN = { memory: '8GiB', cpu: 4, timeoutSeconds: SCAN_TIMEOUT_S, concurrency: 1 };
 const SCHEDULED = { memory: '1GiB', timeoutSeconds: 1800, concurrency: 1 };
 // Only first-generation functions hear of a deleted login. They take one event at a time.

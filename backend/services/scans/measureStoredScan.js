@@ -25,10 +25,9 @@ function downloadPhotos(scan, folder, media) {
 export async function measureStoredScan(scan, plot, { media, onStage }) {
   const folder = await mkdtemp(path.join(tmpdir(), 'leafwall-scan-'));
   try {
-    const { crop, rowSpacingM } = plot;
     const { markerSideMm, focal35mm } = scan;
     const photos = await downloadPhotos(scan, folder, media);
-    const walk = await measureWalk({ photos, crop, rowSpacingM, markerSideMm, focal35mm, onStage });
+    const walk = await measureWalk({ photos, crop: plot.crop, markerSideMm, focal35mm, onStage });
     return await storeWalk(walk, scan, plot, media);
   } finally {
     await rm(folder, { recursive: true });
