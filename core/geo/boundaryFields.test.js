@@ -3,7 +3,8 @@ import { boundaryFields } from './boundaryFields.js';
 
 vi.mock('../time/days.js', () => ({ isTimeZone: (name) => name !== 'Europe/Kyiv' }));
 
-const zoneAt = (origin) => boundaryFields(fieldAt(origin, square(100))).timeZone;
+const zoneAt = (origin, phoneZone) =>
+  boundaryFields(fieldAt(origin, square(100)), phoneZone).timeZone;
 
 test.each([
   ['Chianti', 'Europe/Rome', [11.33, 43.47]],
@@ -13,6 +14,17 @@ test.each([
   ['Marlborough', 'Pacific/Auckland', [173.83, -41.51]],
 ])('a plot in %s keeps %s time', (_, zone, origin) => {
   expect(zoneAt(origin)).toBe(zone);
+});
+
+test.each(['Europe/Lisbon', 'Europe/Madrid'])(
+  'on the bank of the Minho, a phone in %s decides',
+  (phoneZone) => {
+    expect(zoneAt([-8.48, 42.075], phoneZone)).toBe(phoneZone);
+  },
+);
+
+test('a phone far away does not decide', () => {
+  expect(zoneAt([11.33, 43.47], 'America/Santiago')).toBe('Europe/Rome');
 });
 
 test('a zone that the phone does not know gives way to solar time', () => {

@@ -1,5 +1,5 @@
+import { areaHa } from '@leafwall/core/geo/area.js';
 import { areRings, boundaryFault } from '@leafwall/core/geo/boundaryFault.js';
-import { boundaryFields } from '@leafwall/core/geo/boundaryFields.js';
 import { checkFileSize, IMPORT_LIMITS } from '@leafwall/core/geo/importLimits.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { labelFields } from './labelFields.js';
@@ -21,12 +21,12 @@ function checkCounts(parts) {
 function toField({ name, details, rings }) {
   const boundary = toBoundary(rings);
   const fault = boundaryFault(boundary);
-  return { name, details, fault, ...(fault ? {} : boundaryFields(boundary)) };
+  return { name, details, fault, ...(fault ? {} : { boundary, areaHa: areaHa(boundary) }) };
 }
 
 /**
  * The fields of a GeoJSON, KML, KMZ or zipped Shapefile, in file order, one for each polygon.
- * Each has a `fault`, or else its `boundary`, `areaHa` and `timeZone`. `skipped` counts the
+ * Each has a `fault`, or else its `boundary` and `areaHa`. `skipped` counts the
  * features that enclose no area, such as pins and paths.
  */
 export async function readFields(fileName, bytes) {

@@ -16,6 +16,7 @@ import { useRecordWriter } from '../../hooks/useRecordWriter';
 import { useRole } from '../../hooks/useRole';
 import { useWorkspace } from '../../hooks/useWorkspace';
 import { changedFields } from '../../utils/changedFields';
+import { phoneTimeZone } from '../../utils/phoneTimeZone';
 import BoundaryPanel from './editor/BoundaryPanel';
 import CropFields from './editor/CropFields';
 import DeletePlotPanel from './editor/DeletePlotPanel';
@@ -25,6 +26,9 @@ const schema = plotSchema.omit(['areaHa', 'timeZone']);
 
 const formValuesOf = (plot) =>
   Object.fromEntries(Object.keys(schema.fields).map((field) => [field, plot?.[field] ?? null]));
+
+const withDerivedFields = (values) =>
+  values.boundary ? { ...values, ...boundaryFields(values.boundary, phoneTimeZone()) } : values;
 
 export default function PlotEditorScreen({ navigation }) {
   const { t } = useTranslation();
@@ -40,17 +44,14 @@ export default function PlotEditorScreen({ navigation }) {
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   async function create(values) {
-    const plotId = await writer.create('plots', { ...values, ...boundaryFields(values.boundary) });
+    const plotId = await writer.create('plots', withDerivedFields(values));
     await sketch.clear();
     navigation.replace('PlotDetail', { plotId });
   }
 
   async function update(values) {
     const changes = changedFields(opened, values);
-    await writer.update('plots', plot.id, {
-      ...changes,
-      ...(changes.boundary && boundaryFields(changes.boundary)),
-    });
+    await writer.update('plots', plot.id, withDerivedFields(changes));
     if (changes.boundary) await sketch.clear();
     navigation.goBack();
   }

@@ -1,3 +1,4 @@
+import { boundaryFields } from '@leafwall/core/geo/boundaryFields.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +12,7 @@ import Words from '../../../components/Words';
 import { palette } from '../../../constants/colors';
 import { space } from '../../../constants/metrics';
 import { useRecordWriter } from '../../../hooks/useRecordWriter';
+import { phoneTimeZone } from '../../../utils/phoneTimeZone';
 import { search } from '../../../utils/textSearch';
 import SearchBox from '../SearchBox';
 import FieldRow from './FieldRow';
@@ -54,12 +56,11 @@ export default function FieldChooser({ file, plots, onChooseAnother, onDone }) {
   const chosen = shown.filter(isTicked);
 
   async function add(planting) {
-    const toPlot = ({ name, boundary, areaHa, timeZone }) => ({
+    const phoneZone = phoneTimeZone();
+    const toPlot = ({ name, boundary }) => ({
       ...planting,
       name,
-      boundary,
-      areaHa,
-      timeZone,
+      ...boundaryFields(boundary, phoneZone),
     });
     await writer.createMany('plots', chosen.map(toPlot));
     tick(chosen, false);

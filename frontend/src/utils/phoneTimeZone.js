@@ -1,0 +1,1 @@
+export const phoneTimeZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone;
