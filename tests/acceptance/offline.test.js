@@ -86,6 +86,24 @@ test('after a cold start with no network, plots and unsent work show under a ban
   expect(screen.getByText('Not sent yet')).toBeVisible();
 });
 
+test('a dose from the latest scan is planned with no network, and sent later', async () => {
+  const measures = { heightM: 2, thicknessM: 0.8, leafAreaM2PerM: 4 };
+  await server.addRecord(owner, 'scans', { plotId: plot.id, status: 'ready', ...measures });
+  await openTab('Scans');
+  await phone.restart({ offline: true });
+
+  await openPlot(plot.name);
+  for (const choice of ['Dose', 'Axial', 'kg/ha']) await tap(choice);
+  await fill('Tank size', '1000');
+  await fill('Label dose', '2');
+  await tap('Save as planned operation');
+  await untilState(selectUnsentCount, 2);
+  await phone.faults.set({ offline: false });
+  await untilAllSent();
+
+  expect(await onServer('operations')).toMatchObject([{ waterLHa: 640 }]);
+});
+
 test('a lost reply and two replays leave one operation, with its notes intact', async () => {
   const editor = await server.joinAs('editor', owner);
   await openTab('Operations');

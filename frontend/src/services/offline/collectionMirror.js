@@ -1,6 +1,7 @@
 import isEqual from 'react-fast-compare';
 import { oneAtATime } from '../../utils/oneAtATime';
 import { advanceCursor, fetchSince } from './cursor';
+import { followChanges } from './followChanges';
 import { openPages } from './pages';
 
 // A scan's photo keys follow from its id, and would be nine tenths of its size.
@@ -46,17 +47,8 @@ export async function openCollectionMirror({ services, keys, source, isDeleted, 
 
   const range = () => ({ ...source, since: fetchSince(cursor) });
 
-  function watch({ onAnswer, onFailure }) {
-    let received = [];
-    function receive({ records, complete }) {
-      received = received.concat(records);
-      accept(records, complete ? received : null).catch(onFailure);
-      if (!complete) return;
-      received = [];
-      onAnswer();
-    }
-    return services.records.watchChanges(range(), receive, onFailure);
-  }
+  const watch = (handlers) =>
+    followChanges({ records: services.records, range, accept, ...handlers });
 
   async function fetchOnce() {
     const records = await services.records.fetchChanges(range());

@@ -1,6 +1,7 @@
 import { openSimulatedPhone, settle } from '../../../../tests/support/simulation/simulatedPhone';
 import { createSimulatedServer } from '../../../../tests/support/simulation/simulatedServer';
 import { OVERLAP_MS } from './cursor';
+import { MOST_OLD_RECORDS } from './followChanges';
 
 const NEIGHBOUR = { id: 'neighbour', name: 'Neighbour', role: 'editor' };
 let server, phone;
@@ -51,6 +52,21 @@ test('a restart does not fetch old records again', async () => {
   await whileClosed(() => server.set({ recordsRead: 0 }));
   // The newest plot and the newest operation mark where their collections stand.
   expect(server.recordsRead).toBe(2);
+});
+
+test('after a large first fetch the listener lets go of the old records', async () => {
+  const watch = jest.spyOn(phone.services.records, 'watchChanges');
+  await whileClosed(() => {
+    for (let number = 0; number < 2 * MOST_OLD_RECORDS; number += 1) {
+      server.wait(OVERLAP_MS);
+      server.put('scans', { id: `scan-${number}`, plotId: 'hill' });
+    }
+  });
+  const ranges = watch.mock.calls
+    .map(([range]) => range)
+    .filter(({ collection }) => collection === 'scans');
+  expect(ranges).toMatchObject([{ since: null }, { since: expect.any(String) }]);
+  expect(phone.list('scans')).toHaveLength(2 * MOST_OLD_RECORDS);
 });
 
 test('a write that was stamped before the newest one seen is still fetched', async () => {
