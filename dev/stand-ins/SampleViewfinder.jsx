@@ -1,6 +1,7 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
+import { SCAN_PHOTOS } from '@leafwall/core/records/limits.js';
 import TextLink from '@leafwall/frontend/src/components/TextLink';
 import Words from '@leafwall/frontend/src/components/Words';
 import { palette } from '@leafwall/frontend/src/constants/colors';
@@ -61,13 +62,14 @@ export default function SampleViewfinder({ ref, samples, mode, lineUpWith, onRea
   }
 
   const source = photos === samples ? 'Sample photo' : 'Your photo';
+  const nextStep = photos.length < SCAN_PHOTOS.min ? 'Too few photos.' : 'Tap Finish.';
   const ended = shown >= photos.length;
   return (
     <View style={[style, styles.frame]}>
       <Image source={{ uri: (photos[shown] ?? photos.at(-1)).uri }} style={styles.picture} />
       <View style={styles.strip}>
         <Words variant="caption" color={palette.surface} style={styles.caption}>
-          {ended ? 'End of the walk. Tap Finish.' : `${source} ${shown + 1}/${photos.length}`}
+          {ended ? `End of the walk. ${nextStep}` : `${source} ${shown + 1}/${photos.length}`}
         </Words>
         {shown === 0 && (
           <TextLink

@@ -33,7 +33,7 @@ test('seen from its end, the drawn height and thickness are in their measured pr
 });
 
 test('the near end of the row follows a drag to the right', () => {
-  const footOf = (viewpoint) => seen(VINE, viewpoint).height[0];
+  const footOf = (viewpoint) => seen(VINE, viewpoint).face[0];
   expect(footOf(turned(OPENING_VIEWPOINT, 30, 0)).x).toBeGreaterThan(footOf(OPENING_VIEWPOINT).x);
 });
 
@@ -42,14 +42,14 @@ test('no drag takes the view under the ground', () => {
 });
 
 test('spreading the fingers to twice their distance doubles the picture', () => {
-  const heightPx = (viewpoint) => lengthPx(seen(VINE, viewpoint).height);
+  const heightPx = (viewpoint) => lengthPx(seen(VINE, viewpoint).face);
   expect(heightPx(zoomed(OPENING_VIEWPOINT, 2))).toBeCloseTo(2 * heightPx(OPENING_VIEWPOINT));
 });
 
 test('the picture stays under two sliding fingers at any zoom', () => {
   const closeUp = zoomed(OPENING_VIEWPOINT, 3);
-  const [before] = seen(VINE, closeUp).height;
-  const [after] = seen(VINE, slid(closeUp, -40, 25)).height;
+  const [before] = seen(VINE, closeUp).face;
+  const [after] = seen(VINE, slid(closeUp, -40, 25)).face;
   expect(after).toEqual({ x: expect.closeTo(before.x - 40), y: expect.closeTo(before.y + 25) });
 });
 

@@ -47,7 +47,7 @@ export default function WalkCamera({ walk, onFinish, onDiscard }) {
           {t(`scans.cue.${cueFor({ phase, method, photoCount })}`, { most: SCAN_PHOTOS.max })}
         </Words>
       </View>
-      <PhotoFrame>
+      <PhotoFrame forFilm={method === 'film'}>
         <camera.Viewfinder
           ref={viewfinderRef}
           mode={method === 'film' ? 'film' : 'series'}
