@@ -36,10 +36,10 @@ export function boxOnScreen(box, camera, { width, height }) {
 
   const nearest = post(sectionX, nearY);
   const across = post(sectionX, -nearY);
-  const along = post(-nearX, nearY);
+  const [nearEnd, farEnd] = [post(nearX, nearY), post(-nearX, nearY)];
   return {
     section: [nearest.foot, nearest.top, across.top, across.foot],
-    face: [nearest.foot, nearest.top, along.top, along.foot],
+    face: [nearEnd.foot, nearEnd.top, farEnd.top, farEnd.foot],
     height: [nearest.foot, nearest.top],
     thickness: [nearest.top, across.top],
   };

@@ -7,12 +7,10 @@ const nativeView = () => screen.UNSAFE_getByType(CameraView);
 
 test('a photo comes with the focal length from its EXIF', async () => {
   const picture = { uri: 'file:///photo.jpg', width: 1536, height: 2048 };
-  jest
-    .spyOn(CameraView.prototype, 'takePictureAsync')
-    .mockImplementation(async ({ exif }) => ({
-      ...picture,
-      exif: exif && { FocalLenIn35mmFilm: 26 },
-    }));
+  jest.spyOn(CameraView.prototype, 'takePictureAsync').mockImplementation(async ({ exif }) => ({
+    ...picture,
+    exif: exif && { FocalLenIn35mmFilm: 26 },
+  }));
   const viewfinder = createRef();
   render(<Viewfinder ref={viewfinder} mode="series" />);
 
