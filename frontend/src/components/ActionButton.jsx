@@ -18,6 +18,7 @@ export default function ActionButton({
   kind = 'solid',
   busy = false,
   disabled = false,
+  pinned,
   onPress,
   style,
 }) {
@@ -32,7 +33,7 @@ export default function ActionButton({
     >
       {busy && <ActivityIndicator color={ink} />}
       {!busy && icon && <Icon name={icon} color={ink} />}
-      <Words variant="heading" color={ink} centred style={styles.label}>
+      <Words variant="heading" color={ink} centred pinned={pinned} style={styles.label}>
         {label}
       </Words>
     </Touchable>

@@ -1,13 +1,20 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '../constants/metrics';
 import ActionButton from './ActionButton';
 import IconDisc from './IconDisc';
 import Words from './Words';
 
-/** What a screen shows in place of content. `action` holds the props of its one button. */
+/**
+ * What a screen shows in place of content. `action` holds the props of its one button.
+ * It scrolls, since large text can push that button off the screen.
+ */
 export default function BlankState({ icon, tone, title, message, action, children }) {
   return (
-    <View style={styles.state}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.state}
+    >
       <View style={styles.disc}>
         <IconDisc icon={icon} tone={tone} size={64} />
       </View>
@@ -17,7 +24,7 @@ export default function BlankState({ icon, tone, title, message, action, childre
       <Words centred>{message}</Words>
       {action && <ActionButton {...action} style={styles.action} />}
       {children}
-    </View>
+    </ScrollView>
   );
 }
 

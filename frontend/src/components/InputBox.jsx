@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { palette, tones } from '../constants/colors';
 import { radius, space, TOUCH, typeScale } from '../constants/metrics';
@@ -7,6 +8,7 @@ import Words from './Words';
 
 /** An outlined text input. `children` sit inside it on the right, after the unit. */
 export default function InputBox({ label, icon, unit, invalid, onBlur, children, ...inputProps }) {
+  const { t } = useTranslation();
   const [focused, setFocused] = useState(false);
   return (
     <View style={[boxStyles.box, focused && styles.focused, invalid && boxStyles.invalid]}>
@@ -16,6 +18,10 @@ export default function InputBox({ label, icon, unit, invalid, onBlur, children,
         accessibilityHint={unit}
         placeholderTextColor={palette.outline}
         maxFontSizeMultiplier={2}
+        // iOS's number pads have no return key, and get this button in its place.
+        inputAccessoryViewButtonLabel={t('common.done')}
+        // Notes grow instead, since iOS lifts only a field that does not scroll above the keyboard.
+        scrollEnabled={!inputProps.multiline}
         onFocus={() => setFocused(true)}
         onBlur={() => {
           setFocused(false);

@@ -9,6 +9,8 @@ export default function ListPage({ underAddButton, ...listProps }) {
     <AboveKeyboard>
       <FlatList
         keyboardShouldPersistTaps="handled"
+        // Android would detach a row that the keyboard hides, and close the panel opened from it.
+        removeClippedSubviews={false}
         contentContainerStyle={pageStyle}
         ListHeaderComponentStyle={{ gap: pageStyle.gap }}
         {...listProps}

@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { palette } from '../constants/colors';
 import { space, typeScale } from '../constants/metrics';
+import { useLargeText } from '../hooks/useLargeText';
+import FactRow from './FactRow';
 import Words from './Words';
 
 /** A bold digit's width, as a share of its font size. */
@@ -9,6 +11,14 @@ const DIGIT_WIDTH = 0.62;
 
 /** Two or three `measures` ({ figure, unit, caption }), sized so that no figure wraps or is cut. */
 export default function MeasureRow({ measures }) {
+  const largeText = useLargeText();
+  if (!largeText) return <Columns measures={measures} />;
+  return measures.map(({ figure, unit = '', caption }) => (
+    <FactRow key={caption} name={caption} value={`${figure} ${unit}`.trim()} />
+  ));
+}
+
+function Columns({ measures }) {
   const window = useWindowDimensions();
   const [width, setWidth] = useState(window.width - 4 * space.lg);
   const longest = Math.max(...measures.map(({ figure }) => figure.length));

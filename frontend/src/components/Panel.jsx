@@ -1,24 +1,27 @@
 import { StyleSheet, View } from 'react-native';
 import { palette } from '../constants/colors';
 import { radius, space } from '../constants/metrics';
+import { useLargeText } from '../hooks/useLargeText';
 import Icon from './Icon';
 import TextLink from './TextLink';
 import Words from './Words';
 
 /** The card. Its top row takes one `link` ({ label, onPress }) or one `badge` element. */
 export default function Panel({ icon, title, link, badge, style, children }) {
+  const largeText = useLargeText();
+  const aside = link ? <TextLink {...link} style={styles.link} /> : badge;
   return (
     <View style={[styles.card, style]}>
       {title && (
         <View style={styles.top}>
-          {icon && <Icon name={icon} />}
+          {icon && !largeText && <Icon name={icon} />}
           <Words variant="heading" role="heading" style={styles.title}>
             {title}
           </Words>
-          {link && <TextLink {...link} style={styles.link} />}
-          {badge}
+          {!largeText && aside}
         </View>
       )}
+      {largeText && aside}
       {children}
     </View>
   );

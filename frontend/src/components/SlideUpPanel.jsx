@@ -1,26 +1,62 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Animated,
+  Easing,
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette } from '../constants/colors';
 import { radius, space } from '../constants/metrics';
 import IconButton from './IconButton';
+import ScreenModal from './ScreenModal';
 import Words from './Words';
+
+const RISE_PX = 160;
+const RISE_MS = 250;
+
+// A Modal's own slide would carry the scrim up with the sheet.
+function useRise() {
+  const [translateY] = useState(() => new Animated.Value(RISE_PX));
+  useEffect(() => {
+    const rise = Animated.timing(translateY, {
+      toValue: 0,
+      duration: RISE_MS,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: false,
+    });
+    rise.start();
+    return () => rise.stop();
+  }, [translateY]);
+  return { transform: [{ translateY }] };
+}
 
 /** Shown for as long as it is mounted. `footer` stays pinned under the scrolling body. */
 export default function SlideUpPanel({ title, onClose, footer, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const rising = useRise();
   return (
-    <Modal
-      transparent
-      animationType="slide"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable aria-hidden onPress={onClose} style={styles.outside} />
-        <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+    <ScreenModal transparent animationType="fade" onClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.scrim}
+      >
+        <Pressable
+          aria-hidden
+          accessible={false}
+          onPress={onClose}
+          style={[styles.outside, { minHeight: insets.top + space.xl }]}
+        />
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, rising, { paddingBottom: insets.bottom }]}
+        >
           <View style={styles.handle} />
           <View style={styles.top}>
             <Words variant="title" role="heading" style={styles.title}>
@@ -32,15 +68,15 @@ export default function SlideUpPanel({ title, onClose, footer, children }) {
             {children}
           </ScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
-        </View>
+        </Animated.View>
       </KeyboardAvoidingView>
-    </Modal>
+    </ScreenModal>
   );
 }
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: palette.scrim },
-  outside: { flexGrow: 1, minHeight: '10%' },
+  outside: { flexGrow: 1 },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radius.sheet,

@@ -55,7 +55,7 @@ function Strip({ tone, icon, text, focused, onPress }) {
       style={[styles.strip, { backgroundColor: tint }]}
     >
       <Icon name={icon} color={color} />
-      <Words variant="label" color={color} style={styles.text}>
+      <Words variant="label" color={color} pinned style={styles.text}>
         {text}
       </Words>
       {onPress && <Icon name="chevron-forward" color={color} />}

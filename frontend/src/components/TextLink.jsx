@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { palette } from '../constants/colors';
+import { space } from '../constants/metrics';
 import Touchable from './Touchable';
 import Words from './Words';
 
@@ -14,5 +15,5 @@ export default function TextLink({ label, color = palette.action, onPress, style
 }
 
 const styles = StyleSheet.create({
-  link: { justifyContent: 'center' },
+  link: { justifyContent: 'center', paddingVertical: space.md },
 });

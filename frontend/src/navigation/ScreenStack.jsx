@@ -17,10 +17,12 @@ const Stack = createNativeStackNavigator();
 
 const theme = {
   ...DefaultTheme,
+  // This styles the header alone: iOS 26 would put pale glass under its lime back arrow.
+  dark: true,
   colors: { ...DefaultTheme.colors, primary: palette.action, background: palette.page },
 };
 
-const header = {
+const screenOptions = {
   headerStyle: { backgroundColor: palette.forest },
   headerTintColor: palette.lime,
   headerTitleStyle: { ...typeScale.title, color: palette.lime },
@@ -28,9 +30,12 @@ const header = {
   // A long press on the back arrow would skip the question before leaving a changed form.
   headerBackButtonMenuEnabled: false,
   headerShadowVisible: false,
+  headerRightBackgroundVisible: false,
+  // From iOS 26 a swipe anywhere goes back, which would take the drag that moves a map or a cloud.
+  fullScreenGestureEnabled: false,
 };
 
-export default function ScreenStack() {
+export default function ScreenStack({ children }) {
   const { t } = useTranslation();
   const { status } = useSession();
   const navigation = useNavigationContainerRef();
@@ -41,7 +46,7 @@ export default function ScreenStack() {
     <NavigationContainer ref={navigation} theme={theme}>
       <Stack.Navigator
         screenOptions={({ route }) => ({
-          ...header,
+          ...screenOptions,
           title: t(`navigation.title.${route.name}`),
           headerShown: route.name !== 'SignIn',
         })}
@@ -52,6 +57,7 @@ export default function ScreenStack() {
         ))}
       </Stack.Navigator>
       {status === 'signedIn' && <AlertListener navigation={navigation} />}
+      {children}
     </NavigationContainer>
   );
 }

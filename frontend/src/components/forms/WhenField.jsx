@@ -29,6 +29,11 @@ export default function WhenField({ name, mode = 'date', opensAt, latest, cleara
     setOpen(!open);
   }
 
+  function clear() {
+    close();
+    setValue(null);
+  }
+
   return (
     <FieldFrame error={error} {...frame}>
       <View style={[boxStyles.box, error && boxStyles.invalid, styles.box]}>
@@ -43,7 +48,7 @@ export default function WhenField({ name, mode = 'date', opensAt, latest, cleara
             icon="close"
             size={20}
             label={t('forms.clear', { field: frame.label })}
-            onPress={() => setValue(null)}
+            onPress={clear}
           />
         )}
       </View>

@@ -10,7 +10,9 @@ export default function MapPill({ icon, label, onPress }) {
   return (
     <Touchable label={label} onPress={() => onPress()} style={styles.pill}>
       <Icon name={icon} color={palette.action} />
-      <Words variant="label">{label}</Words>
+      <Words variant="label" pinned>
+        {label}
+      </Words>
     </Touchable>
   );
 }

@@ -59,7 +59,7 @@ export default function CloudViewer({ cloud, scan, size, covered }) {
         </View>
       </GestureDetector>
       {viewpoint === OPENING_VIEWPOINT && (
-        <Words variant="caption" color={palette.lime} style={styles.hint}>
+        <Words variant="caption" color={palette.lime} pinned style={styles.hint}>
           {t('scans.cloud.hint')}
         </Words>
       )}

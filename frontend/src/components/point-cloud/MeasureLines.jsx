@@ -38,7 +38,7 @@ function Tag({ at, above, size, children }) {
       onLayout={({ nativeEvent }) => setOwnSize(nativeEvent.layout)}
       style={[styles.tag, { transform }]}
     >
-      <Words variant="badge" color={palette.ink}>
+      <Words variant="badge" color={palette.ink} pinned>
         {children}
       </Words>
     </View>

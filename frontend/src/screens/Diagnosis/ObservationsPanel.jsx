@@ -6,6 +6,7 @@ import Panel from '../../components/Panel';
 import Words from '../../components/Words';
 import { usePlot } from '../../hooks/usePlot';
 import { useRecords } from '../../hooks/useRecords';
+import { compareText } from '../../utils/ordering';
 import ObservationRow from './ObservationRow';
 
 // Each row fetches its photo, so older ones wait until they are asked for.
@@ -16,7 +17,7 @@ export default function ObservationsPanel() {
   const { t } = useTranslation();
   const { records, loading, failure, retry } = useRecords('observations', usePlot().id);
   const [rows, setRows] = useState(FIRST_ROWS);
-  const newestFirst = [...records].sort((a, b) => b.capturedAt.localeCompare(a.capturedAt));
+  const newestFirst = [...records].sort((a, b) => compareText(b.capturedAt, a.capturedAt));
 
   return (
     <Panel icon="leaf-outline" title={t('diagnosis.list.title')}>

@@ -1,18 +1,18 @@
 import { useFormikContext } from 'formik';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import LinkRow from '../../components/LinkRow';
 import Panel from '../../components/Panel';
 import SlideUpPanel from '../../components/SlideUpPanel';
 import Words from '../../components/Words';
 import { useFormat } from '../../hooks/useFormat';
+import { sortedByName } from '../../utils/ordering';
 import { search } from '../../utils/textSearch';
 import SearchBox from '../Plots/SearchBox';
 import { formatChoice } from './exportContents';
 
 /** A slide-up panel draws every row, so a longer list is reached by searching. */
 const LISTED_PLOTS = 30;
-const { compare } = new Intl.Collator(undefined, { numeric: true });
 
 export default function PlotChoice({ plots }) {
   const { values, setValues } = useFormikContext();
@@ -40,9 +40,8 @@ export default function PlotChoice({ plots }) {
 function PlotPicker({ plots, onChoose, onClose }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const found = [...search(plots, query, (plot) => plot.name)].sort((a, b) =>
-    compare(a.name, b.name),
-  );
+  const sorted = useMemo(() => sortedByName(plots), [plots]);
+  const found = search(sorted, query, (plot) => plot.name);
   return (
     <SlideUpPanel title={t('exports.plot')} onClose={onClose}>
       {plots.length > LISTED_PLOTS && (

@@ -27,7 +27,7 @@ function NoCloud({ failure, onRetry }) {
   return (
     <View style={styles.message}>
       <Icon name="cloud-offline-outline" size={32} color={palette.lime} />
-      <Words color={palette.surface} centred>
+      <Words color={palette.surface} pinned centred>
         {online ? t('scans.cloud.failed') : t('scans.cloud.offline')}
       </Words>
       {online && <TextLink label={t('common.retry')} color={palette.lime} onPress={onRetry} />}

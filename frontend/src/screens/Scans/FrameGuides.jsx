@@ -9,7 +9,7 @@ function Tag({ icon, label }) {
   return (
     <View style={styles.tag}>
       <Icon name={icon} size={14} color={palette.lime} />
-      <Words variant="badge" color={palette.lime} style={styles.label}>
+      <Words variant="badge" color={palette.lime} pinned style={styles.label}>
         {label}
       </Words>
     </View>

@@ -21,11 +21,7 @@ export default function MethodSwitch({ allowed, chosen, onChoose }) {
           onPress={() => onChoose(method)}
           style={[styles.segment, method === chosen && styles.chosen]}
         >
-          <Words
-            variant="label"
-            color={method === chosen ? tones.good.text : undefined}
-            maxFontSizeMultiplier={1.3}
-          >
+          <Words variant="label" color={method === chosen ? tones.good.text : undefined} pinned>
             {t(`scans.method.${method}`)}
           </Words>
         </Touchable>

@@ -1,4 +1,3 @@
-import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { measuredScans } from '@leafwall/core/agronomy/canopy.js';
 import BlankState from '../../components/BlankState';
@@ -23,11 +22,6 @@ export default function ScanResultScreen({ route, navigation }) {
   const plot = usePlot();
   const { canEdit } = useRole();
   const { record, loading } = useRecord('scans', route.params.scanId);
-
-  // From iOS 26 a swipe anywhere goes back, which would take the drag that turns the cloud.
-  useLayoutEffect(() => {
-    navigation.setOptions({ fullScreenGestureEnabled: false });
-  }, [navigation]);
 
   if (!record && loading) return <BusyState message={t('scans.result.loading')} />;
   if (!record) {

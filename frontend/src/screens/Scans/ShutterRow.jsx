@@ -42,7 +42,13 @@ export default function ShutterRow({
     <View style={styles.row}>
       <View style={styles.side}>
         {photoCount > 0 && phase === 'idle' && (
-          <ActionButton kind="destroy" label={t('scans.discard.action')} onPress={onDiscard} />
+          <ActionButton
+            kind="destroy"
+            label={t('scans.discard.action')}
+            pinned
+            onPress={onDiscard}
+            style={styles.button}
+          />
         )}
       </View>
       {phase === 'capturing' && method !== 'manual' ? (
@@ -55,7 +61,9 @@ export default function ShutterRow({
           label={t('scans.finish')}
           kind={enough ? 'solid' : 'tinted'}
           disabled={!enough || phase === 'saving'}
+          pinned
           onPress={onFinish}
+          style={styles.button}
         />
       </View>
     </View>
@@ -65,5 +73,6 @@ export default function ShutterRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   side: { flex: 1 },
+  button: { paddingHorizontal: 0 },
   shutter: { width: 72, height: 72, borderRadius: radius.pill, borderWidth: 6 },
 });

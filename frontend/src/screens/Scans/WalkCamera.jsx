@@ -43,7 +43,7 @@ export default function WalkCamera({ walk, onFinish, onDiscard }) {
   return (
     <View style={styles.screen}>
       <View aria-live="polite" style={styles.cue}>
-        <Words variant="label" color={palette.surface} maxFontSizeMultiplier={1.3} centred>
+        <Words variant="label" color={palette.surface} pinned centred>
           {t(`scans.cue.${cueFor({ phase, method, photoCount })}`, { most: SCAN_PHOTOS.max })}
         </Words>
       </View>

@@ -1,9 +1,10 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { DateTime } from 'luxon';
-import { useCallback } from 'react';
+import { useCallback, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 import { palette } from '../../constants/colors';
+import { space } from '../../constants/metrics';
 
 const PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 const IOS_DISPLAYS = { date: 'inline', time: 'spinner' };
@@ -15,7 +16,15 @@ const PLAIN_DIGITS = { locale: 'en' };
  */
 export default function WhenPicker({ mode, value, latest, onPick, onClose }) {
   const { i18n } = useTranslation();
+  const { width } = useWindowDimensions();
+  const shown = latest && value > latest ? latest : value;
   const toDate = (text) => DateTime.fromFormat(text, PATTERNS[mode], PLAIN_DIGITS).toJSDate();
+
+  // iOS reports only a change, so the day or time that it opens at could never be picked.
+  const pickShown = useEffectEvent(() => onPick(shown));
+  useEffect(() => {
+    if (Platform.OS === 'ios') pickShown();
+  }, []);
 
   // Android resets its open dialog whenever a handler changes.
   const pick = useCallback(
@@ -29,7 +38,7 @@ export default function WhenPicker({ mode, value, latest, onPick, onClose }) {
   return (
     <DateTimePicker
       mode={mode}
-      value={toDate(value)}
+      value={toDate(shown)}
       maximumDate={latest ? toDate(latest) : undefined}
       display={Platform.OS === 'ios' ? IOS_DISPLAYS[mode] : 'default'}
       locale={i18n.language}
@@ -38,6 +47,8 @@ export default function WhenPicker({ mode, value, latest, onPick, onClose }) {
       accentColor={palette.action}
       onValueChange={pick}
       onDismiss={onClose}
+      // On iOS it keeps a width of its own, which is more than a small phone's card has inside.
+      style={{ alignSelf: 'center', maxWidth: width - 2 * space.lg }}
     />
   );
 }

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import IconButton from '../../../components/IconButton';
+import ScreenModal from '../../../components/ScreenModal';
 import Words from '../../../components/Words';
 import { palette } from '../../../constants/colors';
 import { space } from '../../../constants/metrics';
@@ -10,13 +11,11 @@ export default function BoundaryModal({ title, onClose, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      animationType="slide"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
-      <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
+    <ScreenModal animationType="slide" onClose={onClose}>
+      <View
+        onAccessibilityEscape={onClose}
+        style={[styles.screen, { paddingBottom: insets.bottom }]}
+      >
         <View style={[styles.header, { paddingTop: insets.top + space.sm }]}>
           <IconButton
             icon="close"
@@ -30,7 +29,7 @@ export default function BoundaryModal({ title, onClose, children }) {
         </View>
         {children}
       </View>
-    </Modal>
+    </ScreenModal>
   );
 }
 

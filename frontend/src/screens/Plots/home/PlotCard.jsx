@@ -10,12 +10,14 @@ import Words from '../../../components/Words';
 import { palette } from '../../../constants/colors';
 import { space } from '../../../constants/metrics';
 import { useFormat } from '../../../hooks/useFormat';
+import { useLargeText } from '../../../hooks/useLargeText';
 import RiskBadge from '../../Risk/RiskBadge';
 import { cropName } from '../cropName';
 
 function PlotCard({ plot, lai, risk, onOpen }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const largeText = useLargeText();
   const facts = [cropName(plot, t), plot.variety, format.measure('area', plot.areaHa)];
   const spoken = [
     plot.name,
@@ -28,7 +30,7 @@ function PlotCard({ plot, lai, risk, onOpen }) {
   return (
     <Touchable label={spoken.filter(Boolean).join(', ')} onPress={() => onOpen(plot.id)}>
       <Panel style={styles.card}>
-        <PlotOutline boundary={plot.boundary} size={64} />
+        {!largeText && <PlotOutline boundary={plot.boundary} size={64} />}
         <View style={styles.words}>
           <Words variant="heading">{plot.name}</Words>
           <Words variant="caption">{facts.filter(Boolean).join(' · ')}</Words>

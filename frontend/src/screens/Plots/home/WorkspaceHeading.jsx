@@ -10,6 +10,7 @@ import Words from '../../../components/Words';
 import { palette } from '../../../constants/colors';
 import { space } from '../../../constants/metrics';
 import { useFormat } from '../../../hooks/useFormat';
+import { useLargeText } from '../../../hooks/useLargeText';
 import { useRole } from '../../../hooks/useRole';
 import WorkspacePicker from './WorkspacePicker';
 
@@ -18,11 +19,12 @@ export default function WorkspaceHeading({ workspace, rows }) {
   const format = useFormat();
   const navigation = useNavigation();
   const { canEdit } = useRole();
+  const largeText = useLargeText();
   const [picking, setPicking] = useState(false);
   const totalHa = rows.reduce((sum, { plot }) => sum + plot.areaHa, 0);
 
   return (
-    <View style={styles.row}>
+    <View style={!largeText && styles.row}>
       <Touchable
         label={t('plots.home.switchFrom', { name: workspace.name })}
         onPress={() => setPicking(true)}

@@ -5,6 +5,7 @@ import IconDisc from '../../../components/IconDisc';
 import Touchable from '../../../components/Touchable';
 import Words from '../../../components/Words';
 import { space } from '../../../constants/metrics';
+import { useLargeText } from '../../../hooks/useLargeText';
 import { useRole } from '../../../hooks/useRole';
 
 // A viewer may work out a dose, as a distributor does when advising, though not save it.
@@ -18,14 +19,15 @@ export default function Shortcuts({ plotId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { canEdit } = useRole();
+  const largeText = useLargeText();
   return (
-    <View style={styles.row}>
+    <View style={[styles.shortcuts, !largeText && styles.across]}>
       {SHORTCUTS.filter(({ forViewers }) => canEdit || forViewers).map(({ route, icon }) => (
         <Touchable
           key={route}
           label={t(`plots.overview.shortcut.${route}`)}
           onPress={() => navigation.navigate(route, { plotId })}
-          style={styles.shortcut}
+          style={largeText ? styles.line : styles.column}
         >
           <IconDisc icon={icon} size={56} />
           <Words variant="label" centred>
@@ -38,6 +40,8 @@ export default function Shortcuts({ plotId }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.sm, paddingVertical: space.xs },
-  shortcut: { flex: 1, alignItems: 'center', gap: space.xs },
+  shortcuts: { gap: space.sm, paddingVertical: space.xs },
+  across: { flexDirection: 'row' },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  column: { flex: 1, alignItems: 'center', gap: space.xs },
 });

@@ -1,0 +1,18 @@
+import { useIsFocused } from '@react-navigation/native';
+import { Modal } from 'react-native';
+
+/**
+ * An edge-to-edge Modal that steps aside while a tapped notification has another screen open.
+ * Otherwise iOS would leave it on top, and Android would close it without telling React.
+ */
+export default function ScreenModal({ onClose, ...modalProps }) {
+  return (
+    <Modal
+      visible={useIsFocused()}
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+      {...modalProps}
+    />
+  );
+}
