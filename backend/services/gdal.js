@@ -13,4 +13,9 @@ export const gdalFolder = await mkdtemp(path.join(tmpdir(), 'leafwall-gdal-'));
 export const gdal = await startGdal({
   path: path.relative(process.cwd(), packageFolder),
   dest: gdalFolder,
+  env: {
+    // A Shapefile's holes are told by where they lie, since many programs wind rings either way.
+    OGR_ORGANIZE_POLYGONS: 'DEFAULT',
+    SHAPE_RESTORE_SHX: 'YES',
+  },
 });

@@ -32,6 +32,16 @@ export async function shapefileOf(features, crs = 'EPSG:4326', encoding = 'UTF-8
   );
 }
 
+/** A .shp ends with the points of its last ring, each two doubles. */
+export function withLastRingReversed(shp, pointCount) {
+  const POINT_BYTES = 16;
+  const lastFirst = Array.from({ length: pointCount }, (_, index) => {
+    const end = shp.length - index * POINT_BYTES;
+    return shp.subarray(end - POINT_BYTES, end);
+  });
+  return Buffer.concat([shp.subarray(0, -pointCount * POINT_BYTES), ...lastFirst]);
+}
+
 function placemark({ properties, geometry }) {
   const rings = geometry.coordinates.map((ring, index) => {
     const side = index === 0 ? 'outerBoundaryIs' : 'innerBoundaryIs';

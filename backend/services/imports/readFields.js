@@ -31,7 +31,8 @@ function toField({ name, details, rings }) {
  */
 export async function readFields(fileName, bytes) {
   checkFileSize(bytes.length);
-  const features = readLayers(fileName, bytes).flatMap(({ path, crs, features: inLayer }) =>
+  const layers = await readLayers(fileName, bytes);
+  const features = layers.flatMap(({ path, crs, features: inLayer }) =>
     inLayer.map((feature) => ({
       path,
       crs,

@@ -3,6 +3,7 @@ import { ringOf } from '@leafwall/core/geo/edges.js';
 import {
   kmlText,
   shapefileOf,
+  withLastRingReversed,
   zipOf,
   zipShapefile,
 } from '../../../tests/support/boundaryFiles.mjs';
@@ -69,6 +70,11 @@ test('a Shapefile with no .cpg keeps the accents of its names', async () => {
   expect((await readOne(zipShapefile(parts))).name).toBe(NAME);
 });
 
+test("ArcGIS's name for a code page is understood", async () => {
+  const parts = await shapefileOf([withPond], 'EPSG:4326', 'ISO-8859-1');
+  expect((await readOne(zipShapefile({ ...parts, cpg: 'ANSI 1252' }))).name).toBe(NAME);
+});
+
 describe('placing', () => {
   test.each([
     ['Gauss-Boaga', 'EPSG:3003', [11.33, 43.47]],
@@ -102,6 +108,13 @@ describe('shapes', () => {
   test('each part of a multi-part field is a field', async () => {
     const coordinates = [[ring], field(square(50, [200, 0])).coordinates];
     expect(areasOf(await readShapes({ type: 'MultiPolygon', coordinates }))).toEqual([1, 0.25]);
+  });
+
+  test("a Shapefile's part is kept though it is wound like a hole", async () => {
+    const coordinates = [[ring], field(square(50, [200, 0])).coordinates];
+    const parts = await shapefileOf([feature({ type: 'MultiPolygon', coordinates })]);
+    const rewound = zipShapefile({ ...parts, shp: withLastRingReversed(parts.shp, ring.length) });
+    expect(areasOf(await read(rewound))).toEqual([1, 0.25]);
   });
 
   test('a line that ends where it began is a field', async () => {

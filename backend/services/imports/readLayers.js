@@ -13,14 +13,14 @@ function readText(bytes) {
   throw new Refusal('imports.unknownFormat');
 }
 
-function readArchive(bytes) {
+async function readArchive(bytes) {
   const files = unpack(bytes);
-  const layers = files.flatMap((file) => {
-    if (/\.shp$/i.test(file.path)) return { path: file.path, ...readShapefile(file, files) };
-    if (/\.(kml|geojson|json)$/i.test(file.path))
-      return { path: file.path, ...readText(file.bytes) };
-    return [];
-  });
+  const layers = [];
+  for (const file of files) {
+    const { path } = file;
+    if (/\.shp$/i.test(path)) layers.push({ path, ...(await readShapefile(file, files)) });
+    if (/\.(kml|geojson|json)$/i.test(path)) layers.push({ path, ...readText(file.bytes) });
+  }
   if (layers.length === 0) throw new Refusal('imports.nothingInArchive');
   return layers;
 }
@@ -29,7 +29,7 @@ function readArchive(bytes) {
  * A file's layers, each { path, crs, features }, where a null `crs` means none is stated.
  * The content decides the format: files that reach a phone by mail or chat often lose their ending.
  */
-export function readLayers(fileName, bytes) {
+export async function readLayers(fileName, bytes) {
   if (isZip(bytes)) return readArchive(bytes);
   if (isShapefile(bytes) || /\.(dbf|prj|cpg)$/i.test(fileName)) {
     throw new Refusal('imports.looseShapefile');
