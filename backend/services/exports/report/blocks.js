@@ -1,4 +1,5 @@
 import { MISSING } from '@leafwall/core/units/createFormat.js';
+import { typed } from './fonts.js';
 import { COLOURS, TEXT_WIDTH, TONES } from './look.js';
 
 // The report's building blocks, as pdfmake content.
@@ -19,14 +20,20 @@ const RULED = {
   hLineColor: () => COLOURS.edge,
 };
 
-export const caption = (text, margin = [0, 4, 0, 4]) => ({ text, style: 'caption', margin });
+export const caption = (text, margin = [0, 4, 0, 4]) => ({
+  text: typed(text),
+  style: 'caption',
+  margin,
+});
+
+const asBlock = (content) => (typeof content === 'string' ? { text: typed(content) } : content);
 
 /** Blocks under one another, leaving out those that are absent. */
-export const stackOf = (...blocks) => ({ stack: blocks.filter(Boolean) });
+export const stackOf = (...blocks) => ({ stack: blocks.filter(Boolean).map(asBlock) });
 
 /** A heading that stays on the same page as `opening`, the first of what follows it. */
 export const headed = (title, ...opening) => ({
-  stack: [{ text: title, style: 'heading' }, ...opening],
+  stack: [{ text: typed(title), style: 'heading' }, ...opening],
   unbreakable: true,
 });
 
@@ -51,7 +58,7 @@ export const factTable = (facts, valueWidth = 'auto') => ({
     widths: ['*', valueWidth],
     body: facts.map(({ name, value }) => [
       { text: name, color: COLOURS.inkMuted },
-      { text: value ?? MISSING, bold: true, alignment: 'right' },
+      { text: typed(value ?? MISSING), bold: true, alignment: 'right' },
     ]),
   },
   layout: RULED,
@@ -64,7 +71,7 @@ export const factTable = (facts, valueWidth = 'auto') => ({
 export function dataTable(columns, rows, { heading, hasTallRows = false } = {}) {
   const aligned = (cell, index) => ({
     alignment: columns[index].alignment,
-    ...(typeof cell === 'string' ? { text: cell } : cell),
+    ...asBlock(cell),
   });
   const titles = columns.map(({ title }) => ({ text: title, style: 'columnTitle' }));
   const header = [titles.map(aligned)];
@@ -87,7 +94,7 @@ export function dataTable(columns, rows, { heading, hasTallRows = false } = {}) 
 
 export const figureColumn = (title, width) => ({ title, width, alignment: 'right' });
 
-export const note = (text) => ({ text, italics: true });
+export const note = (text) => ({ text: typed(text), italics: true });
 
 export const hasLongNote = ({ notes }) =>
   notes?.length > SHORT_NOTE.characters || notes?.split('\n').length > SHORT_NOTE.lines;

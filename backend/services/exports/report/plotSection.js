@@ -1,5 +1,6 @@
 import { centroid } from '@leafwall/core/geo/centroid.js';
 import { box, factTable, headed } from './blocks.js';
+import { typed } from './fonts.js';
 import { COLOURS, COLUMN_GAP } from './look.js';
 import { mapPicture } from './mapPicture.js';
 
@@ -14,10 +15,10 @@ function periodText({ from, to }, t, format) {
 }
 
 export function titleSection({ plot, workspace, author, request, today, t, format }) {
-  const line = (text) => ({ text, color: COLOURS.paper, margin: [0, 2, 0, 0] });
+  const line = (text) => ({ text: typed(text), color: COLOURS.paper, margin: [0, 2, 0, 0] });
   const stack = [
     { text: `Leafwall · ${t('report.title')}`, color: COLOURS.lime, bold: true, fontSize: 10 },
-    { text: plot.name, style: 'title', margin: [0, 4, 0, 2] },
+    { text: typed(plot.name), style: 'title', margin: [0, 4, 0, 2] },
     line(`${workspace.name} · ${periodText(request, t, format)}`),
     line(t('report.preparedBy', { name: author.displayName, day: format.day(today) })),
   ];

@@ -1,9 +1,9 @@
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { createFormat } from '@leafwall/core/units/createFormat.js';
 import pdfmake from 'pdfmake';
-import fonts from 'pdfmake/fonts/Roboto.js';
 import { caption, headed } from './blocks.js';
 import { canopySection } from './canopySection.js';
+import { FONTS, typed } from './fonts.js';
 import { COLOURS, PAPER, STYLES, TEXT_WIDTH } from './look.js';
 import { mapSection } from './mapSection.js';
 import { observationSection } from './observationSection.js';
@@ -15,9 +15,9 @@ import { doseSection, operationSection } from './workSections.js';
 /** Scans, observations, doses and operations together. Longer lists belong in a spreadsheet. */
 const MAX_RECORDS = 1000;
 
-pdfmake.setFonts(fonts);
+pdfmake.setFonts(FONTS);
 pdfmake.setUrlAccessPolicy(() => false);
-pdfmake.setLocalAccessPolicy((file) => Object.values(fonts.Roboto).includes(file));
+pdfmake.setLocalAccessPolicy((file) => Object.values(FONTS).flatMap(Object.values).includes(file));
 
 async function sectionsOf(report) {
   const { lists, maps, risks, request, t } = report;
@@ -41,7 +41,7 @@ async function sectionsOf(report) {
 function footerOf({ plot, today, t, format }, sideMargin) {
   return (page, pages) => ({
     columns: [
-      `Leafwall · ${plot.name} · ${format.day(today)}`,
+      { text: typed(`Leafwall · ${plot.name} · ${format.day(today)}`) },
       { text: t('report.page', { page, pages }), width: 'auto' },
     ],
     style: 'caption',

@@ -100,6 +100,11 @@ test('a note with more lines than a page is printed to its end', async () => {
   expect(await textOf(['operations'], { operations })).toContain('The end.');
 });
 
+test('an emoji in a note is printed', async () => {
+  const operations = [recordOf('operations', { notes: 'Ripe 🍇 by the road' })];
+  expect(await textOf(['operations'], { operations })).toContain('Ripe 🍇 by the road');
+});
+
 test('a failed scan shows dashes, never zeros', async () => {
   const scans = [recordOf('scans', { status: 'failed' })];
   expect(await textOf(['scans'], { scans })).toContain('Failed – – – – – –');

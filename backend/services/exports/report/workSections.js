@@ -1,6 +1,7 @@
 import { MISSING } from '@leafwall/core/units/createFormat.js';
 import { productText } from '@leafwall/core/units/product.js';
 import { caption, dataTable, figureColumn, hasLongNote, note, stackOf } from './blocks.js';
+import { typed } from './fonts.js';
 
 export function doseSection(doses, { t, format }) {
   const columns = [
@@ -37,7 +38,7 @@ function productLines(product, { t, format }) {
   const { name, dosePerHa, unit, authorisationNumber, reentryHours, preHarvestDays } = product;
   const dose = productText(format, dosePerHa, unit, 'perArea');
   return [
-    { text: [{ text: name ?? t('report.product'), bold: true }, `  ${dose}`] },
+    { text: [{ text: typed(name ?? t('report.product')), bold: true }, `  ${dose}`] },
     smallPrint([
       authorisationNumber && t('report.operations.authorisation', { authorisationNumber }),
       reentryHours !== null &&
