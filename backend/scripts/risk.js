@@ -7,6 +7,7 @@ import { isTimeZone } from '@leafwall/core/time/days.js';
 import { splitIntoDays } from '@leafwall/core/time/hours.js';
 import { createFormat } from '@leafwall/core/units/createFormat.js';
 import infection from '@leafwall/core/wording/en/infection.json' with { type: 'json' };
+import { decodeBuffer } from 'encoding-sniffer';
 import { createInstance } from 'i18next';
 import { assessRisk } from '../services/risk/assessRisk.js';
 import { hourlySeries } from '../services/weather/hourlySeries.js';
@@ -45,7 +46,7 @@ async function inEnglish() {
 
 try {
   const { file, plot } = readCommand();
-  const text = new TextDecoder().decode(await readFile(file));
+  const text = decodeBuffer(await readFile(file), { defaultEncoding: 'utf-8' });
   const { hours, notes } = readStationCsv(text, plot.timeZone);
   const models = assessRisk(plot, hourlySeries(hours));
   if (models.length === 0) notes.push(`There is no risk model for ${plot.species}.`);

@@ -59,7 +59,10 @@ function readingOf(row, name, notes) {
 }
 
 function rowsByInstant(rows, timeZone, notes) {
-  const readTime = createTimeReader(timeZone);
+  const readTime = createTimeReader(
+    rows.map(({ time }) => time),
+    timeZone,
+  );
   const rowAt = new Map();
   for (const row of rows) {
     const { line, time = '' } = row;

@@ -21,6 +21,8 @@ test.each([
     'other columns in another order',
     ['Note,Leaf_Wet_Min,RAINMM,rhPct,tempC,Time', 'x,30,0.2,80,12.5,2024-05-31 14:00:00'],
   ],
+  ['dates as a spreadsheet saves them in Italy', [HEADER, '31/05/2024 14:00,12.5,80,0.2,,30']],
+  ['dates as a spreadsheet saves them in the US', [HEADER, '5/31/2024 14:00,12.5,80,0.2,,30']],
   ['a time with an offset, and NA for blank', [HEADER, '2024-05-31T07:00-05:00,12.5,80,0.2,NA,30']],
 ])('reads %s', (_, lines) => {
   expect(read(...lines).hours).toEqual([
@@ -39,6 +41,10 @@ test('rows are put in time order', () => {
   expect(instantsOf('2024-05-31T15:00', '2024-05-31T14:00')).toEqual(
     instantsOf('2024-05-31T14:00', '2024-05-31T15:00'),
   );
+});
+
+test('one day after the 12th settles the order of all the dates', () => {
+  expect(instantsOf('01/05/2024 14:00', '13/05/2024 14:00')[0]).toBe('2024-05-01T12:00:00.000Z');
 });
 
 test('the hour that autumn repeats is two hours', () => {

@@ -1,13 +1,23 @@
 import { DateTime } from 'luxon';
 
 const YEAR_FIRST = /^(?<year>\d{4})[-/](?<month>\d\d?)[-/](?<day>\d\d?)[T ]+(?<clock>.+)$/;
-// With dots the day always comes first. With slashes it may not, so those are not read.
-const DAY_FIRST = /^(?<day>\d\d?)\.(?<month>\d\d?)\.(?<year>\d{4})[T ]+(?<clock>.+)$/;
+const WITH_DOTS = /^(?<day>\d\d?)\.(?<month>\d\d?)\.(?<year>\d{4})[T ]+(?<clock>.+)$/;
+// A spreadsheet saves one or the other, by its country.
+const DAY_FIRST = /^(?<day>\d\d?)[-/](?<month>\d\d?)[-/](?<year>\d{4})[T ]+(?<clock>.+)$/;
+const MONTH_FIRST = /^(?<month>\d\d?)[-/](?<day>\d\d?)[-/](?<year>\d{4})[T ]+(?<clock>.+)$/;
 const CLOCK =
   /^(?<hour>[01]?\d|2[0-4]):(?<minute>[0-5]\d)(:00(\.0+)?)? ?(?<offset>Z|UTC|[+-]\d\d(:?\d\d)?)?$/;
 const MINUTE_MS = 60 * 1000;
 
 const twoDigits = (digits) => digits.padStart(2, '0');
+
+/** Day or month first is read only if a day after the 12th, somewhere in `times`, settles which. */
+function dateFormsOf(times) {
+  const possible = [DAY_FIRST, MONTH_FIRST].filter(
+    (form) => !times.some((time) => form.exec(time)?.groups.month > 12),
+  );
+  return [YEAR_FIRST, WITH_DOTS, ...(possible.length === 1 ? possible : [])];
+}
 
 /** When a day began, or null if it is no day or its clocks changed. */
 function startOfSteadyDay(day, timeZone) {
@@ -17,16 +27,17 @@ function startOfSteadyDay(day, timeZone) {
 }
 
 /**
- * Makes a reader of a station's times, which are local unless they have an offset. It gives the
+ * Makes a reader of a station's `times`, which are local unless they have an offset. It gives the
  * instants, in milliseconds, that a time may stand for: two when the clocks go back, none when
  * they skip it, and null when it is no time.
  */
-export function createTimeReader(timeZone) {
+export function createTimeReader(times, timeZone) {
+  const forms = dateFormsOf(times);
   // Consulting a time zone is slow, so it is done once a day where that is enough.
   const dayStarts = new Map();
 
   return function readTime(text) {
-    const date = (YEAR_FIRST.exec(text) ?? DAY_FIRST.exec(text))?.groups;
+    const date = forms.find((form) => form.test(text))?.exec(text).groups;
     const clock = date && CLOCK.exec(date.clock)?.groups;
     if (!clock) return null;
     const day = `${date.year}-${twoDigits(date.month)}-${twoDigits(date.day)}`;
