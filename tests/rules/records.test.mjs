@@ -61,6 +61,12 @@ describe('a spray', () => {
     expect(await canCreate('operations', { ...everyField, [field]: null })).toBe(false);
   });
 
+  test('that is done is not cancelled by a phone that still took it for planned', async () => {
+    expect(await canEdit(await stored('operations', everyField), { status: 'cancelled' })).toBe(
+      false,
+    );
+  });
+
   test.each([{ plannedFor: '2026-13-01' }, { startTime: '24:00' }])(
     'is rejected with %o',
     async (fields) => {

@@ -7,6 +7,7 @@ import {
   id,
   instant,
   integerIn,
+  INVALID,
   notAboveLabel,
   numberIn,
   optional,
@@ -26,8 +27,13 @@ export const productSchema = object({
   preHarvestDays: optional(integerIn(limits.PRE_HARVEST_DAYS)),
 });
 
+// Only done work has these. So a cancellation from a phone that has not yet heard that the spray
+// was done is refused, and cannot take it out of the register or end its intervals.
 const onceDone = (field) =>
-  field.when('status', { is: 'done', then: (needed) => needed, otherwise: optional });
+  field.when('status', {
+    is: 'done',
+    otherwise: (unwanted) => optional(unwanted).oneOf([null], INVALID),
+  });
 
 // Days and times of day are on the plot's clock, so they read the same on every phone.
 export const operationSchema = object({
