@@ -14,6 +14,10 @@ export const rainText = (rainMm, format) =>
 const limitText = (tempC, format) =>
   `${format.number(fromMetric('temperature', tempC, format.units), 1, 0)} ${format.unit('temperature')}`;
 
+// Forecasts give hundredths, and "4.0 m/s is above 4.0 m/s" would be no reason.
+const windText = (windMs, format) =>
+  `${format.number(fromMetric('wind', windMs, format.units), 2, 1)} ${format.unit('wind')}`;
+
 const WRITERS = {
   hours: (value, format) => format.number(value, 1, 0),
   points: (value, format) => format.number(value),
@@ -23,8 +27,8 @@ const WRITERS = {
   deltaC: (value, format) => format.measure('temperatureGap', value),
   rhPct: (value, format) => format.measure('percent', value),
   minPct: (value, format) => format.measure('percent', value),
-  windMs: (value, format) => format.measure('wind', value),
-  limitMs: (value, format) => format.measure('wind', value),
+  windMs: windText,
+  limitMs: windText,
   rainMm: rainText,
 };
 

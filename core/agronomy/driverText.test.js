@@ -12,3 +12,9 @@ test("a driver's figures are in the user's units", () => {
 test('a trace of rain never reads as none', () => {
   expect(plain(rainText(0.1, us))).toBe('0.004 in');
 });
+
+test('a wind just over its limit reads as over it', () => {
+  const metric = createFormat({ language: 'en', units: 'metric' });
+  const figures = figuresOf({ code: 'breezy', windMs: 4.03, limitMs: 4 }, metric);
+  expect(Object.values(figures).map(plain)).toEqual(['4.03 m/s', '4.0 m/s']);
+});

@@ -17,3 +17,10 @@ export function parseTyped(text, { thousands = false } = {}) {
 
 /** "1,500" could mean 1.5 or 1500, so a field says back how it read such text. */
 export const readsTwoWays = (text) => /^[1-9]\d{0,2}[.,]\d{3}$/.test(text.trim());
+
+/** As many as a double holds exactly. */
+const EXACT_FIGURES = 15;
+
+/** A typed number in stored units. Multiplied bare, 700 g would be a hair over a label's 0.7 kg. */
+export const toStoredUnits = (number, unitSize) =>
+  Number((number * unitSize).toPrecision(EXACT_FIGURES));

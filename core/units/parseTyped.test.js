@@ -1,4 +1,4 @@
-import { parseTyped } from './parseTyped.js';
+import { parseTyped, toStoredUnits } from './parseTyped.js';
 
 test.each([
   ['2,5', 2.5],
@@ -31,4 +31,8 @@ test.each(['2,5,1', '6,400,5', '1e3', '0x10', '2 5', '2 kg', '.'])('"%s" is unre
 
 test('blank is missing, not 0', () => {
   expect(parseTyped('  ')).toBeNull();
+});
+
+test('700 g is stored as exactly 0.7 kg', () => {
+  expect(toStoredUnits(700, 0.001)).toBe(0.7);
 });

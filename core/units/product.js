@@ -43,7 +43,9 @@ const BASES = {
 };
 
 const SHOWN_FIGURES = 4;
-const MOST_DECIMALS = 3;
+const FIGURES_UNDER_ONE = 3;
+/** With a third decimal, "1.333 g" could be weighed out as 1333 g. Nobody mistakes 1.333 kg so. */
+const MOST_DECIMALS = { g: 2, mL: 2 };
 
 export const productUnitOf = (doseUnit) => AMOUNTS[doseUnit].productUnit;
 
@@ -67,9 +69,12 @@ export function typedDoseUnit(basis, doseUnit, units) {
 }
 
 // Cutting the figure, never rounding it up, means that nothing shown exceeds the label.
-function cutShort(value) {
-  const wholeDigits = String(Math.floor(value)).length;
-  return roundDown(value, Math.max(0, Math.min(MOST_DECIMALS, SHOWN_FIGURES - wholeDigits)));
+function cutShort(value, mostDecimals = Infinity) {
+  if (value <= 0) return 0;
+  const wholeDigits = Math.floor(Math.log10(value)) + 1;
+  // Each zero after the decimal mark counts as -1, so a tiny amount keeps its figures.
+  if (wholeDigits <= 0) return roundDown(value, FIGURES_UNDER_ONE - wholeDigits);
+  return roundDown(value, Math.max(0, Math.min(mostDecimals, SHOWN_FIGURES - wholeDigits)));
 }
 
 /** An amount of product, stored in `productUnit` (L or kg), as `{ figure, unit }`. */
@@ -77,7 +82,7 @@ export function productFigure(format, value, productUnit, basis = 'amount') {
   if (!Number.isFinite(value) || !productUnit) return { figure: MISSING, unit: '' };
   const doseUnit = fittingDoseUnit(value, productUnit, basis, format.units);
   const { symbol, size } = doseUnitOn(basis, doseUnit, format.units);
-  return { figure: format.plain(cutShort(value / size)), unit: symbol };
+  return { figure: format.plain(cutShort(value / size, MOST_DECIMALS[doseUnit])), unit: symbol };
 }
 
 export function productText(format, value, productUnit, basis) {

@@ -45,3 +45,11 @@ test('a shown dose is never above the real one, and at most 0.1% below', () => {
     { seed: 1, numRuns: 500 },
   );
 });
+
+test('a few grams never get the three decimals that read as thousands', () => {
+  expect(productText(metric, 0.0013333, 'kg')).toBe('1.33 g');
+});
+
+test('a tiny amount never reads as none', () => {
+  expect(productText(us, 0.00002, 'kg')).toBe('0.000705 oz');
+});

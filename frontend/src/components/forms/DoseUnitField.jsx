@@ -1,3 +1,4 @@
+import { toStoredUnits } from '@leafwall/core/units/parseTyped.js';
 import { DOSE_UNITS, typedDoseUnit } from '@leafwall/core/units/product.js';
 import { getIn, setIn, useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +26,7 @@ export default function DoseUnitField({ name, amounts }) {
       if (!Number.isFinite(stored)) continue;
       const sizeOf = (unit) => typedDoseUnit(basis, unit, units).size;
       const typed = Number((stored / sizeOf(doseUnit)).toPrecision(TYPED_FIGURES));
-      changed = setIn(changed, field, typed * sizeOf(newUnit));
+      changed = setIn(changed, field, toStoredUnits(typed, sizeOf(newUnit)));
     }
     setValues(changed);
   }

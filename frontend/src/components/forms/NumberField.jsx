@@ -1,4 +1,4 @@
-import { parseTyped, readsTwoWays } from '@leafwall/core/units/parseTyped.js';
+import { parseTyped, readsTwoWays, toStoredUnits } from '@leafwall/core/units/parseTyped.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
@@ -7,6 +7,8 @@ import FieldFrame from '../FieldFrame';
 import InputBox from '../InputBox';
 
 const SHOWN_FIGURES = 6;
+/** A third decimal would turn a tank of 105.669 US gal into 105,669 at the next key press. */
+const DECIMALS_BESIDE_THOUSANDS = 2;
 
 /**
  * A number typed in `unit`, one of which is `unitSize` stored units. The form holds the stored
@@ -15,24 +17,29 @@ const SHOWN_FIGURES = 6;
 export default function NumberField({ name, label, hint, unit, unitSize = 1, thousands, ...rest }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const toText = (stored) => format.plain(Number((stored / unitSize).toPrecision(SHOWN_FIGURES)));
+  const decimals = thousands ? DECIMALS_BESIDE_THOUSANDS : undefined;
+  const toText = (stored) =>
+    format.plain(Number((stored / unitSize).toPrecision(SHOWN_FIGURES)), decimals);
   const withUnit = (stored) => `${toText(stored)} ${unit ?? ''}`.trim();
   const { value, setValue, touch, error } = useFormField(name, withUnit);
 
-  // The typed text stands only while it still means the form's value in this unit.
-  const [typed, setTyped] = useState(null);
-  const stillTyped = typed && Object.is(typed.value, value) && typed.unitSize === unitSize;
-  const storedText = Number.isFinite(value) ? toText(value) : '';
-  const text = stillTyped ? typed.text : storedText;
-
-  function change(newText) {
-    const number = parseTyped(newText, { thousands });
-    const newValue = number === null ? null : number * unitSize;
-    setTyped({ text: newText, value: newValue, unitSize });
-    setValue(newValue);
+  function read(typedText) {
+    const number = parseTyped(typedText, { thousands });
+    return number === null ? null : toStoredUnits(number, unitSize);
   }
 
-  const reading = readsTwoWays(text) && t('forms.readAs', { value: withUnit(value) });
+  // The typed text stands only while it still means the form's value in this unit.
+  const [typed, setTyped] = useState(null);
+  const stillTyped = typed !== null && Object.is(read(typed), value);
+  const storedText = Number.isFinite(value) ? toText(value) : '';
+  const text = stillTyped ? typed : storedText;
+
+  function change(newText) {
+    setTyped(newText);
+    setValue(read(newText));
+  }
+
+  const reading = stillTyped && readsTwoWays(text) && t('forms.readAs', { value: withUnit(value) });
   return (
     <FieldFrame label={label} hint={reading || hint} error={error}>
       <InputBox
