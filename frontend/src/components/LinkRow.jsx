@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { palette } from '../constants/colors';
 import { space } from '../constants/metrics';
+import { useLargeText } from '../hooks/useLargeText';
 import Icon from './Icon';
 import IconDisc from './IconDisc';
 import Touchable from './Touchable';
@@ -8,9 +9,11 @@ import Words from './Words';
 
 /** `trailing` replaces the chevron, and `leading` the icon disc. */
 export default function LinkRow({ icon, tone, leading, title, subtitle, trailing, ...rest }) {
+  const largeText = useLargeText();
+  const picture = icon ? <IconDisc icon={icon} tone={tone} /> : leading;
   return (
     <Touchable label={subtitle ? `${title}, ${subtitle}` : title} style={styles.row} {...rest}>
-      {icon ? <IconDisc icon={icon} tone={tone} /> : leading}
+      {!largeText && picture}
       <View style={styles.words}>
         <Words variant="heading">{title}</Words>
         {subtitle ? <Words variant="caption">{subtitle}</Words> : null}

@@ -12,6 +12,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palette } from '../constants/colors';
 import { radius, space } from '../constants/metrics';
+import { useLargeText } from '../hooks/useLargeText';
 import IconButton from './IconButton';
 import ScreenModal from './ScreenModal';
 import Words from './Words';
@@ -39,6 +40,8 @@ function useRise() {
 export default function SlideUpPanel({ title, onClose, footer, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  // With large text and the keyboard, a pinned footer would leave a form no room.
+  const footerScrolls = useLargeText();
   const rising = useRise();
   return (
     <ScreenModal transparent animationType="fade" onClose={onClose}>
@@ -66,8 +69,9 @@ export default function SlideUpPanel({ title, onClose, footer, children }) {
           </View>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
             {children}
+            {footerScrolls && footer}
           </ScrollView>
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && !footerScrolls && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
     </ScreenModal>

@@ -10,7 +10,6 @@ export default function EmailField(fieldProps) {
       inputMode="email"
       autoComplete="email"
       autoCapitalize="none"
-      autoCorrect={false}
       {...fieldProps}
     />
   );

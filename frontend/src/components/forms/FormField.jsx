@@ -10,6 +10,8 @@ export default function FormField({ name, label, hint, ...inputProps }) {
         label={label}
         value={value ?? ''}
         invalid={Boolean(error)}
+        // One line holds a name or a code, and a keyboard would turn a product into a common word.
+        autoCorrect={Boolean(inputProps.multiline)}
         onChangeText={(text) => setValue(text)}
         onBlur={touch}
         {...inputProps}

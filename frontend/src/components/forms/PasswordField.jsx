@@ -15,7 +15,6 @@ export default function PasswordField(fieldProps) {
       secureTextEntry={hidden}
       autoComplete="current-password"
       autoCapitalize="none"
-      autoCorrect={false}
       {...fieldProps}
     >
       <IconButton

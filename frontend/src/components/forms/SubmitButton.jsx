@@ -1,5 +1,6 @@
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import ActionButton from '../ActionButton';
 import FailureNotice from '../FailureNotice';
 import NoticeBox from '../NoticeBox';
@@ -7,10 +8,12 @@ import NoticeBox from '../NoticeBox';
 export default function SubmitButton(buttonProps) {
   const { t } = useTranslation();
   const { submitForm, isSubmitting, isValid, submitCount, status } = useFormikContext();
+  const reminder = submitCount > 0 && !isValid && t('forms.checkFields');
+  useAnnouncement(reminder);
   return (
     <>
       <FailureNotice failure={status?.failure} />
-      {submitCount > 0 && !isValid && <NoticeBox tone="danger" message={t('forms.checkFields')} />}
+      {reminder && <NoticeBox tone="danger" message={reminder} />}
       <ActionButton busy={isSubmitting} onPress={submitForm} {...buttonProps} />
     </>
   );

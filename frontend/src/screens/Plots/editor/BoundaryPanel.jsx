@@ -3,7 +3,6 @@ import { cornersOf, polygonOf } from '@leafwall/core/geo/edges.js';
 import { useFormikContext } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import ActionButton from '../../../components/ActionButton';
 import FieldFrame from '../../../components/FieldFrame';
 import PlotMap from '../../../components/map/PlotMap';
@@ -29,11 +28,6 @@ export default function BoundaryPanel({ sketch }) {
   const [sketchIsInForm, setSketchIsInForm] = useState(false);
   const [outerRing = [], ...holes] = boundary?.coordinates ?? [];
   const Tool = TOOLS[opened?.tool];
-
-  function open(start) {
-    Keyboard.dismiss();
-    setOpened(start);
-  }
 
   function keep(corners) {
     setSketchIsInForm(false);
@@ -63,7 +57,7 @@ export default function BoundaryPanel({ sketch }) {
         {boundary && <PlotMap boundary={boundary} height={180} />}
       </FieldFrame>
       {sketch.draft && !sketchIsInForm ? (
-        <UnfinishedBoundary onContinue={() => open(sketch.draft)} onDiscard={sketch.clear} />
+        <UnfinishedBoundary onContinue={() => setOpened(sketch.draft)} onDiscard={sketch.clear} />
       ) : (
         <SideBySide>
           <ActionButton
@@ -71,14 +65,18 @@ export default function BoundaryPanel({ sketch }) {
             icon="create-outline"
             label={boundary ? t('plots.boundary.edit') : t('plots.boundary.draw')}
             onPress={() =>
-              open({ tool: 'draw', corners: cornersOf(outerRing), reshaping: Boolean(boundary) })
+              setOpened({
+                tool: 'draw',
+                corners: cornersOf(outerRing),
+                reshaping: Boolean(boundary),
+              })
             }
           />
           <ActionButton
             kind="tinted"
             icon="walk-outline"
             label={t('plots.boundary.walk')}
-            onPress={() => open({ tool: 'walk', corners: [] })}
+            onPress={() => setOpened({ tool: 'walk', corners: [] })}
           />
         </SideBySide>
       )}
