@@ -1,17 +1,25 @@
 import { PRE_HARVEST_DAYS, REENTRY_HOURS } from '../records/limits.js';
-import { addDays, addHours, dayOf, instantOf } from '../time/days.js';
+import { addDays, addHours, dayOf, daysBetween, instantOf } from '../time/days.js';
+
+/** Few labels ask for a longer pre-harvest interval. */
+const HARVEST_IN_SIGHT_DAYS = 120;
 
 /** The day an operation was done or, until then, is planned for. */
 export const operationDay = (operation) => operation.doneOn ?? operation.plannedFor;
 
+/** An end before the start is on the next day. */
+function lastDayOf(work) {
+  const pastMidnight = work.startTime && work.endTime && work.endTime < work.startTime;
+  return pastMidnight ? addDays(operationDay(work), 1) : operationDay(work);
+}
+
 /**
  * When the work ended. Without a time it is the latest moment possible, so that a re-entry
- * interval never ends early. An end before the start is on the next day.
+ * interval never ends early.
  */
-export function finishedAt({ doneOn, startTime, endTime }, timeZone, now) {
-  if (!endTime) return [instantOf(doneOn, '23:59', timeZone), now].sort()[0];
-  const pastMidnight = Boolean(startTime) && endTime < startTime;
-  return instantOf(pastMidnight ? addDays(doneOn, 1) : doneOn, endTime, timeZone);
+export function finishedAt(work, timeZone, now) {
+  if (!work.endTime) return [instantOf(work.doneOn, '23:59', timeZone), now].sort()[0];
+  return instantOf(lastDayOf(work), work.endTime, timeZone);
 }
 
 // ISO days and instants sort as text.
@@ -23,7 +31,7 @@ function longest(spray, interval) {
   return known.length > 0 ? Math.max(...known) : null;
 }
 
-const hasBlank = (spray, interval) =>
+export const hasBlank = (spray, interval) =>
   spray.products.length === 0 || spray.products.some((product) => product[interval] === null);
 
 function noEntryUntil(spray) {
@@ -31,10 +39,9 @@ function noEntryUntil(spray) {
   return hours === null ? null : addHours(spray.doneAt, hours);
 }
 
-function harvestFrom(spray, timeZone) {
+function harvestFrom(spray) {
   const days = longest(spray, 'preHarvestDays');
-  const lastDay = spray.doneAt ? dayOf(spray.doneAt, timeZone) : operationDay(spray);
-  return days === null ? null : addDays(lastDay, days);
+  return days === null ? null : addDays(lastDayOf(spray), days);
 }
 
 /**
@@ -47,7 +54,7 @@ export function runningIntervals(operations, timeZone, now) {
   const within = (hours) => sprays.filter((spray) => spray.doneAt > addHours(now, -hours));
 
   const summarise = (recent, interval, endOf, present) => ({
-    ends: latest(recent.map((spray) => endOf(spray, timeZone)).filter((end) => end > present)),
+    ends: latest(recent.map(endOf).filter((end) => end > present)),
     unknownSince: latest(recent.filter((spray) => hasBlank(spray, interval)).map(operationDay)),
   });
 
@@ -58,13 +65,13 @@ export function runningIntervals(operations, timeZone, now) {
 }
 
 /** Each harvest that falls inside the pre-harvest interval of a spray, planned or done. */
-export function harvestClashes(operations, timeZone) {
+export function harvestClashes(operations) {
   const ofType = (type) =>
     operations.filter((operation) => operation.type === type && operation.status !== 'cancelled');
   const harvests = ofType('harvest');
 
   return ofType('spray').flatMap((spray) => {
-    const safeFrom = harvestFrom(spray, timeZone);
+    const safeFrom = harvestFrom(spray);
     if (safeFrom === null) return [];
     return harvests
       .filter((harvest) => operationDay(harvest) >= operationDay(spray))
@@ -79,3 +86,15 @@ export const worstClash = (clashes, id) =>
     .filter(({ spray, harvest }) => spray.id === id || harvest.id === id)
     .sort((a, b) => a.safeFrom.localeCompare(b.safeFrom))
     .pop() ?? null;
+
+/** The first planned harvest that a spray on `day` could hold up, and the `days` left until it. */
+export function harvestAhead(operations, day) {
+  const [harvestDay] = operations
+    .filter(({ type, status }) => type === 'harvest' && status === 'planned')
+    .map(operationDay)
+    .filter((plannedFor) => plannedFor >= day)
+    .sort();
+  if (!harvestDay) return null;
+  const days = daysBetween(day, harvestDay);
+  return days <= HARVEST_IN_SIGHT_DAYS ? { harvestDay, days } : null;
+}

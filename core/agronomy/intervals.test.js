@@ -1,4 +1,4 @@
-import { finishedAt, harvestClashes, runningIntervals } from './intervals.js';
+import { finishedAt, harvestAhead, harvestClashes, runningIntervals } from './intervals.js';
 
 const ROME = 'Europe/Rome';
 const NOW = '2026-09-02T08:00:00.000Z';
@@ -75,8 +75,7 @@ describe('running intervals', () => {
 });
 
 describe('harvest clashes', () => {
-  const clashes = (day, fields) =>
-    harvestClashes([spray([product(24, 21)], fields), harvest(day)], ROME);
+  const clashes = (day, fields) => harvestClashes([spray([product(24, 21)], fields), harvest(day)]);
 
   test('a harvest on the last day of the interval clashes', () => {
     expect(clashes('2026-09-21')).toMatchObject([{ safeFrom: '2026-09-22' }]);
@@ -94,7 +93,23 @@ describe('harvest clashes', () => {
     expect(clashes('2026-09-10', notDone('planned'))).toMatchObject([{ safeFrom: '2026-09-20' }]);
   });
 
+  test('a spray planned to run past midnight counts from the next day', () => {
+    const night = { ...notDone('planned'), startTime: '22:00', endTime: '03:00' };
+    expect(clashes('2026-09-10', night)).toMatchObject([{ safeFrom: '2026-09-21' }]);
+  });
+
   test('a cancelled spray does not count', () => {
     expect(clashes('2026-09-10', notDone('cancelled'))).toEqual([]);
+  });
+});
+
+describe('the harvest ahead of a spray', () => {
+  test('is the first one planned from its day on', () => {
+    const harvests = ['2026-09-30', '2026-08-31', '2026-09-13'].map(harvest);
+    expect(harvestAhead(harvests, '2026-09-01')).toEqual({ harvestDay: '2026-09-13', days: 12 });
+  });
+
+  test('is not one that is half a year away', () => {
+    expect(harvestAhead([harvest('2026-09-30')], '2026-04-01')).toBeNull();
   });
 });

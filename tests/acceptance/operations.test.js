@@ -42,6 +42,31 @@ test('marking a spray done on its real day starts the pre-harvest interval from 
   expect(await screen.findByText(/^Harvest from 22 Sep/)).toBeVisible();
 });
 
+test('a start time planned for another day does not enter the register', async () => {
+  const { stored } = await openOperations({ ...plannedSpray, startTime: '06:00' });
+  await tap('Mark done');
+  await tap('Save');
+  await waitFor(async () =>
+    expect(await stored()).toMatchObject([{ doneOn: '2026-09-02', startTime: null }]),
+  );
+});
+
+test("last night's spray is not logged as beginning tonight", async () => {
+  await openOperations(plannedSpray);
+  await tap('Mark done');
+  await pick('Start time', '22:00');
+  await tap('Save');
+  expect(await screen.findByText(/^This time has not come yet today/)).toBeVisible();
+});
+
+test('a blank pre-harvest interval does not clear a spray for a harvest just ahead', async () => {
+  await openOperations({ type: 'harvest', plannedFor: '2026-09-07' });
+  await screen.findByText('Harvest');
+  await tap('Add an operation');
+  await tap('Spray');
+  expect(await screen.findByText(/^A harvest is planned 5 days later/)).toBeVisible();
+});
+
 test('planning a harvest inside a pre-harvest interval warns before it is saved', async () => {
   await openOperations(plannedSpray);
   await screen.findByText(/^Copper/);

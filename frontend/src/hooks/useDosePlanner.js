@@ -1,6 +1,7 @@
 import { trvSources } from '@leafwall/core/agronomy/trvSources.js';
 import { dayOf } from '@leafwall/core/time/days.js';
 import { useMemo } from 'react';
+import { compareText } from '../utils/ordering';
 import { useNow } from './useNow';
 import { useRecords } from './useRecords';
 import { useRecordWriter } from './useRecordWriter';
@@ -24,7 +25,7 @@ export function useDosePlanner(plot, scanId) {
     loading,
     sources,
     today: dayOf(now, plot.timeZone),
-    lastDose: [...doses].sort((a, b) => a.createdAt.localeCompare(b.createdAt)).pop(),
+    lastDose: [...doses].sort((a, b) => compareText(a.createdAt, b.createdAt)).pop(),
     planSpray,
   };
 }

@@ -1,9 +1,10 @@
 import { harvestClashes, operationDay } from '@leafwall/core/agronomy/intervals.js';
 import { useMemo } from 'react';
+import { compareText } from '../utils/ordering';
 import { useRecords } from './useRecords';
 
 const earliestFirst = (a, b) =>
-  operationDay(a).localeCompare(operationDay(b)) || a.createdAt.localeCompare(b.createdAt);
+  compareText(operationDay(a), operationDay(b)) || compareText(a.createdAt, b.createdAt);
 
 /** A plot's operations: the plan with the next one first, and the log with the newest first. */
 export function useOperations(plot) {
@@ -13,8 +14,8 @@ export function useOperations(plot) {
     return {
       planned: sorted.filter(({ status }) => status === 'planned'),
       logged: sorted.filter(({ status }) => status !== 'planned').reverse(),
-      clashes: harvestClashes(records, plot.timeZone),
+      clashes: harvestClashes(records),
     };
-  }, [records, plot.timeZone]);
+  }, [records]);
   return { operations: records, ...lists, ...state };
 }

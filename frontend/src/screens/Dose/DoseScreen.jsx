@@ -11,6 +11,7 @@ import ScrollPage from '../../components/ScrollPage';
 import { useDosePlanner } from '../../hooks/useDosePlanner';
 import { usePlot } from '../../hooks/usePlot';
 import { useRole } from '../../hooks/useRole';
+import HarvestAheadNotice from '../Operations/HarvestAheadNotice';
 import {
   blankDoseForm,
   doseFormSchema,
@@ -58,6 +59,7 @@ export default function DoseScreen({ navigation, route: { params } }) {
                 {params.startTime && (
                   <WhenField name="startTime" mode="time" label={t('operations.field.startTime')} />
                 )}
+                <HarvestAheadNotice day={values.plannedFor} />
                 <SubmitButton icon="calendar-outline" label={t('dose.save')} />
               </Panel>
             )}

@@ -16,7 +16,7 @@ import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
 import { useRole } from '../../hooks/useRole';
-import ClashNotice from './ClashNotice';
+import HarvestNotice from './HarvestNotice';
 import MissingNotice from './MissingNotice';
 import SprayFacts from './SprayFacts';
 
@@ -81,7 +81,7 @@ export default function OperationCard({ operation, clash, onOpen }) {
       {operation.unsent && (
         <StatusPill tone="caution" icon="cloud-upload-outline" label={t('operations.unsent')} />
       )}
-      <ClashNotice clash={clash} />
+      <HarvestNotice operation={operation} clash={clash} />
       <MissingNotice operation={operation} />
       {type === 'spray' && (
         <Disclosure label={t('operations.sprayDetails')}>

@@ -1,6 +1,7 @@
 import { harvestClashes, worstClash } from '@leafwall/core/agronomy/intervals.js';
 import { OPERATION_STATUSES, OPERATION_TYPES } from '@leafwall/core/records/enums.js';
 import { dayOf } from '@leafwall/core/time/days.js';
+import { clockTimeOf } from '@leafwall/core/time/hours.js';
 import { useTranslation } from 'react-i18next';
 import ChoiceField from '../../components/forms/ChoiceField';
 import FormField from '../../components/forms/FormField';
@@ -13,15 +14,17 @@ import { usePlot } from '../../hooks/usePlot';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
 import { useServices } from '../../hooks/useServices';
 import { changedFields } from '../../utils/changedFields';
-import ClashNotice from './ClashNotice';
+import HarvestNotice from './HarvestNotice';
 import MissingNotice from './MissingNotice';
 import {
+  asJustDone,
   blankOperationForm,
   operationFormSchema,
   toOperationFields,
   toOperationForm,
 } from './operationForm';
 import SprayFields from './SprayFields';
+import TimeFields from './TimeFields';
 
 /** Adds an operation, edits the `saved` one, or marks it done: `task` is add, edit or finish. */
 export default function OperationPanel({ task, saved, operations, onClose }) {
@@ -30,7 +33,9 @@ export default function OperationPanel({ task, saved, operations, onClose }) {
   const { clock } = useServices();
   const plot = usePlot();
   const { create, update } = useRecordWriter();
-  const today = dayOf(useNow(), plot.timeZone);
+  const now = useNow();
+  const today = dayOf(now, plot.timeZone);
+  const timeNow = clockTimeOf(now, plot.timeZone);
   const form = saved ? toOperationForm(saved, plot, units) : blankOperationForm(plot, today);
   const fieldsOf = (values) =>
     toOperationFields(values, { saved, timeZone: plot.timeZone, now: clock.now() });
@@ -43,14 +48,14 @@ export default function OperationPanel({ task, saved, operations, onClose }) {
   function clashOf(values) {
     const draft = { ...fieldsOf(values), id: 'draft' };
     const others = operations.filter(({ id }) => id !== saved?.id);
-    return worstClash(harvestClashes([...others, draft], plot.timeZone), draft.id);
+    return worstClash(harvestClashes([...others, draft]), draft.id);
   }
 
   return (
     <FormPanel
       title={t(`operations.task.${task}`)}
-      schema={operationFormSchema(today)}
-      initialValues={task === 'finish' ? { ...form, status: 'done', day: today } : form}
+      schema={operationFormSchema(today, timeNow)}
+      initialValues={task === 'finish' ? asJustDone(form, today, timeNow) : form}
       submit={{ label: t('common.save'), icon: 'checkmark' }}
       onSubmit={save}
       onClose={onClose}
@@ -81,9 +86,10 @@ export default function OperationPanel({ task, saved, operations, onClose }) {
             label={values.status === 'done' ? t('operations.doneOn') : t('operations.date')}
             latest={values.status === 'done' ? today : undefined}
           />
-          <ClashNotice clash={clashOf(values)} />
+          {task === 'finish' && values.type === 'spray' && <TimeFields />}
+          <HarvestNotice operation={fieldsOf(values)} clash={clashOf(values)} />
           <FormField name="notes" label={t('operations.notes')} multiline />
-          <SprayFields />
+          <SprayFields withTimes={task !== 'finish'} />
           <MissingNotice operation={values} />
         </>
       )}

@@ -6,21 +6,20 @@ import Disclosure from '../../components/Disclosure';
 import FormField from '../../components/forms/FormField';
 import MeasureField from '../../components/forms/MeasureField';
 import NumberField from '../../components/forms/NumberField';
-import WhenField from '../../components/forms/WhenField';
 import SideBySide from '../../components/SideBySide';
 import { BLANK_PRODUCT, SPRAY_FIELDS } from './operationForm';
 import ProductFields from './ProductFields';
-
-const MORNING = '08:00';
+import TimeFields from './TimeFields';
 
 /** What an inspector asks about a spray. All of it is optional and folded away. */
-export default function SprayFields() {
+export default function SprayFields({ withTimes }) {
   const { t } = useTranslation();
   const { values, errors, setFieldValue } = useFormikContext();
   const { products } = values;
   const field = (name) => ({ name, label: t(`operations.field.${name}`) });
   const setProducts = (list) => setFieldValue('products', list);
-  const hasError = SPRAY_FIELDS.some((name) => errors[name]);
+  const folded = SPRAY_FIELDS.filter((name) => withTimes || !name.endsWith('Time'));
+  const hasError = folded.some((name) => errors[name]);
 
   if (values.type !== 'spray' && !hasError) return null;
   return (
@@ -46,14 +45,7 @@ export default function SprayFields() {
         <MeasureField {...field('tankL')} quantity="water" />
       </SideBySide>
       <MeasureField {...field('treatedAreaHa')} quantity="area" />
-      <WhenField {...field('startTime')} mode="time" opensAt={MORNING} clearable />
-      <WhenField
-        {...field('endTime')}
-        mode="time"
-        opensAt={values.startTime ?? MORNING}
-        clearable
-        hint={t('operations.endTimeHint')}
-      />
+      {withTimes && <TimeFields />}
       <SideBySide>
         <NumberField {...field('bbchStage')} inputMode="numeric" />
         <FormField {...field('eppoCode')} autoCapitalize="characters" autoCorrect={false} />

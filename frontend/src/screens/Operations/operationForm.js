@@ -27,7 +27,7 @@ const typedProductSchema = productSchema.omit(['unit']).shape({
 export const BLANK_PRODUCT = { ...productSchema.omit(['unit']).getDefault(), doseUnit: null };
 
 /** The form has one `day`: the real one once the work is done, and until then the planned one. */
-export const operationFormSchema = (today) =>
+export const operationFormSchema = (today, timeNow) =>
   operationSchema.pick(['type', 'status', 'notes', ...SPRAY_FIELDS]).shape({
     products: array(typedProductSchema),
     day: day().test(
@@ -35,6 +35,13 @@ export const operationFormSchema = (today) =>
       { key: 'operations.doneAhead' },
       (value, { parent }) => parent.status !== 'done' || value <= today,
     ),
+    startTime: operationSchema.fields.startTime.test({
+      name: 'notBegunAhead',
+      message: { key: 'operations.begunAhead' },
+      skipAbsent: true,
+      test: (value, { parent }) =>
+        parent.status !== 'done' || parent.day !== today || value <= timeNow,
+    }),
   });
 
 export const blankOperationForm = (plot, today) => ({
@@ -53,6 +60,12 @@ export function toOperationForm(operation, plot, units) {
   });
   const defaults = operation.type === 'spray' ? {} : sprayDefaults(plot);
   return { ...operation, ...defaults, products, day: operationDay(operation) };
+}
+
+/** A start planned for another day, or for later today, is not when the work began. */
+export function asJustDone(form, today, timeNow) {
+  const couldHaveBegun = form.day === today && form.startTime <= timeNow;
+  return { ...form, status: 'done', day: today, startTime: couldHaveBegun ? form.startTime : null };
 }
 
 function dates({ day: formDay, status, startTime, endTime }, { saved, timeZone, now }) {

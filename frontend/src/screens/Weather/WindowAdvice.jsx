@@ -12,6 +12,7 @@ import { radius, space } from '../../constants/metrics';
 import { useFormat } from '../../hooks/useFormat';
 import { usePlot } from '../../hooks/usePlot';
 import { useRole } from '../../hooks/useRole';
+import HarvestAheadNotice from '../Operations/HarvestAheadNotice';
 
 /** The recommended window with the button that plans a spray in it, or why there is none. */
 export default function WindowAdvice({ advice: { window, next, underWay, tooOld }, planned }) {
@@ -62,6 +63,7 @@ export default function WindowAdvice({ advice: { window, next, underWay, tooOld 
           {t('weather.advice.atNight')}
         </Words>
       )}
+      <HarvestAheadNotice day={plannedFor} />
       {isPlanned && (
         <StatusPill tone="info" icon="calendar-outline" label={t('weather.advice.planned')} />
       )}
