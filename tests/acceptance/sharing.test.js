@@ -107,6 +107,14 @@ describe('sharing', () => {
     await tap('Delete workspace');
     await waitFor(async () => expect(await onServer('plots')).toEqual([]));
   });
+
+  test('the export offered before a deletion includes the spray register', async () => {
+    await openApp(owner);
+    await openSharing('Workspaces');
+    await tap('Delete: Home farm');
+    await tap('Export Home farm');
+    expect(await screen.findByLabelText(/^Spray register/)).toBeChecked();
+  });
 });
 
 describe('settings', () => {

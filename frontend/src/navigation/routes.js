@@ -36,7 +36,7 @@ export const ROUTES = {
     Diagnosis: DiagnosisScreen, // { plotId }
     Observation: ObservationScreen, // { plotId, observationId }
     Dose: DoseScreen, // { plotId, scanId?, target?, plannedFor?, startTime? }
-    Export: ExportScreen, // { plotId? }
+    Export: ExportScreen, // { plotId?, everything? }
     Sharing: SharingScreen, // { tab? }
     Settings: SettingsScreen,
     UnsentWork: UnsentWorkScreen,

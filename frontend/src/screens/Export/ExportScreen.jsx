@@ -8,12 +8,12 @@ import { useExport } from '../../hooks/useExport';
 import { useExportableRecords } from '../../hooks/useExportableRecords';
 import { useFormat } from '../../hooks/useFormat';
 import { usePlot } from '../../hooks/usePlot';
-import { formatChoice, offeredContents } from './exportContents';
+import { EVERY_TABLE, formatChoice, offeredContents } from './exportContents';
 import ExportForm from './ExportForm';
 
 const formSchema = exportRequestSchema.omit(['language', 'units']);
 
-export default function ExportScreen() {
+export default function ExportScreen({ route }) {
   const { t } = useTranslation();
   const format = useFormat();
   const plot = usePlot();
@@ -38,7 +38,7 @@ export default function ExportScreen() {
   }
 
   const initialValues = {
-    ...formatChoice(plot ? 'pdf' : 'csv'),
+    ...(route.params?.everything ? EVERY_TABLE : formatChoice(plot ? 'pdf' : 'csv')),
     plotId: plot?.id ?? null,
     from: null,
     to: null,

@@ -9,6 +9,9 @@ export const formatChoice = (format) => ({
   contents: format === 'csv' ? ['scans'] : CONTENTS_BY_FORMAT[format],
 });
 
+/** What to keep before a deletion: every table, the spray register among them. */
+export const EVERY_TABLE = { format: 'csv', contents: CONTENTS_BY_FORMAT.csv };
+
 function mapState(layer, plot, { maps, scans }) {
   const map = maps.find((stored) => stored.plotId === plot?.id && layerOf(stored) === layer);
   if (!map) return { obstacle: 'notBuilt' };

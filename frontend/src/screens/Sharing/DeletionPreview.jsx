@@ -22,7 +22,7 @@ export default function DeletionPreview({ preview, workspaces, onLeave }) {
   function openExport(workspaceId) {
     switchTo(workspaceId);
     onLeave();
-    navigation.navigate('Export');
+    navigation.navigate('Export', { everything: true });
   }
 
   if (failure) {

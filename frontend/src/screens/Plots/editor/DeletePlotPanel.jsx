@@ -26,7 +26,7 @@ export default function DeletePlotPanel({ plot, sketch, onClose }) {
 
   function exportFirst() {
     onClose();
-    navigation.navigate('Export', { plotId: plot.id });
+    navigation.navigate('Export', { plotId: plot.id, everything: true });
   }
 
   return (
