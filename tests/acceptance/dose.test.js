@@ -78,3 +78,12 @@ test('saving plans a spray with the dose from the latest scan', async () => {
     ]),
   );
 });
+
+test('correcting the row spacing warns that a planned dose stays as it is', async () => {
+  await openCalculator({ scan: readyScan });
+  await enterLabel();
+  await tap('Save as planned operation');
+  await tap('Edit plot');
+  await fill('Row spacing', '3');
+  expect(await screen.findByText(/^A planned spray keeps the dose/)).toBeVisible();
+});

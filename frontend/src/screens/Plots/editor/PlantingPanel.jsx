@@ -5,14 +5,18 @@ import FormField from '../../../components/forms/FormField';
 import NumberField from '../../../components/forms/NumberField';
 import Panel from '../../../components/Panel';
 import SideBySide from '../../../components/SideBySide';
+import { usePlot } from '../../../hooks/usePlot';
+import PlannedSprayNotice from './PlannedSprayNotice';
 import SpacingFields from './SpacingFields';
 
 export default function PlantingPanel() {
   const { t } = useTranslation();
+  const plot = usePlot();
   const optional = t('plots.editor.optional');
   return (
     <Panel icon="grid-outline" title={t('plots.editor.planting')}>
       <SpacingFields />
+      {plot && <PlannedSprayNotice plot={plot} />}
       <SideBySide>
         <FormField
           name="variety"
