@@ -15,11 +15,15 @@ const TYPED_DIGITS = 6;
 
 /** Turns stored metric values into text in one language and unit system. Unknown is a dash. */
 export function createFormat({ language, units }) {
+  // Where US units are used, "4,996 oz" is read as thousands, by those who speak Spanish too.
+  const numberLocale = units === 'us' ? 'en-US' : LOCALES[language];
+
   // Building an Intl formatter costs far more than using one.
   const formatters = new Map();
   function formatWith(Formatter, options, value) {
     const key = JSON.stringify(options);
-    if (!formatters.has(key)) formatters.set(key, new Formatter(LOCALES[language], options));
+    const locale = Formatter === Intl.NumberFormat ? numberLocale : LOCALES[language];
+    if (!formatters.has(key)) formatters.set(key, new Formatter(locale, options));
     return formatters.get(key).format(value);
   }
 

@@ -22,6 +22,10 @@ test('Italian writes a decimal comma', () => {
   expect(createFormat({ language: 'it', units: 'metric' }).measure('length', 2.5)).toBe('2,50 m');
 });
 
+test('US units have a decimal point in every language', () => {
+  expect(createFormat({ language: 'es', units: 'us' }).figure('length', 2.5)).toBe('8.20');
+});
+
 test('a missing temperature is a dash, not 32 °F', () => {
   expect(us.measure('temperature', null)).toBe(MISSING);
 });
