@@ -9,30 +9,37 @@ import { User } from './User.js';
 const alertsOf = (userId) => getFirestore().collection(alertsPath(userId));
 const about = (plot) => ({ workspaceId: plot.workspaceId, plotId: plot.id, plotName: plot.name });
 
+/** Outside a transaction, whose lock on the query would hold up a scan that ends at the same time. */
+async function dropOldScanAlerts(userId, now) {
+  const expired = alertsOf(userId).where('finishedAt', '<', addHours(now, -SCAN_ALERT_HOURS));
+  const { docs } = await expired.get();
+  // An alert that has been renewed since fails its condition, and stays.
+  await Promise.allSettled(
+    docs.map(({ ref, updateTime }) => ref.delete({ lastUpdateTime: updateTime })),
+  );
+}
+
 /** What a user's phone should announce. Ids are fixed, so repeated work makes no second alert. */
 export const Alert = {
   /** Tells whoever made the scan that it is ready or has failed, and drops their old news. */
-  scanFinished: (scan, plot) =>
-    getFirestore().runTransaction(async (transaction) => {
+  async scanFinished(scan, plot) {
+    const finishedAt = scan.updatedAt;
+    await dropOldScanAlerts(scan.ownerId, finishedAt);
+    await getFirestore().runTransaction(async (transaction) => {
       const [stored, member] = await transaction.getAll(
         Scan.ref(plot.workspaceId, scan.id),
         Member.ref(plot.workspaceId, scan.ownerId),
       );
       if (!stored.exists || !member.exists) return;
-      const finishedAt = stored.updateTime.toDate().toISOString();
-      const alerts = alertsOf(scan.ownerId);
-      const expired = await transaction.get(
-        alerts.where('finishedAt', '<', addHours(finishedAt, -SCAN_ALERT_HOURS)),
-      );
-      expired.forEach(({ ref }) => transaction.delete(ref));
-      transaction.set(alerts.doc(`scan_${plot.workspaceId}_${scan.id}`), {
+      transaction.set(alertsOf(scan.ownerId).doc(`scan_${plot.workspaceId}_${scan.id}`), {
         kind: scan.status === 'ready' ? 'scanReady' : 'scanFailed',
         ...about(plot),
         scanId: scan.id,
         jobId: scan.jobId,
         finishedAt,
       });
-    }),
+    });
+  },
 
   /** The ids of the workspaces in which someone wants risk alerts. */
   async listAlertedWorkspaces() {

@@ -17,23 +17,28 @@ export const Weather = {
    * Writes a forecast together with all that follows from it, so that they never disagree.
    * Nothing is written for a plot that has since been deleted, moved or replanted.
    */
-  publish: (plot, weather, { risks, badges, alerts }) =>
-    getFirestore().runTransaction(async (transaction) => {
-      const { workspaceId, id: plotId } = plot;
-      const [stored, summary] = await transaction.getAll(
-        Plot.ref(workspaceId, plotId),
-        Summary.ref(workspaceId, plotId),
-      );
+  async publish(plot, weather, { risks, badges, alerts }) {
+    const { workspaceId, id: plotId } = plot;
+    const summaryRef = Summary.ref(workspaceId, plotId);
+    const hasTheseBadges = (summary) => isDeepStrictEqual(summary.get('risk'), badges);
+    // Two transactions that both read a document and then write it wait on each other for seconds.
+    // So this one reads the summary only to confirm that it need not be written.
+    const hadTheseBadges = hasTheseBadges(await summaryRef.get());
+
+    await getFirestore().runTransaction(async (transaction) => {
+      const stored = await transaction.get(Plot.ref(workspaceId, plotId));
       if (!stored.exists || riskBasis(Plot.fromSnapshot(stored)) !== risks.basis) return;
       const audience = await Alert.readAudience(transaction, workspaceId);
       const workspaceIsDeleted = audience.length === 0;
       if (workspaceIsDeleted) return;
+      const summaryStands = hadTheseBadges && hasTheseBadges(await transaction.get(summaryRef));
 
       transaction.set(forecasts.ref(workspaceId, plotId), stamped({ plotId, ...weather }));
       transaction.set(Risk.ref(workspaceId, plotId), stamped({ plotId, ...risks }));
       Alert.writeRisk(transaction, audience, plot, alerts);
       // Every phone in the workspace reads a summary again when it is written.
-      if (isDeepStrictEqual(summary.get('risk'), badges)) return;
-      transaction.set(summary.ref, stamped({ plotId, risk: badges }), { merge: true });
-    }),
+      if (summaryStands) return;
+      transaction.set(summaryRef, stamped({ plotId, risk: badges }), { merge: true });
+    });
+  },
 };
