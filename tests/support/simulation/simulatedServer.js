@@ -1,5 +1,7 @@
 import { Refusal } from '@leafwall/core/records/Refusal.js';
+import { RECORDS_PER_FETCH } from '../../../frontend/src/services/offline/backlog';
 import { Setback } from '../../../frontend/src/services/offline/Setback';
+import { compareText } from '../../../frontend/src/utils/ordering';
 
 const PROFILE = {
   displayName: 'Ada',
@@ -8,6 +10,8 @@ const PROFILE = {
   units: 'metric',
   riskAlerts: true,
 };
+
+const placeOf = ({ updatedAt, id }) => `${updatedAt} ${id}`;
 
 /**
  * The server in memory, for tests that must decide what becomes of each request. The next requests
@@ -25,6 +29,7 @@ export function createSimulatedServer() {
     outcomes: [],
     applied: [],
     recordsRead: 0,
+    recordsFetched: 0,
     profile: PROFILE,
     workspaces: [{ id: 'home', name: 'Home farm', role: 'owner' }],
     list: (collection, workspaceId = 'home') => [
@@ -63,8 +68,15 @@ export function createSimulatedServer() {
     return collections.get(path);
   }
 
-  const changesIn = (range) =>
-    [...recordsOf(range).values()].filter(({ updatedAt }) => updatedAt >= (range.since ?? ''));
+  function changesIn({ since, after, ...source }) {
+    const records = [...recordsOf(source).values()]
+      .filter(({ updatedAt }) => updatedAt >= (since ?? ''))
+      .filter((record) => !after || placeOf(record) < placeOf(after))
+      .sort((a, b) => compareText(placeOf(b), placeOf(a)))
+      .slice(0, RECORDS_PER_FETCH);
+    const last = records[RECORDS_PER_FETCH - 1];
+    return { records, end: last ? { id: last.id, updatedAt: last.updatedAt } : null };
+  }
 
   function onEveryChange(listener) {
     listeners.add(listener);
@@ -90,6 +102,11 @@ export function createSimulatedServer() {
     if (outcome === 'replyLost') throw new Setback();
   }
 
+  const create = ({ workspaceId, collection, id, ownerId, fields }) =>
+    request(`create ${id}`, { kind: 'create', id, fields }, () =>
+      server.put(collection, { workspaceId, id, ownerId, ...fields }),
+    );
+
   const update = ({ workspaceId, collection, id, opId }, fields) =>
     request(opId, { kind: 'update', id, fields }, () => {
       if (!recordsOf({ workspaceId, collection }).has(id)) throw new Refusal('access.gone');
@@ -107,18 +124,21 @@ export function createSimulatedServer() {
 
   server.services = {
     callables: { call: (name, data) => functions[name](data) },
-    media: { put: (key) => request(key, { kind: 'put', key }) },
+    media: { prepare: async () => {}, put: (key) => request(key, { kind: 'put', key }) },
     records: {
-      create: ({ workspaceId, collection, id, ownerId, fields }) =>
-        request(`create ${id}`, { kind: 'create', id, fields }, () =>
-          server.put(collection, { workspaceId, id, ownerId, ...fields }),
-        ),
+      create,
+      createAll: (writes) => Promise.all(writes.map(create)),
       update: (write) => update(write, write.fields),
       updateProfile: (_userId, fields) =>
         read(() => server.set({ profile: { ...server.profile, ...fields } })),
 
       fetchRecord: (address) => read(() => recordsOf(address).get(address.id) ?? null),
-      fetchChanges: (range) => read(() => changesIn(range)),
+      fetchRecords: ({ ids, ...source }) => read(() => ids.map((id) => recordsOf(source).get(id))),
+      async fetchChanges(range) {
+        const answer = await read(() => changesIn(range));
+        server.recordsFetched += answer.records.length;
+        return answer;
+      },
       fetchAlerts: () => read(() => []),
       reconnect() {},
       watchReachable: (_userId, tell) => onEveryChange(() => tell(server.online)),
@@ -126,14 +146,18 @@ export function createSimulatedServer() {
       watchWorkspaces: (_userId, tell) => listen(() => tell(server.workspaces)),
 
       watchChanges(range, tell) {
-        let told = null;
-        if (!server.online) tell({ records: [], complete: false });
-        return listen(() => {
-          const records = changesIn(range).filter((record) => !told?.has(record));
-          if (told && records.length === 0) return;
-          told = new Set(changesIn(range));
+        let told = new Set();
+        let complete = false;
+        if (!server.online) tell({ records: [], complete });
+        return onEveryChange(() => {
+          if (!server.online) complete = false;
+          if (!server.online || server.snapshotsHeld) return;
+          const { records: held, end } = changesIn(range);
+          const records = held.filter((record) => !told.has(record));
+          if (complete && records.length === 0) return;
+          [told, complete] = [new Set(held), true];
           server.recordsRead += records.length;
-          tell({ records, complete: true });
+          tell({ records, complete, end });
         });
       },
     },

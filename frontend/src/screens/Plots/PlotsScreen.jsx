@@ -2,6 +2,7 @@ import { useCallback, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AddButton from '../../components/AddButton';
+import FailureNotice from '../../components/FailureNotice';
 import InitialsDisc from '../../components/InitialsDisc';
 import ScrollPage from '../../components/ScrollPage';
 import Touchable from '../../components/Touchable';
@@ -36,7 +37,10 @@ export default function PlotsScreen({ navigation }) {
     });
   }, [navigation]);
 
-  const heading = workspace && <WorkspaceHeading workspace={workspace} rows={rows} />;
+  const { loading, failure, retry } = progress;
+  // The totals of some of the plots would pass for those of the farm.
+  const countedRows = loading || failure ? [] : rows;
+  const heading = workspace && <WorkspaceHeading workspace={workspace} rows={countedRows} />;
   if (rows.length === 0) {
     return (
       <ScrollPage>
@@ -50,7 +54,15 @@ export default function PlotsScreen({ navigation }) {
       <PlotList
         key={workspace.id}
         rows={rows}
-        heading={heading}
+        heading={
+          <>
+            {heading}
+            <FailureNotice
+              failure={failure}
+              action={{ label: t('common.retry'), onPress: retry }}
+            />
+          </>
+        }
         underAddButton={canEdit}
         onOpen={open}
       />

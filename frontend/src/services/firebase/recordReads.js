@@ -5,19 +5,34 @@ import {
   collectionGroup,
   disableNetwork,
   doc,
+  documentId,
   enableNetwork,
   getDocFromServer,
   getDocsFromServer,
+  limit,
   onSnapshot,
+  orderBy,
   query,
+  startAfter,
+  Timestamp,
   where,
 } from 'firebase/firestore';
+import { RECORDS_PER_FETCH } from '../offline/backlog';
 import { throwFailure, toFailure } from './failures';
 
 const toRecord = (workspaceId, snapshot) =>
   snapshot.exists() ? fromStored(workspaceId, snapshot.id, snapshot.data()) : null;
 const toRecords = (workspaceId, docs) => docs.map((each) => toRecord(workspaceId, each));
 const toAlerts = ({ docs }) => docs.map((each) => toRecord(each.get('workspaceId'), each));
+
+/** The exact place of the last record of a full answer. Null if the answer had room for more. */
+function endOf(snapshot) {
+  if (snapshot.size < RECORDS_PER_FETCH) return null;
+  const last = snapshot.docs.at(-1);
+  const stamp = last.get('updatedAt');
+  const { seconds, nanoseconds } = stamp;
+  return { id: last.id, updatedAt: stamp.toDate().toISOString(), seconds, nanoseconds };
+}
 
 function toWorkspace(membership) {
   const { workspaceId, workspaceName, role } = membership.data();
@@ -38,10 +53,19 @@ export function createRecordReads(db) {
   const recordAt = ({ workspaceId, collection, id }) =>
     doc(db, recordPath(workspaceId, collection, id));
 
-  function changesIn({ workspaceId, collection, since }) {
-    const all = collectionAt(db, collectionPath(workspaceId, collection));
-    return since ? query(all, where('updatedAt', '>=', new Date(since))) : all;
-  }
+  const recordsIn = ({ workspaceId, collection }) =>
+    collectionAt(db, collectionPath(workspaceId, collection));
+
+  // Records that were written together share their `updatedAt`, so the id settles their order.
+  const changesIn = ({ since, after, ...source }) =>
+    query(
+      recordsIn(source),
+      ...(since ? [where('updatedAt', '>=', new Date(since))] : []),
+      orderBy('updatedAt', 'desc'),
+      orderBy(documentId(), 'desc'),
+      ...(after ? [startAfter(new Timestamp(after.seconds, after.nanoseconds), after.id)] : []),
+      limit(RECORDS_PER_FETCH),
+    );
 
   return {
     /** Firestore marks its snapshots as cached for as long as it cannot reach the server. */
@@ -73,21 +97,21 @@ export function createRecordReads(db) {
         onFailure,
       ),
 
-    /** `complete` says that every change up to now has been handed over. */
+    /** `complete` says that every change has been handed over, from now back to `end`. */
     watchChanges: (range, onChanges, onFailure) =>
       listen(
         changesIn(range),
         (snapshot) => {
           const changes = snapshot.docChanges().filter(({ type }) => type !== 'removed');
           const records = changes.map((change) => toRecord(range.workspaceId, change.doc));
-          onChanges({ records, complete: !snapshot.metadata.fromCache });
+          onChanges({ records, complete: !snapshot.metadata.fromCache, end: endOf(snapshot) });
         },
         onFailure,
       ),
 
     async fetchChanges(range) {
-      const { docs } = await getDocsFromServer(changesIn(range)).catch(throwFailure);
-      return toRecords(range.workspaceId, docs);
+      const snapshot = await getDocsFromServer(changesIn(range)).catch(throwFailure);
+      return { records: toRecords(range.workspaceId, snapshot.docs), end: endOf(snapshot) };
     },
 
     watchRecord: (address, onRecord, onFailure) =>
@@ -100,6 +124,12 @@ export function createRecordReads(db) {
     async fetchRecord(address) {
       const snapshot = await getDocFromServer(recordAt(address)).catch(throwFailure);
       return toRecord(address.workspaceId, snapshot);
+    },
+
+    async fetchRecords({ ids, ...source }) {
+      const chosen = query(recordsIn(source), where(documentId(), 'in', ids));
+      const { docs } = await getDocsFromServer(chosen).catch(throwFailure);
+      return toRecords(source.workspaceId, docs);
     },
 
     watchAlerts: (userId, onAlerts) =>

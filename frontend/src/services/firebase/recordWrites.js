@@ -6,6 +6,8 @@ import { doc, getDocFromServer, runTransaction, serverTimestamp } from 'firebase
 import { DENIED, throwFailure } from './failures';
 
 const stamped = (fields) => ({ ...toStored(fields), updatedAt: serverTimestamp() });
+const created = ({ fields, ownerId, queuedAt }) =>
+  stamped({ ...fields, ownerId, createdAt: queuedAt });
 
 /**
  * The writes that the rules allow a document's owner. Each is harmless to repeat. They are
@@ -13,6 +15,8 @@ const stamped = (fields) => ({ ...toStored(fields), updatedAt: serverTimestamp()
  * queue that ends with the app.
  */
 export function createRecordWrites(db) {
+  const recordAt = ({ workspaceId, collection, id }) =>
+    doc(db, recordPath(workspaceId, collection, id));
   const transact = (work) => runTransaction(db, work, { maxAttempts: 1 }).catch(throwFailure);
 
   // The rules only ever say no, so the cause has to be looked up.
@@ -31,7 +35,7 @@ export function createRecordWrites(db) {
   }
 
   async function changeRecord(write, change) {
-    const reference = doc(db, recordPath(write.workspaceId, write.collection, write.id));
+    const reference = recordAt(write);
     try {
       await transact(async (transaction) => change(transaction, await transaction.get(reference)));
     } catch (failure) {
@@ -42,9 +46,13 @@ export function createRecordWrites(db) {
   return {
     create: (write) =>
       changeRecord(write, (transaction, record) => {
-        const { fields, ownerId, queuedAt } = write;
-        if (record.exists()) return;
-        transaction.set(record.ref, stamped({ ...fields, ownerId, createdAt: queuedAt }));
+        if (!record.exists()) transaction.set(record.ref, created(write));
+      }),
+
+    /** All or none, in one request. If one exists, the rules see an edit with no id and refuse. */
+    createAll: (writes) =>
+      transact(async (transaction) => {
+        writes.forEach((write) => transaction.set(recordAt(write), created(write)));
       }),
 
     update: (write) =>

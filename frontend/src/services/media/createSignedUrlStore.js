@@ -8,23 +8,42 @@ const addressOf = (key) => ({ workspaceId: key.split('/')[1], key });
  * one key; the bytes go straight to storage. A `file` is `{ uri, contentType }`, and `onProgress`
  * gets the share sent, from 0 to 1.
  */
-export const createSignedUrlStore = ({ callables, files }) => ({
-  async put(key, { uri, contentType }, onProgress) {
+export function createSignedUrlStore({ callables, files }) {
+  const preparedUrls = new Map();
+
+  async function sign(key, { uri, contentType }) {
     const size = await files.sizeOf(uri);
     const { url } = await callables.call('signUpload', { ...addressOf(key), size, contentType });
-    const { status } = await files.upload(uri, url, { contentType, onProgress }).catch(() => {
-      throw new Setback();
-    });
-    // The server has just allowed this file, so a no from storage is worth another try.
-    if (status < 200 || status >= 300) throw new Setback('sync.storageRefused');
-  },
-
-  async getUrl(key) {
-    const { url } = await callables.call('signDownload', addressOf(key));
     return url;
-  },
+  }
 
-  async remove(key) {
-    await callables.call('removeMedia', addressOf(key));
-  },
-});
+  return {
+    /** Asks for a file's address ahead of its `put`, which asks again if this fails. */
+    prepare(key, file) {
+      preparedUrls.set(
+        key,
+        sign(key, file).catch(() => null),
+      );
+    },
+
+    async put(key, { uri, contentType }, onProgress) {
+      const prepared = preparedUrls.get(key);
+      preparedUrls.delete(key);
+      const url = (await prepared) ?? (await sign(key, { uri, contentType }));
+      const { status } = await files.upload(uri, url, { contentType, onProgress }).catch(() => {
+        throw new Setback();
+      });
+      // The server has just allowed this file, so a no from storage is worth another try.
+      if (status < 200 || status >= 300) throw new Setback('sync.storageRefused');
+    },
+
+    async getUrl(key) {
+      const { url } = await callables.call('signDownload', addressOf(key));
+      return url;
+    },
+
+    async remove(key) {
+      await callables.call('removeMedia', addressOf(key));
+    },
+  };
+}

@@ -1,5 +1,6 @@
 import isEqual from 'react-fast-compare';
 import { oneAtATime } from '../../utils/oneAtATime';
+import { backlogAfter } from './backlog';
 import { advanceCursor, fetchSince } from './cursor';
 import { followChanges } from './followChanges';
 import { openPages } from './pages';
@@ -9,52 +10,86 @@ const slim = ({ mediaKeys, ...record }) => record;
 
 /**
  * The phone's copy of one collection of one workspace. It tells `onChange` its `records` by id and
- * its `status`: 'unfetched', 'stored' (fetched in an earlier run) or 'fresh'.
+ * its `status`: 'unfetched', 'partial' (it has a backlog), 'stored' (fetched in an earlier run) or
+ * 'fresh'.
  */
 export async function openCollectionMirror({ services, keys, source, isDeleted, onChange }) {
   const pages = await openPages(keys.within('pages'));
-  let cursor = await keys.read('cursor');
+  let [cursor, backlog] = await Promise.all([keys.read('cursor'), keys.read('backlog')]);
   let status = cursor ? 'stored' : 'unfetched';
   let byId = pages.byId();
+  const inTurn = oneAtATime((step) => step());
+
+  const tell = (news) => onChange({ records: byId, status: backlog ? 'partial' : status }, news);
+  const range = () => ({ ...source, since: fetchSince(cursor) });
 
   function isNews(record) {
     const known = pages.get(record.id);
     return !isDeleted(record) && !(known?.updatedAt > record.updatedAt) && !isEqual(known, record);
   }
 
-  /** `answer` is all that the server sent since the cursor last moved, once that is complete. */
-  const accept = oneAtATime(async (records, answer = null) => {
+  async function keep(records) {
     const news = records.map(slim).filter(isNews);
     news.forEach(pages.put);
     if (news.length > 0) byId = pages.byId();
-    if (answer) status = 'fresh';
-    await onChange({ records: byId, status }, news);
+    await tell(news);
+    await pages.save();
+  }
+
+  async function setBacklog(next) {
+    await keys.write('backlog', next);
+    backlog = next;
+  }
+
+  async function keepAnswer(records, answer) {
+    const { since } = range();
+    const toFetch = backlogAfter(backlog, since, answer);
+    const addsBacklog = toFetch !== backlog;
+    if (addsBacklog) await setBacklog(toFetch);
+    status = 'fresh';
 
     // A cursor saved ahead of its records would skip them for good.
-    await pages.save();
-    if (!answer) return;
-    cursor = advanceCursor(cursor, answer, services.clock.now());
+    await keep(records);
+    // Nor may it pass a stretch that a burst has pushed out of the listener's sight.
+    if (!addsBacklog && answer.end?.updatedAt >= (since ?? '')) return;
+    cursor = advanceCursor(cursor, answer.records, services.clock.now());
     await keys.write('cursor', cursor);
-  });
+  }
 
-  const dropDeleted = oneAtATime(async () => {
+  async function keepBacklog(asked, { records, end }) {
+    await keep(records);
+    if (backlog === asked) await setBacklog(end && { ...asked, after: end });
+    await tell([]);
+  }
+
+  async function dropDeleted() {
     const deleted = [...byId.values()].filter(isDeleted);
     deleted.forEach(({ id }) => pages.remove(id));
     if (deleted.length > 0) byId = pages.byId();
-    await onChange({ records: byId, status }, []);
-    await pages.save();
+    await keep([]);
+  }
+
+  /** `answer` is all that the server has sent since the last one, once that is complete. */
+  const accept = (records, answer) =>
+    inTurn(() => (answer ? keepAnswer(records, answer) : keep(records)));
+
+  const fetchBacklog = oneAtATime(async () => {
+    while (backlog && keys.isOpen()) {
+      const asked = backlog;
+      const answer = await services.records.fetchChanges({ ...source, ...asked });
+      await inTurn(() => keepBacklog(asked, answer));
+    }
   });
 
-  const range = () => ({ ...source, since: fetchSince(cursor) });
-
   const watch = (handlers) =>
-    followChanges({ records: services.records, range, accept, ...handlers });
+    followChanges({ records: services.records, range, accept, fetchBacklog, ...handlers });
 
   async function fetchOnce() {
-    const records = await services.records.fetchChanges(range());
-    await accept(records, records);
+    const answer = await services.records.fetchChanges(range());
+    await accept(answer.records, answer);
+    await fetchBacklog();
   }
 
   await dropDeleted();
-  return { get: pages.get, accept, dropDeleted, watch, fetchOnce };
+  return { get: pages.get, accept, dropDeleted: () => inTurn(dropDeleted), watch, fetchOnce };
 }

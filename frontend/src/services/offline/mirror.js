@@ -73,15 +73,18 @@ export function createMirror({ services, keys, store, mediaFiles }) {
     await Promise.all([wiping, mediaFiles.forgetWorkspace(workspaceId)]);
   }
 
+  async function acceptAll({ workspaceId, collection }, records) {
+    if (isMember(workspaceId)) await of(workspaceId).accept(collection, records);
+  }
+
   return {
     watchCurrent,
     fetchOthers,
     forget,
     stop,
     watchRecord: ({ workspaceId, collection, id }) => of(workspaceId).watchRecord(collection, id),
-
-    async accept(collection, record) {
-      if (isMember(record.workspaceId)) await of(record.workspaceId).accept(collection, [record]);
-    },
+    acceptAll,
+    accept: (collection, record) =>
+      acceptAll({ workspaceId: record.workspaceId, collection }, [record]),
   };
 }

@@ -1,5 +1,5 @@
 import { oneAtATime } from '../../utils/oneAtATime';
-import { Setback, UNEXPECTED } from './Setback';
+import { Setback, UNEXPECTED, UNREACHABLE } from './Setback';
 
 const FIRST_WAIT_MS = 1000;
 const LONGEST_WAIT_MS = 60 * 1000;
@@ -15,10 +15,10 @@ function isAmong(chosen) {
 
 /**
  * Work that is saved on the phone first and sent later, in order. `pickNext(waiting)` chooses the
- * entries to send together. An entry leaves when `send` resolves. After a Setback it is tried
- * again; after any other failure it stays, with its `failure`, until retried or removed.
+ * next entry for `send`, or several for `sendTogether`. An entry leaves once sent. After a Setback it
+ * is tried again; after any other failure it stays, with its `failure`, until retried or removed.
  */
-export function createQueue({ keys, delay, pickNext, send, onChange }) {
+export function createQueue({ keys, delay, pickNext, send, sendTogether, onChange }) {
   let entries = [];
   let lastPlace = 0;
   let setback = null;
@@ -68,6 +68,18 @@ export function createQueue({ keys, delay, pickNext, send, onChange }) {
     return remove([entry]);
   }
 
+  async function sendSeveral(batch) {
+    try {
+      await sendTogether(batch);
+    } catch (failure) {
+      if (failure.reason === UNREACHABLE) throw failure;
+      // One entry can spoil the batch, so each gets its own answer.
+      for (const entry of batch) await sendOne(entry);
+      return;
+    }
+    await remove(batch);
+  }
+
   function noteSetback(failure) {
     if (failure === setback) return;
     setback = failure;
@@ -82,9 +94,11 @@ export function createQueue({ keys, delay, pickNext, send, onChange }) {
     while (keys.isOpen()) {
       const batch = pickNext(entries.filter(({ failure }) => !failure));
       if (batch.length === 0) return;
-      const results = await Promise.allSettled(batch.map(sendOne));
-      const stopped = results.find(({ status }) => status === 'rejected');
-      if (stopped) return backOff(stopped.reason);
+      try {
+        await (batch.length === 1 ? sendOne(batch[0]) : sendSeveral(batch));
+      } catch (failure) {
+        return backOff(failure);
+      }
       waitMs = FIRST_WAIT_MS;
     }
   });

@@ -4,7 +4,7 @@ import { Setback } from './Setback';
 export const DELETE_TIMEOUT_MS = 9 * 60 * 1000;
 
 /**
- * Sends one queued write, then puts its outcome in the mirror. The queue lets go of the write only
+ * Sends queued writes, then puts their outcome in the mirror. The queue lets go of a write only
  * after that, so what the user entered is on screen the whole time.
  */
 export function createWriteSender({ services, userId, mirror, uploads, identity }) {
@@ -47,5 +47,13 @@ export function createWriteSender({ services, userId, mirror, uploads, identity 
     },
   };
 
-  return (write) => senders[write.kind](write);
+  async function createAll(writes) {
+    await records.createAll(writes);
+    const [{ workspaceId, collection }] = writes;
+    const ids = writes.map(({ id }) => id);
+    const stored = await records.fetchRecords({ workspaceId, collection, ids });
+    await mirror.acceptAll({ workspaceId, collection }, stored);
+  }
+
+  return { send: (write) => senders[write.kind](write), createAll };
 }

@@ -21,10 +21,16 @@ export function createUploadQueue({ services, keys, store, confirmUser, mediaFil
         (write) => !write.failure && write.kind !== 'update' && [id, plotId].includes(write.id),
       );
 
+  async function prepare({ key, contentType }) {
+    await media.prepare(key, { uri: await mediaFiles.heldUri(key), contentType });
+  }
+
   async function sendFile({ id, files }, index) {
     const { key, contentType } = files[index];
     const uri = await mediaFiles.heldUri(key);
     await confirmUser();
+    // The next file is signed while this one travels. Its failures show when its own turn comes.
+    if (index + 1 < files.length) prepare(files[index + 1]).catch(() => {});
     await media.put(key, { uri, contentType }, (share) =>
       store.setState({ uploadProgress: { id, index, share } }),
     );

@@ -1,27 +1,29 @@
 import { createQueue } from './queue';
 import { createWriteSender } from './sendWrite';
 
-const NEW_PLOTS_AT_ONCE = 20;
+/** The rules may look up 20 documents a request: the membership, and one tombstone a plot. */
+const NEW_PLOTS_AT_ONCE = 19;
 
 const isNewPlot = ({ kind, collection }) => kind === 'create' && collection === 'plots';
 
 /** One write at a time, except that the plots of an import depend on nothing and go together. */
 function pickNext(waiting) {
   const front = waiting.slice(0, NEW_PLOTS_AT_ONCE);
-  const firstOther = front.findIndex((write) => !isNewPlot(write));
+  const firstOther = front.findIndex(
+    (write) => !isNewPlot(write) || write.workspaceId !== front[0].workspaceId,
+  );
   return firstOther === -1 ? front : front.slice(0, Math.max(1, firstOther));
 }
 
 export function createWriteQueue({ services, keys, store, confirmUser, mediaFiles, ...partners }) {
-  const sendWrite = createWriteSender({ services, ...partners });
+  const sender = createWriteSender({ services, ...partners });
+  const asThisUser = (send) => (work) => confirmUser().then(() => send(work));
   const queue = createQueue({
     keys,
     delay: services.delay,
     pickNext,
-    async send(write) {
-      await confirmUser();
-      await sendWrite(write);
-    },
+    send: asThisUser(sender.send),
+    sendTogether: asThisUser(sender.createAll),
     onChange: (writes, writeSetback) => store.setState({ writes, writeSetback }),
   });
 

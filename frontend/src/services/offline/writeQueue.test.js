@@ -1,3 +1,4 @@
+import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { openSimulatedPhone, settle } from '../../../../tests/support/simulation/simulatedPhone';
 import { createSimulatedServer } from '../../../../tests/support/simulation/simulatedServer';
 import { MOST_SERVER_ERRORS } from './queue';
@@ -84,6 +85,18 @@ test('a record waits for its plot, although new plots are sent together', async 
   await settle();
   await phone.passTime();
   expect(server.applied.map(({ id }) => id)).toEqual(['other', 'plot', 'spray']);
+});
+
+test('one refused plot does not cost the others that were sent with it', async () => {
+  server.set({ online: false });
+  for (const id of ['first', 'second']) await phone.create('plots', { id });
+  phone.services.records.createAll = () => Promise.reject(new Refusal('sync.denied'));
+  server.set({ outcomes: ['refused'], online: true });
+  await settle();
+  expect(server.list('plots')).toMatchObject([{ id: 'second' }]);
+  expect(phone.state().writes).toMatchObject([
+    { id: 'first', failure: { reason: 'access.viewOnly' } },
+  ]);
 });
 
 describe('a refused edit', () => {
