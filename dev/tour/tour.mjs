@@ -1,10 +1,9 @@
 import { mkdir, readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { chromium } from 'playwright-core';
-import { checkPortsFree, findChromium, SetUpError } from '../stack/prerequisites.mjs';
-import { seed, startBackend, startPreview } from '../stack/servers.mjs';
-import { onStop, supervise } from '../stack/supervise.mjs';
+import { openBrowser } from '../stack/browser.mjs';
+import { SetUpError } from '../stack/prerequisites.mjs';
+import { supervise } from '../stack/supervise.mjs';
 import { createVisitor } from './visitor.mjs';
 
 const USAGE =
@@ -17,19 +16,6 @@ const OPTIONS = {
   // Uses the stack that `npm run dev` has started.
   running: { type: 'boolean' },
 };
-
-const CHROMIUM_FLAGS = [
-  '--disable-background-networking',
-  '--disable-component-update',
-  '--disable-sync',
-  // Draws the point cloud on a computer with no graphics card.
-  '--enable-unsafe-swiftshader',
-];
-
-async function startStack() {
-  await checkPortsFree(['preview']);
-  await Promise.all([startBackend().then(seed), startPreview()]);
-}
 
 async function runChapter(browser, settings) {
   const { visit } = await import(`./chapters/${settings.chapter}.mjs`);
@@ -51,18 +37,11 @@ supervise(async () => {
   const { values, positionals } = parseArgs({ options: OPTIONS, allowPositionals: true });
   if (positionals.length !== 1) throw new SetUpError(USAGE);
   const folder = path.resolve(process.env.INIT_CWD ?? '.', positionals[0]);
-  const executablePath = findChromium();
   const files = await readdir(new URL('chapters', import.meta.url));
   const chapters = values.only ?? files.map((file) => path.parse(file).name);
 
   await mkdir(folder, { recursive: true });
-  if (!values.running) await startStack();
-  const browser = await chromium.launch({
-    executablePath,
-    args: CHROMIUM_FLAGS,
-    handleSIGINT: false,
-  });
-  onStop(() => browser.close());
+  const browser = await openBrowser(values);
 
   let failed = 0;
   for (const chapter of chapters) {
