@@ -1,6 +1,6 @@
 import { trvSources } from '@leafwall/core/agronomy/trvSources.js';
 import { dayOf } from '@leafwall/core/time/days.js';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { compareText } from '../utils/ordering';
 import { useNow } from './useNow';
 import { useRecords } from './useRecords';
@@ -8,13 +8,17 @@ import { useRecordWriter } from './useRecordWriter';
 
 export function useDosePlanner(plot, scanId) {
   const now = useNow();
-  const { records: scans, loading } = useRecords('scans', plot.id);
-  const { records: doses } = useRecords('doses', plot.id);
+  const { records: scans, loading, failure } = useRecords('scans', plot.id);
+  const { records: doses, loading: loadingDoses } = useRecords('doses', plot.id);
   const { create } = useRecordWriter();
   const sources = useMemo(
     () => trvSources({ scans, plot, scanId, now }),
     [scans, plot, scanId, now],
   );
+
+  // Records can go back to loading, which must not take a half-filled form away.
+  const [loaded, setLoaded] = useState(false);
+  if (!loaded && !loading && !loadingDoses) setLoaded(true);
 
   async function planSpray(dose, spray) {
     const doseCalcId = await create('doses', dose);
@@ -22,7 +26,8 @@ export function useDosePlanner(plot, scanId) {
   }
 
   return {
-    loading,
+    loading: !loaded,
+    failure,
     sources,
     today: dayOf(now, plot.timeZone),
     lastDose: [...doses].sort((a, b) => compareText(a.createdAt, b.createdAt)).pop(),

@@ -1,6 +1,7 @@
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { useTranslation } from 'react-i18next';
 import BusyState from '../../components/BusyState';
+import FailureNotice from '../../components/FailureNotice';
 import Form from '../../components/forms/Form';
 import LeaveGuard from '../../components/forms/LeaveGuard';
 import SubmitButton from '../../components/forms/SubmitButton';
@@ -27,7 +28,10 @@ export default function DoseScreen({ navigation, route: { params } }) {
   const { t } = useTranslation();
   const plot = usePlot();
   const { canEdit } = useRole();
-  const { loading, sources, lastDose, today, planSpray } = useDosePlanner(plot, params.scanId);
+  const { loading, failure, sources, lastDose, today, planSpray } = useDosePlanner(
+    plot,
+    params.scanId,
+  );
 
   async function save(values) {
     const dose = workOutDose(values, sources);
@@ -48,6 +52,7 @@ export default function DoseScreen({ navigation, route: { params } }) {
         const dose = workOutDose(values, sources);
         return (
           <ScrollPage>
+            <FailureNotice failure={failure} />
             <DoseInputs plot={plot} sources={sources} />
             <DoseResult dose={dose} sources={sources} />
             {dose.productPerHa !== null && <MixingPanel dose={dose} plot={plot} />}

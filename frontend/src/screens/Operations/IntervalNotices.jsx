@@ -12,7 +12,7 @@ export default function IntervalNotices({ withClashes = true }) {
   const { t } = useTranslation();
   const format = useFormat();
   const plot = usePlot();
-  const { operations, planned, clashes } = useOperations(plot);
+  const { operations, planned, clashes, loading, failure } = useOperations(plot);
   const { reentry, harvest } = runningIntervals(operations, plot.timeZone, useNow());
   const unknown = Object.entries({ reentry, harvest })
     .filter(([, interval]) => interval.unknownSince)
@@ -23,6 +23,9 @@ export default function IntervalNotices({ withClashes = true }) {
 
   return (
     <>
+      {(loading || failure) && (
+        <NoticeBox tone="caution" message={t('operations.unknown.sprays')} />
+      )}
       {reentry.ends && (
         <NoticeBox
           tone="danger"

@@ -26,8 +26,9 @@ export default function OperationsScreen() {
   const add = { label: t('operations.task.add'), onPress: () => setPanel({ task: 'add' }) };
   const rows = [...section(t('operations.plan'), planned), ...section(t('operations.log'), logged)];
 
-  if (loading) return <BusyState message={t('operations.loading')} />;
-  if (failure && rows.length === 0) return <FailureState failure={failure} onRetry={retry} />;
+  const nothingToShow = rows.length === 0 && !panel;
+  if (loading && nothingToShow) return <BusyState message={t('operations.loading')} />;
+  if (failure && nothingToShow) return <FailureState failure={failure} onRetry={retry} />;
 
   const renderRow = ({ item }) =>
     item.heading ? (
