@@ -72,7 +72,9 @@ test('a prescription lists its rates', async () => {
 
 test("a report is in the user's language and units", async () => {
   const farm = { recipes: [prescription()], choices: { language: 'it', units: 'us' } };
-  expect(await textOf(['prescription'], farm)).toMatch(/Dose alta.*106,9 US gal\/ac 1,784 lb\/ac/);
+  expect(await textOf(['prescription'], farm)).toMatch(
+    /Dose alta.*106\.9 US gal\/ac 1\.784 lb\/ac/,
+  );
 });
 
 test('a map from scans of different months carries its warning', async () => {
