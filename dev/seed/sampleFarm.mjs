@@ -80,6 +80,8 @@ export const COPIED_SCANS = [
   olive([185, 20], 6, 1.45),
 ];
 
+export const MAP = { plotId: 'poggio-alto', kind: 'variability', variable: 'lai', spray: null };
+
 export const OPERATIONS = [
   { type: 'fertilize', inDays: -30, notes: 'Compost under the rows.' },
   {

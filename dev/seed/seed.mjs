@@ -1,5 +1,6 @@
 import { Operation } from '@leafwall/backend/models/Operation.js';
 import { Plot } from '@leafwall/backend/models/Plot.js';
+import { buildMap } from '@leafwall/backend/routes/maps.js';
 import { finishedAt } from '@leafwall/core/agronomy/intervals.js';
 import { sprayDefaults } from '@leafwall/core/agronomy/sprayRecord.js';
 import { boundaryFields } from '@leafwall/core/geo/boundaryFields.js';
@@ -11,8 +12,9 @@ import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 import { projectId, urlOf } from '../stack/environment.mjs';
 import { createLocalMedia } from '../stand-ins/localMedia.mjs';
-import { FARM_CENTRE, OPERATIONS, PLOTS } from './sampleFarm.mjs';
+import { FARM_CENTRE, MAP, OPERATIONS, PLOTS } from './sampleFarm.mjs';
 import { seedMembers } from './seedMembers.mjs';
+import { seedScans } from './seedScans.mjs';
 
 // Every id is fixed, so a seed that was interrupted can simply run again.
 const WORKSPACE_ID = 'sample-farm';
@@ -52,7 +54,11 @@ if (!(await seeded.get()).exists) {
   const author = { ownerId: await seedMembers(WORKSPACE_ID, createdAt), createdAt };
   const plots = await seedPlots(author);
   await seedOperations(plots, author);
-  const { seedScans } = await import('./seedScans.mjs');
-  await seedScans(plots, { author, media: createLocalMedia({ url: urlOf('media') }) });
+  const media = createLocalMedia({ url: urlOf('media') });
+  await seedScans(plots, { author, media });
+  await buildMap.handle(
+    { workspaceId: WORKSPACE_ID, ...MAP },
+    { media, clock: { now: () => createdAt } },
+  );
   await seeded.set({ createdAt });
 }
