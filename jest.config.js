@@ -3,8 +3,8 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/frontend', '<rootDir>/dev', '<rootDir>/tests'],
   testMatch: ['**/*.test.js?(x)'],
-  testEnvironment: '<rootDir>/tests/support/environment.js',
-  setupFiles: ['<rootDir>/tests/support/setup.js'],
+  testEnvironment: '<rootDir>/tests/support/phone/environment.js',
+  setupFiles: ['<rootDir>/tests/support/phone/setup.js'],
   transform: { '\\.mjs$': 'babel-jest', '\\.pdf$': 'jest-expo/src/preset/assetFileTransformer.js' },
   transformIgnorePatterns: [
     '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@rnmapbox|@?firebase))',

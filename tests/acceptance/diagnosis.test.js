@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { LEAF_PHOTO, SKY_PHOTO } from '../../dev/samples/closeUpPaths.mjs';
-import { tapMap } from '../support/map';
-import { openApp, server } from '../support/phone';
-import { openPlot, tap } from '../support/user';
+import { tapMap } from '../support/phone/map';
+import { openApp, server } from '../support/phone/phone';
+import { openPlot, tap } from '../support/phone/user';
 
 const probabilities = () => screen.findAllByLabelText(/^Probability: /);
 

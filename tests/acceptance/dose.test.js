@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { openApp, server } from '../support/phone';
-import { fill, openPlot, tap } from '../support/user';
+import { openApp, server } from '../support/phone/phone';
+import { fill, openPlot, tap } from '../support/phone/user';
 
 const readyScan = { status: 'ready', heightM: 2, thicknessM: 0.8, leafAreaM2PerM: 4 };
 

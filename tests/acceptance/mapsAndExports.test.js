@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { parse } from 'csv-parse/sync';
 import { readFileSync } from 'node:fs';
-import { openApp, server } from '../support/phone';
-import { addScannedPlot } from '../support/scannedPlot.mjs';
-import { fill, openPlot, pick, tap } from '../support/user';
+import { openApp, server } from '../support/phone/phone';
+import { addScannedPlot } from '../support/server/scannedPlot.mjs';
+import { fill, openPlot, pick, tap } from '../support/phone/user';
 
 const PRESCRIPTION = {
   kind: 'prescription',

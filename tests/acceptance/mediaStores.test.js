@@ -9,7 +9,7 @@ import { createFakeMediaStore } from '../../dev/stand-ins/fakeMediaStore';
 import { createFirebaseServices } from '../../frontend/src/services/firebase/createFirebaseServices';
 import { createSignedUrlStore } from '../../frontend/src/services/media/createSignedUrlStore';
 import { mediaStoreContract } from '../support/mediaStoreContract';
-import { createNodeFiles } from '../support/nodeFiles';
+import { createNodeFiles } from '../support/phone/nodeFiles';
 
 const server = globalThis.serverSide;
 const folder = mkdtempSync(path.join(tmpdir(), 'leafwall-media-'));

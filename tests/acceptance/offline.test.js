@@ -4,9 +4,9 @@ import { existsSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { Setback } from '../../frontend/src/services/offline/Setback';
 import { selectCopy, selectUnsentCount } from '../../frontend/src/stores/selectors';
-import { openApp, server } from '../support/phone';
+import { openApp, server } from '../support/phone/phone';
 import { sampleFields } from '../support/sampleRecords.mjs';
-import { fill, openPlot, tap } from '../support/user';
+import { fill, openPlot, tap } from '../support/phone/user';
 
 let owner, plot, phone;
 

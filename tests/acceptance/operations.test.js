@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { openApp, server } from '../support/phone';
-import { fill, openPlot, pick, tap } from '../support/user';
+import { openApp, server } from '../support/phone/phone';
+import { fill, openPlot, pick, tap } from '../support/phone/user';
 
 const clock = { now: () => '2026-09-02T08:00:00.000Z' };
 const copper = {

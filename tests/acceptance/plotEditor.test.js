@@ -1,9 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createSamplePosition } from '../../dev/stand-ins/samplePosition';
 import { at, field, metres, square } from '../support/fieldShapes.mjs';
-import { dragBy, tapMap } from '../support/map';
-import { openApp, server } from '../support/phone';
-import { fill, openPlot, tap } from '../support/user';
+import { dragBy, tapMap } from '../support/phone/map';
+import { openApp, server } from '../support/phone/phone';
+import { fill, openPlot, tap } from '../support/phone/user';
 
 let account;
 beforeEach(async () => {

@@ -2,8 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { feature, field, geoJsonText, square } from '../support/fieldShapes.mjs';
-import { openApp, server } from '../support/phone';
-import { fill, openPlot, tap } from '../support/user';
+import { openApp, server } from '../support/phone/phone';
+import { fill, openPlot, tap } from '../support/phone/user';
 
 let account;
 beforeEach(async () => {

@@ -3,8 +3,8 @@ import { AppState, Linking } from 'react-native';
 import { sampleWalkPaths } from '../../dev/samples/sampleWalkPaths.mjs';
 import { createSampleCamera } from '../../dev/stand-ins/sampleCamera';
 import { createSamplePosition } from '../../dev/stand-ins/samplePosition';
-import { openApp, server } from '../support/phone';
-import { fill, openPlot, tap } from '../support/user';
+import { openApp, server } from '../support/phone/phone';
+import { fill, openPlot, tap } from '../support/phone/user';
 
 const IN_THE_PLOT = [11.3312, 43.4712];
 const TEN_KM_AWAY = [11.3312, 43.5612];

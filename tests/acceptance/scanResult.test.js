@@ -2,8 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
 import { encodeCloud } from '@leafwall/core/cloud/phoneCloud.js';
 import { recordPrefix } from '@leafwall/core/records/mediaKeys.js';
-import { openApp, server } from '../support/phone';
-import { openPlot, tap } from '../support/user';
+import { openApp, server } from '../support/phone/phone';
+import { openPlot, tap } from '../support/phone/user';
 
 const MEASURES = { heightM: 2, thicknessM: 0.8, leafAreaM2PerM: 5, gapShare: 0 };
 const PLACEMENT = { foliageBaseM: 0.6, stretchM: 6, points: 1, photosSkipped: 0 };

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createMemoryNotifier } from '../../dev/stand-ins/memoryNotifier';
-import { openApp, server } from '../support/phone';
-import { fill, openPlot, tap } from '../support/user';
+import { openApp, server } from '../support/phone/phone';
+import { fill, openPlot, tap } from '../support/phone/user';
 
 const EDIT_CONTROLS =
   /^(Add a plot|Edit plot|Scan|Identify|Scan a row|Add an operation|Mark done.*|Edit: .*|Cancel operation.*)$/;

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { openApp, server } from '../support/phone';
-import { fill, tap } from '../support/user';
+import { openApp, server } from '../support/phone/phone';
+import { fill, tap } from '../support/phone/user';
 
 async function signIn(email, password) {
   await openApp();

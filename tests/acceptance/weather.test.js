@@ -2,9 +2,9 @@ import { addHours } from '@leafwall/core/time/days.js';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { processColor } from 'react-native';
 import { tones } from '../../frontend/src/constants/colors';
-import { openApp, server } from '../support/phone';
+import { openApp, server } from '../support/phone/phone';
 import { sampleFields } from '../support/sampleRecords.mjs';
-import { openPlot, tap } from '../support/user';
+import { openPlot, tap } from '../support/phone/user';
 import { fair, forecastOf, hoursFrom, wet } from '../support/weatherHours.mjs';
 
 const MONDAY = '2026-06-01T00:00:00.000Z';

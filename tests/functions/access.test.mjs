@@ -1,6 +1,6 @@
 import { createFunctions } from '@leafwall/backend/createFunctions.js';
-import { outcomeOf } from '../support/outcomes.mjs';
-import { callFunction, clock, joinAs, media, newAccount } from '../support/server.mjs';
+import { outcomeOf } from '../support/server/outcomes.mjs';
+import { callFunction, clock, joinAs, media, newAccount } from '../support/server/server.mjs';
 
 const WITHOUT_WORKSPACE = ['setUpAccount', 'previewDeletion', 'deleteAccount', 'createWorkspace'];
 const FOR_MEMBERS = ['leaveWorkspace', 'signDownload', 'refreshForecast', 'exportFile'];

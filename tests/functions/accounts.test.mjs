@@ -1,7 +1,7 @@
 import { Member } from '@leafwall/backend/models/Member.js';
 import { User } from '@leafwall/backend/models/User.js';
-import { eventually, outcomeOf } from '../support/outcomes.mjs';
-import { addPlot, addRecord, joinAs, newAccount, newLogin } from '../support/server.mjs';
+import { eventually, outcomeOf } from '../support/server/outcomes.mjs';
+import { addPlot, addRecord, joinAs, newAccount, newLogin } from '../support/server/server.mjs';
 
 const SIGN_UP = {
   displayName: ' Ada ',

@@ -5,7 +5,7 @@ import { User } from '@leafwall/backend/models/User.js';
 import { workspaceCollection } from '@leafwall/backend/models/workspaceCollection.js';
 import { exportsPrefix } from '@leafwall/backend/services/exports/handOver.js';
 import { recordPath } from '@leafwall/core/records/paths.js';
-import { eventually, outcomeOf } from '../support/outcomes.mjs';
+import { eventually, outcomeOf } from '../support/server/outcomes.mjs';
 import {
   addFile,
   addPlot,
@@ -13,8 +13,8 @@ import {
   addUploadedScan,
   joinAs,
   newAccount,
-} from '../support/server.mjs';
-import { addAlert, addBusyPlot, tracesOf } from '../support/traces.mjs';
+} from '../support/server/server.mjs';
+import { addAlert, addBusyPlot, tracesOf } from '../support/server/traces.mjs';
 
 let owner, editor, workspaceId;
 

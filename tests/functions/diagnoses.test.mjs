@@ -2,7 +2,7 @@ import { Observation } from '@leafwall/backend/models/Observation.js';
 import { observationPhotoKey } from '@leafwall/core/records/mediaKeys.js';
 import { readFileSync } from 'node:fs';
 import { LEAF_PHOTO } from '../../dev/samples/closeUpPaths.mjs';
-import { addPlot, addRecord, joinAs, media, newAccount } from '../support/server.mjs';
+import { addPlot, addRecord, joinAs, media, newAccount } from '../support/server/server.mjs';
 
 const leaf = readFileSync(LEAF_PHOTO);
 const vineLeaf = { crop: 'vine', organ: 'leaf', photoBase64: leaf.toString('base64') };

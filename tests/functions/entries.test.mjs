@@ -22,7 +22,7 @@ const urlOf = (file) => JSON.stringify(new URL(`../../${file}`, import.meta.url)
 async function start(entry, env = SETTINGS) {
   const script = `
     import { register } from 'node:module';
-    register(${urlOf('tests/support/logImports.mjs')});
+    register(${urlOf('tests/support/server/logImports.mjs')});
     console.log(Object.keys(await import(${urlOf(entry)})).join());`;
   const { stdout } = await promisify(execFile)(
     process.execPath,

@@ -5,8 +5,8 @@ import { CONTENTS_BY_FORMAT } from '@leafwall/core/records/schemas/exportRequest
 import { addHours } from '@leafwall/core/time/days.js';
 import { parse } from 'csv-parse/sync';
 import { LAI_MAP, prescription, TRV_MAP } from '../support/mappedPlots.mjs';
-import { addScannedPlot } from '../support/scannedPlot.mjs';
-import * as server from '../support/server.mjs';
+import { addScannedPlot } from '../support/server/scannedPlot.mjs';
+import * as server from '../support/server/server.mjs';
 
 const { media, clock } = server;
 const SCANS_CSV = { format: 'csv', contents: ['scans'] };

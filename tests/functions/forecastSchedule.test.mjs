@@ -2,8 +2,8 @@ import { Plot } from '@leafwall/backend/models/Plot.js';
 import { Weather } from '@leafwall/backend/models/Weather.js';
 import { refreshAlertedForecasts } from '@leafwall/backend/routes/forecasts.js';
 import { createSampleForecast } from '../../dev/stand-ins/sampleForecast.mjs';
-import { addPlot, clock, connectAdmin } from '../support/admin.mjs';
-import { clearProject, newOwner } from '../support/ownProject.mjs';
+import { addPlot, clock, connectAdmin } from '../support/server/admin.mjs';
+import { clearProject, newOwner } from '../support/server/ownProject.mjs';
 import { movedEast } from '../support/weatherHours.mjs';
 
 // The schedule covers every workspace, so it needs a project with no other test's data.

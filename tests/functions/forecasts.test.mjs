@@ -6,8 +6,15 @@ import { Weather } from '@leafwall/backend/models/Weather.js';
 import { refreshForecast } from '@leafwall/backend/routes/forecasts.js';
 import { todaysRisk } from '@leafwall/core/agronomy/todaysRisk.js';
 import { addHours } from '@leafwall/core/time/days.js';
-import { outcomeOf } from '../support/outcomes.mjs';
-import { addPlot, callFunction, clock, joinAs, newAccount, within } from '../support/server.mjs';
+import { outcomeOf } from '../support/server/outcomes.mjs';
+import {
+  addPlot,
+  callFunction,
+  clock,
+  joinAs,
+  newAccount,
+  within,
+} from '../support/server/server.mjs';
 import { fair, forecastOf, hoursFrom, movedEast, wet } from '../support/weatherHours.mjs';
 
 const MIDNIGHT_IN_ROME = '2026-05-31T22:00:00.000Z';

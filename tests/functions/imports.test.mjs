@@ -1,5 +1,5 @@
 import { feature, field, geoJsonText, square } from '../support/fieldShapes.mjs';
-import { joinAs, newAccount } from '../support/server.mjs';
+import { joinAs, newAccount } from '../support/server/server.mjs';
 
 const upload = (text) => ({
   fileName: 'farm.geojson',

@@ -14,8 +14,8 @@ import { recordPrefix, scanPhotoKeys } from '@leafwall/core/records/mediaKeys.js
 import { addHours } from '@leafwall/core/time/days.js';
 import { getAuth } from 'firebase-admin/auth';
 import { randomUUID } from 'node:crypto';
-import { addFile, addUploadedScan, clock, connectAdmin, media } from '../support/admin.mjs';
-import { addBusyPlot, tracesOf } from '../support/traces.mjs';
+import { addFile, addUploadedScan, clock, connectAdmin, media } from '../support/server/admin.mjs';
+import { addBusyPlot, tracesOf } from '../support/server/traces.mjs';
 
 // No trigger fires in a project of its own, and the sweeps meet no other test's data.
 connectAdmin(`demo-sweeps-${randomUUID().slice(0, 8)}`);

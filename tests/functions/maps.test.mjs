@@ -1,8 +1,8 @@
 import { MapProduct } from '@leafwall/backend/models/MapProduct.js';
 import { plotPrefix } from '@leafwall/core/records/mediaKeys.js';
 import { LAI_MAP, prescription } from '../support/mappedPlots.mjs';
-import { addScannedPlot } from '../support/scannedPlot.mjs';
-import * as server from '../support/server.mjs';
+import { addScannedPlot } from '../support/server/scannedPlot.mjs';
+import * as server from '../support/server/server.mjs';
 
 async function farmWith(scanCount) {
   const owner = await server.newAccount();

@@ -4,7 +4,7 @@ import {
   scanPhotoKeys,
   workspacePrefix,
 } from '@leafwall/core/records/mediaKeys.js';
-import { outcomeOf } from '../support/outcomes.mjs';
+import { outcomeOf } from '../support/server/outcomes.mjs';
 import {
   addPlot,
   addRecord,
@@ -12,7 +12,7 @@ import {
   joinAs,
   media,
   newAccount,
-} from '../support/server.mjs';
+} from '../support/server/server.mjs';
 
 let owner, editor, plotId, scan, key, foreignKey;
 

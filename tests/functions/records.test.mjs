@@ -1,8 +1,8 @@
 import { Plot } from '@leafwall/backend/models/Plot.js';
 import { areaHa } from '@leafwall/core/geo/area.js';
 import { randomUUID } from 'node:crypto';
-import { outcomeOf } from '../support/outcomes.mjs';
-import { addPlot, addRecord, joinAs, newAccount } from '../support/server.mjs';
+import { outcomeOf } from '../support/server/outcomes.mjs';
+import { addPlot, addRecord, joinAs, newAccount } from '../support/server/server.mjs';
 
 const polygon = (...corners) => ({ type: 'Polygon', coordinates: [corners] });
 const [SOUTH_WEST, SOUTH_EAST] = [

@@ -3,8 +3,8 @@ import { Summary } from '@leafwall/backend/models/Summary.js';
 import { User } from '@leafwall/backend/models/User.js';
 import { scanPhotoKeys } from '@leafwall/core/records/mediaKeys.js';
 import { readdir, readFile } from 'node:fs/promises';
-import { eventually, outcomeOf } from '../support/outcomes.mjs';
-import { addPlot, addUploadedScan, media, newAccount } from '../support/server.mjs';
+import { eventually, outcomeOf } from '../support/server/outcomes.mjs';
+import { addPlot, addUploadedScan, media, newAccount } from '../support/server/server.mjs';
 
 const WALK = new URL('../../dev/samples/walk/', import.meta.url);
 const TRUE_HEIGHT_M = 1.084;

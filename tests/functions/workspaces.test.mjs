@@ -2,9 +2,9 @@ import { Member } from '@leafwall/backend/models/Member.js';
 import { Workspace } from '@leafwall/backend/models/Workspace.js';
 import { getAuth } from 'firebase-admin/auth';
 import { randomUUID } from 'node:crypto';
-import { outcomeOf } from '../support/outcomes.mjs';
-import { joinAs, newAccount, newLogin } from '../support/server.mjs';
-import { addAlert } from '../support/traces.mjs';
+import { outcomeOf } from '../support/server/outcomes.mjs';
+import { joinAs, newAccount, newLogin } from '../support/server/server.mjs';
+import { addAlert } from '../support/server/traces.mjs';
 
 let owner;
 const roleOf = async ({ uid }) => (await Member.find(owner.workspaceId, uid))?.role ?? null;

@@ -1,6 +1,6 @@
 import { fromArrayBuffer } from 'geotiff';
 import proj4 from 'proj4';
-import { exportOf } from '../../../tests/support/exporting.mjs';
+import { exportOf } from '../../../tests/support/server/exporting.mjs';
 import {
   fiveScans,
   inMendoza,

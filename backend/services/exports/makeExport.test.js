@@ -1,5 +1,5 @@
 import { unzipSync } from 'fflate';
-import { AWKWARD_NAME, exportOf } from '../../../tests/support/exporting.mjs';
+import { AWKWARD_NAME, exportOf } from '../../../tests/support/server/exporting.mjs';
 import { fiveScans, plotOf, prescription, square } from '../../../tests/support/mappedPlots.mjs';
 import { makeMap } from '../maps/makeMap.js';
 

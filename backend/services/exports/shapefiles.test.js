@@ -4,7 +4,7 @@ import { sum } from 'd3-array';
 import { unzipSync } from 'fflate';
 import { readdir } from 'node:fs/promises';
 import readShapefile from 'shpjs';
-import { AWKWARD_NAME, exportOf, recordOf } from '../../../tests/support/exporting.mjs';
+import { AWKWARD_NAME, exportOf, recordOf } from '../../../tests/support/server/exporting.mjs';
 import {
   fiveScans,
   inMendoza,

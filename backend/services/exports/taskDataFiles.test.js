@@ -1,5 +1,5 @@
 import { unzipSync } from 'fflate';
-import { AWKWARD_NAME, exportOf } from '../../../tests/support/exporting.mjs';
+import { AWKWARD_NAME, exportOf } from '../../../tests/support/server/exporting.mjs';
 import {
   fiveScans,
   inMendoza,
@@ -9,7 +9,7 @@ import {
   square,
   SQUARE_WITH_POND,
 } from '../../../tests/support/mappedPlots.mjs';
-import { readTaskData } from '../../../tests/support/taskData.mjs';
+import { readTaskData } from '../../../tests/support/server/taskData.mjs';
 
 async function taskOf(farm) {
   const { bytes } = await exportOf('isoxml', ['prescription'], {

@@ -6,7 +6,7 @@ import {
   withLastRingReversed,
   zipOf,
   zipShapefile,
-} from '../../../tests/support/boundaryFiles.mjs';
+} from '../../../tests/support/server/boundaryFiles.mjs';
 import {
   feature,
   field,

@@ -1,6 +1,6 @@
-import { AWKWARD_NAME } from '../../../tests/support/exporting.mjs';
+import { AWKWARD_NAME } from '../../../tests/support/server/exporting.mjs';
 import { fiveScans, inMendoza, plotOf, square } from '../../../tests/support/mappedPlots.mjs';
-import { addPlot, addRecord, newAccount } from '../../../tests/support/server.mjs';
+import { addPlot, addRecord, newAccount } from '../../../tests/support/server/server.mjs';
 import { buildEveryMap, exportEveryFormat } from '../exportSteps.mjs';
 
 const L_SHAPE = [

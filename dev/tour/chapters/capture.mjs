@@ -1,4 +1,4 @@
-import { addPlot, newAccount } from '../../../tests/support/server.mjs';
+import { addPlot, newAccount } from '../../../tests/support/server/server.mjs';
 import { sampleWalkPaths } from '../../samples/sampleWalkPaths.mjs';
 
 const counted = (t, taken) => t('scans.count.towards', { taken, least: 30 });

@@ -1,4 +1,4 @@
-import { addPlot, newAccount } from '../../../tests/support/server.mjs';
+import { addPlot, newAccount } from '../../../tests/support/server/server.mjs';
 import { LEAF_PHOTO, SKY_PHOTO } from '../../samples/closeUpPaths.mjs';
 
 async function pickFromGallery({ page, t, tap }, photo) {

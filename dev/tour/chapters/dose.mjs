@@ -1,5 +1,5 @@
 import { productText } from '@leafwall/core/units/product.js';
-import { addPlot, addRecord, clock, newAccount } from '../../../tests/support/server.mjs';
+import { addPlot, addRecord, clock, newAccount } from '../../../tests/support/server/server.mjs';
 
 async function calculate({ t, format, tap, fill, see, shot, text, named }) {
   await shot('blank');

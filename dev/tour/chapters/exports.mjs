@@ -1,5 +1,5 @@
 import { Plot } from '@leafwall/backend/models/Plot.js';
-import '../../../tests/support/server.mjs';
+import '../../../tests/support/server/server.mjs';
 import { buildEveryMap, exportEveryFormat } from '../exportSteps.mjs';
 
 export async function visit(visitor) {

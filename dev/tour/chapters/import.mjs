@@ -5,7 +5,7 @@ import {
   metres,
   square,
 } from '../../../tests/support/fieldShapes.mjs';
-import { newAccount } from '../../../tests/support/server.mjs';
+import { newAccount } from '../../../tests/support/server/server.mjs';
 
 const FARM = geoJsonText([
   feature(field(metres('0,0 140,10 150,110 20,120'), square(30, [60, 45])), {

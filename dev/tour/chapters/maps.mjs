@@ -1,6 +1,6 @@
 import { Plot } from '@leafwall/backend/models/Plot.js';
-import { addScannedPlot } from '../../../tests/support/scannedPlot.mjs';
-import * as server from '../../../tests/support/server.mjs';
+import { addScannedPlot } from '../../../tests/support/server/scannedPlot.mjs';
+import * as server from '../../../tests/support/server/server.mjs';
 
 async function buildPrescription({ t, format, tap, fill, see, text, shot }) {
   await tap(t('maps.kind.prescription'));

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { addPlot, collection, joinAs, newAccount } from '../../../tests/support/server.mjs';
+import { addPlot, collection, joinAs, newAccount } from '../../../tests/support/server/server.mjs';
 import addresses from '../../stack/addresses.json' with { type: 'json' };
 
 const { auth, firestore, functions } = addresses.ports;

@@ -1,5 +1,5 @@
 import { at, metres } from '../../../tests/support/fieldShapes.mjs';
-import { newAccount } from '../../../tests/support/server.mjs';
+import { newAccount } from '../../../tests/support/server/server.mjs';
 
 /** Eight steps along two sides, a stretch with no signal, and four more. */
 const WALK = '150,0 170,0 190,2 210,0 230,0 232,20 230,40 228,60 170,72 150,68 148,45 150,22';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
-import { addPlot, newAccount } from '../../../tests/support/server.mjs';
+import { addPlot, newAccount } from '../../../tests/support/server/server.mjs';
 
 /** The sample walk is rendered, so its true measures are known. */
 const TRUTH = { heightM: 1.084, thicknessM: 0.494, lai: 1.39 };

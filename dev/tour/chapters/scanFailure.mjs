@@ -1,4 +1,4 @@
-import { addPlot, addUploadedScan, newAccount } from '../../../tests/support/server.mjs';
+import { addPlot, addUploadedScan, newAccount } from '../../../tests/support/server/server.mjs';
 
 /** A scan that stalled is retried, fails for having two photos, and is deleted. */
 export async function visit({ t, signIn, openPlot, tap, see, text, shot }) {

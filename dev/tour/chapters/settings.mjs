@@ -1,6 +1,6 @@
 import { getAuth } from 'firebase-admin/auth';
 import assert from 'node:assert/strict';
-import { addPlot, newAccount } from '../../../tests/support/server.mjs';
+import { addPlot, newAccount } from '../../../tests/support/server/server.mjs';
 
 async function verifyAddress({ t, text, tap, see, shot }, account) {
   await tap(`${t('settings.checkVerified')}: ${account.email}`);

@@ -1,4 +1,4 @@
-import { addPlot, addRecord, newAccount } from '../../../tests/support/server.mjs';
+import { addPlot, addRecord, newAccount } from '../../../tests/support/server/server.mjs';
 
 const GUEST = 'Bruno Castellani';
 

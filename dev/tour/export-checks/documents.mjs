@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { readTaskData } from '../../../tests/support/taskData.mjs';
+import { readTaskData } from '../../../tests/support/server/taskData.mjs';
 import { plotFeature, run, select } from './tools.mjs';
 
 const TASK_FILES = ['TASKDATA/TASKDATA.XML', 'TASKDATA/GRD00001.BIN'];

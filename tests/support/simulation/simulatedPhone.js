@@ -4,7 +4,7 @@ import { createMemoryNotifier } from '../../../dev/stand-ins/memoryNotifier';
 import { steadyNetwork } from '../../../dev/stand-ins/steadyNetwork';
 import { createStores } from '../../../frontend/src/stores/createStores';
 import { visibleList } from '../../../frontend/src/stores/visibleRecords';
-import { createMemoryStorage } from '../memoryStorage';
+import { createMemoryStorage } from '../phone/memoryStorage';
 import { sampleFields } from '../sampleRecords.mjs';
 
 /** Nothing in the simulation waits on a timer or a socket, so one turn of the loop finishes it. */

@@ -4,7 +4,7 @@ import {
   exportOf,
   productOf,
   recordOf,
-} from '../../../../tests/support/exporting.mjs';
+} from '../../../../tests/support/server/exporting.mjs';
 import { inMendoza, plotOf, scanAt, square } from '../../../../tests/support/mappedPlots.mjs';
 
 async function rowsOf(content, farm, delimiter = ',') {

@@ -8,7 +8,7 @@ import {
   exportOf,
   productOf,
   recordOf,
-} from '../../../../tests/support/exporting.mjs';
+} from '../../../../tests/support/server/exporting.mjs';
 import {
   fiveScans,
   LAI_MAP,

@@ -1,5 +1,5 @@
 import { createMemoryNotifier } from '../../../../dev/stand-ins/memoryNotifier';
-import { createMemoryStorage } from '../../../../tests/support/memoryStorage';
+import { createMemoryStorage } from '../../../../tests/support/phone/memoryStorage';
 import { deliverAlerts } from './deliverAlerts';
 
 const june = (date, time) => `2026-06-0${date}T${time}:00.000Z`;

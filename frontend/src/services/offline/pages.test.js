@@ -1,4 +1,4 @@
-import { createMemoryStorage } from '../../../../tests/support/memoryStorage';
+import { createMemoryStorage } from '../../../../tests/support/phone/memoryStorage';
 import { openPages, PAGE_CHARACTERS } from './pages';
 import { userKeys } from './userKeys';
 

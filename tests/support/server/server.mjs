@@ -4,7 +4,7 @@ import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { profileSchema } from '@leafwall/core/records/schemas/profile.js';
 import { getAuth } from 'firebase-admin/auth';
 import { randomUUID } from 'node:crypto';
-import { functionUrl, projectId, urlOf } from '../../dev/stack/environment.mjs';
+import { functionUrl, projectId, urlOf } from '../../../dev/stack/environment.mjs';
 import { clock, connectAdmin } from './admin.mjs';
 
 export { Member };

@@ -5,14 +5,14 @@ import { doc, getDocFromServer, terminate } from 'firebase/firestore';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { connectEmulators } from '../../dev/stand-ins/connectEmulators';
-import { createFaults, withFaults } from '../../dev/stand-ins/faults';
-import App from '../../frontend/App';
-import { createFirebaseServices } from '../../frontend/src/services/firebase/createFirebaseServices';
-import { storedSession } from '../../frontend/src/services/firebase/storedSession';
-import { createSignedUrlStore } from '../../frontend/src/services/media/createSignedUrlStore';
-import { userKeys } from '../../frontend/src/services/offline/userKeys';
-import { createStores } from '../../frontend/src/stores/createStores';
+import { connectEmulators } from '../../../dev/stand-ins/connectEmulators';
+import { createFaults, withFaults } from '../../../dev/stand-ins/faults';
+import App from '../../../frontend/App';
+import { createFirebaseServices } from '../../../frontend/src/services/firebase/createFirebaseServices';
+import { storedSession } from '../../../frontend/src/services/firebase/storedSession';
+import { createSignedUrlStore } from '../../../frontend/src/services/media/createSignedUrlStore';
+import { userKeys } from '../../../frontend/src/services/offline/userKeys';
+import { createStores } from '../../../frontend/src/stores/createStores';
 import { createTestDevice } from './testDevice';
 
 /** Everything that server.mjs exports. */

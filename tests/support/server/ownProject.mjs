@@ -1,7 +1,7 @@
 import { Member } from '@leafwall/backend/models/Member.js';
 import { Workspace } from '@leafwall/backend/models/Workspace.js';
 import { randomUUID } from 'node:crypto';
-import { urlOf } from '../../dev/stack/environment.mjs';
+import { urlOf } from '../../../dev/stack/environment.mjs';
 import { clock } from './admin.mjs';
 
 /** The owner of a new workspace, with no login, for work that no one calls. */

@@ -3,7 +3,7 @@ import { zipSync } from 'fflate';
 import { randomUUID } from 'node:crypto';
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { geoJsonText } from './fieldShapes.mjs';
+import { geoJsonText } from '../fieldShapes.mjs';
 
 export function zipOf(files) {
   const entries = Object.entries(files).map(([name, content]) => [name, Buffer.from(content)]);

@@ -1,4 +1,4 @@
-import { readSampleFilm } from '../../dev/stand-ins/readSampleFilm';
+import { readSampleFilm } from '../../../dev/stand-ins/readSampleFilm';
 
 const shrink = async ({ uri, width, height }) => ({ uri, width, height });
 

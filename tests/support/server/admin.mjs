@@ -2,9 +2,9 @@ import { workspaceCollection } from '@leafwall/backend/models/workspaceCollectio
 import { scanPhotoKeys } from '@leafwall/core/records/mediaKeys.js';
 import { initializeApp } from 'firebase-admin/app';
 import { randomUUID } from 'node:crypto';
-import { urlOf } from '../../dev/stack/environment.mjs';
-import { createLocalMedia } from '../../dev/stand-ins/localMedia.mjs';
-import { sampleFields } from './sampleRecords.mjs';
+import { urlOf } from '../../../dev/stack/environment.mjs';
+import { createLocalMedia } from '../../../dev/stand-ins/localMedia.mjs';
+import { sampleFields } from '../sampleRecords.mjs';
 
 export const media = createLocalMedia({ url: urlOf('media') });
 export const clock = { now: () => new Date().toISOString() };

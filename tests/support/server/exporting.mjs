@@ -2,8 +2,8 @@ import { makeExport } from '@leafwall/backend/services/exports/makeExport.js';
 import { makeMap } from '@leafwall/backend/services/maps/makeMap.js';
 import { exportRequestSchema } from '@leafwall/core/records/schemas/exportRequest.js';
 import { productSchema } from '@leafwall/core/records/schemas/operation.js';
-import { fiveScans, NOW, plotOf } from './mappedPlots.mjs';
-import { sampleFields } from './sampleRecords.mjs';
+import { fiveScans, NOW, plotOf } from '../mappedPlots.mjs';
+import { sampleFields } from '../sampleRecords.mjs';
 
 export const AWKWARD_NAME = 'Côte "A", nord';
 

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { TextInput, View } from 'react-native';
-import { sampleWalkPaths } from '../../dev/samples/sampleWalkPaths.mjs';
-import { createMemoryNotifier } from '../../dev/stand-ins/memoryNotifier';
-import { createSampleCamera } from '../../dev/stand-ins/sampleCamera';
-import { createSamplePosition } from '../../dev/stand-ins/samplePosition';
-import { steadyNetwork } from '../../dev/stand-ins/steadyNetwork';
-import SvgMap from '../../dev/stand-ins/SvgMap';
+import { sampleWalkPaths } from '../../../dev/samples/sampleWalkPaths.mjs';
+import { createMemoryNotifier } from '../../../dev/stand-ins/memoryNotifier';
+import { createSampleCamera } from '../../../dev/stand-ins/sampleCamera';
+import { createSamplePosition } from '../../../dev/stand-ins/samplePosition';
+import { steadyNetwork } from '../../../dev/stand-ins/steadyNetwork';
+import SvgMap from '../../../dev/stand-ins/SvgMap';
 import { createMemoryStorage } from './memoryStorage';
 import { createNodeFiles } from './nodeFiles';
 import { createNodePhotos } from './nodePhotos';
