@@ -18,6 +18,7 @@ import { createSampleCamera } from '../stand-ins/sampleCamera';
 import { createSamplePosition } from '../stand-ins/samplePosition';
 import { steadyNetwork } from '../stand-ins/steadyNetwork';
 import SvgMap from '../stand-ins/SvgMap';
+import { browserStorage } from './browserStorage';
 
 const firebase = connectEmulators({ persistence: browserLocalPersistence });
 const server = createFirebaseServices(firebase);
@@ -36,6 +37,7 @@ const services = {
   notifier: createMemoryNotifier(),
   photos: createBrowserPhotos(),
   position: createSamplePosition(),
+  storage: browserStorage,
   CloudSurface,
   MapSurface: SvgMap,
   WhenPicker: BrowserWhenPicker,
