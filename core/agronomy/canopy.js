@@ -1,4 +1,5 @@
 import { M2_PER_HA } from '../geo/area.js';
+import { newestCaptureFirst } from '../records/newestCaptureFirst.js';
 
 /**
  * The six canopy measures, from what a scan measured along the row and the plot's row spacing.
@@ -26,8 +27,6 @@ const NOT_MEASURED = {
   trvM3Ha: null,
 };
 
-const newestFirst = (a, b) => Date.parse(b.capturedAt) - Date.parse(a.capturedAt);
-
 /** A plot's scans, newest capture first, with the six measures: null until a scan is ready. */
 export const measuredScans = (scans, plot) =>
   scans
@@ -35,7 +34,7 @@ export const measuredScans = (scans, plot) =>
       ...scan,
       ...(scan.status === 'ready' ? deriveCanopy(scan, plot.rowSpacingM) : NOT_MEASURED),
     }))
-    .sort(newestFirst);
+    .sort(newestCaptureFirst);
 
 export const readyScans = (scans, plot) =>
   measuredScans(scans, plot).filter((scan) => scan.status === 'ready');

@@ -1,8 +1,8 @@
 /** Litres of spray for each cubic metre of canopy. */
-export const WATER_L_PER_M3 = { axial: 0.1, tower: 0.08, tunnel: 0.05, pneumatic: 0.06 };
-export const WATER_L_HA = { min: 100, max: 1500 };
+const WATER_L_PER_M3 = { axial: 0.1, tower: 0.08, tunnel: 0.05, pneumatic: 0.06 };
+const WATER_L_HA = { min: 100, max: 1500 };
 /** The canopy that takes the whole label dose: the Swiss reference orchard. */
-export const REFERENCE_TRV_M3_HA = 10000;
+const REFERENCE_TRV_M3_HA = 10000;
 
 function waterClamp(waterLHa) {
   if (waterLHa < WATER_L_HA.min) return 'min';

@@ -4,7 +4,7 @@ import { hoursBetween } from '../time/hours.js';
 
 /** Wet spells and the powdery mildew index build up before today. */
 export const PAST_DAYS = 14;
-export const SHOWN_DAYS = 7;
+const SHOWN_DAYS = 7;
 /** The last hours shown look ahead for rain. */
 export const FETCHED_DAYS = SHOWN_DAYS + 1;
 

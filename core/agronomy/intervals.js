@@ -7,6 +7,8 @@ const HARVEST_IN_SIGHT_DAYS = 120;
 /** The day an operation was done or, until then, is planned for. */
 export const operationDay = (operation) => operation.doneOn ?? operation.plannedFor;
 
+export const isDoneSpray = ({ type, status }) => type === 'spray' && status === 'done';
+
 /** An end before the start is on the next day. */
 function lastDayOf(work) {
   const pastMidnight = work.startTime && work.endTime && work.endTime < work.startTime;
@@ -49,7 +51,7 @@ function harvestFrom(spray) {
  * `unknownSince` is the day of the newest spray whose blank interval could still be running.
  */
 export function runningIntervals(operations, timeZone, now) {
-  const sprays = operations.filter(({ type, status }) => type === 'spray' && status === 'done');
+  const sprays = operations.filter(isDoneSpray);
   const today = dayOf(now, timeZone);
   const within = (hours) => sprays.filter((spray) => spray.doneAt > addHours(now, -hours));
 

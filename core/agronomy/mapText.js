@@ -1,5 +1,6 @@
 import { productText } from '../units/product.js';
-import { mixRateText } from '../units/roundDown.js';
+import { fromMetric, QUANTITIES } from '../units/quantities.js';
+import { roundDown } from '../units/roundDown.js';
 import { prescriptionTotals } from './rateZones.js';
 
 // A map's figures as text, so that the Maps tab and the report always agree.
@@ -15,6 +16,13 @@ export const mapSourceText = ({ basis, firstDay, lastDay }, t, format) =>
 export function variableText({ variable }, format) {
   const unit = format.unit(variable);
   return variable.toUpperCase() + (unit && ` (${unit})`);
+}
+
+/** A zone's rate of spray mix. It carries the product, so it is cut short as the product is. */
+function mixRateText(format, waterLHa) {
+  const { digits } = QUANTITIES.waterRate[format.units];
+  const figure = roundDown(fromMetric('waterRate', waterLHa, format.units), digits);
+  return `${format.number(figure, digits)} ${format.unit('waterRate')}`;
 }
 
 /** One row a zone, the greatest first. A prescription's rows also have a name and rates. */

@@ -1,6 +1,6 @@
 import { calculateDose } from './dose.js';
 
-export const RATE_ZONES = ['low', 'medium', 'high'];
+const RATE_ZONES = ['low', 'medium', 'high'];
 const SHARE_OF_BASE = { low: 0.7, medium: 1, high: 1.3 };
 const SPLIT_PERCENTILES = [33, 66];
 

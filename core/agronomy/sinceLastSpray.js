@@ -1,5 +1,6 @@
 import { addHours, dayOf, daysBetween } from '../time/days.js';
 import { totalOf } from './forecast.js';
+import { isDoneSpray } from './intervals.js';
 
 /**
  * The `days` and `rainMm` since the newest spray that was done, or null without one. The rain is
@@ -7,7 +8,7 @@ import { totalOf } from './forecast.js';
  */
 export function sinceLastSpray(operations, hours, now, timeZone) {
   const doneAt = operations
-    .filter(({ type, status }) => type === 'spray' && status === 'done')
+    .filter(isDoneSpray)
     .map((spray) => spray.doneAt)
     .sort()
     .at(-1);

@@ -1,10 +1,8 @@
 import { AREA_HA, MAX_BOUNDARY_CORNERS } from '../records/limits.js';
 import { areaHa } from './area.js';
-import { boundsOf, inBounds } from './bounds.js';
+import { boundsOf, inBounds, isOnEarth } from './bounds.js';
 import { contains, surrounds } from './contains.js';
 import { cornersOf, isClosed, meetingEdges, polygonOf, sameCorner } from './edges.js';
-
-export const isOnEarth = ([lng, lat]) => Math.abs(lng) <= 180 && Math.abs(lat) <= 90;
 
 const isCorner = (corner) =>
   Array.isArray(corner) && Number.isFinite(corner[0]) && Number.isFinite(corner[1]);

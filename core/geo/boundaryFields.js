@@ -1,7 +1,7 @@
 import timeZoneAt from '@photostructure/tz-lookup';
 import { isTimeZone } from '../time/days.js';
 import { areaHa } from './area.js';
-import { isOnEarth } from './boundaryFault.js';
+import { isOnEarth } from './bounds.js';
 import { centroid } from './centroid.js';
 import { localPlane } from './localPlane.js';
 

@@ -15,6 +15,8 @@ export function boundsOf(corners) {
 
 export const middleOf = ([west, south, east, north]) => [(west + east) / 2, (south + north) / 2];
 
+export const isOnEarth = ([lng, lat]) => Math.abs(lng) <= 180 && Math.abs(lat) <= 90;
+
 export const inBounds = ([west, south, east, north], [lng, lat]) =>
   lng >= west && lng <= east && lat >= south && lat <= north;
 

@@ -1,4 +1,4 @@
-import { operationDay } from '../agronomy/intervals.js';
+import { isDoneSpray, operationDay } from '../agronomy/intervals.js';
 import { dayOf, instantOf } from '../time/days.js';
 
 const timedBy = (field) => ({
@@ -17,8 +17,7 @@ export const DATED_CONTENTS = {
   sprays: {
     collection: 'operations',
     dayOf: operationDay,
-    isIn: (work, period) =>
-      work.type === 'spray' && work.status === 'done' && workIsIn(work, period),
+    isIn: (work, period) => isDoneSpray(work) && workIsIn(work, period),
   },
 };
 

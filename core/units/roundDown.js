@@ -1,5 +1,3 @@
-import { fromMetric, QUANTITIES } from './quantities.js';
-
 /** Keeps 630, held as 629.9999999999999, from being cut to 629. */
 export const ROUNDING_SLACK = 1 + 1e-12;
 
@@ -7,11 +5,4 @@ export const ROUNDING_SLACK = 1 + 1e-12;
 export function roundDown(value, digits) {
   const scale = 10 ** digits;
   return Math.floor(value * scale * ROUNDING_SLACK) / scale;
-}
-
-/** A zone's rate of spray mix. It carries the product, so it is cut short as the product is. */
-export function mixRateText(format, waterLHa) {
-  const { digits } = QUANTITIES.waterRate[format.units];
-  const figure = roundDown(fromMetric('waterRate', waterLHa, format.units), digits);
-  return `${format.number(figure, digits)} ${format.unit('waterRate')}`;
 }

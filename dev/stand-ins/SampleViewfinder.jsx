@@ -1,3 +1,4 @@
+import { pause } from '@leafwall/frontend/src/utils/delay';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
@@ -9,7 +10,6 @@ import { space } from '@leafwall/frontend/src/constants/metrics';
 import { FRAME_GAP_SECONDS } from '@leafwall/frontend/src/services/capture/frameTimes';
 
 const byFileName = (a, b) => a.fileName.localeCompare(b.fileName, 'en', { numeric: true });
-const nextFrame = () => new Promise((resolve) => setTimeout(resolve, FRAME_GAP_SECONDS * 1000));
 
 /**
  * Plays `samples`, or photos that the user picks, in place of a live camera. A series or a film
@@ -43,7 +43,7 @@ export default function SampleViewfinder({ ref, samples, mode, lineUpWith, onRea
       filming.current = true;
       while (filming.current && position.current < photos.length) {
         frames.push(takeAndStep());
-        await nextFrame();
+        await pause(FRAME_GAP_SECONDS * 1000);
       }
       return { frames };
     },

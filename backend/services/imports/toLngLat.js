@@ -1,4 +1,4 @@
-import { isOnEarth } from '@leafwall/core/geo/boundaryFault.js';
+import { isOnEarth } from '@leafwall/core/geo/bounds.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 
 const WGS_84 = /^(EPSG:4326$|GEOGCS\["(GCS_WGS_1984|WGS 84)")/;

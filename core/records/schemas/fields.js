@@ -1,4 +1,5 @@
 import { array, number, object, string } from 'yup';
+import { isOnEarth } from '../../geo/bounds.js';
 import { isDay, isTimeZone } from '../../time/days.js';
 import { DOSE_UNITS } from '../../units/product.js';
 
@@ -49,7 +50,7 @@ export const point = () =>
     coordinates: array(number().required())
       .required()
       .length(2)
-      .test('onEarth', INVALID, ([lng, lat] = []) => Math.abs(lng) <= 180 && Math.abs(lat) <= 90),
+      .test('onEarth', INVALID, (coordinates = []) => isOnEarth(coordinates)),
   });
 
 export const doseUnit = () => choiceOf(Object.values(DOSE_UNITS).flat());

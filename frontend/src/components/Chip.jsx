@@ -5,14 +5,14 @@ import Icon from './Icon';
 import Touchable from './Touchable';
 import Words from './Words';
 
-export default function Chip({ label, chosen, role = 'radio', ...rest }) {
+export default function Chip({ label, chosen, onPress }) {
   return (
     <Touchable
-      role={role}
+      role="radio"
       label={label}
       aria-checked={chosen}
+      onPress={onPress}
       style={[styles.chip, chosen && styles.chosen]}
-      {...rest}
     >
       {chosen && <Icon name="checkmark" size={16} color={palette.action} />}
       <Words variant="label" color={chosen ? tones.good.text : undefined} style={styles.label}>

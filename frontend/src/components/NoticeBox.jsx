@@ -6,10 +6,10 @@ import TextLink from './TextLink';
 import Words from './Words';
 
 /** A full-width message with at most one `action` ({ label, onPress }). */
-export default function NoticeBox({ tone = 'info', icon, title, message, action, style }) {
+export default function NoticeBox({ tone = 'info', icon, title, message, action }) {
   const { text, tint } = tones[tone];
   return (
-    <View aria-live="polite" style={[styles.box, { backgroundColor: tint }, style]}>
+    <View aria-live="polite" style={[styles.box, { backgroundColor: tint }]}>
       <Icon name={icon ?? tones[tone].icon} color={text} />
       <View style={styles.body}>
         {title && (

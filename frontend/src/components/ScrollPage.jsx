@@ -2,8 +2,8 @@ import { ScrollView } from 'react-native';
 import { usePageStyle } from '../hooks/usePageStyle';
 import AboveKeyboard from './AboveKeyboard';
 
-export default function ScrollPage({ underAddButton, ...scrollProps }) {
-  const pageStyle = usePageStyle(underAddButton);
+export default function ScrollPage(scrollProps) {
+  const pageStyle = usePageStyle();
   return (
     <AboveKeyboard>
       <ScrollView

@@ -22,10 +22,8 @@ export function useBoundaryImport() {
     setReading(true);
     try {
       const request = { fileName: picked.name, base64: await files.readBase64(picked.uri) };
-      setFile({
-        name: picked.name,
-        ...(await call('readBoundaries', request, { timeoutMs: TIMEOUT_MS })),
-      });
+      const found = await call('readBoundaries', request, { timeoutMs: TIMEOUT_MS });
+      setFile({ name: picked.name, ...found });
     } finally {
       setReading(false);
     }

@@ -2,18 +2,24 @@ import { useRecords } from './useRecords';
 
 /** The workspace's collections that an export draws on, by name. */
 export function useExportableRecords() {
-  const collections = Object.entries({
-    plots: useRecords('plots'),
-    scans: useRecords('scans'),
-    observations: useRecords('observations'),
-    doses: useRecords('doses'),
-    operations: useRecords('operations'),
-    maps: useRecords('maps'),
-  });
-  const [, failed] = collections.find(([, { failure }]) => failure) ?? [];
+  const plots = useRecords('plots');
+  const scans = useRecords('scans');
+  const observations = useRecords('observations');
+  const doses = useRecords('doses');
+  const operations = useRecords('operations');
+  const maps = useRecords('maps');
+  const collections = [plots, scans, observations, doses, operations, maps];
+  const failed = collections.find(({ failure }) => failure);
   return {
-    records: Object.fromEntries(collections.map(([name, { records }]) => [name, records])),
-    loading: collections.some(([, { loading }]) => loading),
+    records: {
+      plots: plots.records,
+      scans: scans.records,
+      observations: observations.records,
+      doses: doses.records,
+      operations: operations.records,
+      maps: maps.records,
+    },
+    loading: collections.some(({ loading }) => loading),
     failure: failed?.failure,
     retry: failed?.retry,
   };

@@ -7,13 +7,15 @@ import { useMediaFile } from './useMediaFile';
 import { useRecords } from './useRecords';
 import { useServices } from './useServices';
 
+async function readJson(files, uri) {
+  const bytes = await files.readBytes(uri);
+  return JSON.parse(new TextDecoder().decode(bytes));
+}
+
 function useShapes(key) {
   const { files } = useServices();
   const { uri, ...download } = useMediaFile(key);
-  const read = useMemo(
-    () => uri && (async () => JSON.parse(new TextDecoder().decode(await files.readBytes(uri)))),
-    [files, uri],
-  );
+  const read = useMemo(() => (uri ? () => readJson(files, uri) : null), [files, uri]);
   const reading = useLoaded(read);
   const { failure, retry } = download.failure ? download : reading;
   return { zones: reading.value ?? [], failure, retry };

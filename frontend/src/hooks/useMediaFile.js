@@ -7,5 +7,5 @@ export function useMediaFile(key) {
   const { mediaFiles } = useUserData();
   const load = useMemo(() => (key ? () => mediaFiles.open(key) : null), [mediaFiles, key]);
   const { value: file, ...progress } = useLoaded(load);
-  return { uri: file?.uri ?? null, path: file?.path ?? null, ...progress };
+  return { uri: file?.uri ?? null, ...progress };
 }

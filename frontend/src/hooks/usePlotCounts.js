@@ -1,6 +1,5 @@
+import { isDoneSpray } from '@leafwall/core/agronomy/intervals.js';
 import { useRecords } from './useRecords';
-
-const isLoggedSpray = ({ type, status }) => type === 'spray' && status === 'done';
 
 function useCount(collection, plotId, counts = () => true) {
   const { records, loading, failure } = useRecords(collection, plotId);
@@ -14,6 +13,6 @@ export function usePlotCounts(plotId) {
     observations: useCount('observations', plotId),
     maps: useCount('maps', plotId),
     operations: useCount('operations', plotId),
-    sprays: useCount('operations', plotId, isLoggedSpray),
+    sprays: useCount('operations', plotId, isDoneSpray),
   };
 }

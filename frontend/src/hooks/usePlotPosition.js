@@ -1,5 +1,4 @@
 import { centroid } from '@leafwall/core/geo/centroid.js';
-import { isOutsidePlot } from '@leafwall/core/geo/contains.js';
 import { useMemo } from 'react';
 import { useGpsFix } from './useGpsFix';
 
@@ -17,5 +16,5 @@ function placeOf(fix, boundary) {
 export function usePlotPosition(plot) {
   const { fix, locating } = useGpsFix();
   const place = useMemo(() => placeOf(fix, plot.boundary), [fix, plot.boundary]);
-  return { place, outside: isOutsidePlot(place, plot), locating };
+  return { place, locating };
 }

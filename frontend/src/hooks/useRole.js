@@ -4,5 +4,5 @@ import { useUserState } from './useUserState';
 
 export function useRole() {
   const role = useUserState((state) => selectWorkspace(state)?.role ?? null);
-  return { role, canEdit: canEdit(role) };
+  return { canEdit: canEdit(role) };
 }

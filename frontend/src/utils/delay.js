@@ -3,3 +3,5 @@ export function delay(waitMs, work) {
   const timer = setTimeout(work, waitMs);
   return () => clearTimeout(timer);
 }
+
+export const pause = (waitMs) => new Promise((resolve) => setTimeout(resolve, waitMs));

@@ -1,12 +1,11 @@
-import { SPRAYERS } from '@leafwall/core/records/enums.js';
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import Disclosure from '../../components/Disclosure';
-import ChoiceField from '../../components/forms/ChoiceField';
 import DoseAmountField from '../../components/forms/DoseAmountField';
 import FormField from '../../components/forms/FormField';
 import LabelDoseFields from '../../components/forms/LabelDoseFields';
 import MeasureField from '../../components/forms/MeasureField';
+import SprayerField from '../../components/forms/SprayerField';
 import Panel from '../../components/Panel';
 import SideBySide from '../../components/SideBySide';
 import CanopyChoice from './CanopyChoice';
@@ -23,12 +22,7 @@ export default function DoseInputs({ plot, sources }) {
   return (
     <Panel icon="leaf-outline" title={plot.name}>
       <CanopyChoice sources={sources} trvSource={values.trvSource} />
-      <ChoiceField
-        name="sprayerType"
-        label={t('dose.sprayer')}
-        options={SPRAYERS}
-        labelOf={(sprayer) => t(`terms.sprayer.${sprayer}`)}
-      />
+      <SprayerField />
       <SideBySide>
         <MeasureField name="tankL" quantity="water" label={t('dose.tank')} />
         <FormField name="productName" label={t('dose.productName')} />

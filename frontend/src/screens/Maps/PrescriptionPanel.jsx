@@ -1,4 +1,3 @@
-import { SPRAYERS } from '@leafwall/core/records/enums.js';
 import { doseUnit } from '@leafwall/core/records/schemas/fields.js';
 import { MAP_VARIABLES, mapRecipeSchema, spraySchema } from '@leafwall/core/records/schemas/map.js';
 import { productUnitOf } from '@leafwall/core/units/product.js';
@@ -7,6 +6,7 @@ import ChoiceField from '../../components/forms/ChoiceField';
 import FormField from '../../components/forms/FormField';
 import FormPanel from '../../components/forms/FormPanel';
 import LabelDoseFields from '../../components/forms/LabelDoseFields';
+import SprayerField from '../../components/forms/SprayerField';
 import Words from '../../components/Words';
 
 const formSchema = spraySchema
@@ -37,12 +37,7 @@ export default function PrescriptionPanel({ previous, onBuild, onClose }) {
       onClose={onClose}
     >
       {previous && <Words>{t('maps.replaces')}</Words>}
-      <ChoiceField
-        name="sprayerType"
-        label={t('dose.sprayer')}
-        options={SPRAYERS}
-        labelOf={(sprayer) => t(`terms.sprayer.${sprayer}`)}
-      />
+      <SprayerField />
       <FormField name="productName" label={t('dose.productName')} />
       <LabelDoseFields />
       <ChoiceField

@@ -20,7 +20,7 @@ export default function ProductFields({ index, onRemove }) {
       link={{ label: t('operations.removeProduct'), onPress: onRemove }}
     >
       <FormField {...field('name')} />
-      <FormField {...field('authorisationNumber')} autoCorrect={false} />
+      <FormField {...field('authorisationNumber')} />
       <DoseUnitField name={path('doseUnit')} amounts={amounts} />
       <SideBySide>
         <DoseAmountField {...field('labelDosePerHa')} unitName={path('doseUnit')} />

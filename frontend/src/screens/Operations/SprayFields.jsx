@@ -48,7 +48,7 @@ export default function SprayFields({ withTimes }) {
       {withTimes && <TimeFields />}
       <SideBySide>
         <NumberField {...field('bbchStage')} inputMode="numeric" />
-        <FormField {...field('eppoCode')} autoCapitalize="characters" autoCorrect={false} />
+        <FormField {...field('eppoCode')} autoCapitalize="characters" />
       </SideBySide>
       <FormField {...field('operator')} autoCapitalize="words" />
     </Disclosure>

@@ -1,3 +1,4 @@
+import { newestCaptureFirst } from '@leafwall/core/records/newestCaptureFirst.js';
 import { useTranslation } from 'react-i18next';
 import PlotMap from '../../components/map/PlotMap';
 import ScrollPage from '../../components/ScrollPage';
@@ -19,7 +20,7 @@ const MOST_PINS = 50;
 const newestPlaced = (observations) =>
   observations
     .filter(({ locationSource }) => locationSource !== 'centroid')
-    .sort((a, b) => Date.parse(b.capturedAt) - Date.parse(a.capturedAt))
+    .sort(newestCaptureFirst)
     .slice(0, MOST_PINS);
 
 export default function OverviewScreen({ navigation }) {

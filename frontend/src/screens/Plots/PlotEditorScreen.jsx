@@ -71,12 +71,7 @@ export default function PlotEditorScreen({ navigation }) {
       {!deleting && <LeaveGuard />}
       <ScrollPage>
         <Panel>
-          <FormField
-            name="name"
-            label={t('plots.field.name')}
-            autoCapitalize="words"
-            autoCorrect={false}
-          />
+          <FormField name="name" label={t('plots.field.name')} autoCapitalize="words" />
           <CropFields />
         </Panel>
         <PlantingPanel />

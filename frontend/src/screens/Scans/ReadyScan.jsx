@@ -41,8 +41,7 @@ export default function ReadyScan({ scan, plot, children }) {
               )
             }
           >
-            <CanopyMeasures scan={scan} names={['heightM', 'thicknessM', 'volumeM3PerM']} />
-            <CanopyMeasures scan={scan} names={['lai', 'lwaM2Ha', 'trvM3Ha']} />
+            <CanopyMeasures scan={scan} />
             <Words variant="caption">{t('scans.result.meaning')}</Words>
           </Panel>
           {scan.gapShare >= NOTABLE_GAP_SHARE && (

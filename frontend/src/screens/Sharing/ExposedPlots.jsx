@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import NoticeBox from '../../components/NoticeBox';
 import { useRecords } from '../../hooks/useRecords';
+import { sortedByName } from '../../utils/ordering';
 
 const NAMES_AT_FIRST = 8;
 const NAMES_PER_PRESS = 100;
@@ -15,10 +16,9 @@ export default function ExposedPlots() {
   if (plots.length === 0) return <NoticeBox icon="eye-outline" message={t('sharing.willSeeAll')} />;
 
   const hasMore = plots.length > shownCount;
-  const shown = plots
-    .map(({ name }) => name)
-    .sort()
-    .slice(0, shownCount);
+  const shown = sortedByName(plots)
+    .slice(0, shownCount)
+    .map(({ name }) => name);
   const showMore = () => setShownCount(shownCount + NAMES_PER_PRESS);
   return (
     <NoticeBox

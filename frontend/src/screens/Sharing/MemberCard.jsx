@@ -43,7 +43,7 @@ export default function MemberCard({ member, manageable }) {
   return (
     <Panel>
       <View style={styles.person}>
-        <InitialsDisc name={name} size={40} />
+        <InitialsDisc name={name} />
         <View style={styles.words}>
           <View style={styles.nameAndRole}>
             <Words variant="heading">{name}</Words>

@@ -2,10 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import CardActions from '../../components/CardActions';
 import FailureNotice from '../../components/FailureNotice';
-import Icon from '../../components/Icon';
-import LinkRow from '../../components/LinkRow';
 import Panel from '../../components/Panel';
-import { palette } from '../../constants/colors';
+import RadioRow from '../../components/RadioRow';
 import { useAction } from '../../hooks/useAction';
 import { useCallable } from '../../hooks/useCallable';
 import { useConfirm } from '../../hooks/useConfirm';
@@ -36,20 +34,12 @@ export default function WorkspaceCard({ workspace, isCurrent, onChoose }) {
 
   return (
     <Panel>
-      <LinkRow
-        role="radio"
-        aria-checked={isCurrent}
+      <RadioRow
+        chosen={isCurrent}
         icon={role === 'owner' ? 'home-outline' : 'people-outline'}
         title={name}
         subtitle={t(`terms.role.${role}`)}
         onPress={onChoose}
-        trailing={
-          <Icon
-            name={isCurrent ? 'checkmark-circle' : 'ellipse-outline'}
-            size={24}
-            color={isCurrent ? palette.action : palette.outline}
-          />
-        }
       />
       <FailureNotice failure={leave.failure} />
       {isCurrent && (

@@ -6,14 +6,19 @@ import AdviceLine from './AdviceLine';
 
 const ONGOING_RISK_ICONS = { pressure: 'trending-up-outline', insect: 'bug-outline' };
 
-function NoInfectionLine({ models, week }) {
-  const { t } = useTranslation();
+function whyNoInfection(models, week) {
+  if (models.length === 0) return 'noModel';
   const watched = models.filter(({ kind, outOfSeason }) => kind === 'wetPeriod' && !outOfSeason);
+  if (watched.length === 0) return 'dormant';
   const isKnown = ({ days }) =>
     week.every((day) => days.some((risk) => risk.day === day && risk.index !== null));
 
-  let state = watched.every(isKnown) ? 'clear' : 'partlyKnown';
-  if (watched.length === 0) state = models.length > 0 ? 'dormant' : 'noModel';
+  return watched.every(isKnown) ? 'clear' : 'partlyKnown';
+}
+
+function NoInfectionLine({ models, week }) {
+  const { t } = useTranslation();
+  const state = whyNoInfection(models, week);
   return (
     <AdviceLine
       icon={state === 'clear' ? 'shield-checkmark-outline' : 'shield-outline'}

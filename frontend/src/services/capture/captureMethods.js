@@ -1,9 +1,8 @@
+import { pause } from '../../utils/delay';
 import { FRAME_GAP_SECONDS, frameTimes } from './frameTimes';
 
 /** The least time between automatic photos. A slow camera takes longer. */
 export const PHOTO_GAP_MS = 500;
-
-const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 
 async function takeOne({ viewfinder, photos, keep }) {
   const original = await viewfinder.takePhoto();

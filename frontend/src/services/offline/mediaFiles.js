@@ -35,11 +35,10 @@ export function createMediaFiles({ files, media }, folder) {
   return {
     /** Two screens that want the same file share one download. */
     open(key) {
-      if (!fetching.has(key))
-        fetching.set(
-          key,
-          find(key).finally(() => fetching.delete(key)),
-        );
+      if (!fetching.has(key)) {
+        const finding = find(key).finally(() => fetching.delete(key));
+        fetching.set(key, finding);
+      }
       return fetching.get(key);
     },
 

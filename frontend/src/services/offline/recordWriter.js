@@ -48,8 +48,10 @@ export function createRecordWriter({ services, userId, store, writes, mediaFiles
   return {
     async create(address, entered, upload) {
       const write = toCreate(address, entered);
-      if (!find(write))
-        await enqueue([{ ...write, upload: upload ? await holdFiles(upload) : null }]);
+      if (!find(write)) {
+        const held = upload ? await holdFiles(upload) : null;
+        await enqueue([{ ...write, upload: held }]);
+      }
       return write.id;
     },
 

@@ -1,7 +1,7 @@
 import { keepWatching } from './keepWatching';
 
 /** With bars but no data, Firebase says nothing for up to a minute while Auth waits on its check. */
-export const FIRST_ANSWER_MS = 10 * 1000;
+const FIRST_ANSWER_MS = 10 * 1000;
 
 /** Keeps `connected` (the phone has a network) and `reachable` (the server answers) up to date. */
 export function watchConnection({ network, records, delay }, userId, store) {

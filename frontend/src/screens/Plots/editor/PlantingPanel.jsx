@@ -23,7 +23,6 @@ export default function PlantingPanel() {
           label={t('plots.field.variety')}
           placeholder={optional}
           autoCapitalize="words"
-          autoCorrect={false}
         />
         <NumberField
           name="plantingYear"

@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import ActionButton from '../../../components/ActionButton';
-import Icon from '../../../components/Icon';
-import LinkRow from '../../../components/LinkRow';
+import RadioRow from '../../../components/RadioRow';
 import SlideUpPanel from '../../../components/SlideUpPanel';
-import { palette } from '../../../constants/colors';
 import { useWorkspace } from '../../../hooks/useWorkspace';
 
 export default function WorkspacePicker({ onClose }) {
@@ -36,20 +34,13 @@ export default function WorkspacePicker({ onClose }) {
       }
     >
       {workspaces.map(({ id, name, role }) => (
-        <LinkRow
+        <RadioRow
           key={id}
-          role="radio"
-          aria-checked={id === workspace.id}
+          chosen={id === workspace.id}
           icon="business-outline"
           title={name}
           subtitle={t(`terms.role.${role}`)}
-          trailing={
-            id === workspace.id ? (
-              <Icon name="checkmark-circle" size={24} color={palette.action} />
-            ) : (
-              <Icon name="ellipse-outline" size={24} color={palette.outline} />
-            )
-          }
+
           onPress={() => pick(id)}
         />
       ))}

@@ -31,8 +31,7 @@ export default function LatestCanopy({ plot }) {
       title={t('plots.overview.canopy')}
       link={{ label: t('plots.overview.openScan'), onPress: openScan }}
     >
-      <CanopyMeasures scan={canopy} names={['heightM', 'thicknessM', 'volumeM3PerM']} />
-      <CanopyMeasures scan={canopy} names={['lai', 'lwaM2Ha', 'trvM3Ha']} />
+      <CanopyMeasures scan={canopy} />
       <Words variant="caption" centred>
         {t('plots.overview.scannedOn', { day: format.day(dayOf(scan.capturedAt, plot.timeZone)) })}
       </Words>
