@@ -1,23 +1,25 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import BlankState from '../../../components/BlankState';
 import ListPage from '../../../components/ListPage';
-import { search } from '../../../utils/textSearch';
+import { searchBy } from '../../../utils/textSearch';
 import { cropName } from '../cropName';
 import SearchBox from '../SearchBox';
 import PlotCard from './PlotCard';
 
+const textOf = (plot, t) =>
+  [plot.name, plot.variety, t(`terms.crop.${plot.crop}`), cropName(plot, t)].join(' ');
+
 export default function PlotList({ rows, heading, underAddButton, onOpen }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const textOf = ({ plot }) =>
-    [plot.name, plot.variety, t(`terms.crop.${plot.crop}`), cropName(plot, t)].join(' ');
+  const search = useMemo(() => searchBy(({ plot }) => textOf(plot, t)), [t]);
 
   return (
     <ListPage
       underAddButton={underAddButton}
       keyboardDismissMode="on-drag"
-      data={search(rows, query, textOf)}
+      data={search(rows, query)}
       keyExtractor={({ plot }) => plot.id}
       renderItem={({ item: { plot, lai, risk } }) => (
         <PlotCard plot={plot} lai={lai} risk={risk} onOpen={onOpen} />
