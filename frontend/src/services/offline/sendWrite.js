@@ -2,6 +2,8 @@ import { Setback } from './Setback';
 
 /** Deleting a plot of thousands of records outlasts a callable's usual 70 seconds. */
 export const DELETE_TIMEOUT_MS = 9 * 60 * 1000;
+/** The rules may look up 20 documents a request: the membership, and one tombstone a plot. */
+export const PLOTS_PER_REQUEST = 19;
 
 /**
  * Sends queued writes, then puts their outcome in the mirror. The queue lets go of a write only
@@ -47,7 +49,7 @@ export function createWriteSender({ services, userId, mirror, uploads, identity 
     },
   };
 
-  async function createAll(writes) {
+  async function createInOneRequest(writes) {
     await records.createAll(writes);
     const [{ workspaceId, collection }] = writes;
     const ids = writes.map(({ id }) => id);
@@ -55,5 +57,13 @@ export function createWriteSender({ services, userId, mirror, uploads, identity 
     await mirror.acceptAll({ workspaceId, collection }, stored);
   }
 
-  return { send: (write) => senders[write.kind](write), createAll };
+  function createPlots(writes) {
+    const requests = [];
+    for (let start = 0; start < writes.length; start += PLOTS_PER_REQUEST) {
+      requests.push(createInOneRequest(writes.slice(start, start + PLOTS_PER_REQUEST)));
+    }
+    return Promise.all(requests);
+  }
+
+  return { send: (write) => senders[write.kind](write), createPlots };
 }

@@ -1,8 +1,7 @@
 import { createQueue } from './queue';
-import { createWriteSender } from './sendWrite';
+import { createWriteSender, PLOTS_PER_REQUEST } from './sendWrite';
 
-/** The rules may look up 20 documents a request: the membership, and one tombstone a plot. */
-const NEW_PLOTS_AT_ONCE = 19;
+const NEW_PLOTS_AT_ONCE = 4 * PLOTS_PER_REQUEST;
 
 const isNewPlot = ({ kind, collection }) => kind === 'create' && collection === 'plots';
 
@@ -23,7 +22,7 @@ export function createWriteQueue({ services, keys, store, confirmUser, mediaFile
     delay: services.delay,
     pickNext,
     send: asThisUser(sender.send),
-    sendTogether: asThisUser(sender.createAll),
+    sendTogether: asThisUser(sender.createPlots),
     onChange: (writes, writeSetback) => store.setState({ writes, writeSetback }),
   });
 
