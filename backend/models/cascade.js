@@ -18,18 +18,19 @@ const UNDER_A_PLOT = [
   'maps',
   'receipts',
 ];
-const DELETES_PER_BATCH = 500;
 
+/**
+ * Not in a batch: the cloud counts each deleted document's size against a batch's 10 MiB, which
+ * the forecasts of a large farm exceed. The emulator has no such limit.
+ */
 async function deleteMatches(query) {
   const { docs } = await query.select().get();
-  for (let start = 0; start < docs.length; start += DELETES_PER_BATCH) {
-    const batch = getFirestore().batch();
-    docs.slice(start, start + DELETES_PER_BATCH).forEach(({ ref }) => batch.delete(ref));
-    await batch.commit();
-  }
+  const writer = getFirestore().bulkWriter({ throttling: false });
+  const deletes = docs.map(({ ref }) => writer.delete(ref));
+  await Promise.all([...deletes, writer.close()]);
 }
 
-// The collections are flat, and batches are several times faster than the SDK's recursiveDelete.
+/** One level is enough, since no record has collections of its own. */
 async function deleteEverythingUnder(document) {
   await Promise.all((await document.listCollections()).map(deleteMatches));
 }

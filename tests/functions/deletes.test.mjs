@@ -2,16 +2,21 @@ import { Member } from '@leafwall/backend/models/Member.js';
 import { Plot } from '@leafwall/backend/models/Plot.js';
 import { Summary } from '@leafwall/backend/models/Summary.js';
 import { User } from '@leafwall/backend/models/User.js';
+import { Weather } from '@leafwall/backend/models/Weather.js';
 import { workspaceCollection } from '@leafwall/backend/models/workspaceCollection.js';
+import { deleteWorkspace } from '@leafwall/backend/routes/workspaces.js';
 import { exportsPrefix } from '@leafwall/backend/services/exports/handOver.js';
 import { recordPath } from '@leafwall/core/records/paths.js';
+import { getFirestore, WriteBatch } from 'firebase-admin/firestore';
 import { eventually, outcomeOf } from '../support/server/outcomes.mjs';
 import {
   addFile,
   addPlot,
   addRecord,
   addUploadedScan,
+  clock,
   joinAs,
+  media,
   newAccount,
 } from '../support/server/server.mjs';
 import { addAlert, addBusyPlot, tracesOf } from '../support/server/traces.mjs';
@@ -97,6 +102,29 @@ test('deleteWorkspace leaves no record, member, alert or file', async () => {
   await addBusyPlot(editor);
   await owner.call('deleteWorkspace');
   expect(await tracesOf(workspaceId)).toEqual([]);
+});
+
+describe('deleting a workspace with the forecasts of 200 plots', () => {
+  const deleteInThisProcess = () => deleteWorkspace.handle({ workspaceId }, { media, clock });
+
+  beforeEach(async () => {
+    const batch = getFirestore().batch();
+    for (let plot = 0; plot < 200; plot += 1) batch.set(Weather.ref(workspaceId, `${plot}`), {});
+    await batch.commit();
+  });
+
+  test('leaves none of them', async () => {
+    await deleteInThisProcess();
+    expect(await tracesOf(workspaceId)).toEqual([]);
+  });
+
+  test("takes at most 20 in one request, to stay under the cloud's 10 MiB", async () => {
+    const deleting = vi.spyOn(WriteBatch.prototype, 'delete');
+    await deleteInThisProcess();
+    const requests = deleting.mock.contexts;
+    const deletesIn = (request) => requests.filter((other) => other === request).length;
+    expect(Math.max(...requests.map(deletesIn))).toBe(20);
+  });
 });
 
 describe.each([
