@@ -10,3 +10,9 @@ export function checkFileSize(sizeBytes) {
     throw new Refusal('imports.fileTooLarge', { limit: IMPORT_LIMITS.fileMb });
   }
 }
+
+export function checkFieldCount(count) {
+  if (count > IMPORT_LIMITS.fields) {
+    throw new Refusal('imports.tooManyFields', { limit: IMPORT_LIMITS.fields });
+  }
+}

@@ -1,6 +1,6 @@
 import { areaHa } from '@leafwall/core/geo/area.js';
 import { areRings, boundaryFault } from '@leafwall/core/geo/boundaryFault.js';
-import { checkFileSize, IMPORT_LIMITS } from '@leafwall/core/geo/importLimits.js';
+import { checkFieldCount, checkFileSize, IMPORT_LIMITS } from '@leafwall/core/geo/importLimits.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { labelFields } from './labelFields.js';
 import { readLayers } from './readLayers.js';
@@ -9,9 +9,7 @@ import { toLngLat } from './toLngLat.js';
 
 function checkCounts(parts) {
   if (parts.length === 0) throw new Refusal('imports.noFields');
-  if (parts.length > IMPORT_LIMITS.fields) {
-    throw new Refusal('imports.tooManyFields', { limit: IMPORT_LIMITS.fields });
-  }
+  checkFieldCount(parts.length);
   if (!parts.every(areRings)) throw new Refusal('imports.badCoordinates');
   if (parts.flat().reduce((count, ring) => count + ring.length, 0) > IMPORT_LIMITS.corners) {
     throw new Refusal('imports.tooManyCorners', { limit: IMPORT_LIMITS.corners });

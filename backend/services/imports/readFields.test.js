@@ -1,5 +1,6 @@
 import { distanceM } from '@leafwall/core/geo/localPlane.js';
 import { ringOf } from '@leafwall/core/geo/edges.js';
+import { DOMParser } from '@xmldom/xmldom';
 import {
   kmlText,
   shapefileOf,
@@ -188,4 +189,12 @@ describe('refuses', () => {
   ])('%s as %s', async (_, reason, content) => {
     await expect(read(content())).rejects.toMatchObject({ reason: `imports.${reason}` });
   });
+});
+
+test('KML of 2,001 fields is refused before parsing it can exhaust the memory', async () => {
+  const parsing = vi.spyOn(DOMParser.prototype, 'parseFromString');
+  await expect(read(kmlText(Array(2001).fill(withPond)))).rejects.toMatchObject({
+    reason: 'imports.tooManyFields',
+  });
+  expect(parsing).not.toHaveBeenCalled();
 });

@@ -1,3 +1,4 @@
+import { checkFieldCount } from '@leafwall/core/geo/importLimits.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { kml } from '@tmcw/togeojson';
 import { DOMParser } from '@xmldom/xmldom';
@@ -26,6 +27,8 @@ function tidyCoordinates(element) {
 export function readKml(text) {
   // xmldom accepts a file that is cut short, and would return only the fields before the cut.
   if (!/<\/(kml:)?kml\s*>/.test(text)) refuse();
+  // Parsed KML takes 30 times the memory of its text, so a whole land register must stop here.
+  checkFieldCount(text.match(/<(kml:)?Polygon[\s>]/g)?.length ?? 0);
   const parser = new DOMParser({ errorHandler: { warning() {}, error() {}, fatalError: refuse } });
   const document = parser.parseFromString(text.replace(/(<\/?)kml:/g, '$1'), 'text/xml');
   Array.from(document.getElementsByTagName('coordinates')).forEach(tidyCoordinates);
