@@ -28,7 +28,7 @@ export async function buildEveryMap({ t, page, tap, fill, see }) {
  * Exports every format from the open Export screen into exports/NAME in the tour's folder, beside
  * the plot's boundary, which checkExports.mjs compares them with.
  */
-export async function exportEveryFormat({ t, page, tap, folder }, plot, name) {
+export async function exportEveryFormat({ t, tap, download, folder }, plot, name) {
   const target = path.join(folder, 'exports', name);
   await rm(target, { recursive: true, force: true });
   await mkdir(target, { recursive: true });
@@ -38,13 +38,12 @@ export async function exportEveryFormat({ t, page, tap, folder }, plot, name) {
   for (const format of EXPORT_FORMATS) {
     const label = t(`exports.format.${format}`);
     await tap(label);
-    for (const table of format === 'csv' ? ['observations', 'operations', 'sprays'] : []) {
-      await tap(new RegExp(`^${t(`exports.content.${table}`)},`));
+    if (format === 'csv') {
+      for (const table of ['observations', 'operations', 'sprays']) {
+        await tap(new RegExp(`^${t(`exports.content.${table}`)},`));
+      }
     }
-    const [download] = await Promise.all([
-      page.waitForEvent('download'),
-      tap(t('exports.export', { format: label })),
-    ]);
-    await download.saveAs(path.join(target, download.suggestedFilename()));
+    const file = await download(t('exports.export', { format: label }));
+    await file.saveAs(path.join(target, file.suggestedFilename()));
   }
 }

@@ -27,16 +27,12 @@ export async function createVisitor(browser, { chapter, folder, language, width 
 
   const page = await context.newPage();
   const problems = new Set();
-  const questions = [];
   page.on('pageerror', (error) => problems.add(error.stack));
   page.on('console', (message) => {
     const serious = ['error', 'warning'].includes(message.type());
     if (serious && !BROWSER_NOISE.test(message.text())) problems.add(message.text());
   });
-  page.on('dialog', (dialog) => {
-    questions.push(dialog.message());
-    return dialog.accept();
-  });
+  page.on('dialog', (dialog) => dialog.accept());
 
   const topmost = (locator) => locator.filter({ visible: true }).last();
   const named = (label) => topmost(page.getByLabel(label, { exact: true }));
@@ -56,7 +52,6 @@ export async function createVisitor(browser, { chapter, folder, language, width 
     t,
     folder,
     problems,
-    questions,
     named,
     text,
     tap,
@@ -67,6 +62,21 @@ export async function createVisitor(browser, { chapter, folder, language, width 
     see: (words) => text(words).waitFor(),
     back: () => topmost(page.getByLabel(/(^Go|,) back$/)).click(),
     close: () => context.close(),
+
+    setOffline: (offline) =>
+      page.evaluate((faults) => window.leafwall.faults.set(faults), { offline }),
+
+    /** Taps a control that opens a file picker, and chooses `files` there. */
+    async chooseFiles(label, files) {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(label)]);
+      await chooser.setFiles(files);
+    },
+
+    /** Taps a control that shares a file, and returns the browser's download of it. */
+    async download(label) {
+      const [file] = await Promise.all([page.waitForEvent('download'), tap(label)]);
+      return file;
+    },
 
     async pick(label, value) {
       await tap(new RegExp(`^${label}: `));

@@ -12,7 +12,7 @@ async function refuseTheCamera({ t, page, tap, see, shot, back }) {
   await page.evaluate(() => window.leafwall.camera.allow());
 }
 
-async function takeOwnPhotosOutside({ t, page, tap, fill, see, shot }) {
+async function takeOwnPhotosOutside({ t, page, tap, fill, see, shot, chooseFiles }) {
   await page.evaluate(() => window.leafwall.position.moveTo([11.34, 43.48]));
   await tap(t('scans.list.add'));
   await see(t('plots.place.outside'));
@@ -23,8 +23,7 @@ async function takeOwnPhotosOutside({ t, page, tap, fill, see, shot }) {
 
   await fill(t('scans.marker.side'), '180');
   await tap(t('scans.guide.start'));
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap('Use mine')]);
-  await chooser.setFiles(sampleWalkPaths().slice(14, 20));
+  await chooseFiles('Use mine', sampleWalkPaths().slice(14, 20));
   await see('Your photo 1/6');
   await tap(t('scans.method.manual'));
   for (const taken of [1, 2, 3]) {

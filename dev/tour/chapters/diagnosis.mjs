@@ -1,17 +1,10 @@
 import { addPlot, newAccount } from '../../../tests/support/server/server.mjs';
 import { LEAF_PHOTO, SKY_PHOTO } from '../../samples/closeUpPaths.mjs';
 
-async function pickFromGallery({ page, t, tap }, photo) {
-  const chooser = page.waitForEvent('filechooser');
-  await tap(t('diagnosis.gallery'));
-  await (await chooser).setFiles(photo);
-}
+const pickFromGallery = ({ t, chooseFiles }, photo) => chooseFiles(t('diagnosis.gallery'), photo);
 
 const seeThreeCandidates = ({ page }) =>
   page.getByRole('progressbar').filter({ hasText: '%' }).nth(2).waitFor();
-
-const setOffline = ({ page }, offline) =>
-  page.evaluate((faults) => window.leafwall.faults.set(faults), { offline });
 
 async function identifyOnVine(visitor) {
   const { t, tap, see, shot, text } = visitor;
@@ -59,10 +52,10 @@ async function annotate({ page, t, tap, fill, see, shot, text, back }) {
 }
 
 async function photographOliveOffline(visitor) {
-  const { t, tap, see, shot } = visitor;
+  const { t, tap, see, shot, setOffline } = visitor;
   await see(t('diagnosis.why.crop'));
   await shot('olive');
-  await setOffline(visitor, true);
+  await setOffline(true);
   await tap(t('diagnosis.camera'));
   await see(t('diagnosis.takePhoto'));
   await shot('camera');
@@ -72,7 +65,7 @@ async function photographOliveOffline(visitor) {
   await tap(t('diagnosis.save'));
   await see(t('diagnosis.queued'));
   await shot('queued');
-  await setOffline(visitor, false);
+  await setOffline(false);
   await see(t('diagnosis.verdict.unranked'));
   await shot('olive-observation');
   await tap(t('diagnosis.delete'));

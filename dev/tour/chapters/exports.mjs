@@ -1,10 +1,9 @@
-import { Plot } from '@leafwall/backend/models/Plot.js';
-import '../../../tests/support/server/server.mjs';
+import { collection } from '../../../tests/support/server/server.mjs';
 import { buildEveryMap, exportEveryFormat } from '../exportSteps.mjs';
 
 export async function visit(visitor) {
-  const { t, page, signIn, openPlot, tap, pick, see, text, shot } = visitor;
-  const plot = await Plot.get('sample-farm', 'poggio-alto');
+  const { t, signIn, openPlot, tap, pick, see, text, shot, setOffline } = visitor;
+  const plot = await collection('plots').get('sample-farm', 'poggio-alto');
 
   await signIn();
   await openPlot(plot.name, 'Maps');
@@ -27,7 +26,7 @@ export async function visit(visitor) {
   await see(t('exports.endsBeforeStart'));
   await shot('workspace-csv');
 
-  await page.evaluate(() => window.leafwall.faults.set({ offline: true }));
+  await setOffline(true);
   await see(t('exports.offline'));
   await shot('offline', text(t('exports.contents')));
 }

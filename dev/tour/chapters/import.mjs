@@ -21,17 +21,10 @@ const FARM = geoJsonText([
   feature({ type: 'Point', coordinates: [11.33, 43.47] }, { nome: 'Pozzo' }),
 ]);
 
-export async function visit({ page, t, signIn, tap, fill, named, see, shot }) {
-  async function choose(name, content) {
-    const [chooser] = await Promise.all([
-      page.waitForEvent('filechooser'),
-      tap(t('imports.choose')),
-    ]);
-    await chooser.setFiles({
-      name,
-      mimeType: 'application/octet-stream',
-      buffer: Buffer.from(content),
-    });
+export async function visit({ t, signIn, tap, fill, named, see, shot, chooseFiles }) {
+  function choose(name, content) {
+    const file = { name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) };
+    return chooseFiles(t('imports.choose'), file);
   }
 
   async function describe(count, crop) {

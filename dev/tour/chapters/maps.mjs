@@ -25,9 +25,7 @@ async function buildPrescription({ t, format, tap, fill, see, text, shot }) {
 }
 
 export async function visit(visitor) {
-  const { t, page, signIn, openPlot, tap, see, named, shot, back } = visitor;
-  const setOffline = (offline) =>
-    page.evaluate((faults) => window.leafwall.faults.set(faults), { offline });
+  const { t, signIn, openPlot, tap, see, named, shot, back, setOffline } = visitor;
   const owner = await server.newAccount();
   const { plot } = await addScannedPlot(server, owner, 5);
   const { plot: underScanned } = await addScannedPlot(server, owner, 4);

@@ -49,7 +49,7 @@ async function drawPlot(visitor) {
 }
 
 async function walkPlot(visitor) {
-  const { page, t, tap, see, text, shot } = visitor;
+  const { page, t, tap, see, text, shot, setOffline } = visitor;
 
   await tap(t('plots.home.add'));
   await tap(t('plots.boundary.walk'));
@@ -67,13 +67,13 @@ async function walkPlot(visitor) {
   await shot('walk-unfinished', text(t('plots.boundary.unfinished')));
   await tap(t('plots.boundary.continue'));
   await tap(t('plots.boundary.confirm'));
-  await page.evaluate(() => window.leafwall.faults.set({ offline: true }));
+  await setOffline(true);
   await tap(t('plots.editor.save'));
   await see(t('plots.overview.noScan'));
   await visitor.back();
   await see(t('plots.home.unsent'));
   await shot('unsent');
-  await page.evaluate(() => window.leafwall.faults.set({ offline: false }));
+  await setOffline(false);
 }
 
 export async function visit(visitor) {

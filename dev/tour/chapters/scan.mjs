@@ -7,9 +7,9 @@ const TRUTH = { heightM: 1.084, thicknessM: 0.494, lai: 1.39 };
 const TOLERANCE = { heightM: 0.1, thicknessM: 0.25, lai: 0.3 };
 const PROCESSING_MS = 5 * 60 * 1000;
 
-async function sharedBy(label, { page, tap }) {
-  const [download] = await Promise.all([page.waitForEvent('download'), tap(label)]);
-  return readFile(await download.path(), 'latin1');
+async function sharedBy(label, { download }) {
+  const file = await download(label);
+  return readFile(await file.path(), 'latin1');
 }
 
 async function walkTheRow(visitor) {
@@ -30,13 +30,13 @@ async function walkTheRow(visitor) {
   await shot('walked');
 }
 
-async function sendAfterTimeOffline({ t, page, tap, see, named, shot }) {
-  await page.evaluate(() => window.leafwall.faults.set({ offline: true }));
+async function sendAfterTimeOffline({ t, tap, see, named, shot, setOffline }) {
+  await setOffline(true);
   await tap(t('scans.finish'));
   await see(t('scans.waiting.connection'));
   await shot('waiting-offline');
 
-  await page.evaluate(() => window.leafwall.faults.set({ offline: false }));
+  await setOffline(false);
   await see(t('scans.waiting.upload'));
   await shot('uploading');
   await see(t('scans.waiting.server'));

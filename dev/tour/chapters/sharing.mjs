@@ -50,9 +50,9 @@ async function leaveAndDelete({ t, text, tap, see, shot }) {
   await text('Home farm').waitFor({ state: 'hidden' });
 }
 
-async function lookWithNoSignal({ t, page, tap, see, shot, back }) {
+async function lookWithNoSignal({ t, tap, see, shot, back, setOffline }) {
   await back();
-  await page.evaluate(() => window.leafwall.faults.set({ offline: true }));
+  await setOffline(true);
   await tap(`${t('settings.sharing')}, Rossi farm`);
   await see(t('sharing.offlineTitle'));
   await shot('offline');

@@ -4,8 +4,6 @@ import { addHours, dayOf } from '@leafwall/core/time/days.js';
 import { addPlot, addRecord, clock, newAccount } from '../../../tests/support/server/server.mjs';
 
 const startingWith = (words) => new RegExp(`^${words}`);
-const setOffline = (page, offline) =>
-  page.evaluate((value) => window.leafwall.faults.set({ offline: value }), offline);
 
 async function readTheWeek({ t, format, tap, see, text, shot }) {
   const windyDay = format.day(shownDays(clock.now(), 'Europe/Rome')[2], 'withWeekday');
@@ -37,7 +35,7 @@ async function followTheAdvice({ t, tap, see, text, named, back, shot }) {
 }
 
 export async function visit(visitor) {
-  const { page, t, signIn, openPlot, see, back, shot } = visitor;
+  const { page, t, signIn, openPlot, see, back, shot, setOffline } = visitor;
   const grower = await newAccount();
   const vineyard = await addPlot(grower, { name: 'Vineyard', growthStage: 'bloom' });
   const doneAt = addHours(clock.now(), -8 * 24);
@@ -73,7 +71,7 @@ export async function visit(visitor) {
 
   await addPlot(grower, { name: 'Unopened' });
   await see('Unopened');
-  await setOffline(page, true);
+  await setOffline(true);
   await openPlot('Unopened', 'Weather');
   await see(t('weather.needsConnection'));
   await shot('offline-empty');
