@@ -1,6 +1,7 @@
 import { collectionPath, workspacePath } from '@leafwall/core/records/paths.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { getFirestore } from 'firebase-admin/firestore';
+import { randomUUID } from 'node:crypto';
 import { Member } from './Member.js';
 import { Purge } from './Purge.js';
 import { User } from './User.js';
@@ -32,7 +33,7 @@ export const Workspace = {
       if (await Purge.coversAccount(userId)) throw new Refusal('access.accountDeleted');
       transaction.create(user.ref, { ...profile, authSubject: userId, createdAt: now });
       const owner = { userId, email, displayName: profile.displayName };
-      addWithOwner(transaction, { workspaceId: crypto.randomUUID(), name, owner }, now);
+      addWithOwner(transaction, { workspaceId: randomUUID(), name, owner }, now);
     }),
 
   create: ({ workspaceId, name, userId, email }, now) =>

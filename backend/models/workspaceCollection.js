@@ -53,13 +53,6 @@ export function workspaceCollection(name) {
         transaction.set(ref(workspaceId, id), stamped(fields)),
       ),
 
-    /** Replaces the given fields whole and keeps the rest. With `plotId`, it may create. */
-    merge: (workspaceId, id, fields) =>
-      writeWhileExists(parentPath(workspaceId, id, fields), (transaction) => {
-        const data = stamped(fields);
-        transaction.set(ref(workspaceId, id), data, { mergeFields: Object.keys(data) });
-      }),
-
     update: (workspaceId, id, fields) =>
       writeWhileExists(recordPath(workspaceId, name, id), (transaction) =>
         transaction.update(ref(workspaceId, id), stamped(fields)),

@@ -60,18 +60,18 @@ export async function refreshAlertedForecasts(adapters) {
       { concurrency: AT_ONCE },
     );
 
-  const plotsByPlace = new Map();
+  const placedPlots = [];
   await attemptEach(await Alert.listAlertedWorkspaces(), async (workspaceId) => {
     const { docs } = await Plot.query(workspaceId).get();
     await attemptEach(docs, async (snapshot) => {
       const plot = Plot.fromSnapshot(snapshot);
-      const place = forecastPlace(plot);
-      plotsByPlace.set(place, [...(plotsByPlace.get(place) ?? []), plot]);
+      placedPlots.push({ plot, place: forecastPlace(plot) });
     });
   });
 
   // Neighbours follow one another, while their shared fetch is still remembered.
-  await attemptEach([...plotsByPlace.values()].flat(), async (plot) => {
+  placedPlots.sort((a, b) => a.place.localeCompare(b.place));
+  await attemptEach(placedPlots, async ({ plot }) => {
     await publish(plot, await fetchWeather(plot, adapters), adapters);
     counts.refreshed += 1;
   });

@@ -1,18 +1,17 @@
 import { readFile } from 'node:fs/promises';
-import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { driverText } from '@leafwall/core/agronomy/driverText.js';
 import { CROPS, SPECIES_BY_CROP } from '@leafwall/core/records/enums.js';
 import { isTimeZone } from '@leafwall/core/time/days.js';
 import { splitIntoDays } from '@leafwall/core/time/hours.js';
 import { createFormat } from '@leafwall/core/units/createFormat.js';
-import infection from '@leafwall/core/wording/en/infection.json' with { type: 'json' };
 import { decodeBuffer } from 'encoding-sniffer';
-import { createInstance } from 'i18next';
 import { assessRisk } from '../services/risk/assessRisk.js';
 import { hourlySeries } from '../services/weather/hourlySeries.js';
 import { readStationCsv } from '../services/weather/readStationCsv.js';
+import { translatorFor } from '../services/wording.js';
 import { choice } from './choice.js';
+import { typedPath } from './walks/folders.js';
 
 const USAGE =
   'Usage: npm run -s risk -- HOURS.csv --crop CROP [--species SPECIES] --time-zone ZONE';
@@ -30,18 +29,24 @@ function readCommand() {
   if (!timeZone || !isTimeZone(timeZone)) {
     throw new Error('--time-zone must name a time zone, such as Europe/Zurich.');
   }
-  const file = path.resolve(process.env.INIT_CWD ?? '', positionals[0]);
-  return { file, plot: { crop, species, timeZone } };
+  return { file: typedPath(positionals[0]), plot: { crop, species, timeZone } };
 }
 
-async function inEnglish() {
-  const t = await createInstance().init({
-    lng: 'en',
-    resources: { en: { translation: { infection } } },
-    interpolation: { escapeValue: false },
-  });
+/** One row for each model and each day that the file has hours for, with its drivers in English. */
+async function rowsOf(models, hours, timeZone) {
+  const t = await translatorFor('en', ['infection']);
   const format = createFormat({ language: 'en', units: 'metric' });
-  return (driver) => driverText(driver, t, format);
+  const daysInFile = new Set(splitIntoDays(hours, timeZone).map(({ day }) => day));
+  return models.flatMap(({ id, days }) =>
+    days
+      .filter(({ day }) => daysInFile.has(day))
+      .map(({ day, index, drivers }) => ({
+        model: id,
+        day,
+        index,
+        drivers: drivers.map((driver) => driverText(driver, t, format)),
+      })),
+  );
 }
 
 try {
@@ -51,20 +56,7 @@ try {
   const models = assessRisk(plot, hourlySeries(hours));
   if (models.length === 0) notes.push(`There is no risk model for ${plot.species}.`);
   notes.forEach((note) => console.error(note));
-
-  const daysInFile = new Set(splitIntoDays(hours, plot.timeZone).map(({ day }) => day));
-  const sentenceOf = await inEnglish();
-  const rows = models.flatMap(({ id, days }) =>
-    days
-      .filter(({ day }) => daysInFile.has(day))
-      .map(({ day, index, drivers }) => ({
-        model: id,
-        day,
-        index,
-        drivers: drivers.map(sentenceOf),
-      })),
-  );
-  console.log(JSON.stringify(rows, null, 2));
+  console.log(JSON.stringify(await rowsOf(models, hours, plot.timeZone), null, 2));
 } catch (failure) {
   console.error(failure.message);
   process.exitCode = 2;

@@ -1,15 +1,14 @@
 import { createFunctions } from '@leafwall/backend/createFunctions.js';
 import { createForecastSource } from '@leafwall/backend/services/weather/forecastSource.js';
-import { initializeApp } from 'firebase-admin/app';
 import { beforeUserCreated } from 'firebase-functions/v2/identity';
+import { connectAdmin } from '../stack/connectAdmin.mjs';
 import { projectId, region, urlOf } from '../stack/environment.mjs';
 import { createLocalMedia } from '../stand-ins/localMedia.mjs';
 import { createSampleForecast } from '../stand-ins/sampleForecast.mjs';
 
 const { MEDIA_PUBLIC_URL, FORECAST_URL, FORECAST_API_KEY } = process.env;
 
-// Without a service account's name, the Admin SDK asks Google's metadata server for one.
-initializeApp({ projectId, serviceAccountId: `dev@${projectId}.invalid` });
+connectAdmin(projectId);
 
 const clock = { now: () => new Date().toISOString() };
 const media = createLocalMedia({

@@ -8,8 +8,8 @@ import { localPlane } from '@leafwall/core/geo/localPlane.js';
 import { operationSchema } from '@leafwall/core/records/schemas/operation.js';
 import { plotSchema } from '@leafwall/core/records/schemas/plot.js';
 import { addDays, dayOf } from '@leafwall/core/time/days.js';
-import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
+import { connectAdmin } from '../stack/connectAdmin.mjs';
 import { projectId, urlOf } from '../stack/environment.mjs';
 import { createLocalMedia } from '../stand-ins/localMedia.mjs';
 import { FARM_CENTRE, MAP, OPERATIONS, PLOTS } from './sampleFarm.mjs';
@@ -46,7 +46,7 @@ async function seedOperations(plots, author) {
   }
 }
 
-initializeApp({ projectId, serviceAccountId: `dev@${projectId}.invalid` });
+connectAdmin(projectId);
 const seeded = getFirestore().doc('dev/seeded');
 
 if (!(await seeded.get()).exists) {

@@ -29,7 +29,10 @@ export function run(command, args, options) {
   // Detached, so that Ctrl-C reaches it once, from here: a second one makes Firebase quit unsaved.
   const child = spawn(command, args, { stdio: ['ignore', 1, 2], detached: true, ...options });
   const exited = new Promise((resolve) => child.on('error', fail).on('close', resolve));
-  onStop(() => child.kill('SIGINT') && exited);
+  onStop(async () => {
+    const wasRunning = child.kill('SIGINT');
+    if (wasRunning) await exited;
+  });
   return exited;
 }
 

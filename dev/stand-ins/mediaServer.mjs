@@ -73,7 +73,7 @@ export async function startMediaServer({ folder, host, port }) {
   await once(server.listen(port, host), 'listening');
 
   return {
-    url: `http://${host === '0.0.0.0' ? '127.0.0.1' : host}:${server.address().port}`,
+    url: `http://${host}:${server.address().port}`,
     async close() {
       server.close().closeAllConnections();
       await once(server, 'close');

@@ -30,7 +30,7 @@ test('a viewer of an empty workspace is offered no way to add a plot', async () 
 test('a card gives the crop, the area and the latest LAI', async () => {
   const { id } = await server.addPlot(account, { crop: 'fruit', species: 'apple' });
   const latestScan = { heightM: 2, thicknessM: 0.8, leafAreaM2PerM: 5 };
-  await server.Summary.merge(account.workspaceId, id, { plotId: id, latestScan });
+  await server.Summary.set(account.workspaceId, id, { plotId: id, latestScan });
   await openApp(account);
   expect(await screen.findByLabelText(/^Top field, Apple, 1.26.ha, LAI 2.00/)).toBeOnTheScreen();
 });

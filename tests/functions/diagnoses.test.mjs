@@ -74,6 +74,10 @@ test('a viewer cannot have a photo identified', async () => {
   await expect(viewer.call('identifyPhoto', vineLeaf)).rejects.toMatchObject({
     reason: 'access.viewOnly',
   });
+});
+
+test('a viewer cannot have a saved observation diagnosed', async () => {
+  const viewer = await joinAs('viewer', owner);
   await expect(diagnose(await observe(), viewer)).rejects.toMatchObject({
     reason: 'access.viewOnly',
   });

@@ -56,10 +56,15 @@ test('someone outside the workspace cannot export', async () => {
   await expect(rowsOf(stranger)).rejects.toMatchObject({ reason: 'access.notMember' });
 });
 
-test("a plot's CSV leaves out the other plots, and the workspace's holds them all", async () => {
+test("a plot's CSV leaves out the other plots", async () => {
   const { owner, plotId } = await farmWith();
   await addScannedPlot(server, owner, 2);
   expect(await rowsOf(owner, { plotId })).toHaveLength(5);
+});
+
+test("a workspace's CSV holds every plot", async () => {
+  const { owner } = await farmWith();
+  await addScannedPlot(server, owner, 2);
   expect(await rowsOf(owner, { plotId: null })).toHaveLength(7);
 });
 
@@ -114,5 +119,5 @@ test('deleting a plot removes the files of its maps and exports', async () => {
   const { owner, plotId } = await farmWith(LAI_MAP);
   await rowsOf(owner, { plotId });
   await owner.call('deleteRecord', { collection: 'plots', id: plotId });
-  await expect.poll(() => media.list(workspacePrefix(owner.workspaceId))).toEqual([]);
+  expect(await media.list(workspacePrefix(owner.workspaceId))).toEqual([]);
 });

@@ -1,10 +1,8 @@
 import { Login } from '@leafwall/backend/models/Login.js';
-import { Member } from '@leafwall/backend/models/Member.js';
 import { Purge } from '@leafwall/backend/models/Purge.js';
 import { Scan } from '@leafwall/backend/models/Scan.js';
 import { ScanJob } from '@leafwall/backend/models/ScanJob.js';
 import { Summary } from '@leafwall/backend/models/Summary.js';
-import { Workspace } from '@leafwall/backend/models/Workspace.js';
 import { eraseAccount } from '@leafwall/backend/routes/accounts.js';
 import { completePurges } from '@leafwall/backend/routes/purges.js';
 import { deleteRecord } from '@leafwall/backend/routes/records.js';
@@ -14,7 +12,14 @@ import { recordPrefix, scanPhotoKeys } from '@leafwall/core/records/mediaKeys.js
 import { addHours } from '@leafwall/core/time/days.js';
 import { getAuth } from 'firebase-admin/auth';
 import { randomUUID } from 'node:crypto';
-import { addFile, addUploadedScan, clock, connectAdmin, media } from '../support/server/admin.mjs';
+import {
+  addFile,
+  addOwner,
+  addUploadedScan,
+  clock,
+  connectAdmin,
+  media,
+} from '../support/server/admin.mjs';
 import { addBusyPlot, tracesOf } from '../support/server/traces.mjs';
 
 // No trigger fires in a project of its own, and the sweeps meet no other test's data.
@@ -36,11 +41,8 @@ const leftOf = async ({ id }) =>
   (await tracesOf(workspaceId)).filter((path) => path.includes(id) && !path.includes('deletions'));
 
 beforeEach(async () => {
-  const { uid, email } = await getAuth().createUser({ email: `${randomUUID()}@example.test` });
-  const profile = { displayName: 'Ada' };
-  await Workspace.createFirst({ name: 'Home farm', userId: uid, email, profile }, clock.now());
-  [{ workspaceId }] = await Member.listForUser(uid);
-  owner = { uid, workspaceId };
+  owner = await addOwner(await getAuth().createUser({ email: `${randomUUID()}@example.test` }));
+  workspaceId = owner.workspaceId;
   plot = await addBusyPlot(owner);
   scan = await addUploadedScan(owner, { plotId: plot.id });
 });

@@ -5,14 +5,10 @@ import { outcomeOf } from '../support/server/outcomes.mjs';
 import { addPlot, addRecord, joinAs, newAccount } from '../support/server/server.mjs';
 
 const polygon = (...corners) => ({ type: 'Polygon', coordinates: [corners] });
-const [SOUTH_WEST, SOUTH_EAST] = [
-  [11, 43],
-  [11.001, 43],
-];
-const [NORTH_WEST, NORTH_EAST] = [
-  [11, 43.001],
-  [11.001, 43.001],
-];
+const SOUTH_WEST = [11, 43];
+const SOUTH_EAST = [11.001, 43];
+const NORTH_WEST = [11, 43.001];
+const NORTH_EAST = [11.001, 43.001];
 const TRIANGLE = polygon(SOUTH_WEST, SOUTH_EAST, NORTH_EAST, SOUTH_WEST);
 
 let owner, editor, plot;

@@ -2,11 +2,11 @@ import { Scan } from '@leafwall/backend/models/Scan.js';
 import { Summary } from '@leafwall/backend/models/Summary.js';
 import { User } from '@leafwall/backend/models/User.js';
 import { scanPhotoKeys } from '@leafwall/core/records/mediaKeys.js';
-import { readdir, readFile } from 'node:fs/promises';
+import { readFileSync } from 'node:fs';
+import { sampleWalkPaths } from '../../dev/samples/sampleWalkPaths.mjs';
 import { eventually, outcomeOf } from '../support/server/outcomes.mjs';
 import { addPlot, addUploadedScan, media, newAccount } from '../support/server/server.mjs';
 
-const WALK = new URL('../../dev/samples/walk/', import.meta.url);
 const TRUE_HEIGHT_M = 1.084;
 
 let owner, plotId;
@@ -29,8 +29,7 @@ describe('the sample walk, once started,', () => {
   let scan;
 
   beforeAll(async () => {
-    const names = (await readdir(WALK)).filter((name) => name.endsWith('.jpg')).sort();
-    const photos = await Promise.all(names.map((name) => readFile(new URL(name, WALK))));
+    const photos = sampleWalkPaths().map((file) => readFileSync(file));
     const uploaded = await addUploadedScan(owner, { plotId, photos });
     const stopWatching = Scan.ref(owner.workspaceId, uploaded.id).onSnapshot((snapshot) =>
       stages.add(snapshot.get('stage')),

@@ -14,8 +14,12 @@ export function at([east, north], [lng, lat] = TUSCANY) {
 export const metres = (text) => text.split(' ').map((pair) => pair.split(',').map(Number));
 
 /** The corners in metres of a square whose south-west corner is at [east, north]. */
-export const square = (side, [east, north] = [0, 0]) =>
-  metres('0,0 1,0 1,1 0,1').map(([x, y]) => [east + side * x, north + side * y]);
+export const square = (sideM, [east, north] = [0, 0]) => [
+  [east, north],
+  [east + sideM, north],
+  [east + sideM, north + sideM],
+  [east, north + sideM],
+];
 
 /** Corners in metres, at even angles round the origin. */
 export const roundField = (radiiM) =>

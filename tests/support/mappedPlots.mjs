@@ -1,5 +1,6 @@
 import { areaHa } from '@leafwall/core/geo/area.js';
 import proj4 from 'proj4';
+import { square } from './fieldShapes.mjs';
 import { sampleFields } from './sampleRecords.mjs';
 
 // Plots and scans for the tests of maps and exports, laid out in metres east and north of a place.
@@ -25,12 +26,7 @@ export const prescription = (spray) => ({
   },
 });
 
-export const square = (sideM, [east, north] = [0, 0]) => [
-  [east, north],
-  [east + sideM, north],
-  [east + sideM, north + sideM],
-  [east, north + sideM],
-];
+export { square };
 export const SQUARE_WITH_POND = [square(100), square(20, [40, 40])];
 
 export function plotOf(rings = [square(100)], { place = inTuscany, ...fields } = {}) {

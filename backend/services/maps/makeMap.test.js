@@ -77,12 +77,12 @@ describe('a 100 m square with a 20 m square pond', () => {
   });
 });
 
-describe('warnings', () => {
-  const [, ...fourScans] = fiveScans();
+test('five recent scans spread over the plot need no warning', () => {
+  expect(warningsWith(fiveScans())).toEqual([]);
+});
 
-  test('five recent scans spread over the plot need none', () => {
-    expect(warningsWith(fiveScans())).toEqual([]);
-  });
+describe('a map warns of', () => {
+  const [, ...fourScans] = fiveScans();
 
   test('scans more than 14 days apart', () => {
     const old = scanAt([12, 12], 7000, { capturedAt: '2026-05-17T08:00:00.000Z' });

@@ -18,6 +18,12 @@ const MOST_SHARED_PLACES = 200;
 
 const recentFetchesBySource = new WeakMap();
 
+/** A source's recent fetches by place. They last as long as the function's instance. */
+function recentFetchesOf(source) {
+  if (!recentFetchesBySource.has(source)) recentFetchesBySource.set(source, new Map());
+  return recentFetchesBySource.get(source);
+}
+
 async function fetchAnew(plot, fetchForecast, now) {
   const { timeZone } = plot;
   const { hours, sample, credit } = await fetchForecast({ point: forecastPoint(plot), timeZone });
@@ -38,9 +44,7 @@ async function fetchAnew(plot, fetchForecast, now) {
 
 /** A plot's weather record. Neighbours share one fetch, whether it is recent or still under way. */
 export function fetchWeather(plot, { fetchForecast, clock }) {
-  if (!recentFetchesBySource.has(fetchForecast))
-    recentFetchesBySource.set(fetchForecast, new Map());
-  const recentFetches = recentFetchesBySource.get(fetchForecast);
+  const recentFetches = recentFetchesOf(fetchForecast);
   const place = forecastPlace(plot);
   const now = clock.now();
 

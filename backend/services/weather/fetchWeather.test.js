@@ -11,7 +11,7 @@ const sourceOf = (run) => vi.fn(async () => forecastOf(hoursFrom(NOW, run)));
 const fetchFor = (somePlot, fetchForecast, hoursLater = 0) =>
   fetchWeather(somePlot, { fetchForecast, clock: { now: () => addHours(NOW, hoursLater) } });
 
-test('neighbouring plots share one fetch, and a distant one has its own', async () => {
+test('only neighbouring plots share a fetch', async () => {
   const source = sourceOf(fair(48));
   await Promise.all([plot, eastBy(0.002), eastBy(0.1)].map((each) => fetchFor(each, source)));
   expect(source.mock.calls.map(([{ point }]) => point)).toEqual([

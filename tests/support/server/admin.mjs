@@ -1,17 +1,24 @@
+import { Member } from '@leafwall/backend/models/Member.js';
+import { Workspace } from '@leafwall/backend/models/Workspace.js';
 import { workspaceCollection } from '@leafwall/backend/models/workspaceCollection.js';
 import { scanPhotoKeys } from '@leafwall/core/records/mediaKeys.js';
-import { initializeApp } from 'firebase-admin/app';
+import { profileSchema } from '@leafwall/core/records/schemas/profile.js';
 import { randomUUID } from 'node:crypto';
 import { urlOf } from '../../../dev/stack/environment.mjs';
 import { createLocalMedia } from '../../../dev/stand-ins/localMedia.mjs';
 import { sampleFields } from '../sampleRecords.mjs';
 
+export { connectAdmin } from '../../../dev/stack/connectAdmin.mjs';
+
 export const media = createLocalMedia({ url: urlOf('media') });
 export const clock = { now: () => new Date().toISOString() };
 
-/** Points the backend's models at one project on the emulators. */
-export function connectAdmin(projectId) {
-  initializeApp({ projectId, serviceAccountId: `dev@${projectId}.invalid` });
+/** Gives a login its profile and first workspace, as signing up does. */
+export async function addOwner({ uid, email }, profileFields) {
+  const profile = profileSchema.cast({ displayName: 'Ada', orgType: 'farmer', ...profileFields });
+  await Workspace.createFirst({ name: 'Home farm', userId: uid, email, profile }, clock.now());
+  const [{ workspaceId }] = await Member.listForUser(uid);
+  return { uid, workspaceId };
 }
 
 /** Stores a valid record that the account owns, and returns it. `fields` may be the server's too. */

@@ -1,17 +1,11 @@
-import { Member } from '@leafwall/backend/models/Member.js';
-import { Workspace } from '@leafwall/backend/models/Workspace.js';
 import { randomUUID } from 'node:crypto';
 import { urlOf } from '../../../dev/stack/environment.mjs';
-import { clock } from './admin.mjs';
+import { addOwner } from './admin.mjs';
 
 /** The owner of a new workspace, with no login, for work that no one calls. */
-export async function newOwner({ riskAlerts }) {
+export function newOwner({ riskAlerts }) {
   const uid = randomUUID();
-  const profile = { displayName: 'Ada', riskAlerts };
-  const email = `${uid}@example.test`;
-  await Workspace.createFirst({ name: 'Home farm', userId: uid, email, profile }, clock.now());
-  const [{ workspaceId }] = await Member.listForUser(uid);
-  return { uid, workspaceId };
+  return addOwner({ uid, email: `${uid}@example.test` }, { riskAlerts });
 }
 
 export const clearProject = (projectId) =>

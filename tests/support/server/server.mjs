@@ -1,11 +1,9 @@
 import { Member } from '@leafwall/backend/models/Member.js';
-import { Workspace } from '@leafwall/backend/models/Workspace.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
-import { profileSchema } from '@leafwall/core/records/schemas/profile.js';
 import { getAuth } from 'firebase-admin/auth';
 import { randomUUID } from 'node:crypto';
 import { functionUrl, projectId, urlOf } from '../../../dev/stack/environment.mjs';
-import { clock, connectAdmin } from './admin.mjs';
+import { addOwner, connectAdmin } from './admin.mjs';
 
 export { Member };
 export { Alert } from '@leafwall/backend/models/Alert.js';
@@ -65,10 +63,7 @@ export const within = (workspaceId, account) => ({
 /** The owner of a new, empty workspace. */
 export async function newAccount(profileFields) {
   const login = await newLogin();
-  const { uid: userId, email } = login;
-  const profile = profileSchema.cast({ displayName: 'Ada', orgType: 'farmer', ...profileFields });
-  await Workspace.createFirst({ name: 'Home farm', userId, email, profile }, clock.now());
-  const [{ workspaceId }] = await Member.listForUser(userId);
+  const { workspaceId } = await addOwner(login, profileFields);
   return within(workspaceId, login);
 }
 

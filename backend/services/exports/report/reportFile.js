@@ -9,7 +9,7 @@ import { mapSection } from './mapSection.js';
 import { observationSection } from './observationSection.js';
 import { plotSection, titleSection } from './plotSection.js';
 import { riskSection } from './riskSection.js';
-import { translatorFor } from './translate.js';
+import { reportTranslatorFor } from './translate.js';
 import { doseSection, operationSection } from './workSections.js';
 
 /** Scans, observations, doses and operations together. Longer lists belong in a spreadsheet. */
@@ -55,7 +55,7 @@ export async function writeFiles(job) {
     throw new Refusal('exports.reportTooLong', { most: MAX_RECORDS });
   }
 
-  const t = await translatorFor(request.language);
+  const t = await reportTranslatorFor(request.language);
   const report = { ...job, t, format: createFormat(request) };
   const pageSize = PAPER[request.units];
   const sideMargin = (pageSize.width - TEXT_WIDTH) / 2;
