@@ -147,7 +147,7 @@ test('when the store refuses photo 17 of 30, the photos stay and the upload resu
   expect(await onServer('scans')).not.toMatchObject([{ status: 'uploading' }]);
 });
 
-test('three queued operations outlast a server snapshot, and are all sent', async () => {
+test('a server snapshot loses none of three queued operations', async () => {
   await openTab('Operations');
   const create = jest.spyOn(phone.services.records, 'create').mockRejectedValue(new Setback());
   for (const notes of ['First', 'Second', 'Third']) await planSpray(notes);
@@ -175,21 +175,40 @@ test('a scan uploaded 10 km away keeps its position', async () => {
   ]);
 });
 
-test('a queued edit does not revive a deleted plot, and the phone says why it was refused', async () => {
+describe('a queued edit to a plot that has since been deleted', () => {
+  beforeEach(async () => {
+    await openTab('Operations');
+    await phone.faults.set({ offline: true });
+    await tap('Edit plot');
+    await fill('Variety', 'Sangiovese');
+    await tap('Save plot');
+    await untilState(selectUnsentCount, 1);
+
+    await owner.call('deleteRecord', { collection: 'plots', id: plot.id });
+    await phone.faults.set({ offline: false });
+    await tap('1 change was not accepted. See why.');
+  });
+
+  test('is shown with the reason for its refusal', async () => {
+    expect(await screen.findByText('This record or its plot has been deleted.')).toBeVisible();
+    expect(screen.getByLabelText('Variety: Sangiovese')).toBeVisible();
+  });
+
+  test('does not revive the plot', async () => {
+    expect(await onServer('plots')).toEqual([]);
+  });
+});
+
+test('cancelling a spray that was done meanwhile is refused with that cause', async () => {
+  const { id } = await server.addRecord(owner, 'operations', { plotId: plot.id });
+  const done = { status: 'done', doneOn: '2026-06-02', doneAt: '2026-06-02T12:00:00.000Z' };
   await openTab('Operations');
   await phone.faults.set({ offline: true });
-  await tap('Edit plot');
-  await fill('Variety', 'Sangiovese');
-  await tap('Save plot');
-  await untilState(selectUnsentCount, 1);
-
-  await owner.call('deleteRecord', { collection: 'plots', id: plot.id });
+  await tap(/^Cancel operation/);
+  await server.collection('operations').update(owner.workspaceId, id, done);
   await phone.faults.set({ offline: false });
   await tap('1 change was not accepted. See why.');
-
-  expect(await screen.findByText('This record or its plot has been deleted.')).toBeVisible();
-  expect(screen.getByLabelText('Variety: Sangiovese')).toBeVisible();
-  expect(await onServer('plots')).toEqual([]);
+  expect(await screen.findByText(/^Someone has since marked this as done/)).toBeVisible();
 });
 
 test('15 January planned in America/Santiago stays 15 January for everyone', async () => {

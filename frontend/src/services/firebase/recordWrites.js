@@ -1,3 +1,4 @@
+import { checkNotDoneMeanwhile } from '@leafwall/core/records/checkNotDoneMeanwhile.js';
 import { recordPath, userPath } from '@leafwall/core/records/paths.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { canEdit } from '@leafwall/core/records/roles.js';
@@ -60,6 +61,7 @@ export function createRecordWrites(db) {
         if (!record.exists()) throw new Refusal('sync.deleted');
         // A repeat would undo whatever a colleague has changed since the first try.
         if (record.get('lastOpId') === write.opId) return;
+        checkNotDoneMeanwhile(record.data(), write.fields);
         transaction.update(record.ref, stamped({ ...write.fields, lastOpId: write.opId }));
       }),
 

@@ -1,3 +1,4 @@
+import { checkNotDoneMeanwhile } from '@leafwall/core/records/checkNotDoneMeanwhile.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { profileSchema } from '@leafwall/core/records/schemas/profile.js';
 import { WRITABLE } from '@leafwall/core/records/writable.js';
@@ -64,6 +65,7 @@ export function createRecordWriter({ services, userId, store, writes, mediaFiles
     async update(address, entered) {
       const record = find(address);
       if (!record) throw new Refusal('sync.deleted');
+      checkNotDoneMeanwhile(record, entered);
       const fields = validChanges(WRITABLE[address.collection].schema, record, entered);
       if (Object.keys(fields).length > 0)
         await enqueue([toWrite('update', address, record, fields)]);
