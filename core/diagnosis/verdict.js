@@ -9,3 +9,5 @@ export function verdictOf({ plant, candidates: [first] }) {
   if (first.probability < UNCERTAIN_BELOW) return 'uncertain';
   return isHealthy(first.disease) ? 'healthy' : 'diseased';
 }
+
+export const isDoubtful = (verdict) => !['healthy', 'diseased'].includes(verdict);

@@ -1,8 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { LEAF_PHOTO, SKY_PHOTO } from '../../dev/samples/closeUpPaths.mjs';
 import { tapMap } from '../support/phone/map';
 import { openApp, server } from '../support/phone/phone';
-import { openPlot, tap } from '../support/phone/user';
+import { fill, openPlot, tap } from '../support/phone/user';
 
 const probabilities = () => screen.findAllByLabelText(/^Probability: /);
 
@@ -29,7 +29,7 @@ async function openEscaObservation(role) {
   const owner = await server.newAccount();
   const plot = await server.addPlot(owner);
   const candidates = [{ disease: 'grape__esca', probability: 0.812 }];
-  await server.addRecord(owner, 'observations', {
+  const observation = await server.addRecord(owner, 'observations', {
     plotId: plot.id,
     status: 'identified',
     plant: true,
@@ -38,6 +38,7 @@ async function openEscaObservation(role) {
   await openApp(await server.joinAs(role, owner));
   await openPlot(plot.name);
   await tap(/^Esca · 81\.2%/);
+  return observation;
 }
 
 test('8. Disease identification: a gallery leaf gives three diseases with probabilities, and saving creates an observation with a location', async () => {
@@ -65,7 +66,7 @@ test('an organ that the model was not taught is uncertain, beside its symptom gu
   expect(screen.getByText('Grey mould (botrytis)')).toBeVisible();
 });
 
-test('a photo saved offline outlasts a restart and is identified once back online', async () => {
+test('a photo saved offline is identified at the next start with a signal', async () => {
   const phone = await openIdentification();
   await act(() => phone.faults.set({ offline: true }));
   await pickFromGallery(phone, LEAF_PHOTO);
@@ -95,6 +96,21 @@ test('a candidate becomes the target of the dose calculator', async () => {
   await openEscaObservation('editor');
   await tap('Calculate a dose: Esca');
   expect(await screen.findByDisplayValue('Esca')).toBeVisible();
+});
+
+test('saving notes keeps a diagnosis that a teammate made while the form was open', async () => {
+  const { workspaceId, id } = await openEscaObservation('editor');
+  const observations = server.collection('observations');
+  await tap('Add your diagnosis');
+  await observations.update(workspaceId, id, { ownDiagnosis: 'Sunburn' });
+  await screen.findByText('Sunburn', { includeHiddenElements: true });
+  await fill('Notes', 'Row 12');
+  await tap('Save');
+  await waitFor(async () =>
+    expect(await observations.list(workspaceId)).toMatchObject([
+      { ownDiagnosis: 'Sunburn', notes: 'Row 12' },
+    ]),
+  );
 });
 
 test('a deleted observation leaves the plot', async () => {

@@ -1,4 +1,4 @@
-import { verdictOf } from '@leafwall/core/diagnosis/verdict.js';
+import { isDoubtful, verdictOf } from '@leafwall/core/diagnosis/verdict.js';
 import { useTranslation } from 'react-i18next';
 import NoticeBox from '../../components/NoticeBox';
 import CandidateCard from './CandidateCard';
@@ -7,7 +7,7 @@ import CandidateCard from './CandidateCard';
 export default function Answer({ result }) {
   const { t } = useTranslation();
   const verdict = verdictOf(result);
-  const doubted = !['healthy', 'diseased'].includes(verdict);
+  const doubted = isDoubtful(verdict);
   const reason = (result.plant && result.gap) || verdict;
   return (
     <>

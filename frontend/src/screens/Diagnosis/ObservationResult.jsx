@@ -6,6 +6,7 @@ import { useCallable } from '../../hooks/useCallable';
 import { useRole } from '../../hooks/useRole';
 import { useSyncState } from '../../hooks/useSyncState';
 import { useUpload } from '../../hooks/useUpload';
+import { failureOf } from '../../utils/failureOf';
 import Answer from './Answer';
 
 /** A saved observation's answer, or what it is still waiting for. */
@@ -17,10 +18,7 @@ export default function ObservationResult({ observation }) {
   const call = useCallable();
   const diagnose = useAction(() => call('diagnoseObservation', { observationId: observation.id }));
   const retryBy = (onPress) => canEdit && { label: t('common.retry'), onPress };
-  const stored = observation.error && {
-    reason: observation.error,
-    values: observation.errorValues,
-  };
+  const stored = observation.error && failureOf(observation);
   const failure = diagnose.failure ?? stored;
 
   if (observation.status === 'identified') return <Answer result={observation} />;

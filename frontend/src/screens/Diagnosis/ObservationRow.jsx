@@ -1,4 +1,4 @@
-import { verdictOf } from '@leafwall/core/diagnosis/verdict.js';
+import { isDoubtful, verdictOf } from '@leafwall/core/diagnosis/verdict.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
@@ -14,7 +14,7 @@ function headlineOf(observation, t, format) {
   if (observation.status === 'failed') return t('diagnosis.list.failed');
   if (observation.status !== 'identified') return t('diagnosis.list.waiting');
   const verdict = verdictOf(observation);
-  if (!['healthy', 'diseased'].includes(verdict)) return t(`diagnosis.verdict.${verdict}`);
+  if (isDoubtful(verdict)) return t(`diagnosis.verdict.${verdict}`);
   const [{ disease, probability }] = observation.candidates;
   return `${t(`diseases.${disease}.name`)} · ${format.measure('percent', 100 * probability, 1)}`;
 }

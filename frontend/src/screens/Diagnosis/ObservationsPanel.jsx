@@ -1,3 +1,4 @@
+import { newestCaptureFirst } from '@leafwall/core/records/newestCaptureFirst.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ActionButton from '../../components/ActionButton';
@@ -6,7 +7,6 @@ import Panel from '../../components/Panel';
 import Words from '../../components/Words';
 import { usePlot } from '../../hooks/usePlot';
 import { useRecords } from '../../hooks/useRecords';
-import { compareText } from '../../utils/ordering';
 import ObservationRow from './ObservationRow';
 
 // Each row fetches its photo, so older ones wait until they are asked for.
@@ -17,7 +17,7 @@ export default function ObservationsPanel() {
   const { t } = useTranslation();
   const { records, loading, failure, retry } = useRecords('observations', usePlot().id);
   const [rows, setRows] = useState(FIRST_ROWS);
-  const newestFirst = [...records].sort((a, b) => compareText(b.capturedAt, a.capturedAt));
+  const newestFirst = [...records].sort(newestCaptureFirst);
 
   return (
     <Panel icon="leaf-outline" title={t('diagnosis.list.title')}>

@@ -6,6 +6,7 @@ import Panel from '../../components/Panel';
 import Words from '../../components/Words';
 import { useRecordWriter } from '../../hooks/useRecordWriter';
 import { useRole } from '../../hooks/useRole';
+import { changedFields } from '../../utils/changedFields';
 import DoseLink from './DoseLink';
 import OwnDiagnosisFields, { ownDiagnosisSchema } from './OwnDiagnosisFields';
 
@@ -45,7 +46,7 @@ export default function OwnDiagnosisPanel({ observation: { id, ownDiagnosis, not
           schema={ownDiagnosisSchema}
           initialValues={opened}
           submit={{ label: t('common.save') }}
-          onSubmit={(values) => writer.update('observations', id, values, { opened })}
+          onSubmit={(values) => writer.update('observations', id, changedFields(opened, values))}
           onClose={() => setOpened(null)}
         >
           <OwnDiagnosisFields subject={subject} />

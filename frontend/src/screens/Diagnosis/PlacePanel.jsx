@@ -11,11 +11,9 @@ import Words from '../../components/Words';
 import { tones } from '../../constants/colors';
 import { useAction } from '../../hooks/useAction';
 import { usePlot } from '../../hooks/usePlot';
+import { coordinatesText } from '../../utils/coordinatesText';
 
 const pinAt = (point) => [{ id: 'observation', point, color: tones.caution.mark }];
-
-/** To about a metre, and as map apps read it in every language. */
-const coordinatesOf = ({ coordinates: [lng, lat] }) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 
 /** Where an observation was made. With `onMove`, the user can correct it on the map. */
 export default function PlacePanel({ place, locating, fromGallery, onMove }) {
@@ -44,7 +42,7 @@ export default function PlacePanel({ place, locating, fromGallery, onMove }) {
           <PlotMap boundary={plot.boundary} points={pinAt(place.location)} height={140} />
           <Words variant="caption" selectable>
             {t(`diagnosis.place.source.${place.locationSource}`, {
-              coordinates: coordinatesOf(place.location),
+              coordinates: coordinatesText(place.location),
             })}
           </Words>
         </>

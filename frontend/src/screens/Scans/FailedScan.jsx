@@ -6,8 +6,9 @@ import ScrollPage from '../../components/ScrollPage';
 import { useAction } from '../../hooks/useAction';
 import { useCallable } from '../../hooks/useCallable';
 import { useRole } from '../../hooks/useRole';
+import { failureOf } from '../../utils/failureOf';
 import NewScanButton from './NewScanButton';
-import { failureOf, needsNewWalk } from './scanState';
+import { needsNewWalk } from './scanState';
 
 export default function FailedScan({ scan, children }) {
   const { t } = useTranslation();

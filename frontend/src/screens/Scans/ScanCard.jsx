@@ -11,7 +11,8 @@ import { space } from '../../constants/metrics';
 import { useFailureText } from '../../hooks/useFailureText';
 import { useFormat } from '../../hooks/useFormat';
 import { useUpload } from '../../hooks/useUpload';
-import { failureOf, stageOf } from './scanState';
+import { failureOf } from '../../utils/failureOf';
+import { stageOf } from './scanState';
 import UploadProgress from './UploadProgress';
 
 const PILLS = {

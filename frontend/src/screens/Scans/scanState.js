@@ -6,7 +6,5 @@ export const STAGES = ['uploading', ...SCAN_STAGES];
 export const stageOf = ({ status, stage }) =>
   status === 'uploading' ? 'uploading' : (stage ?? SCAN_STAGES[0]);
 
-export const failureOf = ({ error, errorValues }) => ({ reason: error, values: errorValues });
-
 /** Whether the photos themselves are the cause, so that a new walk helps more than a retry. */
 export const needsNewWalk = ({ error }) => error.startsWith('walk.');

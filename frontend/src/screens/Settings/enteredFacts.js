@@ -1,6 +1,5 @@
 import { productText } from '@leafwall/core/units/product.js';
-
-const COORDINATE_DIGITS = 5;
+import { coordinatesText } from '../../utils/coordinatesText';
 
 /** For each field that a user types or chooses, in the order shown: its label's key and its text. */
 function shownFields(fields, { t, format }) {
@@ -29,8 +28,7 @@ function shownFields(fields, { t, format }) {
       doneOn: format.day,
       organ: term('organ'),
       ownDiagnosis: String,
-      location: ({ coordinates: [lng, lat] }) =>
-        `${lat.toFixed(COORDINATE_DIGITS)}, ${lng.toFixed(COORDINATE_DIGITS)}`,
+      location: coordinatesText,
       productName: String,
       disease: String,
       sprayerType: term('sprayer'),
