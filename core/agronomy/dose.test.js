@@ -58,7 +58,7 @@ describe('warnings', () => {
     expect(doseWarnings(doseAt(4999), label)).toEqual(['underHalf']);
   });
 
-  test('exactly half the label dose is not', () => {
+  test('exactly half the label dose is not warned of', () => {
     expect(doseWarnings(doseAt(5000), label)).toEqual([]);
   });
 

@@ -81,11 +81,11 @@ describe('harvest clashes', () => {
     expect(clashes('2026-09-21')).toMatchObject([{ safeFrom: '2026-09-22' }]);
   });
 
-  test('a harvest on the first safe day does not', () => {
+  test('a harvest on the first safe day does not clash', () => {
     expect(clashes('2026-09-22')).toEqual([]);
   });
 
-  test('a harvest before the spray does not', () => {
+  test('a harvest before the spray does not clash', () => {
     expect(clashes('2026-08-31')).toEqual([]);
   });
 

@@ -91,13 +91,20 @@ test('a prescription for 2,000 g/ha with an axial sprayer shows 630, 900 and 1,0
   ]);
 });
 
-test('a viewer can export a map but gets no button to build one', async () => {
+test('a viewer can export a map', async () => {
   const { owner, plot } = await farmWith(5, PRESCRIPTION);
   const phone = await openApp(await server.joinAs('viewer', owner));
   await openPrescription(plot);
   await tap('TIFF');
 
   expect(await sharedFile(phone)).toMatchObject({ mimeType: 'image/tiff' });
+});
+
+test('a viewer gets no button to build a map', async () => {
+  const { owner, plot } = await farmWith(5, PRESCRIPTION);
+  await openApp(await server.joinAs('viewer', owner));
+  await openPrescription(plot);
+  await screen.findByText('Water 900 L/ha');
   expect(screen.queryByLabelText(/^Build/)).toBeNull();
 });
 

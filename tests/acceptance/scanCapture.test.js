@@ -102,7 +102,7 @@ test('a half-captured scan survives the app being closed', async () => {
   expect(await screen.findByText('3 of 30')).toBeVisible();
 });
 
-test('the measured side of the marker is remembered and goes with the next scan', async () => {
+test('a marker side typed before a restart goes with the next scan', async () => {
   const { account, phone } = await openPhone();
   await goToCapture();
   await fill('Side of the black square', '171,5');

@@ -31,7 +31,7 @@ test('an address typed with capitals and a trailing space signs in', async () =>
   expect(await screen.findByText('Add your first plot')).toBeVisible();
 });
 
-test('a wrong password shows the error and keeps the form', async () => {
+test('a wrong password leaves the address in the form', async () => {
   const { email } = await server.newAccount();
   await signIn(email, 'not this one');
   await screen.findByText('The e-mail address or the password is wrong.');

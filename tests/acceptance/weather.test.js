@@ -78,10 +78,13 @@ describe('7. Offline weather', () => {
   });
 });
 
-test('the advice offers the last window before the infection, and leads to a dose for it', async () => {
+test('the advice offers the last window before the infection', async () => {
   await openVineyard();
   expect(await screen.findByText('12:00 – 18:00')).toBeVisible();
+});
 
+test('planning the advised spray opens a dose for the coming infection', async () => {
+  await openVineyard();
   await tap('Plan this spray');
   expect(await screen.findByDisplayValue('Downy mildew')).toBeVisible();
 });

@@ -12,3 +12,7 @@ export function createMemoryStorage() {
     multiRemove: async (keys) => keys.forEach((key) => items.delete(key)),
   };
 }
+
+/** Every key and value, for checking what has left the phone. */
+export const storedText = async (storage) =>
+  (await storage.multiGet(await storage.getAllKeys())).join();

@@ -4,7 +4,7 @@ import { createMemoryNotifier } from '../../../dev/stand-ins/memoryNotifier';
 import { steadyNetwork } from '../../../dev/stand-ins/steadyNetwork';
 import { createStores } from '../../../frontend/src/stores/createStores';
 import { visibleList } from '../../../frontend/src/stores/visibleRecords';
-import { createMemoryStorage } from '../phone/memoryStorage';
+import { createMemoryStorage, storedText } from '../phone/memoryStorage';
 import { sampleFields } from '../sampleRecords.mjs';
 
 /** Nothing in the simulation waits on a timer or a socket, so one turn of the loop finishes it. */
@@ -96,10 +96,7 @@ export async function openSimulatedPhone(server) {
       );
     },
 
-    async storedText() {
-      const { storage } = services;
-      return (await storage.multiGet(await storage.getAllKeys())).join();
-    },
+    storedText: () => storedText(services.storage),
 
     /** Lets every back-off run out. */
     async passTime() {
