@@ -1,4 +1,4 @@
-import { pickPhoto } from '@leafwall/frontend/src/services/device/pickPhoto';
+import { pickFromLibrary } from '@leafwall/frontend/src/services/device/pickFromLibrary';
 import { saveSmallJpeg } from '@leafwall/frontend/src/services/device/saveSmallJpeg';
 import { readSampleFilm } from './readSampleFilm';
 
@@ -7,7 +7,7 @@ const shrink = async (photo) => (photo.isSample ? photo : saveSmallJpeg(photo.ur
 
 /** Picking and resizing are the phone's own code. A browser cannot film, and has no cache to free. */
 export const createBrowserPhotos = () => ({
-  pick: pickPhoto,
+  pick: pickFromLibrary,
   shrink,
   readFilm: (film, read) => readSampleFilm(film, read, shrink),
   discard() {},

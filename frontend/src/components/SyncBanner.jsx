@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { tones } from '../constants/colors';
 import { space } from '../constants/metrics';
-import { useSyncState } from '../hooks/useSyncState';
+import { useSyncState } from '../hooks/data/useSyncState';
 import Icon from './Icon';
 import Touchable from './Touchable';
 import Words from './Words';

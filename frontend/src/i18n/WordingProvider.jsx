@@ -1,7 +1,7 @@
 import { createFormat } from '@leafwall/core/units/createFormat.js';
 import { useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { usePreferences } from '../hooks/usePreferences';
+import { usePreferences } from '../hooks/account/usePreferences';
 import { createTranslator } from './createTranslator';
 import { FormatContext } from './FormatContext';
 

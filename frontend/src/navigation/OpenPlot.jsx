@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import BlankState from '../components/BlankState';
 import BusyState from '../components/BusyState';
-import { useRecord } from '../hooks/useRecord';
+import { useRecord } from '../hooks/data/useRecord';
 import { OpenPlotContext } from './OpenPlotContext';
 
 /** A plot can vanish while it is open. Its screens are only ever drawn while it exists. */

@@ -8,8 +8,8 @@ import { useTranslation } from 'react-i18next';
 import BusyState from '../components/BusyState';
 import { palette } from '../constants/colors';
 import { typeScale } from '../constants/metrics';
-import { useSession } from '../hooks/useSession';
-import AlertListener from '../screens/Risk/AlertListener';
+import { useSession } from '../hooks/account/useSession';
+import AlertListener from './AlertListener';
 import { ROUTES } from './routes';
 import ScreenFrame from './ScreenFrame';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { useCameraAccess } from '../../hooks/useCameraAccess';
+import { useCameraAccess } from '../../hooks/device/useCameraAccess';
 import BlankState from '../BlankState';
 import BusyState from '../BusyState';
 

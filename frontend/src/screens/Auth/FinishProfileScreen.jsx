@@ -4,7 +4,7 @@ import Form from '../../components/forms/Form';
 import SubmitButton from '../../components/forms/SubmitButton';
 import NoticeBox from '../../components/NoticeBox';
 import ScrollPage from '../../components/ScrollPage';
-import { useSession } from '../../hooks/useSession';
+import { useSession } from '../../hooks/account/useSession';
 import AboutYouFields from './AboutYouFields';
 import { aboutYouSchema, withWorkspaceName } from './authForms';
 

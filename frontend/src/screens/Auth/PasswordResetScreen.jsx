@@ -6,7 +6,7 @@ import Form from '../../components/forms/Form';
 import SubmitButton from '../../components/forms/SubmitButton';
 import ScrollPage from '../../components/ScrollPage';
 import Words from '../../components/Words';
-import { useSession } from '../../hooks/useSession';
+import { useSession } from '../../hooks/account/useSession';
 import { resetSchema } from './authForms';
 
 export default function PasswordResetScreen({ navigation, route }) {

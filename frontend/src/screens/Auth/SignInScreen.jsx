@@ -12,7 +12,7 @@ import TextLink from '../../components/TextLink';
 import Words from '../../components/Words';
 import { palette } from '../../constants/colors';
 import { radius, space } from '../../constants/metrics';
-import { useSession } from '../../hooks/useSession';
+import { useSession } from '../../hooks/account/useSession';
 import { signInSchema } from './authForms';
 
 export default function SignInScreen({ navigation }) {

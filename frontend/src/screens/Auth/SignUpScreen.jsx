@@ -6,7 +6,7 @@ import PasswordField from '../../components/forms/PasswordField';
 import SubmitButton from '../../components/forms/SubmitButton';
 import ScrollPage from '../../components/ScrollPage';
 import Words from '../../components/Words';
-import { useSession } from '../../hooks/useSession';
+import { useSession } from '../../hooks/account/useSession';
 import AboutYouFields from './AboutYouFields';
 import { LEAST_PASSWORD_LENGTH, signUpSchema, withWorkspaceName } from './authForms';
 

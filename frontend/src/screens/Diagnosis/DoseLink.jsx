@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import TextLink from '../../components/TextLink';
 import { space } from '../../constants/metrics';
-import { usePlot } from '../../hooks/usePlot';
+import { usePlot } from '../../hooks/plots/usePlot';
 
 /** Opens the dose calculator on a `target` disease. The product stays the user's choice. */
 export default function DoseLink({ target }) {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import BusyState from '../../components/BusyState';
 import FailureNotice from '../../components/FailureNotice';
 import NoticeBox from '../../components/NoticeBox';
-import { useIdentification } from '../../hooks/useIdentification';
+import { useIdentification } from '../../hooks/diagnosis/useIdentification';
 import Answer from './Answer';
 import GapNotice from './GapNotice';
 

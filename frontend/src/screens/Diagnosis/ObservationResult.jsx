@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import FailureNotice from '../../components/FailureNotice';
 import NoticeBox from '../../components/NoticeBox';
+import { useRole } from '../../hooks/account/useRole';
+import { useCallable } from '../../hooks/data/useCallable';
+import { useSyncState } from '../../hooks/data/useSyncState';
+import { useUpload } from '../../hooks/data/useUpload';
 import { useAction } from '../../hooks/useAction';
-import { useCallable } from '../../hooks/useCallable';
-import { useRole } from '../../hooks/useRole';
-import { useSyncState } from '../../hooks/useSyncState';
-import { useUpload } from '../../hooks/useUpload';
 import { failureOf } from '../../utils/failureOf';
 import Answer from './Answer';
 

@@ -5,9 +5,9 @@ import { Image, StyleSheet } from 'react-native';
 import IconDisc from '../../components/IconDisc';
 import LinkRow from '../../components/LinkRow';
 import { radius, TOUCH } from '../../constants/metrics';
+import { useObservationPhoto } from '../../hooks/diagnosis/useObservationPhoto';
+import { usePlot } from '../../hooks/plots/usePlot';
 import { useFormat } from '../../hooks/useFormat';
-import { useObservationPhoto } from '../../hooks/useObservationPhoto';
-import { usePlot } from '../../hooks/usePlot';
 
 function headlineOf(observation, t, format) {
   if (observation.ownDiagnosis) return observation.ownDiagnosis;

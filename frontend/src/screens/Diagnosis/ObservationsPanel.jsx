@@ -5,8 +5,8 @@ import ActionButton from '../../components/ActionButton';
 import FailureNotice from '../../components/FailureNotice';
 import Panel from '../../components/Panel';
 import Words from '../../components/Words';
-import { usePlot } from '../../hooks/usePlot';
-import { useRecords } from '../../hooks/useRecords';
+import { useRecords } from '../../hooks/data/useRecords';
+import { usePlot } from '../../hooks/plots/usePlot';
 import ObservationRow from './ObservationRow';
 
 // Each row fetches its photo, so older ones wait until they are asked for.

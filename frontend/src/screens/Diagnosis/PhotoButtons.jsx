@@ -4,7 +4,7 @@ import ActionButton from '../../components/ActionButton';
 import FailureNotice from '../../components/FailureNotice';
 import SideBySide from '../../components/SideBySide';
 import Words from '../../components/Words';
-import { usePhotoChoice } from '../../hooks/usePhotoChoice';
+import { usePhotoChoice } from '../../hooks/diagnosis/usePhotoChoice';
 import CameraPanel from './CameraPanel';
 
 /** Camera and gallery. Before the `first` photo they are the screen's main action. */

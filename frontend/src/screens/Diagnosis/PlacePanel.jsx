@@ -9,8 +9,8 @@ import Panel from '../../components/Panel';
 import SlideUpPanel from '../../components/SlideUpPanel';
 import Words from '../../components/Words';
 import { tones } from '../../constants/colors';
+import { usePlot } from '../../hooks/plots/usePlot';
 import { useAction } from '../../hooks/useAction';
-import { usePlot } from '../../hooks/usePlot';
 import { coordinatesText } from '../../utils/coordinatesText';
 
 const pinAt = (point) => [{ id: 'observation', point, color: tones.caution.mark }];

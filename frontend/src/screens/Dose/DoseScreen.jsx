@@ -9,9 +9,9 @@ import WhenField from '../../components/forms/WhenField';
 import NoticeBox from '../../components/NoticeBox';
 import Panel from '../../components/Panel';
 import ScrollPage from '../../components/ScrollPage';
-import { useDosePlanner } from '../../hooks/useDosePlanner';
-import { usePlot } from '../../hooks/usePlot';
-import { useRole } from '../../hooks/useRole';
+import { useRole } from '../../hooks/account/useRole';
+import { usePlot } from '../../hooks/plots/usePlot';
+import { useDosePlanner } from '../../hooks/spraying/useDosePlanner';
 import HarvestAheadNotice from '../Operations/HarvestAheadNotice';
 import {
   blankDoseForm,

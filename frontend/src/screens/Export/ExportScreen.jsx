@@ -4,10 +4,10 @@ import BlankState from '../../components/BlankState';
 import BusyState from '../../components/BusyState';
 import FailureState from '../../components/FailureState';
 import Form from '../../components/forms/Form';
-import { useExport } from '../../hooks/useExport';
-import { useExportableRecords } from '../../hooks/useExportableRecords';
+import { useExport } from '../../hooks/exports/useExport';
+import { useExportableRecords } from '../../hooks/exports/useExportableRecords';
+import { usePlot } from '../../hooks/plots/usePlot';
 import { useFormat } from '../../hooks/useFormat';
-import { usePlot } from '../../hooks/usePlot';
 import { EVERY_TABLE, formatChoice, offeredContents } from './exportContents';
 import ExportForm from './ExportForm';
 

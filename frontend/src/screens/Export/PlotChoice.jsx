@@ -3,12 +3,12 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import LinkRow from '../../components/LinkRow';
 import Panel from '../../components/Panel';
+import SearchBox from '../../components/SearchBox';
 import SlideUpPanel from '../../components/SlideUpPanel';
 import Words from '../../components/Words';
 import { useFormat } from '../../hooks/useFormat';
 import { sortedByName } from '../../utils/ordering';
 import { search } from '../../utils/textSearch';
-import SearchBox from '../Plots/SearchBox';
 import { formatChoice } from './exportContents';
 
 /** A slide-up panel draws every row, so a longer list is reached by searching. */

@@ -5,10 +5,10 @@ import ActionButton from '../../components/ActionButton';
 import FailureNotice from '../../components/FailureNotice';
 import NoticeBox from '../../components/NoticeBox';
 import Words from '../../components/Words';
+import { useRole } from '../../hooks/account/useRole';
+import { useSyncState } from '../../hooks/data/useSyncState';
+import { usePlot } from '../../hooks/plots/usePlot';
 import { useAction } from '../../hooks/useAction';
-import { usePlot } from '../../hooks/usePlot';
-import { useRole } from '../../hooks/useRole';
-import { useSyncState } from '../../hooks/useSyncState';
 
 /** The button that builds a layer's map, and whatever stands in its way. */
 export default function MapBuilder({ layer, map, outdated, scans, onBuild, onPrescribe }) {

@@ -6,9 +6,9 @@ import FactRow from '../../components/FactRow';
 import NoticeBox from '../../components/NoticeBox';
 import Panel from '../../components/Panel';
 import Words from '../../components/Words';
+import { usePlot } from '../../hooks/plots/usePlot';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
-import { usePlot } from '../../hooks/usePlot';
 import MapLegend from './MapLegend';
 
 export default function MapDetails({ map, scans }) {

@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import ActionButton from '../../components/ActionButton';
 import FailureNotice from '../../components/FailureNotice';
 import { space } from '../../constants/metrics';
+import { useSyncState } from '../../hooks/data/useSyncState';
+import { useExport } from '../../hooks/exports/useExport';
+import { usePlot } from '../../hooks/plots/usePlot';
 import { useAction } from '../../hooks/useAction';
-import { useExport } from '../../hooks/useExport';
-import { usePlot } from '../../hooks/usePlot';
-import { useSyncState } from '../../hooks/useSyncState';
 
 const MAP_FORMATS = ['tiff', 'shp', 'isoxml'];
 

@@ -2,7 +2,7 @@ import { readyScans } from '@leafwall/core/agronomy/canopy.js';
 import { scansOfMap } from '@leafwall/core/agronomy/mapBasis.js';
 import PlotMap from '../../components/map/PlotMap';
 import { palette } from '../../constants/colors';
-import { usePlot } from '../../hooks/usePlot';
+import { usePlot } from '../../hooks/plots/usePlot';
 import { zoneColor } from './zoneColor';
 
 /** A map's zones and the scans behind it. With no map, it shows where the plot has been scanned. */

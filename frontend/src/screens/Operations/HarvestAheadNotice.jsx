@@ -1,9 +1,9 @@
 import { harvestAhead } from '@leafwall/core/agronomy/intervals.js';
 import { useTranslation } from 'react-i18next';
 import NoticeBox from '../../components/NoticeBox';
+import { useRecords } from '../../hooks/data/useRecords';
+import { usePlot } from '../../hooks/plots/usePlot';
 import { useFormat } from '../../hooks/useFormat';
-import { usePlot } from '../../hooks/usePlot';
-import { useRecords } from '../../hooks/useRecords';
 
 /** For a spray on `day` whose pre-harvest interval is not known, so that no clash can be ruled out. */
 export default function HarvestAheadNotice({ day }) {

@@ -1,10 +1,10 @@
 import { runningIntervals, worstClash } from '@leafwall/core/agronomy/intervals.js';
 import { useTranslation } from 'react-i18next';
 import NoticeBox from '../../components/NoticeBox';
+import { usePlot } from '../../hooks/plots/usePlot';
+import { useOperations } from '../../hooks/spraying/useOperations';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
-import { useOperations } from '../../hooks/useOperations';
-import { usePlot } from '../../hooks/usePlot';
 import ClashNotice from './ClashNotice';
 
 /** What the plot's sprays forbid now: entering it, harvesting it, and harvests planned too soon. */

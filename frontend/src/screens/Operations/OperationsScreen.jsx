@@ -7,9 +7,9 @@ import BusyState from '../../components/BusyState';
 import FailureState from '../../components/FailureState';
 import ListPage from '../../components/ListPage';
 import Words from '../../components/Words';
-import { useOperations } from '../../hooks/useOperations';
-import { usePlot } from '../../hooks/usePlot';
-import { useRole } from '../../hooks/useRole';
+import { useRole } from '../../hooks/account/useRole';
+import { usePlot } from '../../hooks/plots/usePlot';
+import { useOperations } from '../../hooks/spraying/useOperations';
 import IntervalNotices from './IntervalNotices';
 import OperationCard from './OperationCard';
 import OperationPanel from './OperationPanel';
@@ -30,7 +30,7 @@ export default function OperationsScreen() {
   if (loading && nothingToShow) return <BusyState message={t('operations.loading')} />;
   if (failure && nothingToShow) return <FailureState failure={failure} onRetry={retry} />;
 
-  const renderRow = ({ item }) =>
+  const renderEntry = ({ item }) =>
     item.heading ? (
       <Words variant="heading" role="heading">
         {item.heading}
@@ -48,7 +48,7 @@ export default function OperationsScreen() {
       <ListPage
         underAddButton={canEdit}
         data={rows}
-        renderItem={renderRow}
+        renderItem={renderEntry}
         ListHeaderComponent={<IntervalNotices withClashes={false} />}
         ListEmptyComponent={
           <BlankState

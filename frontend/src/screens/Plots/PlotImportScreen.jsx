@@ -6,10 +6,10 @@ import FailureNotice from '../../components/FailureNotice';
 import NoticeBox from '../../components/NoticeBox';
 import ScrollPage from '../../components/ScrollPage';
 import Words from '../../components/Words';
-import { useBoundaryImport } from '../../hooks/useBoundaryImport';
+import { useRecords } from '../../hooks/data/useRecords';
+import { useSyncState } from '../../hooks/data/useSyncState';
+import { useBoundaryImport } from '../../hooks/plots/useBoundaryImport';
 import { useFormat } from '../../hooks/useFormat';
-import { useRecords } from '../../hooks/useRecords';
-import { useSyncState } from '../../hooks/useSyncState';
 import FieldChooser from './import/FieldChooser';
 
 export default function PlotImportScreen({ navigation }) {

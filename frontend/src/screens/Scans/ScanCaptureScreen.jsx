@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import BusyState from '../../components/BusyState';
 import CameraGate from '../../components/camera/CameraGate';
+import { usePlot } from '../../hooks/plots/usePlot';
+import { useMarkerSide } from '../../hooks/scans/useMarkerSide';
+import { useWalk } from '../../hooks/scans/useWalk';
 import { useConfirm } from '../../hooks/useConfirm';
-import { useMarkerSide } from '../../hooks/useMarkerSide';
-import { usePlot } from '../../hooks/usePlot';
-import { useWalk } from '../../hooks/useWalk';
-import WalkCamera from './WalkCamera';
-import WalkGuide from './WalkGuide';
+import WalkCamera from './capture/WalkCamera';
+import WalkGuide from './capture/WalkGuide';
 
 function GuideThenCamera({ navigation }) {
   const { t } = useTranslation();

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { measuredScans } from '@leafwall/core/agronomy/canopy.js';
 import BlankState from '../../components/BlankState';
 import BusyState from '../../components/BusyState';
-import { usePlot } from '../../hooks/usePlot';
-import { useRecord } from '../../hooks/useRecord';
-import { useRole } from '../../hooks/useRole';
-import DeleteScanButton from './DeleteScanButton';
-import FailedScan from './FailedScan';
-import PendingScan from './PendingScan';
-import ReadyScan from './ReadyScan';
+import { useRole } from '../../hooks/account/useRole';
+import { useRecord } from '../../hooks/data/useRecord';
+import { usePlot } from '../../hooks/plots/usePlot';
+import DeleteScanButton from './result/DeleteScanButton';
+import FailedScan from './result/FailedScan';
+import PendingScan from './result/PendingScan';
+import ReadyScan from './result/ReadyScan';
 
 const VIEWS = {
   uploading: PendingScan,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import NoticeBox from '../../components/NoticeBox';
+import { usePlot } from '../../hooks/plots/usePlot';
 import { useFormat } from '../../hooks/useFormat';
-import { usePlot } from '../../hooks/usePlot';
 
 export default function UnfinishedNotice({ draft, action }) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { SCAN_STAGES } from '@leafwall/core/records/enums.js';
 
-export const STAGES = ['uploading', ...SCAN_STAGES];
+export const PENDING_STAGES = ['uploading', ...SCAN_STAGES];
 
 /** How far an unfinished scan has got. One that is waiting for the server is at its first stage. */
 export const stageOf = ({ status, stage }) =>

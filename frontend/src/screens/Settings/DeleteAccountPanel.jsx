@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import FormPanel from '../../components/forms/FormPanel';
 import PasswordField from '../../components/forms/PasswordField';
 import Words from '../../components/Words';
-import { useDeletionPreview } from '../../hooks/useDeletionPreview';
-import { useSession } from '../../hooks/useSession';
-import { useSyncState } from '../../hooks/useSyncState';
-import { useWorkspace } from '../../hooks/useWorkspace';
+import { useDeletionPreview } from '../../hooks/account/useDeletionPreview';
+import { useSession } from '../../hooks/account/useSession';
+import { useWorkspace } from '../../hooks/account/useWorkspace';
+import { useSyncState } from '../../hooks/data/useSyncState';
 import { signInSchema } from '../Auth/authForms';
 import DeletionPreview from '../Sharing/DeletionPreview';
 

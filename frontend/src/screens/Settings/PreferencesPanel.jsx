@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import ChoiceGroup from '../../components/ChoiceGroup';
 import FailureNotice from '../../components/FailureNotice';
 import Panel from '../../components/Panel';
+import { useProfile } from '../../hooks/account/useProfile';
 import { useAction } from '../../hooks/useAction';
-import { useProfile } from '../../hooks/useProfile';
 
 // Never translated, so that someone who chose the wrong one can find their own.
 const LANGUAGE_NAMES = { en: 'English', it: 'Italiano', es: 'Español' };

@@ -7,8 +7,8 @@ import StatusPill from '../../components/StatusPill';
 import TextLink from '../../components/TextLink';
 import Words from '../../components/Words';
 import { space } from '../../constants/metrics';
-import { useProfile } from '../../hooks/useProfile';
-import { useSession } from '../../hooks/useSession';
+import { useProfile } from '../../hooks/account/useProfile';
+import { useSession } from '../../hooks/account/useSession';
 import AboutYouFields from '../Auth/AboutYouFields';
 import { aboutYouSchema } from '../Auth/authForms';
 

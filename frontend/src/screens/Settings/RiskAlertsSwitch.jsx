@@ -4,9 +4,9 @@ import FailureNotice from '../../components/FailureNotice';
 import LinkRow from '../../components/LinkRow';
 import NoticeBox from '../../components/NoticeBox';
 import { palette } from '../../constants/colors';
+import { useProfile } from '../../hooks/account/useProfile';
+import { useNotificationAccess } from '../../hooks/device/useNotificationAccess';
 import { useAction } from '../../hooks/useAction';
-import { useNotificationAccess } from '../../hooks/useNotificationAccess';
-import { useProfile } from '../../hooks/useProfile';
 
 export default function RiskAlertsSwitch() {
   const { t } = useTranslation();

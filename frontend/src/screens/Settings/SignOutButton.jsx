@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import ActionButton from '../../components/ActionButton';
 import FailureNotice from '../../components/FailureNotice';
+import { useSession } from '../../hooks/account/useSession';
 import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
-import { useSession } from '../../hooks/useSession';
 
 export default function SignOutButton() {
   const { t } = useTranslation();

@@ -8,8 +8,8 @@ import MeterBar from '../../components/MeterBar';
 import Panel from '../../components/Panel';
 import Words from '../../components/Words';
 import { space } from '../../constants/metrics';
+import { useWorkspace } from '../../hooks/account/useWorkspace';
 import { useFormat } from '../../hooks/useFormat';
-import { useWorkspace } from '../../hooks/useWorkspace';
 import { enteredFacts } from './enteredFacts';
 
 export default function UnsentCard({ entry, onDiscard }) {

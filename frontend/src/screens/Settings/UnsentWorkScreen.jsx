@@ -5,10 +5,10 @@ import FailureNotice from '../../components/FailureNotice';
 import ListPage from '../../components/ListPage';
 import NoticeBox from '../../components/NoticeBox';
 import ScrollPage from '../../components/ScrollPage';
+import { useSyncState } from '../../hooks/data/useSyncState';
+import { useUnsentWork } from '../../hooks/data/useUnsentWork';
 import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
-import { useSyncState } from '../../hooks/useSyncState';
-import { useUnsentWork } from '../../hooks/useUnsentWork';
 import UnsentCard from './UnsentCard';
 
 export default function UnsentWorkScreen() {

@@ -6,8 +6,8 @@ import FailureNotice from '../../components/FailureNotice';
 import NoticeBox from '../../components/NoticeBox';
 import Panel from '../../components/Panel';
 import Words from '../../components/Words';
+import { useSession } from '../../hooks/account/useSession';
 import { useAction } from '../../hooks/useAction';
-import { useSession } from '../../hooks/useSession';
 
 export default function VerifyEmailPanel() {
   const { t } = useTranslation();

@@ -3,9 +3,9 @@ import ActionButton from '../../components/ActionButton';
 import FailureNotice from '../../components/FailureNotice';
 import SlideUpPanel from '../../components/SlideUpPanel';
 import Words from '../../components/Words';
+import { useDeletionPreview } from '../../hooks/account/useDeletionPreview';
+import { useCallable } from '../../hooks/data/useCallable';
 import { useAction } from '../../hooks/useAction';
-import { useCallable } from '../../hooks/useCallable';
-import { useDeletionPreview } from '../../hooks/useDeletionPreview';
 import { DELETE_TIMEOUT_MS } from '../../services/offline/sendWrite';
 import DeletionPreview from './DeletionPreview';
 

@@ -6,8 +6,8 @@ import FactRow from '../../components/FactRow';
 import FailureNotice from '../../components/FailureNotice';
 import NoticeBox from '../../components/NoticeBox';
 import Panel from '../../components/Panel';
+import { useWorkspace } from '../../hooks/account/useWorkspace';
 import { useFormat } from '../../hooks/useFormat';
-import { useWorkspace } from '../../hooks/useWorkspace';
 
 const COUNTED = ['plots', 'scans', 'observations', 'operations', 'sprays', 'members'];
 

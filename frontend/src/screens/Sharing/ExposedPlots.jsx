@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import NoticeBox from '../../components/NoticeBox';
-import { useRecords } from '../../hooks/useRecords';
+import { useRecords } from '../../hooks/data/useRecords';
 import { sortedByName } from '../../utils/ordering';
 
 const NAMES_AT_FIRST = 8;

@@ -9,7 +9,7 @@ import LeaveGuard from '../../components/forms/LeaveGuard';
 import SubmitButton from '../../components/forms/SubmitButton';
 import NoticeBox from '../../components/NoticeBox';
 import Panel from '../../components/Panel';
-import { useCallable } from '../../hooks/useCallable';
+import { useCallable } from '../../hooks/data/useCallable';
 import ExposedPlots from './ExposedPlots';
 
 const invitationSchema = object({ email: email(), role: choiceOf(INVITABLE_ROLES) });

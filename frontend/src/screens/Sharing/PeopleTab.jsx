@@ -6,9 +6,9 @@ import ListPage from '../../components/ListPage';
 import NoticeBox from '../../components/NoticeBox';
 import ScrollPage from '../../components/ScrollPage';
 import Words from '../../components/Words';
-import { useSyncState } from '../../hooks/useSyncState';
+import { useSyncState } from '../../hooks/data/useSyncState';
 import InvitePanel from './InvitePanel';
-import MemberCard from './MemberCard';
+import TeammateCard from './TeammateCard';
 
 export default function PeopleTab({ workspace, members, failure, retry }) {
   const { t } = useTranslation();
@@ -33,7 +33,7 @@ export default function PeopleTab({ workspace, members, failure, retry }) {
     <ListPage
       data={members}
       renderItem={({ item }) => (
-        <MemberCard member={item} manageable={isOwner && item.role !== 'owner'} />
+        <TeammateCard member={item} manageable={isOwner && item.role !== 'owner'} />
       )}
       ListHeaderComponent={
         <>

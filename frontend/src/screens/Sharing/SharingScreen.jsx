@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMembers } from '../../hooks/useMembers';
-import { useWorkspace } from '../../hooks/useWorkspace';
+import { useMembers } from '../../hooks/account/useMembers';
+import { useWorkspace } from '../../hooks/account/useWorkspace';
 import PeopleTab from './PeopleTab';
 import UnderlinedTabs from './UnderlinedTabs';
 import WorkspacesTab from './WorkspacesTab';

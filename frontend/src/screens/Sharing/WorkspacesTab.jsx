@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import ActionButton from '../../components/ActionButton';
 import ListPage from '../../components/ListPage';
 import Words from '../../components/Words';
-import { useCallable } from '../../hooks/useCallable';
+import { useWorkspace } from '../../hooks/account/useWorkspace';
+import { useCallable } from '../../hooks/data/useCallable';
 import { useServices } from '../../hooks/useServices';
-import { useWorkspace } from '../../hooks/useWorkspace';
 import WorkspaceCard from './WorkspaceCard';
 import WorkspaceNamePanel from './WorkspaceNamePanel';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import NoticeBox from '../../components/NoticeBox';
 import Words from '../../components/Words';
-import { usePlot } from '../../hooks/usePlot';
+import { usePlot } from '../../hooks/plots/usePlot';
 
 /** Goes wherever a spraying window is shown: good weather is not permission. */
 export default function SprayCautions() {

@@ -1,10 +1,10 @@
 import { File } from 'expo-file-system';
-import { pickPhoto } from './pickPhoto';
+import { pickFromLibrary } from './pickFromLibrary';
 import { saveSmallJpeg } from './saveSmallJpeg';
 import { readFilm } from './videoFrames';
 
 export const photos = {
-  pick: pickPhoto,
+  pick: pickFromLibrary,
   shrink: (photo) => saveSmallJpeg(photo.uri),
   readFilm,
   /** Frees a photo or film in the cache at once: a long walk would leave a gigabyte there. */

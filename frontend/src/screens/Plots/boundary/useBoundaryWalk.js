@@ -1,6 +1,6 @@
 import { isNewStep, stretchesOf, walkedCorners } from '@leafwall/core/geo/walk.js';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
-import { useGpsFix } from '../../../hooks/useGpsFix';
+import { useGpsFix } from '../../../hooks/device/useGpsFix';
 
 /** The track of a walk round a plot. It starts paused, since the user may not be at the edge yet. */
 export function useBoundaryWalk(earlierTrack, onChange) {

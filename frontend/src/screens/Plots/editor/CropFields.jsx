@@ -2,7 +2,7 @@ import { CROPS, SPECIES_BY_CROP } from '@leafwall/core/records/enums.js';
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import ChoiceField from '../../../components/forms/ChoiceField';
-import { hasManySpecies } from '../cropName';
+import { hasManySpecies } from '../cropText';
 
 export default function CropFields() {
   const { t } = useTranslation();

@@ -6,10 +6,10 @@ import FailureNotice from '../../../components/FailureNotice';
 import NoticeBox from '../../../components/NoticeBox';
 import SlideUpPanel from '../../../components/SlideUpPanel';
 import Words from '../../../components/Words';
+import { useRecordWriter } from '../../../hooks/data/useRecordWriter';
+import { usePlotCounts } from '../../../hooks/plots/usePlotCounts';
 import { useAction } from '../../../hooks/useAction';
 import { useFormat } from '../../../hooks/useFormat';
-import { usePlotCounts } from '../../../hooks/usePlotCounts';
-import { useRecordWriter } from '../../../hooks/useRecordWriter';
 
 export default function DeletePlotPanel({ plot, sketch, onClose }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useField } from 'formik';
 import { useTranslation } from 'react-i18next';
 import NoticeBox from '../../../components/NoticeBox';
-import { useRecords } from '../../../hooks/useRecords';
+import { useRecords } from '../../../hooks/data/useRecords';
 
 /** Scans follow a corrected row spacing, but a dose that was saved from one does not. */
 export default function PlannedSprayNotice({ plot }) {

@@ -5,7 +5,7 @@ import FormField from '../../../components/forms/FormField';
 import NumberField from '../../../components/forms/NumberField';
 import Panel from '../../../components/Panel';
 import SideBySide from '../../../components/SideBySide';
-import { usePlot } from '../../../hooks/usePlot';
+import { usePlot } from '../../../hooks/plots/usePlot';
 import PlannedSprayNotice from './PlannedSprayNotice';
 import SpacingFields from './SpacingFields';
 

@@ -4,7 +4,7 @@ import ActionButton from '../../../components/ActionButton';
 import BlankState from '../../../components/BlankState';
 import BusyState from '../../../components/BusyState';
 import FailureState from '../../../components/FailureState';
-import { useRole } from '../../../hooks/useRole';
+import { useRole } from '../../../hooks/account/useRole';
 
 /** What the home screen says when it has no plot to list. */
 export default function NoPlots({ workspace, loading, failure, retry }) {

@@ -12,13 +12,13 @@ import { space } from '../../../constants/metrics';
 import { useFormat } from '../../../hooks/useFormat';
 import { useLargeText } from '../../../hooks/useLargeText';
 import RiskBadge from '../../Risk/RiskBadge';
-import { cropName } from '../cropName';
+import { cropText } from '../cropText';
 
 function PlotCard({ plot, lai, risk, onOpen }) {
   const { t } = useTranslation();
   const format = useFormat();
   const largeText = useLargeText();
-  const facts = [cropName(plot, t), plot.variety, format.measure('area', plot.areaHa)];
+  const facts = [cropText(plot, t), plot.variety, format.measure('area', plot.areaHa)];
   const spoken = [
     plot.name,
     ...facts,

@@ -2,13 +2,13 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import BlankState from '../../../components/BlankState';
 import ListPage from '../../../components/ListPage';
+import SearchBox from '../../../components/SearchBox';
 import { searchBy } from '../../../utils/textSearch';
-import { cropName } from '../cropName';
-import SearchBox from '../SearchBox';
+import { cropText } from '../cropText';
 import PlotCard from './PlotCard';
 
 const textOf = (plot, t) =>
-  [plot.name, plot.variety, t(`terms.crop.${plot.crop}`), cropName(plot, t)].join(' ');
+  [plot.name, plot.variety, t(`terms.crop.${plot.crop}`), cropText(plot, t)].join(' ');
 
 export default function PlotList({ rows, heading, underAddButton, onOpen }) {
   const { t } = useTranslation();

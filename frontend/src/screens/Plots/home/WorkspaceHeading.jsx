@@ -9,9 +9,9 @@ import Touchable from '../../../components/Touchable';
 import Words from '../../../components/Words';
 import { palette } from '../../../constants/colors';
 import { space } from '../../../constants/metrics';
+import { useRole } from '../../../hooks/account/useRole';
 import { useFormat } from '../../../hooks/useFormat';
 import { useLargeText } from '../../../hooks/useLargeText';
-import { useRole } from '../../../hooks/useRole';
 import WorkspacePicker from './WorkspacePicker';
 
 export default function WorkspaceHeading({ workspace, rows }) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import ActionButton from '../../../components/ActionButton';
 import RadioRow from '../../../components/RadioRow';
 import SlideUpPanel from '../../../components/SlideUpPanel';
-import { useWorkspace } from '../../../hooks/useWorkspace';
+import { useWorkspace } from '../../../hooks/account/useWorkspace';
 
 export default function WorkspacePicker({ onClose }) {
   const { t } = useTranslation();

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import CanopyMeasures from '../../../components/CanopyMeasures';
 import Panel from '../../../components/Panel';
 import Words from '../../../components/Words';
+import { useRecord } from '../../../hooks/data/useRecord';
 import { useFormat } from '../../../hooks/useFormat';
-import { useRecord } from '../../../hooks/useRecord';
 
 export default function LatestCanopy({ plot }) {
   const { t } = useTranslation();

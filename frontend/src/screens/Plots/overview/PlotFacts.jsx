@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import FactRow from '../../../components/FactRow';
 import Panel from '../../../components/Panel';
 import { useFormat } from '../../../hooks/useFormat';
-import { cropName } from '../cropName';
+import { cropText } from '../cropText';
 
 export default function PlotFacts({ plot }) {
   const { t } = useTranslation();
@@ -13,7 +13,7 @@ export default function PlotFacts({ plot }) {
 
   return (
     <Panel icon="information-circle-outline" title={t('plots.overview.facts')}>
-      <FactRow name={t('plots.field.crop')} value={cropName(plot, t)} />
+      <FactRow name={t('plots.field.crop')} value={cropText(plot, t)} />
       <FactRow name={t('plots.field.variety')} value={plot.variety} />
       <FactRow name={t('plots.field.area')} value={format.measure('area', plot.areaHa)} />
       <FactRow

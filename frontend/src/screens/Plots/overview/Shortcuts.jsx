@@ -5,8 +5,8 @@ import IconDisc from '../../../components/IconDisc';
 import Touchable from '../../../components/Touchable';
 import Words from '../../../components/Words';
 import { space } from '../../../constants/metrics';
+import { useRole } from '../../../hooks/account/useRole';
 import { useLargeText } from '../../../hooks/useLargeText';
-import { useRole } from '../../../hooks/useRole';
 
 // A viewer may work out a dose, as a distributor does when advising, though not save it.
 const SHORTCUTS = [

@@ -1,0 +1,8 @@
+import { selectProfile } from '../../stores/selectors';
+import { useUserData } from '../data/useUserData';
+import { useUserState } from '../data/useUserState';
+
+export function useProfile() {
+  const { writer } = useUserData();
+  return { profile: useUserState(selectProfile), updateProfile: writer.updateProfile };
+}

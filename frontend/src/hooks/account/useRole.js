@@ -1,0 +1,8 @@
+import { canEdit } from '@leafwall/core/records/roles.js';
+import { selectWorkspace } from '../../stores/selectors';
+import { useUserState } from '../data/useUserState';
+
+export function useRole() {
+  const role = useUserState((state) => selectWorkspace(state)?.role ?? null);
+  return { canEdit: canEdit(role) };
+}

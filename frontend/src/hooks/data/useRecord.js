@@ -1,0 +1,15 @@
+import { selectCopy, selectOnline, selectWorkspaceId } from '../../stores/selectors';
+import { visibleRecords } from '../../stores/visibleRecords';
+import { useUserState } from './useUserState';
+
+function mayStillArrive(state, collection) {
+  if (!selectWorkspaceId(state) || state.mirrorFailure) return false;
+  const copy = selectCopy(state, collection);
+  return !copy || (copy.status !== 'fresh' && selectOnline(state));
+}
+
+export const useRecord = (collection, id) =>
+  useUserState((state) => {
+    const record = visibleRecords(state, selectWorkspaceId(state), collection).get(id) ?? null;
+    return { record, loading: Boolean(id) && !record && mayStillArrive(state, collection) };
+  });

@@ -1,0 +1,29 @@
+import { UNREACHABLE } from '../../services/offline/Setback';
+import { useUserData } from './useUserData';
+import { useUserState } from './useUserState';
+
+function selectUpload({ writes, uploads, uploadProgress, uploadSetback }, recordId) {
+  const upload = uploads.find(({ id }) => id === recordId);
+  if (!upload) {
+    const write = writes.find((each) => each.id === recordId && each.upload && !each.failure);
+    return write ? { sent: 0, total: write.upload.files.length, share: 0, failure: null } : null;
+  }
+  const { sent, files } = upload;
+  const isMoving = uploadProgress?.id === recordId && uploadProgress.index === sent;
+  // Having no signal is no failure: the upload just waits.
+  const setback = uploadSetback?.reason === UNREACHABLE ? null : uploadSetback;
+  return {
+    sent,
+    total: files.length,
+    share: (sent + (isMoving ? uploadProgress.share : 0)) / files.length,
+    failure: upload.failure ?? setback,
+  };
+}
+
+/** How far a record's files have got, or null if this phone has none of them to send. */
+export function useUpload(recordId) {
+  const { store, uploads } = useUserData();
+  const progress = useUserState((state) => selectUpload(state, recordId));
+  const retry = () => uploads.retry(store.getState().uploads.filter(({ id }) => id === recordId));
+  return progress && { ...progress, retry };
+}

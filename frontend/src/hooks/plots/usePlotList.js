@@ -1,0 +1,12 @@
+import { useMemo } from 'react';
+import { plotRows } from '../../utils/plotRows';
+import { useRecords } from '../data/useRecords';
+import { useNow } from '../useNow';
+
+export function usePlotList() {
+  const { records: plots, ...state } = useRecords('plots');
+  const { records: summaries } = useRecords('summaries');
+  const now = useNow();
+  const rows = useMemo(() => plotRows(plots, summaries, now), [plots, summaries, now]);
+  return { rows, ...state };
+}

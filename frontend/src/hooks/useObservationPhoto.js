@@ -1,9 +1,0 @@
-import { observationPhotoKey } from '@leafwall/core/records/mediaKeys.js';
-import { useMediaFile } from './useMediaFile';
-import { useUpload } from './useUpload';
-
-/** Until the server has an observation's photo, only the phone that took it can show it. */
-export function useObservationPhoto(observation) {
-  const queued = useUpload(observation.id);
-  return useMediaFile(queued ? observationPhotoKey(observation) : (observation.photoKey ?? null));
-}

@@ -1,8 +1,0 @@
-import { canEdit } from '@leafwall/core/records/roles.js';
-import { selectWorkspace } from '../stores/selectors';
-import { useUserState } from './useUserState';
-
-export function useRole() {
-  const role = useUserState((state) => selectWorkspace(state)?.role ?? null);
-  return { canEdit: canEdit(role) };
-}

@@ -1,4 +1,0 @@
-import { useDraft } from './useDraft';
-
-/** The plot's unfinished scan, as it was saved when the component mounted. */
-export const useWalkDraft = (plot) => useDraft(`walk-${plot.id}`);

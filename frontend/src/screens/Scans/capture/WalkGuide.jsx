@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { scanSchema } from '@leafwall/core/records/schemas/captures.js';
+import FailureNotice from '../../../components/FailureNotice';
+import Form from '../../../components/forms/Form';
+import MeasureField from '../../../components/forms/MeasureField';
+import SubmitButton from '../../../components/forms/SubmitButton';
+import PlaceNotice from '../../../components/map/PlaceNotice';
+import Panel from '../../../components/Panel';
+import ScrollPage from '../../../components/ScrollPage';
+import { usePlot } from '../../../hooks/plots/usePlot';
+import { useShareMarker } from '../../../hooks/scans/useShareMarker';
+import UnfinishedNotice from '../UnfinishedNotice';
+import WalkSteps from './WalkSteps';
+
+const markerSchema = scanSchema.pick(['markerSideMm']);
+
+/** What to do before the camera opens, and the way back into an unfinished walk. */
+export default function WalkGuide({ walk, markerSideMm, onStart, onDiscard }) {
+  const { t } = useTranslation();
+  const plot = usePlot();
+  const shareMarker = useShareMarker();
+
+  return (
+    <Form schema={markerSchema} initialValues={{ markerSideMm }} onSubmit={onStart}>
+      <ScrollPage>
+        {walk.draft && (
+          <>
+            <UnfinishedNotice
+              draft={walk.draft}
+              action={{ label: t('scans.discard.action'), onPress: onDiscard }}
+            />
+            <SubmitButton label={t('scans.unfinished.continue')} icon="camera-outline" />
+          </>
+        )}
+        {!walk.locating && <PlaceNotice place={walk.place} plot={plot} />}
+        <WalkSteps />
+        <Panel
+          icon="qr-code-outline"
+          title={t('scans.marker.title')}
+          link={{ label: t('scans.marker.print'), onPress: shareMarker.run }}
+        >
+          <FailureNotice failure={shareMarker.failure} />
+          <MeasureField
+            name="markerSideMm"
+            quantity="markerSide"
+            label={t('scans.marker.side')}
+            hint={t('scans.marker.sideHint')}
+          />
+        </Panel>
+        {!walk.draft && <SubmitButton label={t('scans.guide.start')} icon="camera-outline" />}
+      </ScrollPage>
+    </Form>
+  );
+}

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import ActionButton from '../../../components/ActionButton';
+import FailureNotice from '../../../components/FailureNotice';
+import PlaceNotice from '../../../components/map/PlaceNotice';
+import NoticeBox from '../../../components/NoticeBox';
+import Panel from '../../../components/Panel';
+import ScrollPage from '../../../components/ScrollPage';
+import StageTrail from '../../../components/StageTrail';
+import { useSyncState } from '../../../hooks/data/useSyncState';
+import { useUpload } from '../../../hooks/data/useUpload';
+import { useNotificationAccess } from '../../../hooks/device/useNotificationAccess';
+import { stageOf, PENDING_STAGES } from '../scanState';
+import UploadProgress from '../UploadProgress';
+import NewScanButton from './NewScanButton';
+
+function waitOf(scan, upload, online) {
+  if (scan.status === 'processing') return 'server';
+  if (!upload) return 'otherPhone';
+  return online ? 'upload' : 'connection';
+}
+
+/** A scan on its way: being uploaded, or being measured by the server. */
+export default function PendingScan({ scan, plot, children }) {
+  const { t } = useTranslation();
+  const { online } = useSyncState();
+  const upload = useUpload(scan.id);
+  const notifications = useNotificationAccess();
+  const uploading = scan.status === 'uploading';
+
+  return (
+    <ScrollPage>
+      <Panel
+        icon={uploading ? 'cloud-upload-outline' : 'cube-outline'}
+        title={t(`terms.scanStatus.${scan.status}`)}
+      >
+        {uploading && upload && <UploadProgress upload={upload} />}
+        <StageTrail
+          stages={PENDING_STAGES.map((stage) => t(`scans.stage.${stage}`))}
+          reached={PENDING_STAGES.indexOf(stageOf(scan))}
+          waiting={!online || Boolean(upload?.failure)}
+        />
+      </Panel>
+      {online && upload?.failure ? (
+        <FailureNotice
+          failure={upload.failure}
+          action={{ label: t('common.retry'), onPress: upload.retry }}
+        />
+      ) : (
+        <NoticeBox message={t(`scans.waiting.${waitOf(scan, upload, online)}`)} />
+      )}
+      {notifications.access === 'undetermined' && (
+        <ActionButton
+          label={t('scans.result.notifyMe')}
+          icon="notifications-outline"
+          onPress={notifications.ask}
+        />
+      )}
+      <PlaceNotice place={scan} plot={plot} />
+      <NewScanButton kind="tinted" label={t('scans.result.scanAnother')} />
+      {children}
+    </ScrollPage>
+  );
+}
