@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { SPRAYERS } from '../records/enums.js';
 import { LABEL_DOSE_PER_HA, TRV_M3_HA } from '../records/limits.js';
 import { calculateDose, doseWarnings } from './dose.js';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { calculateDose } from './dose.js';
 import { productPerTank, tankMix } from './tankMix.js';
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createFormat, MISSING } from './createFormat.js';
 import { fittingDoseUnit, productFigure, productText, typedDoseUnit } from './product.js';
 
