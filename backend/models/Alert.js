@@ -52,11 +52,18 @@ export const Alert = {
     return [...new Set(alerted.map((member) => member.get('workspaceId')))];
   },
 
-  async readAudience(transaction, workspaceId) {
-    const members = await transaction.get(Member.query(workspaceId).select());
-    if (members.empty) return [];
-    const users = await transaction.getAll(...members.docs.map(({ id }) => User.ref(id)));
-    return users.map((user) => ({ userId: user.id, riskAlerts: user.get('riskAlerts') }));
+  /** Those of `members` who still are. Reading each locks less than a query for them would. */
+  async readAudience(transaction, members) {
+    const audience = await Promise.all(
+      members.map(async ({ workspaceId, id: userId }) => {
+        const [member, user] = await transaction.getAll(
+          Member.ref(workspaceId, userId),
+          User.ref(userId),
+        );
+        return member.exists && { userId, riskAlerts: user.get('riskAlerts') };
+      }),
+    );
+    return audience.filter(Boolean);
   },
 
   /** One record holds all of a plot's alert `days`, so a new forecast withdraws the old ones. */

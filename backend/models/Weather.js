@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { riskBasis } from '@leafwall/core/agronomy/risk.js';
 import { getFirestore } from 'firebase-admin/firestore';
 import { Alert } from './Alert.js';
+import { Member } from './Member.js';
 import { Plot } from './Plot.js';
 import { Risk } from './Risk.js';
 import { Summary } from './Summary.js';
@@ -20,18 +21,19 @@ export const Weather = {
   async publish(plot, weather, { risks, badges, alerts }) {
     const { workspaceId, id: plotId } = plot;
     const summaryRef = Summary.ref(workspaceId, plotId);
-    const hasTheseBadges = (summary) => isDeepStrictEqual(summary.get('risk'), badges);
+    const hasTheseBadges = (snapshot) => isDeepStrictEqual(snapshot.get('risk'), badges);
     // Two transactions that both read a document and then write it wait on each other for seconds.
     // So this one reads the summary only to confirm that it need not be written.
-    const hadTheseBadges = hasTheseBadges(await summaryRef.get());
+    const [summary, members] = await Promise.all([summaryRef.get(), Member.list(workspaceId)]);
 
     await getFirestore().runTransaction(async (transaction) => {
       const stored = await transaction.get(Plot.ref(workspaceId, plotId));
       if (!stored.exists || riskBasis(Plot.fromSnapshot(stored)) !== risks.basis) return;
-      const audience = await Alert.readAudience(transaction, workspaceId);
+      const audience = await Alert.readAudience(transaction, members);
       const workspaceIsDeleted = audience.length === 0;
       if (workspaceIsDeleted) return;
-      const summaryStands = hadTheseBadges && hasTheseBadges(await transaction.get(summaryRef));
+      const summaryStands =
+        hasTheseBadges(summary) && hasTheseBadges(await transaction.get(summaryRef));
 
       transaction.set(forecasts.ref(workspaceId, plotId), stamped({ plotId, ...weather }));
       transaction.set(Risk.ref(workspaceId, plotId), stamped({ plotId, ...risks }));
