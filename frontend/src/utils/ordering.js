@@ -1,13 +1,16 @@
+import { oncePerObject } from './oncePerObject';
 import { fold } from './textSearch';
 
 /** For long lists, in place of `localeCompare`: Hermes builds a native collator for every pair. */
 export const compareText = (a, b) => Number(a > b) - Number(a < b);
 
 // Padding puts "Block 2" before "Block 10".
-const sortNameOf = (name) => fold(name).replace(/\d+/g, (digits) => digits.padStart(12, '0'));
+const sortNameOf = oncePerObject(({ name }) =>
+  fold(name).replace(/\d+/g, (digits) => digits.padStart(12, '0')),
+);
 
 export const sortedByName = (items) =>
   items
-    .map((item) => ({ item, sortName: sortNameOf(item.name) }))
+    .map((item) => ({ item, sortName: sortNameOf(item) }))
     .sort((a, b) => compareText(a.sortName, b.sortName))
     .map(({ item }) => item);
