@@ -12,13 +12,16 @@ const FAR_SHARE = 2.3;
 /** No photo sees higher than this, plus the distance to the foliage. */
 const HEADROOM_M = 2.5;
 /** Keeps a stray match, in a cell that hardly any ray reaches, from reading as dense foliage. */
-const PRIOR_RAYS = +(process.env.PRIOR ?? 1);
-const LP = +(process.env.LP ?? 0);
-const WEIGHTS = (process.env.WT ?? '0,1,0,0,1').split(',').map(Number);
+const PRIOR_RAYS = 1;
 /** Half the size of the box around the marker's centre that holds its sheet and board. */
 const MARKER_REACH_M = [0.18, 0.06, 0.22];
 
-const isLeafColour = (red, green, blue) => green > red && green > blue;
+/**
+ * Excess green (Woebbecke's index), which warm or cool light leaves about the same.
+ * The limit on red keeps out straw and yellow canes.
+ */
+const isLeafColour = (red, green, blue) =>
+  2 * green - red - blue > 0.15 * green && green > 0.92 * red;
 
 function gridShape({ fromX, toX, faceY }) {
   const columns = Math.round((toX - fromX) / SLICE_M) * COLUMNS_PER_SLICE;
@@ -52,61 +55,58 @@ export function across({ levels, layers }, values, column, level) {
   return values.subarray(start, start + layers);
 }
 
-function traceRays(grid, { origin, ends, colors, kinds }, markerCentre) {
-  const { reached, leafHits, hits, nearY } = grid;
-  const [originX, originY, originZ] = origin;
-  for (let at = 0; at < ends.length; at += 3) {
-    const w = WEIGHTS[kinds[at / 3]];
-    if (!w) continue;
-    if (
-      MARKER_REACH_M.every(
-        (reachM, axis) => Math.abs(ends[at + axis] - markerCentre[axis]) < reachM,
-      )
-    )
-      continue;
-    const endY = ends[at + 1];
-    const xPerY = (ends[at] - originX) / (endY - originY);
-    const zPerY = (ends[at + 2] - originZ) / (endY - originY);
-    const slant = w * Math.sqrt(1 + xPerY * xPerY + zPerY * zPerY);
-    for (let y = nearY + CELL_M / 2; y - CELL_M / 2 <= endY; y += CELL_M) {
-      const cell = cellAt(
-        grid,
-        originX + xPerY * (y - originY),
-        y,
-        originZ + zPerY * (y - originY),
-      );
-      if (cell < 0) break;
-      const endsHere = endY < y + CELL_M / 2;
-      reached[cell] += endsHere ? slant / 2 : slant;
-      if (!endsHere) continue;
-      hits[cell] += w;
-      if (isLeafColour(colors[at], colors[at + 1], colors[at + 2])) leafHits[cell] += w;
-    }
+/** Counts a ray as reaching each cell on its way. Returns the cell where it ends, or -1 if it leaves the grid. */
+function followRay(grid, origin, endX, endY, endZ) {
+  const { reached, columns, levels, layers } = grid;
+  const xPerY = (endX - origin[0]) / (endY - origin[1]);
+  const zPerY = (endZ - origin[2]) / (endY - origin[1]);
+  const slant = Math.sqrt(1 + xPerY * xPerY + zPerY * zPerY);
+  const toFirstLayerM = grid.nearY + CELL_M / 2 - origin[1];
+  const lastLayer = Math.floor((endY - grid.nearY) / CELL_M);
+  const columnStep = (xPerY * CELL_M) / grid.columnM;
+  let column = (origin[0] + xPerY * toFirstLayerM - grid.fromX) / grid.columnM;
+  let level = (origin[2] + zPerY * toFirstLayerM) / CELL_M;
+  for (let layer = 0; layer < layers && layer <= lastLayer; layer++) {
+    if (column < 0 || column >= columns || level < 0 || level >= levels) break;
+    const cell = (Math.floor(column) * levels + Math.floor(level)) * layers + layer;
+    reached[cell] += layer === lastLayer ? slant / 2 : slant;
+    if (layer === lastLayer) return cell;
+    column += columnStep;
+    level += zPerY;
+  }
+  return -1;
+}
+
+function traceFan(grid, { origin, ends, colors, confirmed }, markerCentre) {
+  const isNearMarker = (at, axis) =>
+    Math.abs(ends[at + axis] - markerCentre[axis]) < MARKER_REACH_M[axis];
+  for (let ray = 0, at = 0; at < ends.length; ray++, at += 3) {
+    if (isNearMarker(at, 0) && isNearMarker(at, 1) && isNearMarker(at, 2)) continue;
+    const cell = followRay(grid, origin, ends[at], ends[at + 1], ends[at + 2]);
+    if (cell < 0) continue;
+    grid.hits[cell] += confirmed[ray];
+    if (!isLeafColour(colors[at], colors[at + 1], colors[at + 2])) continue;
+    grid.leafHits[cell] += confirmed[ray];
+    grid.likelyLeafHits[cell] += 1;
   }
 }
 
 /**
- * Traces each pair's fan of rays through a row. For each cell: the rays that `reached` it, the `hits`
- * among them, and the contact frequency of anything `solid` and of `leaf` colours alone.
+ * Traces each stereo pair's fan of rays through a row. For each cell: the rays that `reached` it, the
+ * confirmed `hits` and `leafHits`, and two contact frequencies of leaves. `leaf` counts confirmed
+ * rays only, and so has a clean outline; `likelyLeaf` counts all, and so sees deeper in.
  */
 export function densityGrid(row, fans) {
   const shape = gridShape(row);
   const blank = () => new Float32Array(shape.columns * shape.levels * shape.layers);
-  const grid = {
-    ...shape,
-    reached: blank(),
-    hits: blank(),
-    leafHits: blank(),
-    solid: blank(),
-    leaf: blank(),
-  };
-  for (const fan of fans) traceRays(grid, fan, row.markerCentre);
+  const counts = { reached: blank(), hits: blank(), leafHits: blank(), likelyLeafHits: blank() };
+  const grid = { ...shape, ...counts, leaf: blank(), likelyLeaf: blank(), solid: blank() };
+  for (const fan of fans) traceFan(grid, fan, row.markerCentre);
   for (let cell = 0; cell < grid.hits.length; cell++) {
-    grid.solid[cell] = grid.hits[cell] / (grid.reached[cell] + PRIOR_RAYS);
-    grid.leaf[cell] =
-      grid.leafHits[cell] &&
-      ((grid.leafHits[cell] / grid.hits[cell]) ** LP * grid.leafHits[cell]) /
-        (grid.reached[cell] + PRIOR_RAYS);
+    const rays = grid.reached[cell] + PRIOR_RAYS;
+    grid.solid[cell] = grid.hits[cell] / rays;
+    grid.leaf[cell] = grid.leafHits[cell] / rays;
+    grid.likelyLeaf[cell] = grid.likelyLeafHits[cell] / rays;
   }
   return grid;
 }

@@ -1,6 +1,7 @@
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { leastSquares } from '../reconstruction/maths/linearSystems.js';
 import { ransac } from '../reconstruction/maths/ransac.js';
+import { quantile } from '../reconstruction/maths/statistics.js';
 import { radians, unit } from '../reconstruction/maths/vectors.js';
 
 const CELL_M = 0.2;
@@ -10,6 +11,8 @@ const ROUGHNESS_M = 0.05;
 const MAX_TILT = Math.tan(radians(40));
 const MIN_DROP_M = 0.3;
 const MIN_GROUND_CELLS = 25;
+/** A narrower strip is a cordon, or the canopy's lower edge. */
+const MIN_GROUND_WIDTH_M = 0.4;
 /** If more than this share of all points lie well under the plane, it is a layer of the canopy. */
 const MAX_BURIED_SHARE = 0.1;
 const BURIED_M = 0.25;
@@ -47,7 +50,10 @@ export function findGround(points) {
     fit: fitPlane,
     agrees: (plane, point) => Math.abs(heightOver(plane, point)) < ROUGHNESS_M,
   });
-  if (inliers.length < MIN_GROUND_CELLS) throw new Refusal('walk.noGround');
+  const ys = inliers.map(([, y]) => y);
+  const widthM = quantile(ys, 0.9) - quantile(ys, 0.1);
+  if (inliers.length < MIN_GROUND_CELLS || widthM < MIN_GROUND_WIDTH_M)
+    throw new Refusal('walk.noGround');
   const buried = points.filter((point) => heightOver(model, point) < -BURIED_M);
   if (buried.length > MAX_BURIED_SHARE * points.length) throw new Refusal('walk.noGround');
   const [perX, perY, level] = fitPlane(inliers) ?? model;

@@ -14,14 +14,20 @@ import { profilesOf } from './profiles.js';
 const TAIL_SHARE = 0.02;
 /** A slice with less than this share of the usual leaf area is a gap in the row. */
 const GAP_SHARE = 0.05;
-const REFERENCE_DEPTH = +(process.env.REF ?? 2.6);
-const SATURATION_POWER = +(process.env.POW ?? 0.85);
+
+// These three hold for every crop, and were fitted on rendered rows.
+/** Stereo cannot see to the middle of dense foliage, so contact grows more slowly than leaf area. */
+const SATURATION = { opticalDepth: 2.6, power: 0.75 };
+/** Leaves that move between photos go unmatched and read as gaps. The confirmed share tells how many. */
+const UNMATCHED_POWER = 1.35;
+/** They also scatter in depth. This is the thickness that it would add if no ray were confirmed. */
+const SCATTER_M = 0.18;
 
 /**
- * A slice's leaf density on the walker's side, in layers counted `outwards` from the centre plane.
+ * Sums a slice's `values` on the walker's side, in layers counted `outwards` from the centre plane.
  * `squaredDepths` sums the square of the optical depth at each spot of the leaf wall.
  */
-function nearHalf(grid, { columns, levels }, plane) {
+function nearHalf(grid, values, { columns, levels }, plane) {
   const outwards = new Float64Array(grid.layers);
   let squaredDepths = 0;
   for (let column = columns[0]; column < columns[1]; column++) {
@@ -30,7 +36,7 @@ function nearHalf(grid, { columns, levels }, plane) {
       const centre = clamp(centreM / CELL_M, 0, grid.layers - 1);
       const cutLayer = Math.floor(centre);
       const nearPart = centre - cutLayer;
-      const densities = across(grid, grid.leaf, column, level);
+      const densities = across(grid, values, column, level);
       let opticalDepth = 0;
       for (let layer = cutLayer; layer > 0; layer--) {
         const density = nearPart * densities[layer] + (1 - nearPart) * densities[layer - 1];
@@ -40,43 +46,52 @@ function nearHalf(grid, { columns, levels }, plane) {
       squaredDepths += opticalDepth * opticalDepth;
     }
   }
-  return { outwards, squaredDepths, nearTotal: sum(outwards) };
+  return { outwards, squaredDepths };
 }
 
-function withoutGaps(slices) {
-  const totals = slices.map(({ total }) => total);
+/** Leaf area from contact frequency. `saturation` is how much it was raised for the foliage's density. */
+function leafArea(grid, slices, plane) {
+  const halves = slices.map((slice) => nearHalf(grid, grid.likelyLeaf, slice, plane));
+  const contact = sum(halves.map(({ outwards }) => sum(outwards)));
+  const usualDepth = sum(halves.map(({ squaredDepths }) => squaredDepths)) / contact;
+  const saturation = (usualDepth / SATURATION.opticalDepth) ** SATURATION.power;
+  return { saturation, m2PerM: (2 * saturation * contact * CELL_M) / grid.columns };
+}
+
+/** The profiles `byLevel` and `outwards` of the slices that are not gaps. */
+function leafyOutlines(grid, slices, plane) {
+  const outlines = slices.map((slice) => ({
+    ...profilesOf(grid, grid.leaf, slice),
+    ...nearHalf(grid, grid.leaf, slice, plane),
+  }));
+  const totals = outlines.map(({ total }) => total);
   const usual = median(totals.filter((total) => total > GAP_SHARE * Math.max(...totals)));
-  return slices.filter(({ total, nearTotal }) => total >= GAP_SHARE * usual && nearTotal > 0);
+  return outlines.filter(({ total, outwards }) => total >= GAP_SHARE * usual && sum(outwards) > 0);
 }
 
 /**
  * Measures a row in slices of a quarter of a metre, before the crop's calibration. The far half is
  * mostly hidden, so thickness and leaf area are twice those of the near half.
  */
-export function measureFoliage(grid, box, plane) {
-  const slices = indices(grid.columns / COLUMNS_PER_SLICE).map((index) => {
-    const slice = { ...box, columns: [index * COLUMNS_PER_SLICE, (index + 1) * COLUMNS_PER_SLICE] };
-    return { ...profilesOf(grid, grid.leaf, slice), ...nearHalf(grid, slice, plane) };
-  });
-  const leafy = withoutGaps(slices);
-  const nearTotal = sum(slices.map((slice) => slice.nearTotal));
-  const opticalDepth = sum(slices.map((slice) => slice.squaredDepths)) / nearTotal;
-  const saturation = (opticalDepth / REFERENCE_DEPTH) ** SATURATION_POWER;
-
+export function measureFoliage(grid, box, plane, confirmedShare) {
+  const slices = indices(grid.columns / COLUMNS_PER_SLICE).map((index) => ({
+    ...box,
+    columns: [index * COLUMNS_PER_SLICE, (index + 1) * COLUMNS_PER_SLICE],
+  }));
+  const { saturation, m2PerM } = leafArea(grid, slices, plane);
+  const outlines = leafyOutlines(grid, slices, plane);
   const meanQuantileM = (profile, share) =>
-    CELL_M * mean(leafy.map((slice) => histogramQuantile(slice[profile], share)));
-  // The thin top and bottom hide nothing, so they are a larger share of what is seen than of what is there.
+    CELL_M * mean(outlines.map((outline) => histogramQuantile(outline[profile], share)));
+  // The thin top and bottom hide nothing, so they are more of what is seen than of what is there.
   const tailShare = TAIL_SHARE * saturation;
   const foliageBaseM = meanQuantileM('byLevel', tailShare);
   return {
-    opticalDepth,
-    far: sum(slices.map((slice) => slice.total)) / 2 / nearTotal,
-    saturation,
-    foliageBaseM,
     heightM: meanQuantileM('byLevel', 1 - tailShare) - foliageBaseM,
-    thicknessM: 2 * meanQuantileM('outwards', 1 - 2 * TAIL_SHARE),
-    leafAreaM2PerM: (2 * saturation * nearTotal * CELL_M) / grid.columns,
-    gapShare: 1 - leafy.length / slices.length,
-    stretchM: grid.columns * grid.columnM,
+    thicknessM:
+      2 * meanQuantileM('outwards', 1 - 2 * TAIL_SHARE) - SCATTER_M * (1 - confirmedShare),
+    foliageBaseM,
+    leafAreaM2PerM: m2PerM / confirmedShare ** UNMATCHED_POWER,
+    gapShare: 1 - outlines.length / slices.length,
+    stretchM: grid.toX - grid.fromX,
   };
 }

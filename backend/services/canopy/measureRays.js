@@ -3,19 +3,29 @@ import { findCentrePlane } from './centrePlane.js';
 import { densityGrid } from './densityGrid.js';
 import { isolateRow } from './isolateRow.js';
 import { measureFoliage } from './measureFoliage.js';
-import { checkFraming, checkLeaves, checkThickness } from './rowChecks.js';
+import { profilesOf } from './profiles.js';
+import { checkCoverage, checkFraming, checkLeaves, checkMeasures } from './rowChecks.js';
 import { rowCloud } from './rowCloud.js';
 import { findTrunks } from './trunks.js';
 
-/** The uncalibrated measures and the cloud of one straight section, from each stereo pair's fan of rays. */
+function sharesOfHits(grid, box) {
+  const [hits, leafHits, likelyLeafHits] = [grid.hits, grid.leafHits, grid.likelyLeafHits].map(
+    (counts) => profilesOf(grid, counts, box).total,
+  );
+  return { leafShare: leafHits / hits, confirmedShare: leafHits / likelyLeafHits };
+}
+
+/** The uncalibrated measures and the cloud of one straight section, from its fans of rays. */
 export function measureRays(row, fans, maxPoints) {
+  checkCoverage(row, fans);
   const grid = densityGrid(row, fans);
   const box = isolateRow(grid);
-  checkLeaves(grid, box);
-  checkFraming(grid, box);
+  const shares = sharesOfHits(grid, box);
+  checkLeaves(shares);
   const plane = findCentrePlane(grid, box, findTrunks(grid, box, row.markerCentre));
   if (!plane) throw new Refusal('walk.noFoliage');
-  const measures = measureFoliage(grid, box, plane);
-  checkThickness(measures);
+  const measures = measureFoliage(grid, box, plane, shares.confirmedShare);
+  checkMeasures(measures);
+  checkFraming(grid, box);
   return { ...measures, cloud: rowCloud({ grid, box, plane, fans }, maxPoints) };
 }

@@ -3,9 +3,14 @@ import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { CELL_M } from './densityGrid.js';
 import { profilesOf } from './profiles.js';
 
+/** The longest and the mean step between stereo pairs, as shares of the distance to the foliage. */
+const MAX_STEP = 0.6;
+const MAX_MEAN_STEP = 0.26;
 /** Bare canes against grass pick up some green at their edges, but less than this share. */
-const MIN_LEAF_SHARE = 0.55;
-const MIN_LEAF_M2_PER_M = 0.2;
+const MIN_LEAF_SHARE = 0.5;
+/** With fewer of the leaves confirmed, the corrections for wind no longer hold. */
+const MIN_CONFIRMED_SHARE = 0.45;
+const MIN_LEAF_M2_PER_M = 0.3;
 /** A cell is in frame if this many rays reached it. */
 const MIN_RAYS = 3;
 /** The row is cut off if the frame's edge holds this share of the leaf at the row's densest level. */
@@ -13,14 +18,18 @@ const MAX_CUT_SHARE = 0.1;
 /** Nothing that grows in a row is thinner than this; a wall or a fence is. */
 const MIN_THICKNESS_M = 0.15;
 
-export function checkLeaves(grid, box) {
-  const leaf = profilesOf(grid, grid.leaf, box).total;
-  const leafShare =
-    profilesOf(grid, grid.leafHits, box).total / profilesOf(grid, grid.hits, box).total;
-  globalThis.diag = { leafShare };
-  if (!(leafShare >= MIN_LEAF_SHARE && (leaf * CELL_M) / grid.columns >= MIN_LEAF_M2_PER_M)) {
-    throw new Refusal('walk.noFoliage');
+/** A stretch that no stereo pair saw would read as a gap in the row. */
+export function checkCoverage({ fromX, toX, faceY }, fans) {
+  const xs = [fromX, ...fans.map(({ origin }) => origin[0]), toX].sort((a, b) => a - b);
+  const longestM = Math.max(...xs.slice(1).map((x, index) => x - xs[index]));
+  if (longestM > MAX_STEP * faceY || (toX - fromX) / fans.length > MAX_MEAN_STEP * faceY) {
+    throw new Refusal('walk.stepsTooLong');
   }
+}
+
+export function checkLeaves({ leafShare, confirmedShare }) {
+  if (!(leafShare >= MIN_LEAF_SHARE)) throw new Refusal('walk.noFoliage');
+  if (confirmedShare < MIN_CONFIRMED_SHARE) throw new Refusal('walk.unclearLeaves');
 }
 
 /** The leaf density summed over the last cells in frame, met by coming from `firstLevel` by `step`. */
@@ -41,15 +50,12 @@ function leafAtFrameEdge(grid, box, firstLevel, step) {
 
 export function checkFraming(grid, box) {
   const allowed = MAX_CUT_SHARE * Math.max(...profilesOf(grid, grid.leaf, box).byLevel);
-  Object.assign(globalThis.diag, {
-    top: leafAtFrameEdge(grid, box, grid.levels - 1, -1) / allowed,
-    bot: leafAtFrameEdge(grid, box, 0, 1) / allowed,
-  });
   if (leafAtFrameEdge(grid, box, grid.levels - 1, -1) > allowed)
     throw new Refusal('walk.topOutOfFrame');
   if (leafAtFrameEdge(grid, box, 0, 1) > allowed) throw new Refusal('walk.noGround');
 }
 
-export function checkThickness({ thicknessM }) {
+export function checkMeasures({ leafAreaM2PerM, thicknessM }) {
+  if (!(leafAreaM2PerM >= MIN_LEAF_M2_PER_M)) throw new Refusal('walk.noFoliage');
   if (!(thicknessM >= MIN_THICKNESS_M)) throw new Refusal('walk.flatSurface');
 }

@@ -1,10 +1,10 @@
 import { Refusal } from '@leafwall/core/records/Refusal.js';
-import { bestBy, median, quantile } from '../reconstruction/maths/statistics.js';
+import { quantile } from '../reconstruction/maths/statistics.js';
 import {
   centroid,
   cross,
-  distance,
   dot,
+  length,
   multiply,
   perpendicularPart,
   radians,
@@ -15,8 +15,9 @@ import {
   unit,
 } from '../reconstruction/maths/vectors.js';
 import { findGround } from './ground.js';
+import { endsOfWalk } from './sections.js';
 
-export const MIN_STRETCH_M = 2;
+const MIN_STRETCH_M = 2;
 /** How far from square-on to the row a photo may look. */
 const MIN_FACING = Math.cos(radians(50));
 /** The ground is fitted out to this many times the distance of the nearest things in view. */
@@ -26,6 +27,10 @@ const CAMERA_HEIGHT_M = { min: 0.8, max: 2.8 };
 /** Points above this are plants, not weeds. */
 const PLANT_HEIGHT_M = 0.5;
 const MIN_PLANT_POINTS = 50;
+/** From further away than makes a pixel this large on the foliage, leaves cannot be told apart. */
+const MAX_PIXEL_M = 0.008;
+/** How far a walk may stray from a straight line, as a share of its distance from the foliage. */
+const MAX_WANDER = 0.3;
 
 /** The scene as seen from `origin`, along three new unit `axes`. */
 function reframe(scene, axes, origin) {
@@ -46,11 +51,9 @@ function reframe(scene, axes, origin) {
 
 function alignWithWalk(scene) {
   const centres = scene.cameras.map(({ centre }) => centre);
-  const furthestFrom = (from) => bestBy(centres, (centre) => distance(centre, from));
-  const end = furthestFrom(centres[0]);
-  const chord = subtract(end, furthestFrom(end));
-  if (Math.hypot(...chord) < MIN_STRETCH_M)
-    throw new Refusal('walk.tooShort', { min: MIN_STRETCH_M });
+  const [first, last] = endsOfWalk(scene.cameras);
+  const chord = subtract(centres[last], centres[first]);
+  if (length(chord) < MIN_STRETCH_M) throw new Refusal('walk.tooShort');
 
   const rights = scene.cameras.map(({ rotation }) => rotation[0]);
   const along = unit(scale(chord, Math.sign(dot(chord, centroid(rights)))));
@@ -85,17 +88,22 @@ function standOnGround(scene) {
 
 /**
  * Turns a scene in metres so that x runs along the walk to the walker's right, y from the walker
- * to the row and z up from the ground. Adds `faceY`, about where the foliage starts, and the
- * stretch that was walked, `fromX` to `toX`.
+ * to the row and z up from the ground. Adds the sparse `plantPoints`, `faceY` where they start,
+ * and the stretch that was walked, `fromX` to `toX`.
  */
 export function toRowFrame(scene) {
   const row = standOnGround(alignWithWalk(scene));
   const xs = row.cameras.map(({ centre }) => centre[0]);
-  const plants = row.points.filter(({ position }) => position[2] > PLANT_HEIGHT_M);
-  if (plants.length < MIN_PLANT_POINTS) throw new Refusal('walk.noFoliage');
+  const plantPoints = row.points
+    .map(({ position }) => position)
+    .filter(([, , z]) => z > PLANT_HEIGHT_M);
+  if (plantPoints.length < MIN_PLANT_POINTS) throw new Refusal('walk.noFoliage');
   const faceY = quantile(
-    plants.map(({ position }) => position[1]),
+    plantPoints.map(([, y]) => y),
     0.02,
   );
-  return { ...row, faceY, fromX: Math.min(...xs), toX: Math.max(...xs) };
+  if (faceY > MAX_PIXEL_M * scene.lens.focalPx) throw new Refusal('walk.unclearLeaves');
+  if (row.cameras.some(({ centre }) => Math.abs(centre[1]) > MAX_WANDER * faceY))
+    throw new Refusal('walk.notFacingRow');
+  return { ...row, plantPoints, faceY, fromX: Math.min(...xs), toX: Math.max(...xs) };
 }

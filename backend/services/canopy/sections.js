@@ -1,4 +1,4 @@
-import { indices, sum } from '../reconstruction/maths/statistics.js';
+import { bestBy, indices, sum } from '../reconstruction/maths/statistics.js';
 import { distance } from '../reconstruction/maths/vectors.js';
 
 /** Over about this length a row is straight and its ground is a plane, even on a contour. */
@@ -17,15 +17,28 @@ function partOfScene(scene, first, last) {
   return { ...scene, photos: within(scene.photos), cameras: within(scene.cameras), points };
 }
 
-/** Cuts a scene in metres into sections of equal length. Photos after the walk turns back are left out. */
+/** The indices, in rising order, of the two cameras at the far ends of a walk. */
+export function endsOfWalk(cameras) {
+  const furthestFrom = (from) =>
+    bestBy(indices(cameras.length), (photo) =>
+      distance(cameras[photo].centre, cameras[from].centre),
+    );
+  const end = furthestFrom(0);
+  return [end, furthestFrom(end)].sort((a, b) => a - b);
+}
+
+/** Cuts a scene in metres into sections of equal length. If the walk doubles back, one pass is kept. */
 export function splitIntoSections(scene) {
-  const progress = scene.cameras.map(({ centre }) => distance(centre, scene.cameras[0].centre));
-  const walkedM = Math.max(...progress);
+  const [first, last] = endsOfWalk(scene.cameras);
+  const pass = scene.cameras.slice(first, last + 1);
+  const progress = pass.map(({ centre }) => distance(centre, pass[0].centre));
+  const walkedM = progress.at(-1);
   const count = Math.max(1, Math.round(walkedM / SECTION_M));
-  const cuts = indices(count + 1).map((cut) =>
-    progress.findIndex((metres) => metres >= walkedM * (cut / count)),
+  const photoAt = (cut) =>
+    first + progress.findIndex((metres) => metres >= walkedM * (cut / count));
+  return indices(count).map((section) =>
+    partOfScene(scene, photoAt(section), photoAt(section + 1)),
   );
-  return indices(count).map((section) => partOfScene(scene, cuts[section], cuts[section + 1]));
 }
 
 /** The measures of a whole walk. Those of the foliage's outline are averaged over its leafy length. */

@@ -1,6 +1,6 @@
 import { SCAN_PHOTOS } from '@leafwall/core/records/limits.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
-import { choosePairs } from '../reconstruction/depth/choosePairs.js';
+import { denseRays } from '../reconstruction/depth/denseRays.js';
 import { scaleToMarker } from '../reconstruction/marker/scaleToMarker.js';
 import { placePhotos } from '../reconstruction/placePhotos.js';
 import { withWorkers } from '../reconstruction/workers.js';
@@ -16,10 +16,7 @@ async function traceWalk({ photos, markerSideMm, focal35mm, onStage }, workers) 
   const scene = await placePhotos({ paths: photos, focal35mm, workers, onStage });
   const rows = splitIntoSections(scaleToMarker(scene, markerSideMm)).map(toRowFrame);
   await onStage?.('depth');
-  const pairsOfRows = rows.map(choosePairs);
-  const fansOfRows = await Promise.all(
-    pairsOfRows.map((pairs) => Promise.all(pairs.map(workers.pairRays))),
-  );
+  const fansOfRows = await Promise.all(rows.map((row) => denseRays(row, workers)));
   return { rows, fansOfRows, photosUsed: scene.photos.length };
 }
 

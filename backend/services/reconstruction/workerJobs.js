@@ -1,4 +1,5 @@
 // What a worker thread can be asked to do. Each job takes one object and returns plain data.
-export { pairRays } from './depth/pairRays.js';
+export { confirmRays } from './depth/confirmRays.js';
+export { depthMap } from './depth/depthMap.js';
 export { matchPhotos } from './features/matchPhotos.js';
 export { studyPhoto } from './photos/studyPhoto.js';

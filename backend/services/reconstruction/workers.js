@@ -3,6 +3,7 @@ import { Piscina } from 'piscina';
 
 /** Each thread costs about 100 MB, and beyond these the serial steps set the pace. */
 const MAX_THREADS = 6;
+const JOBS = ['studyPhoto', 'matchPhotos', 'depthMap', 'confirmRays'];
 
 /** Runs `work(workers)`, where `workers` offers each job of workerJobs.js on a pool of threads. */
 export async function withWorkers(work) {
@@ -10,17 +11,14 @@ export async function withWorkers(work) {
   const filename = new URL('./workerJobs.js', import.meta.url).href;
   const pool = new Piscina({
     filename,
-    name: 'studyPhoto',
+    name: JOBS[0],
     minThreads: threads,
     maxThreads: threads,
   });
-  const job = (name) => (task) => pool.run(task, { name });
   try {
-    return await work({
-      studyPhoto: job('studyPhoto'),
-      matchPhotos: job('matchPhotos'),
-      pairRays: job('pairRays'),
-    });
+    return await work(
+      Object.fromEntries(JOBS.map((name) => [name, (task) => pool.run(task, { name })])),
+    );
   } finally {
     await pool.destroy();
   }

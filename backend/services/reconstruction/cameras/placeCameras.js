@@ -1,5 +1,6 @@
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { unpackMatches } from '../features/packedMatches.js';
+import { reliefOf } from '../features/parallax.js';
 import { buildTracks } from '../features/tracks.js';
 import { bestBy, indices } from '../maths/statistics.js';
 import { adjustBundle } from './adjustBundle.js';
@@ -11,6 +12,8 @@ import { agreesWithCamera, updatePoint } from './scenePoints.js';
 /** The first pair needs this much parallax, and gains nothing from more than the second figure. */
 const MIN_START_PARALLAX_PX = 4;
 const AMPLE_PARALLAX_PX = 20;
+/** With less, all that is in view is one plane, from which the eight-point method finds no pose. */
+const MIN_RELIEF_PX = 1.5;
 const MIN_POINTS_PER_CAMERA = 20;
 /** After every few cameras, the newest are adjusted together. */
 const WINDOW_EVERY = 3;
@@ -39,8 +42,10 @@ function placeFirstPair(scene, links) {
     (link) => link.matches.length * Math.min(link.parallaxPx, AMPLE_PARALLAX_PX),
   );
   if (!start) throw new Refusal('walk.standingStill');
+  const matches = unpackMatches(start.matches);
+  if (reliefOf(matches) < MIN_RELIEF_PX) throw new Refusal('walk.flatSurface');
   scene.cameras[start.from] = FIRST_CAMERA;
-  scene.cameras[start.to] = relativePose(scene.lens, unpackMatches(start.matches));
+  scene.cameras[start.to] = relativePose(scene.lens, matches);
   for (const point of scene.pointsOfPhoto[start.to]) updatePoint(scene, point);
   adjustBundle(scene, { photos: [start.to], movesLens: false, maxSteps: 10 });
   return start;
@@ -83,9 +88,8 @@ export function placeCameras({ photos, links }, focal35mm) {
   adjust(moving, { movesLens: true, maxSteps: 3 });
   for (const point of scene.points) updatePoint(scene, point);
   adjust(moving, { movesLens: true, maxSteps: 20 });
-  return {
-    lens: scene.lens,
-    cameras: scene.cameras,
-    points: scene.points.filter((point) => point.position),
-  };
+  const points = scene.points
+    .filter(({ position }) => position)
+    .map(({ position, track }) => ({ position, sightings: track }));
+  return { lens: scene.lens, cameras: scene.cameras, points };
 }

@@ -1,6 +1,8 @@
+import { bestBy } from '../maths/statistics.js';
 import {
   add,
   angleBetween,
+  distance,
   dot,
   IDENTITY,
   invert,
@@ -27,8 +29,9 @@ export function triangulate({ lens, cameras }, sightings) {
   return transform(invert(matrix), rightSide);
 }
 
-/** The angle at a point between the first and last cameras that saw it. Wider fixes it better. */
+/** The angle at a point between the first camera that saw it and the one furthest from that. */
 export function parallaxAngle({ cameras }, position, sightings) {
-  const towards = ({ photo }) => subtract(cameras[photo].centre, position);
-  return angleBetween(towards(sightings[0]), towards(sightings.at(-1)));
+  const centres = sightings.map(({ photo }) => cameras[photo].centre);
+  const furthest = bestBy(centres, (centre) => distance(centre, centres[0]));
+  return angleBetween(subtract(centres[0], position), subtract(furthest, position));
 }

@@ -77,10 +77,8 @@ export function blockMatch(leftImage, rightImage, levels, wanted) {
       const best = leftChoices[x];
       if (!cells[cell] || best === levels - 1 || Math.abs(rightChoices[x - best] - best) > 1)
         continue;
-      if (leftCosts[x] > MAX_COST) continue;
       disparities[row * wanted.columns + cell] = betweenLevels(left, right, x, best, leftCosts[x]);
     }
   }
   return disparities;
 }
-const MAX_COST = +(process.env.MAXC ?? 255);

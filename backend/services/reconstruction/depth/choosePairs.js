@@ -1,31 +1,35 @@
-import { project } from '../cameras/lens.js';
-import { bestBy } from '../maths/statistics.js';
+import { bestBy, quantile } from '../maths/statistics.js';
 import { distance, radians } from '../maths/vectors.js';
+import { misfitsOfPhotos } from './misfits.js';
 
 /**
  * Depth is worked out at one size of pixel on the foliage and about one angle between the two
  * views, so that the measures do not move with the lens, the distance or the number of photos.
  */
-const PIXEL_M = +(process.env.GSD ?? 0.0045);
-const BASE_TO_RANGE = { min: 0.035, best: 0.08, max: 0.3 };
+const PIXEL_M = 0.0047;
+const BASE_TO_RANGE = { min: 0.035, best: 0.08, max: 0.28 };
 /** A pair starts at least this share of the range after the one before. */
-const PAIR_SPACING = +(process.env.SP ?? 0.09);
+const PAIR_SPACING = 0.11;
 /** A step further off the row's direction than this is a stumble, and rectifies badly. */
 const MIN_ALONG_SHARE = Math.cos(radians(30));
 const PARTNERS_TO_TRY = 20;
 /** Depths are searched from this share of the range to the foliage outwards. */
 const NEAREST_SHARE = 0.8;
+const NEARBY_M = 1;
+/** Plants beyond this many times the nearest foliage's distance are the next row, seen through a gap. */
+const MAX_DRIFT = 1.6;
 
-/** For each photo: x, y and the misfit in x and y of each sparse point that it shows. */
-function misfitsOfPhotos({ lens, cameras, points }) {
-  const misfits = cameras.map(() => []);
-  for (const { position, sightings } of points) {
-    for (const seen of sightings) {
-      const { x, y } = project(lens, cameras[seen.photo], position);
-      misfits[seen.photo].push(x, y, seen.x - x, seen.y - y);
-    }
-  }
-  return misfits.map((values) => Float32Array.from(values));
+/** Where the foliage starts opposite one spot of the walk, which may drift away from the row. */
+function nearbyFaceY({ faceY, plantPoints }, atX) {
+  const nearby = plantPoints.filter(
+    ([x, y]) => Math.abs(x - atX) < NEARBY_M && y < MAX_DRIFT * faceY,
+  );
+  return nearby.length === 0
+    ? faceY
+    : quantile(
+        nearby.map(([, y]) => y),
+        0.1,
+      );
 }
 
 function partnerOf({ camera: { centre } }, candidates, rangeM) {
@@ -48,6 +52,7 @@ export function choosePairs(scene) {
   const shots = scene.cameras.map((camera, index) => ({
     camera,
     image: scene.photos[index].image,
+    brightness: scene.photos[index].brightness,
     misfits: misfits[index],
   }));
   const pairs = [];
@@ -59,7 +64,7 @@ export function choosePairs(scene) {
     const partner = partnerOf(shot, shots.slice(index + 1, index + 1 + PARTNERS_TO_TRY), rangeM);
     if (!partner) return;
     const [left, right] = x < partner.camera.centre[0] ? [shot, partner] : [partner, shot];
-    const focalPx = Math.min(scene.lens.focalPx, rangeM / PIXEL_M);
+    const focalPx = Math.min(scene.lens.focalPx, (nearbyFaceY(scene, x) - y) / PIXEL_M);
     pairs.push({
       lens: scene.lens,
       left,

@@ -14,16 +14,13 @@ import {
   unit,
 } from '../maths/vectors.js';
 import { blankImage, sample, toGrey } from '../photos/greyImage.js';
+import { localShift } from './misfits.js';
 
 /** Rays further to the side cross the row at a slant, and other photos see that part head on. */
 const MAX_SIDEWAYS = Math.tan(radians(26));
 const MAX_UP_OR_DOWN = Math.tan(radians(50));
 /** The warp is worked out exactly on a grid of this step, and interpolated between. */
 const GRID_PX = 16;
-/** Misfits within about this distance correct a pixel's place. */
-const MISFIT_REACH_PX = 70;
-/** Pulls the correction to zero where there are few misfits. */
-const MISFIT_PRIOR_WEIGHT = 0.5;
 
 /** The view of a pair that looks along `forward`, cropped to what the left photo shows. */
 export function pairView({ lens, left, right, forward, focalPx }) {
@@ -53,26 +50,6 @@ export function pairView({ lens, left, right, forward, focalPx }) {
     width: Math.max(...xs) - minX,
     height: Math.max(...ys) - minY,
   };
-}
-
-/**
- * A rolling shutter or a gust moves a whole patch of a photo away from where its camera puts it.
- * `misfits` holds x, y and that shift for each sparse point; this is their average around a pixel.
- */
-function localShift(misfits, { x, y }) {
-  let shiftX = 0;
-  let shiftY = 0;
-  let total = MISFIT_PRIOR_WEIGHT;
-  for (let at = 0; at < misfits.length; at += 4) {
-    const across = (misfits[at] - x) / MISFIT_REACH_PX;
-    const down = (misfits[at + 1] - y) / MISFIT_REACH_PX;
-    const weight = 1 - across * across - down * down;
-    if (weight <= 0) continue;
-    shiftX += weight * misfits[at + 2];
-    shiftY += weight * misfits[at + 3];
-    total += weight;
-  }
-  return { x: shiftX / total, y: shiftY / total };
 }
 
 function warpGrid(view, lens, { camera, image, misfits }) {

@@ -1,7 +1,7 @@
 import { UNMATCHED } from './blockMatch.js';
 
 /** A chance match wins over a few pixels only; a real surface wins over at least this many. */
-const MIN_PATCH_PIXELS = +(process.env.SPK ?? 6);
+const MIN_PATCH_PIXELS = 6;
 const MAX_STEP = 0.6;
 
 /** Unmatches, in place, the small patches whose disparity is unlike that of all around them. */

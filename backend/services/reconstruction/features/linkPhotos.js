@@ -5,6 +5,7 @@ import { bestBy } from '../maths/statistics.js';
 const MIN_PARALLAX_PX = 2;
 /** This many photos in a row may fail to fit (a hand, the sky, a boot) without breaking the walk. */
 const MAX_STRAY_PHOTOS = 3;
+const MAX_STRAY_SHARE = 0.2;
 
 /** Matches each pair of photos once, however often it is asked for. */
 function rememberingMatcher(workers) {
@@ -29,15 +30,15 @@ async function extendRuns(runs, photo, match) {
   return [...runs, [photo]];
 }
 
+/** A second run is another stretch or another row, and many strays mean a shuffled order. */
 function refuseBreaks(runs, walk) {
-  const strays = runs.filter((run) => run !== walk).flat();
-  const [start, end] = [walk[0].number, walk.at(-1).number];
-  if (strays.filter(({ number }) => number < start).length > MAX_STRAY_PHOTOS) {
-    throw new Refusal('walk.brokenWalk', { photo: start });
-  }
-  if (strays.filter(({ number }) => number > end).length > MAX_STRAY_PHOTOS) {
-    throw new Refusal('walk.brokenWalk', { photo: end + 1 });
-  }
+  const others = runs.filter((run) => run !== walk);
+  const isBroken =
+    others.some((run) => run.length > MAX_STRAY_PHOTOS) ||
+    others.flat().length > Math.max(MAX_STRAY_PHOTOS, MAX_STRAY_SHARE * walk.length);
+  if (!isBroken) return;
+  const starts = runs.map(([first]) => first.number).sort((a, b) => a - b);
+  throw new Refusal('walk.brokenWalk', { photo: starts[1] });
 }
 
 /**

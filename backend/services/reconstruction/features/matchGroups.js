@@ -7,6 +7,8 @@ const UNRELATED = 45_000;
 const MAX_RATIO = 0.8 ** 2;
 /** Wide enough for lens distortion and a rolling shutter, which the epipolar line ignores. */
 const LINE_TOLERANCE_PX = 3;
+/** The phone may tilt by about 15 degrees from one photo to the next. */
+const MAX_TILT_PX = 170;
 
 function firstAtLeast(sorted, value) {
   let low = 0;
@@ -17,6 +19,14 @@ function firstAtLeast(sorted, value) {
     else high = middle;
   }
   return low;
+}
+
+/** The features of a group that lie at about a point's height. */
+function levelCandidates({ ys }, y) {
+  const candidates = [];
+  const end = firstAtLeast(ys, y + MAX_TILT_PX);
+  for (let index = firstAtLeast(ys, y - MAX_TILT_PX); index < end; index++) candidates.push(index);
+  return candidates;
 }
 
 /** The features of a group that lie on a point's epipolar line, within the range of known shifts. */
@@ -44,9 +54,8 @@ const featureOf = (group, index) => ({
   y: group.ys[index],
 });
 
-/** Pairs the features that are each other's clear best: among all, or where a `guide` allows. */
+/** Pairs the features that are each other's clear best: where a `guide`, if given, allows. */
 export function matchGroups(first, second, guide) {
-  const everyFeature = Array.from(second.xs.keys());
   const backIndex = new Int32Array(second.xs.length).fill(-1);
   const backDistance = new Int32Array(second.xs.length).fill(UNRELATED);
   const proposals = [];
@@ -54,7 +63,7 @@ export function matchGroups(first, second, guide) {
   for (let index = 0; index < first.xs.length; index++) {
     const candidates = guide
       ? guidedCandidates(second, first.xs[index], first.ys[index], guide)
-      : everyFeature;
+      : levelCandidates(second, first.ys[index]);
     let best = -1;
     let bestDistance = UNRELATED;
     let nextDistance = UNRELATED;

@@ -13,7 +13,7 @@ const MAX_DISAGREEMENT = 0.04;
 const MAX_HIDDEN_PHOTOS = 3;
 
 /** The indices of the longest run of photos that show the marker. */
-export function markerPhotos(photos) {
+function markerPhotos(photos) {
   const runs = [];
   photos.forEach(({ markerCorners }, index) => {
     if (!markerCorners) return;

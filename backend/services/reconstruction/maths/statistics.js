@@ -14,8 +14,16 @@ export const median = (values) => quantile(values, 0.5);
 
 /** The item with the highest score; the first of them in a tie. */
 export function bestBy(items, score) {
-  const scores = items.map(score);
-  return items[scores.indexOf(scores.reduce((a, b) => Math.max(a, b), -Infinity))];
+  let best;
+  let bestScore = -Infinity;
+  for (const item of items) {
+    const itemScore = score(item);
+    if (itemScore > bestScore) {
+      best = item;
+      bestScore = itemScore;
+    }
+  }
+  return best;
 }
 
 /** Where `share` of a histogram's weight has been passed, in bins: 1.5 is the middle of bin 1. */

@@ -10,6 +10,8 @@ const MAX_OTHER_SHAPE_SHARE = 0.1;
 /** A photo is skipped below these shares of the walk's median. */
 const MIN_RELATIVE_SHARPNESS = 0.6;
 const MIN_RELATIVE_BRIGHTNESS = 0.35;
+/** Of 255. Darker than this, the lens was covered. */
+const MIN_BRIGHTNESS = 10;
 
 async function readableFiles(paths) {
   if (paths.length > SCAN_PHOTOS.max) {
@@ -43,8 +45,9 @@ export async function usablePhotos(paths, workers) {
   };
   const studied = await Promise.all(alike.map(({ path }) => workers.studyPhoto({ path, size })));
   const intact = studied.filter(Boolean);
-  const minSharpness = MIN_RELATIVE_SHARPNESS * median(intact.map((photo) => photo.sharpness));
-  const minBrightness = MIN_RELATIVE_BRIGHTNESS * median(intact.map((photo) => photo.brightness));
+  const usual = (quality) => median(intact.map((photo) => photo[quality]));
+  const minSharpness = MIN_RELATIVE_SHARPNESS * usual('sharpness');
+  const minBrightness = Math.max(MIN_BRIGHTNESS, MIN_RELATIVE_BRIGHTNESS * usual('brightness'));
   const usable = intact.filter(
     (photo) => photo.sharpness >= minSharpness && photo.brightness >= minBrightness,
   );
