@@ -103,7 +103,7 @@ test('saving notes keeps a diagnosis that a teammate made while the form was ope
   const observations = server.collection('observations');
   await tap('Add your diagnosis');
   await observations.update(workspaceId, id, { ownDiagnosis: 'Sunburn' });
-  await screen.findByText('Sunburn', { includeHiddenElements: true });
+  await screen.findAllByText('Sunburn', { includeHiddenElements: true });
   await fill('Notes', 'Row 12');
   await tap('Save');
   await waitFor(async () =>
