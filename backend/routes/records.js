@@ -1,4 +1,5 @@
 import { areaHa } from '@leafwall/core/geo/area.js';
+import { checkNotDoneMeanwhile } from '@leafwall/core/records/checkNotDoneMeanwhile.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { EDITING_ROLES } from '@leafwall/core/records/roles.js';
 import { choiceOf, id } from '@leafwall/core/records/schemas/fields.js';
@@ -15,6 +16,7 @@ async function checkedChanges({ schema, editable }, record, changes) {
   const fields = Object.keys(changes);
   const locked = fields.find((field) => !editable.includes(field));
   if (locked !== undefined) throw new Refusal('access.invalid', { field: locked });
+  checkNotDoneMeanwhile(record, changes);
   const edited = await validated(schema, { ...record, ...changes });
   const checked = Object.fromEntries(fields.map((field) => [field, edited[field]]));
   const reshaped = 'boundary' in checked || 'areaHa' in checked;

@@ -96,7 +96,7 @@ test.each([
 test('a done spray is not cancelled by an editor who still took it for planned', async () => {
   const done = { status: 'done', doneOn: '2026-06-02', doneAt: '2026-06-02T06:30:00.000Z' };
   const spray = await addRecord(owner, 'operations', { plotId: plot.id, ...done });
-  expect(await update('operations', spray, { status: 'cancelled' })).toBe('access.invalid');
+  expect(await update('operations', spray, { status: 'cancelled' })).toBe('sync.doneMeanwhile');
 });
 
 test('an editor cannot edit their own membership', async () => {
