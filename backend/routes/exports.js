@@ -1,4 +1,4 @@
-import { ROLES } from '@leafwall/core/records/roles.js';
+import { MEMBER_ROLES } from '@leafwall/core/records/roles.js';
 import { exportRequestSchema } from '@leafwall/core/records/schemas/exportRequest.js';
 import { Dose } from '../models/Dose.js';
 import { MapProduct } from '../models/MapProduct.js';
@@ -43,7 +43,7 @@ async function readRecords({ workspaceId, plotId, contents }) {
 }
 
 export const exportFile = {
-  roles: ROLES,
+  roles: MEMBER_ROLES,
   input: exportRequestSchema,
   async handle(request, { userId, media, clock }) {
     const [{ makeExport }, records, workspace, author] = await Promise.all([

@@ -1,7 +1,7 @@
 import { forecastPlace, isFresh } from '@leafwall/core/agronomy/forecast.js';
 import { riskBasis } from '@leafwall/core/agronomy/risk.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
-import { ROLES } from '@leafwall/core/records/roles.js';
+import { MEMBER_ROLES } from '@leafwall/core/records/roles.js';
 import { id } from '@leafwall/core/records/schemas/fields.js';
 import { logger } from 'firebase-functions/logger';
 import pMap from 'p-map';
@@ -23,7 +23,7 @@ function publish(plot, { place, fetchedAt, sample, credit, hours }, { clock }) {
 
 /** Any member may ask, since a forecast changes nothing that anyone has entered. */
 export const refreshForecast = {
-  roles: ROLES,
+  roles: MEMBER_ROLES,
   input: object({ plotId: id() }),
   async handle({ workspaceId, plotId }, adapters) {
     const [plot, stored, risks] = await Promise.all([

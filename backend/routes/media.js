@@ -4,7 +4,7 @@ import {
   workspacePrefix,
 } from '@leafwall/core/records/mediaKeys.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
-import { EDITING_ROLES, ROLES } from '@leafwall/core/records/roles.js';
+import { EDITING_ROLES, MEMBER_ROLES } from '@leafwall/core/records/roles.js';
 import { choiceOf } from '@leafwall/core/records/schemas/fields.js';
 import { number, object, string } from 'yup';
 import { workspaceCollection } from '../models/workspaceCollection.js';
@@ -47,7 +47,7 @@ export const signUpload = {
 };
 
 export const signDownload = {
-  roles: ROLES,
+  roles: MEMBER_ROLES,
   input: oneFile,
   async handle({ workspaceId, key }, { media }) {
     if (!key.startsWith(workspacePrefix(workspaceId))) throw new Refusal('access.notYourFile');

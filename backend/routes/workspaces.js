@@ -1,6 +1,6 @@
 import { NAME_LENGTH } from '@leafwall/core/records/limits.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
-import { ROLES } from '@leafwall/core/records/roles.js';
+import { MEMBER_ROLES } from '@leafwall/core/records/roles.js';
 import { id, textUpTo } from '@leafwall/core/records/schemas/fields.js';
 import { object } from 'yup';
 import { cascade } from '../models/cascade.js';
@@ -20,7 +20,7 @@ export const renameWorkspace = {
 };
 
 export const leaveWorkspace = {
-  roles: ROLES,
+  roles: MEMBER_ROLES,
   async handle({ workspaceId }, { userId, role, ...adapters }) {
     if (role === 'owner') throw new Refusal('access.ownerStays');
     await cascade(await Member.remove(workspaceId, userId, adapters.clock.now()), adapters);

@@ -2,7 +2,7 @@ import { AREA_HA, MAX_BOUNDARY_CORNERS } from '../records/limits.js';
 import { areaHa } from './area.js';
 import { boundsOf, inBounds, isOnEarth } from './bounds.js';
 import { contains, surrounds } from './contains.js';
-import { cornersOf, isClosed, meetingEdges, polygonOf, sameCorner } from './edges.js';
+import { cornersOf, isClosedRing, meetingEdges, polygonOf, sameCorner } from './edges.js';
 
 const isCorner = (corner) =>
   Array.isArray(corner) && Number.isFinite(corner[0]) && Number.isFinite(corner[1]);
@@ -53,7 +53,7 @@ export function boundaryFault(polygon) {
   if (points.length > MAX_BOUNDARY_CORNERS) return 'tooManyCorners';
   const rings = polygon.coordinates.map(cornersOf);
   if (rings.length === 0 || !rings.every(hasThreeDistinctCorners)) return 'tooFewCorners';
-  if (!polygon.coordinates.every(isClosed)) return 'malformed';
+  if (!polygon.coordinates.every(isClosedRing)) return 'malformed';
   if (!points.every(isOnEarth)) return 'offEarth';
   return ringFault(rings) ?? sizeFault(polygon);
 }

@@ -5,10 +5,10 @@ export function cornersOf(ring) {
   const corners = ring.filter(
     (corner, index) => index === 0 || !sameCorner(corner, ring[index - 1]),
   );
-  return corners.length > 1 && isClosed(corners) ? corners.slice(0, -1) : corners;
+  return corners.length > 1 && isClosedRing(corners) ? corners.slice(0, -1) : corners;
 }
 
-export const isClosed = (ring) => sameCorner(ring[0], ring.at(-1));
+export const isClosedRing = (ring) => sameCorner(ring[0], ring.at(-1));
 
 export const ringOf = (corners) => [...corners, ...corners.slice(0, 1)];
 

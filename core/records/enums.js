@@ -1,5 +1,5 @@
 export const ORG_TYPES = ['farmer', 'technician', 'distributor', 'consortium', 'research'];
-export const LANGUAGES = ['en', 'it', 'es'];
+export const LANGUAGE_CODES = ['en', 'it', 'es'];
 export const UNIT_SYSTEMS = ['metric', 'us'];
 
 export const SPECIES_BY_CROP = {

@@ -1,7 +1,7 @@
 import { observationSchema, scanSchema } from './schemas/captures.js';
 import { doseSchema } from './schemas/dose.js';
 import { operationSchema } from './schemas/operation.js';
-import { plotSchema } from './schemas/plot.js';
+import { plotFieldsSchema } from './schemas/plot.js';
 
 const fieldsOf = (schema) => Object.keys(schema.fields);
 
@@ -11,7 +11,7 @@ const fieldsOf = (schema) => Object.keys(schema.fields);
  * Every other field and collection is the server's.
  */
 export const WRITABLE = {
-  plots: { schema: plotSchema, editable: fieldsOf(plotSchema) },
+  plots: { schema: plotFieldsSchema, editable: fieldsOf(plotFieldsSchema) },
   scans: { schema: scanSchema, editable: [] },
   observations: {
     schema: observationSchema,

@@ -6,7 +6,7 @@ import { sprayDefaults } from '@leafwall/core/agronomy/sprayRecord.js';
 import { boundaryFields } from '@leafwall/core/geo/boundaryFields.js';
 import { localPlane } from '@leafwall/core/geo/localPlane.js';
 import { operationSchema } from '@leafwall/core/records/schemas/operation.js';
-import { plotSchema } from '@leafwall/core/records/schemas/plot.js';
+import { plotFieldsSchema } from '@leafwall/core/records/schemas/plot.js';
 import { addDays, dayOf } from '@leafwall/core/time/days.js';
 import { getFirestore } from 'firebase-admin/firestore';
 import { connectAdmin } from '../stack/connectAdmin.mjs';
@@ -24,7 +24,10 @@ async function seedPlots(author) {
   for (const { id, corners, ...fields } of PLOTS) {
     const ring = [...corners, corners[0]].map(localPlane(FARM_CENTRE).toDegrees);
     const place = boundaryFields({ type: 'Polygon', coordinates: [ring] });
-    await Plot.set(WORKSPACE_ID, id, { ...author, ...plotSchema.cast({ ...fields, ...place }) });
+    await Plot.set(WORKSPACE_ID, id, {
+      ...author,
+      ...plotFieldsSchema.cast({ ...fields, ...place }),
+    });
     plots[id] = await Plot.get(WORKSPACE_ID, id);
   }
   return plots;

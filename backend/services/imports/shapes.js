@@ -1,6 +1,6 @@
 import { areaHa } from '@leafwall/core/geo/area.js';
 import { areRings } from '@leafwall/core/geo/boundaryFault.js';
-import { cornersOf, isClosed, polygonOf, ringOf } from '@leafwall/core/geo/edges.js';
+import { cornersOf, isClosedRing, polygonOf, ringOf } from '@leafwall/core/geo/edges.js';
 
 /** A hundred-millionth of a degree is about a millimetre. */
 const STEPS_PER_DEGREE = 1e8;
@@ -8,7 +8,7 @@ const STEPS_PER_DEGREE = 1e8;
 const listOf = (value) => (Array.isArray(value) ? value : []);
 
 // CAD programs and GPS loggers export a boundary as a line that ends where it began.
-const isLoop = (line) => areRings([line]) && line.length > 3 && isClosed(line);
+const isLoop = (line) => areRings([line]) && line.length > 3 && isClosedRing(line);
 
 /** The rings of each polygon in a GeoJSON geometry. */
 export function polygonsIn(geometry) {

@@ -1,5 +1,5 @@
 import { array, boolean, object } from 'yup';
-import { LANGUAGES, UNIT_SYSTEMS } from '../enums.js';
+import { LANGUAGE_CODES, UNIT_SYSTEMS } from '../enums.js';
 import { choiceOf, day, id, INVALID, optional, REQUIRED } from './fields.js';
 import { MAP_LAYERS } from './map.js';
 
@@ -30,6 +30,6 @@ export const exportRequestSchema = object({
     test: (to, { parent }) => !parent.from || parent.from <= to,
   }),
   decimalComma: boolean().default(false),
-  language: choiceOf(LANGUAGES).default('en'),
+  language: choiceOf(LANGUAGE_CODES).default('en'),
   units: choiceOf(UNIT_SYSTEMS).default('metric'),
 });

@@ -30,7 +30,7 @@ const species = optional(choiceOf(SPECIES)).test({
   test: (value, { parent }) => Boolean(SPECIES_BY_CROP[parent.crop]?.includes(value)),
 });
 
-export const plotSchema = object({
+export const plotFieldsSchema = object({
   name: textUpTo(NAME_LENGTH),
   crop: choiceOf(CROPS),
   species,

@@ -1,5 +1,5 @@
 import { boolean, object } from 'yup';
-import { LANGUAGES, ORG_TYPES, UNIT_SYSTEMS } from '../enums.js';
+import { LANGUAGE_CODES, ORG_TYPES, UNIT_SYSTEMS } from '../enums.js';
 import { NAME_LENGTH } from '../limits.js';
 import { choiceOf, optional, textUpTo } from './fields.js';
 
@@ -7,7 +7,7 @@ export const profileSchema = object({
   displayName: textUpTo(NAME_LENGTH),
   orgType: choiceOf(ORG_TYPES),
   // Null follows the phone's language.
-  language: optional(choiceOf(LANGUAGES)),
+  language: optional(choiceOf(LANGUAGE_CODES)),
   units: choiceOf(UNIT_SYSTEMS).default('metric'),
   riskAlerts: boolean().required().default(true),
 });

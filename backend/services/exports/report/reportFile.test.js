@@ -1,5 +1,5 @@
 import { riskBasis } from '@leafwall/core/agronomy/risk.js';
-import { LANGUAGES } from '@leafwall/core/records/enums.js';
+import { LANGUAGE_CODES } from '@leafwall/core/records/enums.js';
 import { CONTENTS_BY_FORMAT } from '@leafwall/core/records/schemas/exportRequest.js';
 import sharp from 'sharp';
 import { extractText } from 'unpdf';
@@ -53,17 +53,20 @@ const photographed = {
   },
 };
 
-test.each(LANGUAGES)('a whole report in "%s" has no missing text or value', async (language) => {
-  const text = await textOf(CONTENTS_BY_FORMAT.pdf, {
-    ...photographed,
-    recipes: [LAI_MAP, TRV_MAP, prescription()],
-    doses: [recordOf('doses')],
-    operations: [recordOf('operations', { products: [productOf('Copper', 1.28, 'kg')] })],
-    risks,
-    choices: { language },
-  });
-  expect(text).not.toMatch(/[a-z]\.[a-z]|\{\{|undefined|null|NaN/);
-});
+test.each(LANGUAGE_CODES)(
+  'a whole report in "%s" has no missing text or value',
+  async (language) => {
+    const text = await textOf(CONTENTS_BY_FORMAT.pdf, {
+      ...photographed,
+      recipes: [LAI_MAP, TRV_MAP, prescription()],
+      doses: [recordOf('doses')],
+      operations: [recordOf('operations', { products: [productOf('Copper', 1.28, 'kg')] })],
+      risks,
+      choices: { language },
+    });
+    expect(text).not.toMatch(/[a-z]\.[a-z]|\{\{|undefined|null|NaN/);
+  },
+);
 
 test('a prescription lists its rates', async () => {
   const text = await textOf(['prescription'], { recipes: [prescription()] });

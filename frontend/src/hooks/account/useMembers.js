@@ -1,9 +1,10 @@
-import { ROLES } from '@leafwall/core/records/roles.js';
+import { MEMBER_ROLES } from '@leafwall/core/records/roles.js';
 import { useEffect, useState } from 'react';
 import { useServices } from '../useServices';
 
 const byRoleThenName = (a, b) =>
-  ROLES.indexOf(a.role) - ROLES.indexOf(b.role) || a.displayName.localeCompare(b.displayName);
+  MEMBER_ROLES.indexOf(a.role) - MEMBER_ROLES.indexOf(b.role) ||
+  a.displayName.localeCompare(b.displayName);
 
 /** A workspace's people, live, or null until they arrive. They are never stored on the phone. */
 export function useMembers(workspaceId) {

@@ -1,5 +1,5 @@
 import { boundaryFields } from '@leafwall/core/geo/boundaryFields.js';
-import { plotSchema } from '@leafwall/core/records/schemas/plot.js';
+import { plotFieldsSchema } from '@leafwall/core/records/schemas/plot.js';
 import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ActionButton from '../../components/ActionButton';
@@ -22,7 +22,7 @@ import CropFields from './editor/CropFields';
 import DeletePlotPanel from './editor/DeletePlotPanel';
 import PlantingPanel from './editor/PlantingPanel';
 
-const schema = plotSchema.omit(['areaHa', 'timeZone']);
+const schema = plotFieldsSchema.omit(['areaHa', 'timeZone']);
 
 const formValuesOf = (plot) =>
   Object.fromEntries(Object.keys(schema.fields).map((field) => [field, plot?.[field] ?? null]));

@@ -1,4 +1,4 @@
-import { LANGUAGES, UNIT_SYSTEMS } from '@leafwall/core/records/enums.js';
+import { LANGUAGE_CODES, UNIT_SYSTEMS } from '@leafwall/core/records/enums.js';
 import { useTranslation } from 'react-i18next';
 import ChoiceGroup from '../../components/ChoiceGroup';
 import FailureNotice from '../../components/FailureNotice';
@@ -25,7 +25,7 @@ export default function PreferencesPanel() {
       />
       <ChoiceGroup
         label={t('settings.language')}
-        options={[null, ...LANGUAGES]}
+        options={[null, ...LANGUAGE_CODES]}
         labelOf={(language) => LANGUAGE_NAMES[language] ?? t('settings.phoneLanguage')}
         value={profile.language}
         onChange={(language) => change({ language })}

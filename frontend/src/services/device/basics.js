@@ -1,10 +1,10 @@
-import { LANGUAGES } from '@leafwall/core/records/enums.js';
+import { LANGUAGE_CODES } from '@leafwall/core/records/enums.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 
 const preferred = getLocales();
-const spoken = preferred.find(({ languageCode }) => LANGUAGES.includes(languageCode));
+const spoken = preferred.find(({ languageCode }) => LANGUAGE_CODES.includes(languageCode));
 
 export const basics = {
   clock: { now: () => new Date().toISOString() },

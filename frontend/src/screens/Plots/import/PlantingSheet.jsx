@@ -1,4 +1,4 @@
-import { plotSchema } from '@leafwall/core/records/schemas/plot.js';
+import { plotFieldsSchema } from '@leafwall/core/records/schemas/plot.js';
 import { useTranslation } from 'react-i18next';
 import FormPanel from '../../../components/forms/FormPanel';
 import Words from '../../../components/Words';
@@ -6,7 +6,7 @@ import CropFields from '../editor/CropFields';
 import SpacingFields from '../editor/SpacingFields';
 
 const BLANK = { crop: null, species: null, rowSpacingM: null, plantSpacingM: null };
-const schema = plotSchema.pick(Object.keys(BLANK));
+const schema = plotFieldsSchema.pick(Object.keys(BLANK));
 
 export default function PlantingSheet({ count, onSubmit, onClose }) {
   const { t } = useTranslation();
