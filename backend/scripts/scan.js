@@ -34,6 +34,6 @@ try {
   const resultOf = command.camerasOnly ? camerasOf : canopyOf;
   console.log(JSON.stringify(await resultOf(await photosIn(command.folder), command)));
 } catch (failure) {
-  console.log(JSON.stringify({ error: inEnglish(failure) }));
+  console.log(JSON.stringify({ error: await inEnglish(failure) }));
   process.exitCode = 1;
 }

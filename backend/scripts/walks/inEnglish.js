@@ -1,13 +1,9 @@
 import { Refusal } from '@leafwall/core/records/Refusal.js';
-import { createInstance } from 'i18next';
-import { createRequire } from 'node:module';
-
-const walk = createRequire(import.meta.url)('@leafwall/core/wording/en/walk.json');
-const t = await createInstance().init({
-  lng: 'en',
-  resources: { en: { translation: { walk: walk.refusal } } },
-});
+import { translatorFor } from '../../services/wording.js';
 
 /** What the app would tell an English-speaking user about a refused walk; any other error's own message. */
-export const inEnglish = (failure) =>
-  failure instanceof Refusal ? t(failure.reason, failure.values) : failure.message;
+export async function inEnglish(failure) {
+  if (!(failure instanceof Refusal)) return failure.message;
+  const t = await translatorFor('en', ['walk']);
+  return t(failure.reason.replace('.', '.refusal.'), failure.values);
+}

@@ -1,6 +1,7 @@
 import { CROPS } from '@leafwall/core/records/enums.js';
 import { FOCAL_35_MM, MARKER_SIDE_MM, ROW_SPACING_M } from '@leafwall/core/records/limits.js';
 import { parseArgs } from 'node:util';
+import { choice } from '../choice.js';
 import { typedPath } from './folders.js';
 
 const USAGE =
@@ -34,12 +35,10 @@ export function readScanCommand(args) {
     'focal-35' in values ? numberOption(values, 'focal-35', FOCAL_35_MM, 'millimetres') : null;
   if (values['cameras-only']) return { folder, focal35mm, camerasOnly: true };
 
-  const crop = values.crop?.trim().toLowerCase();
-  if (!CROPS.includes(crop)) throw new Error(`--crop must be one of: ${CROPS.join(', ')}.`);
   return {
     folder,
     focal35mm,
-    crop,
+    crop: choice('crop', values.crop, CROPS),
     rowSpacingM: numberOption(values, 'row-spacing', ROW_SPACING_M, 'metres'),
     markerSideMm: numberOption(values, 'marker-side', MARKER_SIDE_MM, 'millimetres'),
     plyFile: values.ply && typedPath(values.ply),

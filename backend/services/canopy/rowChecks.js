@@ -1,6 +1,5 @@
 // Each check refuses a scan whose measures would look plausible and be wrong.
 import { Refusal } from '@leafwall/core/records/Refusal.js';
-import { CELL_M } from './densityGrid.js';
 import { profilesOf } from './profiles.js';
 
 /** The longest and the mean step between stereo pairs, as shares of the distance to the foliage. */
@@ -14,7 +13,7 @@ const MIN_LEAF_M2_PER_M = 0.3;
 /** A cell is in frame if this many rays reached it. */
 const MIN_RAYS = 3;
 /** The row is cut off if the frame's edge holds this share of the leaf at the row's densest level. */
-const MAX_CUT_SHARE = 0.1;
+const MAX_CUT_SHARE = 0.05;
 /** Nothing that grows in a row is thinner than this; a wall or a fence is. */
 const MIN_THICKNESS_M = 0.15;
 

@@ -1,7 +1,10 @@
 import { unpackMatches } from './packedMatches.js';
 
-/** Longer tracks are cut, which keeps the bundle adjustment's matrix a narrow band. */
-const MAX_TRACK_PHOTOS = 12;
+/**
+ * Long tracks are cut, which keeps the bundle adjustment's matrix a narrow band. The length varies
+ * from one to two times this, because tracks all cut at one photo would cut the walk there too.
+ */
+const CUT_AFTER_PHOTOS = 8;
 /** One track for each square of this size in each photo places the cameras as well as all would. */
 const CELL_PX = 32;
 const CELLS_PER_ROW = 1000;
@@ -14,7 +17,7 @@ function chainMatches(links, photoCount) {
       if (trackOfFeature[link.to].has(to.id)) continue;
       let track = trackOfFeature[link.from].get(from.id);
       if (track?.at(-1).photo === link.to) continue;
-      if (!track || track.length === MAX_TRACK_PHOTOS) {
+      if (!track || track.length >= CUT_AFTER_PHOTOS + (from.id % CUT_AFTER_PHOTOS)) {
         track = [{ photo: link.from, x: from.x, y: from.y }];
         trackOfFeature[link.from].set(from.id, track);
         tracks.push(track);

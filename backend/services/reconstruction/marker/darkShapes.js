@@ -5,6 +5,8 @@ const TILE_PX = 8;
 /** Paper is at least this many levels, and this many times, brighter than the ink beside it. */
 const MIN_CONTRAST = 30;
 const MIN_CONTRAST_RATIO = 1.6;
+/** Ink lies in this lowest share of the local range. At a half, shaded paper beside sunlit would too. */
+const INK_SHARE = 0.35;
 const MIN_SHAPE_PIXELS = 150;
 
 function tileExtremes({ width, height, pixels }, columns, rows) {
@@ -20,7 +22,7 @@ function tileExtremes({ width, height, pixels }, columns, rows) {
   return { darkest, brightest };
 }
 
-/** Marks pixels darker than halfway between the extremes around them (Bernsen's threshold). */
+/** Marks the pixels that are dark against the extremes around them (Bernsen's threshold). */
 function darkMask(image) {
   const { width, height, pixels } = image;
   const columns = Math.ceil(width / TILE_PX);
@@ -37,10 +39,10 @@ function darkMask(image) {
         paper = Math.max(paper, brightest[row * columns + column + offset]);
       }
       if (paper - ink < MIN_CONTRAST || paper < MIN_CONTRAST_RATIO * ink) continue;
+      const threshold = ink + INK_SHARE * (paper - ink);
       for (let y = row * TILE_PX; y < (row + 1) * TILE_PX; y++) {
         const start = y * width + column * TILE_PX;
-        for (let at = start; at < start + TILE_PX; at++)
-          mask[at] = Number(2 * pixels[at] < ink + paper);
+        for (let at = start; at < start + TILE_PX; at++) mask[at] = Number(pixels[at] < threshold);
       }
     }
   }

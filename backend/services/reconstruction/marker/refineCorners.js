@@ -9,14 +9,17 @@ const PROBE_STEP_PX = 0.25;
 /** A probe reaches this share of a side each way, which stays inside the sheet's white margin. */
 const PROBE_REACH = 0.05;
 const PROBE_REACH_PX = { min: 2.5, max: 6 };
+/** Rough corners are the centres of ink pixels, which lie about this far inside the edge. */
+const ROUGH_INSET_PX = 1;
 const MIN_EDGE_CONTRAST = 20;
 const EDGE_TOLERANCE_PX = 0.5;
 
 /** How far outwards from a spot ink turns to paper. Null where something hides the edge. */
 function probeEdge(image, spot, outwards, reachPx) {
   const steps = Math.round(reachPx / PROBE_STEP_PX);
+  const offsetOf = (index) => ROUGH_INSET_PX + (index - steps) * PROBE_STEP_PX;
   const levels = indices(2 * steps + 1).map((index) => {
-    const offset = (index - steps) * PROBE_STEP_PX;
+    const offset = offsetOf(index);
     return sample(image, spot.x + offset * outwards.x, spot.y + offset * outwards.y);
   });
   const ink = levels[0];
@@ -26,7 +29,7 @@ function probeEdge(image, spot, outwards, reachPx) {
   const halfway = Math.sqrt((ink * ink + paper * paper) / 2);
   const after = levels.findIndex((level) => level > halfway);
   const overshoot = (levels[after] - halfway) / (levels[after] - levels[after - 1]);
-  return (after - overshoot - steps) * PROBE_STEP_PX;
+  return offsetOf(after - overshoot);
 }
 
 /** The square's edge near one rough side, as a line in homogeneous coordinates. */
