@@ -14,6 +14,8 @@ const MIN_START_PARALLAX_PX = 4;
 const AMPLE_PARALLAX_PX = 20;
 /** With less, all that is in view is one plane, from which the eight-point method finds no pose. */
 const MIN_RELIEF_PX = 1.5;
+/** The first pose rests on a guessed focal length, so points may miss by this much until it is adjusted. */
+const START_ERROR_PX = 30;
 const MIN_POINTS_PER_CAMERA = 20;
 /** After every few cameras, the newest are adjusted together. */
 const WINDOW_EVERY = 3;
@@ -46,7 +48,7 @@ function placeFirstPair(scene, links) {
   if (reliefOf(matches) < MIN_RELIEF_PX) throw new Refusal('walk.flatSurface');
   scene.cameras[start.from] = FIRST_CAMERA;
   scene.cameras[start.to] = relativePose(scene.lens, matches);
-  for (const point of scene.pointsOfPhoto[start.to]) updatePoint(scene, point);
+  for (const point of scene.pointsOfPhoto[start.to]) updatePoint(scene, point, START_ERROR_PX);
   adjustBundle(scene, { photos: [start.to], movesLens: false, maxSteps: 10 });
   return start;
 }

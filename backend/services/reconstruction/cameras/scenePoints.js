@@ -7,16 +7,16 @@ import { parallaxAngle, triangulate } from './triangulate.js';
 const MAX_ERROR_PX = 3;
 const MIN_PARALLAX = radians(1);
 
-export function agreesWithCamera({ lens, cameras }, position, seen) {
-  return reprojectionError(lens, cameras[seen.photo], position, seen) < MAX_ERROR_PX;
+export function agreesWithCamera({ lens, cameras }, position, seen, maxErrorPx = MAX_ERROR_PX) {
+  return reprojectionError(lens, cameras[seen.photo], position, seen) < maxErrorPx;
 }
 
 /** Brings a point up to date with the cameras placed so far, triangulating or dropping it. */
-export function updatePoint(scene, point) {
+export function updatePoint(scene, point, maxErrorPx) {
   const placed = point.track.filter(({ photo }) => scene.cameras[photo]);
   if (placed.length < 2) return;
   const agreeingWith = (position) =>
-    placed.filter((seen) => agreesWithCamera(scene, position, seen));
+    placed.filter((seen) => agreesWithCamera(scene, position, seen, maxErrorPx));
 
   let { position } = point;
   let sightings = position ? agreeingWith(position) : [];
