@@ -5,6 +5,11 @@ export const DELETE_TIMEOUT_MS = 9 * 60 * 1000;
 /** The rules may look up 20 documents a request: the membership, and one tombstone a plot. */
 export const PLOTS_PER_REQUEST = 19;
 
+const inGroups = (items, size) =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, group) =>
+    items.slice(group * size, (group + 1) * size),
+  );
+
 /**
  * Sends queued writes, then puts their outcome in the mirror. The queue lets go of a write only
  * after that, so what the user entered is on screen the whole time.
@@ -49,20 +54,15 @@ export function createWriteSender({ services, userId, mirror, uploads, identity 
     },
   };
 
-  async function createInOneRequest(writes) {
-    await records.createAll(writes);
-    const [{ workspaceId, collection }] = writes;
-    const ids = writes.map(({ id }) => id);
-    const stored = await records.fetchRecords({ workspaceId, collection, ids });
-    await mirror.acceptAll({ workspaceId, collection }, stored);
-  }
+  async function createPlots(writes) {
+    const groups = inGroups(writes, PLOTS_PER_REQUEST);
+    await Promise.all(groups.map((group) => records.createAll(group)));
 
-  function createPlots(writes) {
-    const requests = [];
-    for (let start = 0; start < writes.length; start += PLOTS_PER_REQUEST) {
-      requests.push(createInOneRequest(writes.slice(start, start + PLOTS_PER_REQUEST)));
-    }
-    return Promise.all(requests);
+    const source = { workspaceId: writes[0].workspaceId, collection: 'plots' };
+    const readGroup = (group) =>
+      records.fetchRecords({ ...source, ids: group.map(({ id }) => id) });
+    const plots = await Promise.all(groups.map(readGroup));
+    await mirror.acceptAll(source, plots.flat());
   }
 
   return { send: (write) => senders[write.kind](write), createPlots };
