@@ -40,6 +40,8 @@ export async function createVisitor(browser, { chapter, folder, language, width 
   const tap = (label) => named(label).click();
   const fill = (label, value) => named(label).fill(value);
   const fileFor = (name) => path.join(folder, `${chapter}-${name}.png`);
+  const setOffline = (offline) =>
+    page.evaluate((faults) => window.leafwall?.faults.set(faults), { offline });
 
   async function open() {
     await page.goto(PREVIEW_URL);
@@ -61,10 +63,13 @@ export async function createVisitor(browser, { chapter, folder, language, width 
     format: createFormat({ language, units: 'metric' }),
     see: (words) => text(words).waitFor(),
     back: () => topmost(page.getByLabel(/(^Go|,) back$/)).click(),
-    close: () => context.close(),
+    setOffline,
 
-    setOffline: (offline) =>
-      page.evaluate((faults) => window.leafwall.faults.set(faults), { offline }),
+    async close() {
+      // The emulator would go on running a closed page's queries at every write.
+      await setOffline(true);
+      await context.close();
+    },
 
     /** Taps a control that opens a file picker, and chooses `files` there. */
     async chooseFiles(label, files) {
