@@ -99,5 +99,5 @@ export function toLayersModel({ layers, classifier }) {
   const scores = tf.layers
     .dense({ units: classifier.shape[1], useBias: false, weights: [classifier] })
     .apply(features);
-  return tf.model({ inputs: photo, outputs: [scores, features] });
+  return tf.model({ inputs: photo, outputs: scores });
 }

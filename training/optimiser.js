@@ -8,15 +8,20 @@ const ORTHOGONALISING_STEPS = 4;
 // Gives a Muon step the size of an Adam step, so that one learning rate serves both (Liu et al. 2025).
 const ADAM_STEP_SIZE = 0.2;
 
+/** The steps are taken on the small Gram matrix, and applied to the tall one only once. */
 function orthogonalise(direction) {
-  let matrix = direction.reshape([-1, direction.shape.at(-1)]);
-  matrix = matrix.mul(matrix.square().sum().add(1e-14).rsqrt());
-  const diagonal = tf.oneHot(tf.range(0, matrix.shape[1], 1, 'int32'), matrix.shape[1]).mul(LINEAR);
+  const [rows, columns] = direction.shape;
+  if (rows < columns) return orthogonalise(direction.transpose()).transpose();
+  const matrix = direction.mul(direction.square().sum().add(1e-14).rsqrt());
+  const identity = tf.oneHot(tf.range(0, columns, 1, 'int32'), columns).toFloat();
+  let gram = tf.matMul(matrix, matrix, true);
+  let transform = identity.mul(ADAM_STEP_SIZE * Math.sqrt(rows));
   for (let step = 0; step < ORTHOGONALISING_STEPS; step++) {
-    const gram = tf.matMul(matrix, matrix, true);
-    matrix = matrix.matMul(diagonal.add(gram.mul(CUBIC)).add(gram.matMul(gram).mul(QUINTIC)));
+    const factor = identity.mul(LINEAR).add(gram.mul(CUBIC)).add(gram.matMul(gram).mul(QUINTIC));
+    transform = transform.matMul(factor);
+    gram = factor.matMul(gram).matMul(factor);
   }
-  return matrix.mul(ADAM_STEP_SIZE * Math.sqrt(Math.max(...matrix.shape))).reshape(direction.shape);
+  return matrix.matMul(transform);
 }
 
 /** Muon for the convolutions after the first, and Adam for the rest. Returns the function that takes one step. */
@@ -32,7 +37,8 @@ export function createOptimiser(network) {
       const gradient = gradients[kernel.name];
       delete forAdam[kernel.name];
       velocity.assign(velocity.mul(MOMENTUM).add(gradient));
-      const direction = orthogonalise(velocity.mul(MOMENTUM).add(gradient));
+      const ahead = velocity.mul(MOMENTUM).add(gradient);
+      const direction = orthogonalise(ahead.reshape([-1, kernel.shape[3]])).reshape(kernel.shape);
       kernel.assign(kernel.mul(1 - learningRate * WEIGHT_DECAY).sub(direction.mul(learningRate)));
     }
     adam.learningRate = learningRate;

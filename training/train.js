@@ -20,12 +20,14 @@ const WARM_UP_STEPS = 100;
 const LABEL_SMOOTHING = 0.1;
 const TEACHER_WEIGHT = 2.5;
 const PHOTOS_PER_HELD_OUT = 14;
-const STEPS_PER_CHECKPOINT = 200;
+const STEPS_PER_CHECKPOINT = 100;
+/** A step that took longer was paused, and a pause spends none of the time budget. */
+const LONGEST_STEP_MS = 10_000;
 
 /** Small views teach most for their cost; the last part, near the size used in the app, teaches fine detail. */
 function viewSizePx(progress) {
-  if (progress < 0.45) return 128;
-  return progress < 0.78 ? 160 : 192;
+  if (progress < 0.55) return 128;
+  return progress < 0.82 ? 160 : 192;
 }
 
 /** Photos are drawn more often the more they resemble a grower's own. */
@@ -142,11 +144,9 @@ while (progress < 1) {
   const startedMs = Date.now();
   step++;
   const loss = tf.tidy(learnFromBatch);
+  const stepMs = Math.min(LONGEST_STEP_MS, Date.now() - startedMs);
   // On a slow machine --minutes shortens the schedule, so the learning rate still ends at zero.
-  progress += Math.max(
-    1 / Number(options.steps),
-    (Date.now() - startedMs) / (Number(options.minutes) * 60_000),
-  );
+  progress += Math.max(1 / Number(options.steps), stepMs / (Number(options.minutes) * 60_000));
   if (step % 20 === 0)
     console.log(`step ${step}, ${(100 * progress).toFixed(2)}%, loss ${loss.toFixed(3)}`);
   if (step % STEPS_PER_CHECKPOINT === 0 || progress >= 1) await save();

@@ -9,11 +9,11 @@ export const SHIPPED_MODEL_FOLDER = fileURLToPath(
 );
 
 export async function loadIdentifier(folder) {
-  const look = await loadNetwork(folder);
   const calibration = JSON.parse(await readFile(path.join(folder, 'calibration.json')));
+  const score = await loadNetwork(folder, calibration.classes);
   return {
     classes: calibration.classes,
-    identify: async (bytes, subject) => rankCandidates(await look(bytes), subject, calibration),
+    identify: async (bytes, subject) => rankCandidates(await score(bytes), subject, calibration),
   };
 }
 

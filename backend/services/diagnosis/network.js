@@ -7,8 +7,8 @@ import { readPixels } from './readPixels.js';
 
 const INPUT_SIDE_PX = 224;
 
-/** Loads a trained network. The function returned gives a photo's class `scores` and its `features`, of length 1. */
-export async function loadNetwork(folder) {
+/** Loads a trained network. The function returned gives a photo's score for each of `classes`. */
+export async function loadNetwork(folder, classes) {
   await tf.setBackend('wasm');
   const { modelTopology, weightsManifest } = JSON.parse(
     await readFile(path.join(folder, 'model.json')),
@@ -18,17 +18,15 @@ export async function loadNetwork(folder) {
     tf.io.fromMemory({ modelTopology, weightSpecs: weightsManifest[0].weights, weightData }),
   );
 
-  return async function look(bytes) {
+  return async function score(bytes) {
     const pixels = await readPixels(bytes, INPUT_SIDE_PX);
-    return tf.tidy(() => {
+    const scores = tf.tidy(() => {
       const levels = tf.tensor(new Float32Array(pixels), [INPUT_SIDE_PX, INPUT_SIDE_PX, 3]);
       const photo = tf.sub(tf.div(levels, 127.5), 1);
-      const views = tf.stack([photo, tf.transpose(photo, [1, 0, 2])]);
-      const [scores, features] = model.predict(views).map((output) => tf.mean(output, 0));
-      return {
-        scores: scores.arraySync(),
-        features: tf.div(features, tf.norm(features)).arraySync(),
-      };
+      // Mirrored across its diagonal, the photo gives a second opinion.
+      const mirrored = tf.reverse(tf.transpose(photo, [1, 0, 2]), [0, 1]);
+      return tf.mean(model.predict(tf.stack([photo, mirrored])), 0).arraySync();
     });
+    return Object.fromEntries(classes.map((name, index) => [name, scores[index]]));
   };
 }

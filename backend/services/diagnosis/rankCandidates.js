@@ -1,26 +1,55 @@
-import { CANDIDATE_COUNT, coverageOf } from '@leafwall/core/diagnosis/coverage.js';
+import { CANDIDATE_COUNT, coverageOf, isHealthy } from '@leafwall/core/diagnosis/coverage.js';
+import { UNCERTAIN_BELOW } from '@leafwall/core/diagnosis/verdict.js';
 import { sum } from 'd3-array';
 
-export const NOT_PLANT_CLASS = 'none__not_plant';
-const UNFAMILIAR_CLASS = 'none__unfamiliar';
-const UNTAUGHT_SHARE = 0.25;
+const NOT_PLANT = 'none__not_plant';
+/** Taught with invented lesions. Its share is held back: sick, but with nothing that has a name. */
+const UNFAMILIAR = 'none__unfamiliar';
 
-export function rankCandidates({ scores }, subject, { classes, temperature }) {
+const STILL_UNCERTAIN = UNCERTAIN_BELOW - 0.01;
+const NOT_PLANT_ABOVE = 0.5;
+/** Bark and flowers that the model has never seen pass for non-plants, so it must be far surer. */
+const NOT_PLANT_ABOVE_ON_UNTAUGHT_ORGAN = 0.998;
+
+/** Softmax: the share of one class among its `rivals`. A class left out of training has none. */
+function shareOf(name, rivals, scores, temperature) {
+  const weightOf = (rival) => (rival in scores ? Math.exp(scores[rival] / temperature) : 0);
+  return weightOf(name) / sum(rivals, weightOf);
+}
+
+/** An unfamiliar photo looks a little like many classes, those of other crops included. */
+export const resemblanceTo = (name, scores) => shareOf(name, Object.keys(scores), scores, 1);
+
+/** The most that a first candidate may claim, given how closely the photo resembles it. */
+function ceilingFor(disease, scores, { resemblance }) {
+  const { unfamiliar, familiar } = isHealthy(disease) ? resemblance.healthy : resemblance.diseased;
+  const familiarity = (resemblanceTo(disease, scores) - unfamiliar) / (familiar - unfamiliar);
+  return STILL_UNCERTAIN + (1 - STILL_UNCERTAIN) * Math.max(0, familiarity);
+}
+
+/** Turns the network's `scores`, by class, into the answer for a photo of `subject`. */
+export function rankCandidates(scores, subject, calibration) {
   const { diseases, taught, gap } = coverageOf(subject);
-  const weightOf = (name) => Math.exp(scores[classes.indexOf(name)] / temperature) || 0;
-  if (weightOf(NOT_PLANT_CLASS) > 0.5 * sum(classes, weightOf))
-    return { plant: false, candidates: [], gap };
-  const total = sum([...diseases, UNFAMILIAR_CLASS], weightOf);
-  const candidates = diseases
-    .map((disease) => ({
-      disease,
-      probability: (weightOf(disease) / total) * (taught.includes(disease) ? 1 : UNTAUGHT_SHARE),
-    }))
-    .sort((a, b) => b.probability - a.probability)
-    .slice(0, CANDIDATE_COUNT)
-    .map(({ disease, probability }) => ({
-      disease,
-      probability: Math.floor(probability * 1000) / 1000,
-    }));
-  return { plant: true, candidates, gap };
+  const chanceOf = (name, rivals) => shareOf(name, rivals, scores, calibration.temperature);
+
+  const notPlantAbove =
+    gap && subject.organ && subject.organ !== 'leaf'
+      ? NOT_PLANT_ABOVE_ON_UNTAUGHT_ORGAN
+      : NOT_PLANT_ABOVE;
+  const plant = chanceOf(NOT_PLANT, Object.keys(scores)) <= notPlantAbove;
+  if (!plant || diseases.length === 0) return { plant, candidates: [], gap };
+
+  const ranked = diseases
+    .map((disease) => {
+      const trust = taught.includes(disease) ? 1 : STILL_UNCERTAIN;
+      return { disease, chance: trust * chanceOf(disease, [...diseases, UNFAMILIAR]) };
+    })
+    .sort((a, b) => b.chance - a.chance);
+  const kept = Math.min(1, ceilingFor(ranked[0].disease, scores, calibration) / ranked[0].chance);
+  const candidates = ranked.slice(0, CANDIDATE_COUNT).map(({ disease, chance }) => ({
+    disease,
+    // Rounded down to what the screen shows, so that 29.97% never reads "30.0%, uncertain".
+    probability: Math.floor(1000 * kept * chance) / 1000,
+  }));
+  return { plant, candidates, gap };
 }

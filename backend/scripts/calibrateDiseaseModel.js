@@ -1,0 +1,50 @@
+// Writes a training run's calibration.json, from the photos of `train/` that the run held out.
+// Usage: node backend/scripts/calibrateDiseaseModel.js PHOTO_FOLDER RUN_FOLDER
+import { readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { coverageOf } from '@leafwall/core/diagnosis/coverage.js';
+import { least, max, mean, quantile, range } from 'd3-array';
+import { loadNetwork } from '../services/diagnosis/network.js';
+import { rankCandidates, resemblanceTo } from '../services/diagnosis/rankCandidates.js';
+import { labelledPhotos } from './photos/labelledPhotos.js';
+
+// Quantiles of the held-out photos. Higher ones catch more unknown diseases, but doubt more right
+// answers. "Healthy" is held to the higher standard, since a missed disease is the worst mistake.
+const DISEASED_QUANTILES = { unfamiliar: 0.03, familiar: 0.06 };
+const HEALTHY_QUANTILES = { unfamiliar: 0.1, familiar: 0.18 };
+const TEMPERATURES = range(30, 150, 5).map((hundredths) => hundredths / 100);
+
+const [photoFolder, runFolder] = process.argv.slice(2);
+const { classes, heldOut } = JSON.parse(await readFile(path.join(runFolder, 'run.json')));
+const score = await loadNetwork(runFolder, classes);
+const plants = [];
+for (const photo of await labelledPhotos(photoFolder)) {
+  if (heldOut.includes(photo.file) && photo.group !== 'none' && classes.includes(photo.disease)) {
+    plants.push({ ...photo, scores: await score(await photo.read()) });
+  }
+}
+
+const closest = plants.map(({ subject, scores }) =>
+  max(coverageOf(subject).diseases, (disease) => resemblanceTo(disease, scores)),
+);
+const limitsAt = ({ unfamiliar, familiar }) => ({
+  unfamiliar: quantile(closest, unfamiliar),
+  familiar: quantile(closest, familiar),
+});
+const resemblance = {
+  diseased: limitsAt(DISEASED_QUANTILES),
+  healthy: limitsAt(HEALTHY_QUANTILES),
+};
+
+const brierScoreAt = (temperature) =>
+  mean(plants, ({ disease, subject, scores }) => {
+    const [first] = rankCandidates(scores, subject, { temperature, resemblance }).candidates;
+    return first && (first.probability - Number(first.disease === disease)) ** 2;
+  });
+const calibration = { temperature: least(TEMPERATURES, brierScoreAt), resemblance };
+
+await writeFile(
+  path.join(runFolder, 'calibration.json'),
+  `${JSON.stringify({ ...calibration, classes }, null, 2)}\n`,
+);
+console.log(`From ${plants.length} held-out photos:`, calibration);
