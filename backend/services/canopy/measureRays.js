@@ -4,7 +4,13 @@ import { densityGrid } from './densityGrid.js';
 import { isolateRow } from './isolateRow.js';
 import { measureFoliage } from './measureFoliage.js';
 import { profilesOf } from './profiles.js';
-import { checkCoverage, checkFraming, checkLeaves, checkMeasures } from './rowChecks.js';
+import {
+  checkCoverage,
+  checkFraming,
+  checkLeaves,
+  checkMarkedRow,
+  checkMeasures,
+} from './rowChecks.js';
 import { rowCloud } from './rowCloud.js';
 import { findTrunks } from './trunks.js';
 
@@ -26,6 +32,7 @@ export function measureRays(row, fans, maxPoints) {
   if (!plane) throw new Refusal('walk.noFoliage');
   const measures = measureFoliage(grid, box, plane, shares.confirmedShare);
   checkMeasures(measures);
+  checkMarkedRow(row, plane, measures);
   checkFraming(grid, box);
   return { ...measures, cloud: rowCloud({ grid, box, plane, fans }, maxPoints) };
 }

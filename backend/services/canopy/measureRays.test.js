@@ -1,6 +1,7 @@
 import { shareOff } from '../../../tests/support/engine/sampleWalk.mjs';
 import { BROWN, fansThrough, foliage, ROW } from '../../../tests/support/engine/syntheticRays.mjs';
 import { measureRays } from './measureRays.js';
+import { checkSameRow } from './rowChecks.js';
 
 const measure = (fans) => measureRays(ROW, fans, 1_000_000);
 const hedgeFans = fansThrough([foliage()]);
@@ -69,6 +70,17 @@ describe('a row is refused if', () => {
       confirmed: fan.confirmed.map((_, ray) => ray % 3 === 0),
     }));
     expect(() => measure(shaken)).toThrow('walk.unclearLeaves');
+  });
+
+  test('the marker stands by a nearer row that is bare', () => {
+    const row = { ...ROW, markerCentre: [0, 1.9, 1.2] };
+    expect(() => measureRays(row, fansThrough([foliage({ y: [3.8, 4.4] })]), 1000)).toThrow(
+      'walk.markerFarFromRow',
+    );
+  });
+
+  test('one of its sections looks through a long gap at the next row', () => {
+    expect(() => checkSameRow([ROW, { ...ROW, faceY: 4.4 }])).toThrow('walk.notFacingRow');
   });
 
   test('a stretch of it was passed without photos', () => {

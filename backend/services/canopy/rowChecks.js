@@ -1,5 +1,6 @@
 // Each check refuses a scan whose measures would look plausible and be wrong.
 import { Refusal } from '@leafwall/core/records/Refusal.js';
+import { centreY } from './centrePlane.js';
 import { profilesOf } from './profiles.js';
 
 /** The longest and the mean step between stereo pairs, as shares of the distance to the foliage. */
@@ -16,6 +17,9 @@ const MIN_RAYS = 3;
 const MAX_CUT_SHARE = 0.05;
 /** Nothing that grows in a row is thinner than this; a wall or a fence is. */
 const MIN_THICKNESS_M = 0.15;
+/** Both are less than the distance from one row to the next. */
+const MAX_MARKER_TO_LEAVES_M = 1.5;
+const MAX_DISTANCE_CHANGE_M = 1.5;
 
 /** A stretch that no stereo pair saw would read as a gap in the row. */
 export function checkCoverage({ fromX, toX, faceY }, fans) {
@@ -24,6 +28,20 @@ export function checkCoverage({ fromX, toX, faceY }, fans) {
   if (longestM > MAX_STEP * faceY || (toX - fromX) / fans.length > MAX_MEAN_STEP * faceY) {
     throw new Refusal('walk.stepsTooLong');
   }
+}
+
+/** Where a row is bare or missing, the one behind it is the first foliage in view. */
+export function checkMarkedRow({ fromX, toX, markerCentre: [x, y, z] }, plane, { thicknessM }) {
+  const toLeavesM = centreY(plane, x, z) - thicknessM / 2 - y;
+  if (x >= fromX && x <= toX && toLeavesM > MAX_MARKER_TO_LEAVES_M)
+    throw new Refusal('walk.markerFarFromRow');
+}
+
+/** A section whose foliage is much further away than another's is looking at the next row. */
+export function checkSameRow(rows) {
+  const distances = rows.map(({ faceY }) => faceY);
+  if (Math.max(...distances) - Math.min(...distances) > MAX_DISTANCE_CHANGE_M)
+    throw new Refusal('walk.notFacingRow');
 }
 
 export function checkLeaves({ leafShare, confirmedShare }) {

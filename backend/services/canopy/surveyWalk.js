@@ -5,6 +5,7 @@ import { scaleToMarker } from '../reconstruction/marker/scaleToMarker.js';
 import { placePhotos } from '../reconstruction/placePhotos.js';
 import { withWorkers } from '../reconstruction/workers.js';
 import { measureRays } from './measureRays.js';
+import { checkSameRow } from './rowChecks.js';
 import { joinClouds } from './rowCloud.js';
 import { toRowFrame } from './rowFrame.js';
 import { combineSections, splitIntoSections } from './sections.js';
@@ -15,6 +16,7 @@ const MAX_POINTS = 3_000_000;
 async function traceWalk({ photos, markerSideMm, focal35mm, onStage }, workers) {
   const scene = await placePhotos({ paths: photos, focal35mm, workers, onStage });
   const rows = splitIntoSections(scaleToMarker(scene, markerSideMm)).map(toRowFrame);
+  checkSameRow(rows);
   await onStage?.('depth');
   const fansOfRows = await Promise.all(rows.map((row) => denseRays(row, workers)));
   return { rows, fansOfRows, photosUsed: scene.photos.length };

@@ -7,8 +7,8 @@ import { parallaxOf } from './parallax.js';
 const COARSE_TOLERANCE_PX = 2.5;
 const FINE_TOLERANCE_PX = 2.5;
 /** Photos of different places agree by chance on fewer matches than these. */
-const MIN_COARSE_MATCHES = 20;
-const MIN_MATCHES = 120;
+const MIN_COARSE_MATCHES = 12;
+const MIN_MATCHES = 90;
 const SHIFT_MARGIN_PX = 30;
 
 function rangeOf(shifts) {
