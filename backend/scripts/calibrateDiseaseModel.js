@@ -12,17 +12,21 @@ import { labelledPhotos } from './photos/labelledPhotos.js';
 // answers. "Healthy" is held to the higher standard, since a missed disease is the worst mistake.
 const DISEASED_QUANTILES = { unfamiliar: 0.03, familiar: 0.06 };
 const HEALTHY_QUANTILES = { unfamiliar: 0.1, familiar: 0.18 };
+const SURELY_NOT_PLANT_QUANTILE = 0.25;
 const TEMPERATURES = range(30, 150, 5).map((hundredths) => hundredths / 100);
 
 const [photoFolder, runFolder] = process.argv.slice(2);
 const { classes, heldOut } = JSON.parse(await readFile(path.join(runFolder, 'run.json')));
 const score = await loadNetwork(runFolder, classes);
-const plants = [];
+const photos = [];
 for (const photo of await labelledPhotos(photoFolder)) {
-  if (heldOut.includes(photo.file) && photo.group !== 'none' && classes.includes(photo.disease)) {
-    plants.push({ ...photo, scores: await score(await photo.read()) });
+  if (heldOut.includes(photo.file) && classes.includes(photo.disease)) {
+    photos.push({ ...photo, scores: await score(await photo.read()) });
   }
 }
+
+const plants = photos.filter(({ group }) => group !== 'none');
+const nonPlants = photos.filter(({ group }) => group === 'none');
 
 const closest = plants.map(({ subject, scores }) =>
   max(coverageOf(subject).diseases, (disease) => resemblanceTo(disease, scores)),
@@ -34,6 +38,9 @@ const limitsAt = ({ unfamiliar, familiar }) => ({
 const resemblance = {
   diseased: limitsAt(DISEASED_QUANTILES),
   healthy: limitsAt(HEALTHY_QUANTILES),
+  surelyNotPlant: quantile(nonPlants, SURELY_NOT_PLANT_QUANTILE, ({ disease, scores }) =>
+    resemblanceTo(disease, scores),
+  ),
 };
 
 const brierScoreAt = (temperature) =>
@@ -47,4 +54,4 @@ await writeFile(
   path.join(runFolder, 'calibration.json'),
   `${JSON.stringify({ ...calibration, classes }, null, 2)}\n`,
 );
-console.log(`From ${plants.length} held-out photos:`, calibration);
+console.log(`From ${photos.length} held-out photos:`, calibration);

@@ -8,8 +8,6 @@ const UNFAMILIAR = 'none__unfamiliar';
 
 const STILL_UNCERTAIN = UNCERTAIN_BELOW - 0.01;
 const NOT_PLANT_ABOVE = 0.5;
-/** Bark and flowers that the model has never seen pass for non-plants, so it must be far surer. */
-const NOT_PLANT_ABOVE_ON_UNTAUGHT_ORGAN = 0.998;
 
 /** Softmax: the share of one class among its `rivals`. A class left out of training has none. */
 function shareOf(name, rivals, scores, temperature) {
@@ -32,11 +30,11 @@ export function rankCandidates(scores, subject, calibration) {
   const { diseases, taught, gap } = coverageOf(subject);
   const chanceOf = (name, rivals) => shareOf(name, rivals, scores, calibration.temperature);
 
-  const notPlantAbove =
-    gap && subject.organ && subject.organ !== 'leaf'
-      ? NOT_PLANT_ABOVE_ON_UNTAUGHT_ORGAN
-      : NOT_PLANT_ABOVE;
-  const plant = chanceOf(NOT_PLANT, Object.keys(scores)) <= notPlantAbove;
+  // Bark that the model has never seen passes for a non-plant, so there it must be far surer.
+  const unseenOrgan = gap && subject.organ && subject.organ !== 'leaf';
+  const plant = unseenOrgan
+    ? resemblanceTo(NOT_PLANT, scores) < calibration.resemblance.surelyNotPlant
+    : chanceOf(NOT_PLANT, Object.keys(scores)) <= NOT_PLANT_ABOVE;
   if (!plant || diseases.length === 0) return { plant, candidates: [], gap };
 
   const ranked = diseases

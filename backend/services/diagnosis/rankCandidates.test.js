@@ -1,6 +1,6 @@
 import { TAUGHT_CLASSES } from '@leafwall/core/diagnosis/coverage.js';
 import { verdictOf } from '@leafwall/core/diagnosis/verdict.js';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { rankCandidates } from './rankCandidates.js';
 
 const VINE_LEAF = { crop: 'vine', organ: 'leaf' };
@@ -9,6 +9,7 @@ const calibration = {
   resemblance: {
     diseased: { unfamiliar: 0.2, familiar: 0.3 },
     healthy: { unfamiliar: 0.5, familiar: 0.6 },
+    surelyNotPlant: 0.97,
   },
 };
 const CLASSES = [
@@ -71,6 +72,12 @@ test('what would be no plant as a leaf gets the benefit of the doubt as an untau
   const shares = { none__not_plant: 0.95, grape__esca: 0.05 };
   expect(verdictOf(answerTo(shares))).toBe('noPlant');
   expect(verdictOf(answerTo(shares, { crop: 'vine', organ: 'trunk' }))).toBe('uncertain');
+});
+
+test('an unmistakable non-plant is rejected on an untaught organ too', () => {
+  expect(verdictOf(answerTo({ none__not_plant: 1 }, { crop: 'vine', organ: 'trunk' }))).toBe(
+    'noPlant',
+  );
 });
 
 describe('whatever the network believes about a plant', () => {
