@@ -10,9 +10,12 @@ import { photosIn } from './walks/folders.js';
 import { inEnglish } from './walks/inEnglish.js';
 import { readScanCommand } from './walks/scanCommand.js';
 
+/** When the cameras are the result, only a true duplicate is left out. */
+const DUPLICATE_PARALLAX_PX = 0.3;
+
 async function camerasOf(paths, { focal35mm }) {
   const { photos, cameras } = await withWorkers((workers) =>
-    placePhotos({ paths, focal35mm, workers }),
+    placePhotos({ paths, focal35mm, minParallaxPx: DUPLICATE_PARALLAX_PX, workers }),
   );
   return {
     cameras: cameras.map(({ centre }, index) => ({

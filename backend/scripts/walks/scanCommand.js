@@ -21,8 +21,9 @@ const OPTIONS = {
 /** No value here reaches a thousand, so a comma can only be a decimal one. */
 function numberOption(values, name, { min, max }, unit) {
   const number = Number(values[name]?.replace(',', '.'));
-  if (!(number >= min && number <= max))
+  if (!(number >= min && number <= max)) {
     throw new Error(`--${name} must be a number of ${unit} from ${min} to ${max}.`);
+  }
   return number;
 }
 

@@ -52,8 +52,9 @@ export function findGround(points) {
   });
   const ys = inliers.map(([, y]) => y);
   const widthM = quantile(ys, 0.9) - quantile(ys, 0.1);
-  if (inliers.length < MIN_GROUND_CELLS || widthM < MIN_GROUND_WIDTH_M)
+  if (inliers.length < MIN_GROUND_CELLS || widthM < MIN_GROUND_WIDTH_M) {
     throw new Refusal('walk.noGround');
+  }
   const buried = points.filter((point) => heightOver(model, point) < -BURIED_M);
   if (buried.length > MAX_BURIED_SHARE * points.length) throw new Refusal('walk.noGround');
   const [perX, perY, level] = fitPlane(inliers) ?? model;

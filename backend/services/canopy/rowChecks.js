@@ -33,20 +33,23 @@ export function checkCoverage({ fromX, toX, faceY }, fans) {
 /** Where a row is bare or missing, the one behind it is the first foliage in view. */
 export function checkMarkedRow({ fromX, toX, markerCentre: [x, y, z] }, plane, { thicknessM }) {
   const toLeavesM = centreY(plane, x, z) - thicknessM / 2 - y;
-  if (x >= fromX && x <= toX && toLeavesM > MAX_MARKER_TO_LEAVES_M)
+  if (x >= fromX && x <= toX && toLeavesM > MAX_MARKER_TO_LEAVES_M) {
     throw new Refusal('walk.markerFarFromRow');
+  }
 }
 
 /** A section whose foliage is much further away than another's is looking at the next row. */
 export function checkSameRow(rows) {
   const distances = rows.map(({ faceY }) => faceY);
-  if (Math.max(...distances) - Math.min(...distances) > MAX_DISTANCE_CHANGE_M)
+  if (Math.max(...distances) - Math.min(...distances) > MAX_DISTANCE_CHANGE_M) {
     throw new Refusal('walk.notFacingRow');
+  }
 }
 
 export function checkLeaves({ leafShare, confirmedShare }) {
-  if (!(leafShare >= MIN_LEAF_SHARE)) throw new Refusal('walk.noFoliage');
+  // In a strong wind little but the wood is confirmed, which would pass for a bare row.
   if (confirmedShare < MIN_CONFIRMED_SHARE) throw new Refusal('walk.unclearLeaves');
+  if (!(leafShare >= MIN_LEAF_SHARE)) throw new Refusal('walk.noFoliage');
 }
 
 /** The leaf density summed over the last cells in frame, met by coming from `firstLevel` by `step`. */
@@ -67,8 +70,9 @@ function leafAtFrameEdge(grid, box, firstLevel, step) {
 
 export function checkFraming(grid, box) {
   const allowed = MAX_CUT_SHARE * Math.max(...profilesOf(grid, grid.leaf, box).byLevel);
-  if (leafAtFrameEdge(grid, box, grid.levels - 1, -1) > allowed)
+  if (leafAtFrameEdge(grid, box, grid.levels - 1, -1) > allowed) {
     throw new Refusal('walk.topOutOfFrame');
+  }
   if (leafAtFrameEdge(grid, box, 0, 1) > allowed) throw new Refusal('walk.noGround');
 }
 

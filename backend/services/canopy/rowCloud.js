@@ -52,8 +52,9 @@ export function joinClouds(sections) {
   for (const { cloud, stretchM } of sections) {
     positions.set(cloud.positions, filled);
     colors.set(cloud.colors, filled);
-    for (const end = filled + cloud.positions.length; filled < end; filled += 3)
+    for (const end = filled + cloud.positions.length; filled < end; filled += 3) {
       positions[filled] += startX;
+    }
     startX += stretchM;
   }
   return { positions, colors };

@@ -17,7 +17,7 @@ import {
 import { findGround } from './ground.js';
 import { endsOfWalk } from './sections.js';
 
-const MIN_STRETCH_M = 2;
+const MIN_STRETCH_M = 2.5;
 /** How far from square-on to the row a photo may look. */
 const MIN_FACING = Math.cos(radians(50));
 /** The ground is fitted out to this many times the distance of the nearest things in view. */
@@ -27,10 +27,16 @@ const CAMERA_HEIGHT_M = { min: 0.8, max: 2.8 };
 /** Points above this are plants, not weeds. */
 const PLANT_HEIGHT_M = 0.5;
 const MIN_PLANT_POINTS = 50;
-/** From further away than makes a pixel this large on the foliage, leaves cannot be told apart. */
+/** Leaves cannot be told apart once a pixel covers more of the foliage than this. */
 const MAX_PIXEL_M = 0.008;
 /** How far a walk may stray from a straight line, as a share of its distance from the foliage. */
 const MAX_WANDER = 0.3;
+
+/** The distance across the row within which `share` of the positions lie. */
+function yOfNearest(positions, share) {
+  const ys = positions.map(([, y]) => y);
+  return quantile(ys, share);
+}
 
 /** The scene as seen from `origin`, along three new unit `axes`. */
 function reframe(scene, axes, origin) {
@@ -57,32 +63,22 @@ function alignWithWalk(scene) {
 
   const rights = scene.cameras.map(({ rotation }) => rotation[0]);
   const along = unit(scale(chord, Math.sign(dot(chord, centroid(rights)))));
-  if (
-    quantile(
-      rights.map((right) => dot(right, along)),
-      0.1,
-    ) < MIN_FACING
-  )
-    throw new Refusal('walk.notFacingRow');
-  const across = unit(
-    perpendicularPart(centroid(scene.cameras.map(({ rotation }) => rotation[2])), along),
-  );
+  const facings = rights.map((right) => dot(right, along));
+  if (quantile(facings, 0.1) < MIN_FACING) throw new Refusal('walk.notFacingRow');
+  const forward = centroid(scene.cameras.map(({ rotation }) => rotation[2]));
+  const across = unit(perpendicularPart(forward, along));
   return reframe(scene, [along, across, cross(along, across)], centroid(centres));
 }
 
 function standOnGround(scene) {
   const positions = scene.points.map(({ position }) => position);
-  const reachM =
-    GROUND_REACH *
-    quantile(
-      positions.map(([, y]) => y),
-      0.25,
-    );
+  const reachM = GROUND_REACH * yOfNearest(positions, 0.25);
   const { normal, onGround } = findGround(positions.filter(([, y]) => y < reachM));
   const along = unit(perpendicularPart([1, 0, 0], normal));
   const cameraHeightM = -dot(normal, onGround);
-  if (cameraHeightM < CAMERA_HEIGHT_M.min || cameraHeightM > CAMERA_HEIGHT_M.max)
+  if (cameraHeightM < CAMERA_HEIGHT_M.min || cameraHeightM > CAMERA_HEIGHT_M.max) {
     throw new Refusal('walk.unlikelyScale');
+  }
   return reframe(scene, [along, cross(normal, along), normal], scale(normal, -cameraHeightM));
 }
 
@@ -98,12 +94,10 @@ export function toRowFrame(scene) {
     .map(({ position }) => position)
     .filter(([, , z]) => z > PLANT_HEIGHT_M);
   if (plantPoints.length < MIN_PLANT_POINTS) throw new Refusal('walk.noFoliage');
-  const faceY = quantile(
-    plantPoints.map(([, y]) => y),
-    0.02,
-  );
+  const faceY = yOfNearest(plantPoints, 0.02);
   if (faceY > MAX_PIXEL_M * scene.lens.focalPx) throw new Refusal('walk.unclearLeaves');
-  if (row.cameras.some(({ centre }) => Math.abs(centre[1]) > MAX_WANDER * faceY))
+  if (row.cameras.some(({ centre }) => Math.abs(centre[1]) > MAX_WANDER * faceY)) {
     throw new Refusal('walk.notFacingRow');
+  }
   return { ...row, plantPoints, faceY, fromX: Math.min(...xs), toX: Math.max(...xs) };
 }

@@ -15,20 +15,18 @@ const STAKE_REACH_M = 0.25;
 
 /** The y of the axis of whatever woody thing stands in one column and level, or null. */
 function woodAt(grid, box, column, level) {
-  const hits = across(grid, grid.hits, column, level).subarray(...box.layers);
-  const peak = hits.indexOf(Math.max(...hits));
+  const hits = across(grid, grid.hits, column, level);
+  const peak = hits.indexOf(Math.max(...hits.subarray(...box.layers)));
   const layers = [peak - 1, peak, peak + 1];
   const aroundPeak = (values, step = 0) =>
     sum(layers.map((layer) => across(grid, values, column + step, level)[layer] ?? 0));
   const blockedShare = (step) => 1 - Math.exp(-aroundPeak(grid.solid, step));
   const count = aroundPeak(grid.hits);
-  if (count < MIN_HITS || blockedShare(0) < MIN_CONTACT || aroundPeak(grid.leafHits) > count / 2)
+  if (count < MIN_HITS || blockedShare(0) < MIN_CONTACT || aroundPeak(grid.leafHits) > count / 2) {
     return null;
+  }
 
-  const barkLayer =
-    sum(
-      layers.map((layer) => (layer + 0.5) * (across(grid, grid.hits, column, level)[layer] ?? 0)),
-    ) / count;
+  const barkLayer = sum(layers.map((layer) => (layer + 0.5) * (hits[layer] ?? 0))) / count;
   const widthM = sum([-1, 0, 1].map(blockedShare)) * grid.columnM;
   return grid.nearY + barkLayer * CELL_M + BARK_TO_AXIS * widthM;
 }

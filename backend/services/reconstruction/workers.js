@@ -9,16 +9,10 @@ const JOBS = ['studyPhoto', 'matchPhotos', 'depthMap', 'confirmRays'];
 export async function withWorkers(work) {
   const threads = Math.min(MAX_THREADS, availableParallelism());
   const filename = new URL('./workerJobs.js', import.meta.url).href;
-  const pool = new Piscina({
-    filename,
-    name: JOBS[0],
-    minThreads: threads,
-    maxThreads: threads,
-  });
+  const pool = new Piscina({ filename, minThreads: threads, maxThreads: threads });
+  const jobs = JOBS.map((name) => [name, (task) => pool.run(task, { name })]);
   try {
-    return await work(
-      Object.fromEntries(JOBS.map((name) => [name, (task) => pool.run(task, { name })])),
-    );
+    return await work(Object.fromEntries(jobs));
   } finally {
     await pool.destroy();
   }

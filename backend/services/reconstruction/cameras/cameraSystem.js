@@ -26,8 +26,9 @@ function addSighting({ matrix, rightSide, coupling }, poseColumn, lensColumn, we
     const values = matrix[row];
     const byX = weight * forX[term];
     const byY = weight * forY[term];
-    for (let other = first; other <= term; other++)
+    for (let other = first; other <= term; other++) {
       values[columnOf(other)] += byX * forX[other] + byY * forY[other];
+    }
     rightSide[row] += byX * forX[MISFIT_AT] + byY * forY[MISFIT_AT];
     for (let axis = 0; axis < 3; axis++) {
       coupling[3 * row + axis] +=

@@ -38,7 +38,8 @@ export function reprojectionError(lens, camera, point, seen) {
 export function rayThrough({ focalPx, k1 }, { rotation }, { x, y }) {
   const radiusSquared = (x * x + y * y) / (focalPx * focalPx);
   let stretch = 1;
-  for (let step = 0; step < UNDISTORT_STEPS; step++)
+  for (let step = 0; step < UNDISTORT_STEPS; step++) {
     stretch = 1 + (k1 * radiusSquared) / (stretch * stretch);
+  }
   return unit(transform(transpose(rotation), [x, y, focalPx * stretch]));
 }

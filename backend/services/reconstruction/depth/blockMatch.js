@@ -75,8 +75,9 @@ export function blockMatch(leftImage, rightImage, levels, wanted) {
     for (let cell = firstCell; cell <= lastCell; cell++) {
       const x = cell * STRIDE_PX - start;
       const best = leftChoices[x];
-      if (!cells[cell] || best === levels - 1 || Math.abs(rightChoices[x - best] - best) > 1)
+      if (!cells[cell] || best === levels - 1 || Math.abs(rightChoices[x - best] - best) > 1) {
         continue;
+      }
       disparities[row * wanted.columns + cell] = betweenLevels(left, right, x, best, leftCosts[x]);
     }
   }

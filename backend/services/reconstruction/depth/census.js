@@ -25,8 +25,9 @@ export function census({ width, pixels }) {
 export function columnCodes(codes, width, y) {
   const columns = new Int32Array(width);
   for (let row = y - WINDOW_RADIUS_PX; row <= y + WINDOW_RADIUS_PX; row++) {
-    for (let x = 0; x < width; x++)
+    for (let x = 0; x < width; x++) {
       columns[x] = (columns[x] << BITS_PER_PIXEL) | codes[row * width + x];
+    }
   }
   return columns;
 }

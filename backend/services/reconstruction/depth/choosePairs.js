@@ -21,15 +21,10 @@ const MAX_DRIFT = 1.6;
 
 /** Where the foliage starts opposite one spot of the walk, which may drift away from the row. */
 function nearbyFaceY({ faceY, plantPoints }, atX) {
-  const nearby = plantPoints.filter(
-    ([x, y]) => Math.abs(x - atX) < NEARBY_M && y < MAX_DRIFT * faceY,
-  );
-  return nearby.length === 0
-    ? faceY
-    : quantile(
-        nearby.map(([, y]) => y),
-        0.1,
-      );
+  const ys = plantPoints
+    .filter(([x, y]) => Math.abs(x - atX) < NEARBY_M && y < MAX_DRIFT * faceY)
+    .map(([, y]) => y);
+  return ys.length === 0 ? faceY : quantile(ys, 0.1);
 }
 
 function partnerOf({ camera: { centre } }, candidates, rangeM) {
@@ -44,7 +39,7 @@ function partnerOf({ camera: { centre } }, candidates, rangeM) {
 }
 
 /**
- * The pairs of photos to run dense stereo on, each ready for `pairRays`. The scene is in metres,
+ * The pairs of photos to run dense stereo on, each ready for `depthMap`. The scene is in metres,
  * with x along the row and y towards it; the foliage starts at `faceY`.
  */
 export function choosePairs(scene) {

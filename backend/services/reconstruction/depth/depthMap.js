@@ -67,8 +67,9 @@ export function depthMap(pair) {
     depths[cell] = Math.min(FAR_M, disparityAtOneMetre / disparities[cell]);
     const source =
       left.sources[(Math.floor(cell / columns) * view.width + (cell % columns)) * STRIDE_PX];
-    for (let channel = 0; channel < 3; channel++)
+    for (let channel = 0; channel < 3; channel++) {
       colors[3 * cell + channel] = rgb[3 * source + channel];
+    }
   }
   return { origin, view, columns, rows, depths: sharedCopy(depths), colors: sharedCopy(colors) };
 }

@@ -13,8 +13,9 @@ export function skyColoured({ image: { rgb }, brightness }, sources) {
     const red = rgb[3 * sources[at]];
     const green = rgb[3 * sources[at] + 1];
     const blue = rgb[3 * sources[at] + 2];
-    if (blue > minBlue && green - blue < MAX_EXTRA_GREEN && red - blue < MAX_EXTRA_RED)
+    if (blue > minBlue && green - blue < MAX_EXTRA_GREEN && red - blue < MAX_EXTRA_RED) {
       mask[at] = 1;
+    }
   }
   return mask;
 }

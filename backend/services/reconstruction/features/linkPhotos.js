@@ -1,8 +1,8 @@
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { bestBy } from '../maths/statistics.js';
 
-/** Below this parallax a photo repeats the one before it. */
-const MIN_PARALLAX_PX = 2;
+/** Below this parallax a photo adds nothing to the one before it. */
+const USEFUL_PARALLAX_PX = 2;
 /** This many photos in a row may fail to fit (a hand, the sky, a boot) without breaking the walk. */
 const MAX_STRAY_PHOTOS = 3;
 const MAX_STRAY_SHARE = 0.2;
@@ -12,19 +12,20 @@ function rememberingMatcher(workers) {
   const links = new Map();
   return (first, second) => {
     const key = `${first.number} ${second.number}`;
-    if (!links.has(key))
+    if (!links.has(key)) {
       links.set(key, workers.matchPhotos({ first: first.features, second: second.features }));
+    }
     return links.get(key);
   };
 }
 
 /** Adds the photo to the longest recent run that it overlaps, or starts a new run with it. */
-async function extendRuns(runs, photo, match) {
+async function extendRuns(runs, photo, match, minParallaxPx) {
   const recent = runs.slice(-(MAX_STRAY_PHOTOS + 1)).sort((a, b) => b.length - a.length);
   for (const run of recent) {
     const link = await match(run.at(-1), photo);
     if (!link) continue;
-    const extended = link.parallaxPx < MIN_PARALLAX_PX ? run : [...run, photo];
+    const extended = link.parallaxPx < minParallaxPx ? run : [...run, photo];
     return [...runs.filter((other) => other !== run), extended];
   }
   return [...runs, [photo]];
@@ -45,12 +46,12 @@ function refuseBreaks(runs, walk) {
  * Chains the photos into one walk, leaving out repeats and strays. Returns those `photos`, and the
  * `links` from each to the next two, whose `from` and `to` are indices into `photos`.
  */
-export async function linkPhotos(candidates, workers) {
+export async function linkPhotos(candidates, workers, minParallaxPx = USEFUL_PARALLAX_PX) {
   const match = rememberingMatcher(workers);
   // Nearly every photo follows the one before it, so all those pairs are matched at once.
   await Promise.all(candidates.slice(1).map((photo, index) => match(candidates[index], photo)));
   let runs = [];
-  for (const photo of candidates) runs = await extendRuns(runs, photo, match);
+  for (const photo of candidates) runs = await extendRuns(runs, photo, match, minParallaxPx);
   const photos = bestBy(runs, (run) => run.length);
   refuseBreaks(runs, photos);
 

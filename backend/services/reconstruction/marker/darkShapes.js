@@ -100,8 +100,9 @@ export function findDarkShapes(image) {
   const shapes = [];
   for (let seed = mask.indexOf(1); seed >= 0; seed = mask.indexOf(1, seed)) {
     const count = takeShape(mask, image.width, seed, queue);
-    if (count >= MIN_SHAPE_PIXELS)
+    if (count >= MIN_SHAPE_PIXELS) {
       shapes.push(cornersOf(outlineOf(queue.subarray(0, count), image)));
+    }
   }
   return shapes;
 }

@@ -29,14 +29,13 @@ function markerPhotos(photos) {
 function triangulateCorner(scene, run, corner) {
   const sightings = run.map((photo) => ({ photo, ...scene.photos[photo].markerCorners[corner] }));
   const position = triangulate(scene, sightings);
-  const errorPx = mean(
-    sightings.map((seen) =>
-      reprojectionError(scene.lens, scene.cameras[seen.photo], position, seen),
-    ),
-  );
+  const errorOf = (seen) =>
+    reprojectionError(scene.lens, scene.cameras[seen.photo], position, seen);
+  const errorPx = mean(sightings.map(errorOf));
   if (!(errorPx < MAX_CORNER_ERROR_PX)) throw new Refusal('walk.markerUnsteady');
-  if (parallaxAngle(scene, position, sightings) < MIN_PARALLAX)
+  if (parallaxAngle(scene, position, sightings) < MIN_PARALLAX) {
     throw new Refusal('walk.markerSeenBriefly');
+  }
   return position;
 }
 

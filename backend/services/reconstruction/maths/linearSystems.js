@@ -14,8 +14,9 @@ function factorise(matrix) {
     for (let column = starts[row]; column <= row; column++) {
       const above = matrix[column];
       let rest = values[column];
-      for (let k = Math.max(starts[row], starts[column]); k < column; k++)
+      for (let k = Math.max(starts[row], starts[column]); k < column; k++) {
         rest -= values[k] * above[k];
+      }
       values[column] = column === row ? Math.sqrt(rest) : rest / above[column];
     }
     return values[row] > 0;
@@ -30,8 +31,9 @@ function substitute(factor, rightSide) {
   });
   for (let row = factor.length - 1; row >= 0; row--) {
     solution[row] /= factor[row][row];
-    for (let column = 0; column < row; column++)
+    for (let column = 0; column < row; column++) {
       solution[column] -= factor[row][column] * solution[row];
+    }
   }
   return solution;
 }
@@ -44,8 +46,9 @@ function normalMatrix(equations) {
   const matrix = symmetricMatrix(equations[0].length);
   for (const terms of equations) {
     for (let row = 0; row < terms.length; row++) {
-      for (let column = 0; column <= row; column++)
+      for (let column = 0; column <= row; column++) {
         matrix[row][column] += terms[row] * terms[column];
+      }
     }
   }
   return matrix;

@@ -34,8 +34,9 @@ export function blur({ width, height, pixels }) {
 export function halve({ width, height, pixels }) {
   const half = blankImage(Math.floor(width / 2), Math.floor(height / 2));
   for (let y = 0; y < half.height; y++) {
-    for (let x = 0; x < half.width; x++)
+    for (let x = 0; x < half.width; x++) {
       half.pixels[y * half.width + x] = pixels[2 * (y * width + x)];
+    }
   }
   return half;
 }

@@ -36,8 +36,9 @@ export async function usablePhotos(paths, workers) {
   const alike = files.filter(
     ({ width, height }) => Math.abs(width / height / aspect - 1) < SHAPE_TOLERANCE,
   );
-  if (alike.length < (1 - MAX_OTHER_SHAPE_SHARE) * files.length)
+  if (alike.length < (1 - MAX_OTHER_SHAPE_SHARE) * files.length) {
     throw new Refusal('walk.mixedOrientation');
+  }
 
   const size = {
     width: Math.round(Math.sqrt(WORKING_PIXELS * aspect)),
