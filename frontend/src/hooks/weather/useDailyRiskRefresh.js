@@ -1,6 +1,7 @@
 import { riskBasis } from '@leafwall/core/agronomy/risk.js';
 import { wasAssessedToday } from '@leafwall/core/agronomy/todaysRisk.js';
 import { useEffect, useState } from 'react';
+import { delay } from '../../utils/delay';
 import { useCallable } from '../data/useCallable';
 import { useRecords } from '../data/useRecords';
 import { useSyncState } from '../data/useSyncState';
@@ -8,6 +9,9 @@ import { useNow } from '../useNow';
 
 /** Beyond this many, plots wait for the server's schedule or for someone to open them. */
 const MOST_PLOTS_AN_HOUR = 100;
+/** After the first few plots the work slows down, so that it never holds up the open screen. */
+const PLOTS_WITHOUT_PAUSE = 10;
+const PAUSE_MS = 2000;
 
 /**
  * Asks for the forecast of each plot without a badge from today, one plot at a time:
@@ -39,11 +43,12 @@ export function useDailyRiskRefresh() {
   const plot = nextPlot();
   const plotId = plot?.id;
   const attempt = plot && attemptFor(plot);
+  const pauseMs = made.length < PLOTS_WITHOUT_PAUSE ? 0 : PAUSE_MS;
 
   useEffect(() => {
     if (!attempt) return;
     // A plot that fails keeps no badge, and says why when it is opened.
     const moveOn = () => setAttempts((earlier) => [...earlier.slice(-MOST_PLOTS_AN_HOUR), attempt]);
-    call('refreshForecast', { plotId }).then(moveOn, moveOn);
-  }, [attempt, plotId, call]);
+    return delay(pauseMs, () => call('refreshForecast', { plotId }).then(moveOn, moveOn));
+  }, [attempt, plotId, pauseMs, call]);
 }
