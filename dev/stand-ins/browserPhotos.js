@@ -1,11 +1,21 @@
+import { PHOTO_LONG_SIDE_PX } from '@leafwall/core/records/limits.js';
 import { pickFromLibrary } from '@leafwall/frontend/src/services/device/pickFromLibrary';
-import { saveSmallJpeg } from '@leafwall/frontend/src/services/device/saveSmallJpeg';
 import { readSampleFilm } from './readSampleFilm';
 
-// Encoding is slow in a browser, and the samples are small JPEGs already.
-const shrink = async (photo) => (photo.isSample ? photo : saveSmallJpeg(photo.uri));
+// In a browser, expo-image-manipulator takes seconds for each photo.
+async function shrink(photo) {
+  if (photo.isSample) return photo;
+  const image = await createImageBitmap(await (await fetch(photo.uri)).blob());
+  const scale = Math.min(1, PHOTO_LONG_SIDE_PX / Math.max(image.width, image.height));
+  const size = { width: Math.round(image.width * scale), height: Math.round(image.height * scale) };
+  const canvas = Object.assign(document.createElement('canvas'), size);
+  const drawing = canvas.getContext('2d');
+  drawing.imageSmoothingQuality = 'high';
+  drawing.drawImage(image, 0, 0, size.width, size.height);
+  return { uri: canvas.toDataURL('image/jpeg'), ...size };
+}
 
-/** Picking and resizing are the phone's own code. A browser cannot film, and has no cache to free. */
+/** Picking is the phone's own code. A browser cannot film, and has no cache to free. */
 export const createBrowserPhotos = () => ({
   pick: pickFromLibrary,
   shrink,
