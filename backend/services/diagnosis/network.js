@@ -6,6 +6,8 @@ import layers from '@tensorflow/tfjs-layers';
 import { readPixels } from './readPixels.js';
 
 const INPUT_SIDE_PX = 224;
+/** Most symptoms are colours. Without them the scores count for less, and the answer is uncertain. */
+const GREYSCALE_WEIGHT = 0.4;
 
 /** Loads a trained network. The function returned gives a photo's score for each of `classes`. */
 export async function loadNetwork(folder, classes) {
@@ -19,7 +21,7 @@ export async function loadNetwork(folder, classes) {
   );
 
   return async function score(bytes) {
-    const pixels = await readPixels(bytes, INPUT_SIDE_PX);
+    const { pixels, greyscale } = await readPixels(bytes, INPUT_SIDE_PX);
     const scores = tf.tidy(() => {
       const levels = tf.tensor(new Float32Array(pixels), [INPUT_SIDE_PX, INPUT_SIDE_PX, 3]);
       const photo = tf.sub(tf.div(levels, 127.5), 1);
@@ -27,6 +29,7 @@ export async function loadNetwork(folder, classes) {
       const mirrored = tf.reverse(tf.transpose(photo, [1, 0, 2]), [0, 1]);
       return tf.mean(model.predict(tf.stack([photo, mirrored])), 0).arraySync();
     });
-    return Object.fromEntries(classes.map((name, index) => [name, scores[index]]));
+    const weight = greyscale ? GREYSCALE_WEIGHT : 1;
+    return Object.fromEntries(classes.map((name, index) => [name, weight * scores[index]]));
   };
 }
