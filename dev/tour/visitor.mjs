@@ -62,8 +62,13 @@ export async function createVisitor(browser, { chapter, folder, language, width 
     fileFor,
     format: createFormat({ language, units: 'metric' }),
     see: (words) => text(words).waitFor(),
-    back: () => topmost(page.getByLabel(/(^Go|,) back$/)).click(),
     setOffline,
+
+    async back() {
+      await topmost(page.getByLabel(/(^Go|,) back$/)).click();
+      // The header's arrow acts a frame after it is pressed.
+      await page.waitForTimeout(SETTLE_MS);
+    },
 
     async close() {
       // The emulator would go on running a closed page's queries at every write.
