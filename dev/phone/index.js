@@ -7,6 +7,7 @@ import Constants from 'expo-constants';
 import { connectEmulators } from '../stand-ins/connectEmulators';
 import FaultPanel from '../stand-ins/FaultPanel';
 import { createFaults, withFaults } from '../stand-ins/faults';
+import { mendEmulatorStream } from '../stand-ins/mendEmulatorStream';
 import SvgMap from '../stand-ins/SvgMap';
 
 // The emulators run on the computer that served this bundle.
@@ -16,7 +17,7 @@ const faults = createFaults(firebase);
 const mapboxToken = process.env.EXPO_PUBLIC_MAPBOX_TOKEN;
 
 const services = {
-  ...createPhoneServices(firebase),
+  ...mendEmulatorStream(createPhoneServices(firebase)),
   MapSurface: mapboxToken ? createMapboxSurface(mapboxToken) : SvgMap,
 };
 

@@ -14,6 +14,7 @@ import { connectEmulators } from '../stand-ins/connectEmulators';
 import FaultPanel from '../stand-ins/FaultPanel';
 import { createFaults, withFaults } from '../stand-ins/faults';
 import { createMemoryNotifier } from '../stand-ins/memoryNotifier';
+import { mendEmulatorStream } from '../stand-ins/mendEmulatorStream';
 import { createSampleCamera } from '../stand-ins/sampleCamera';
 import { createSamplePosition } from '../stand-ins/samplePosition';
 import { steadyNetwork } from '../stand-ins/steadyNetwork';
@@ -21,7 +22,7 @@ import SvgMap from '../stand-ins/SvgMap';
 import { browserStorage } from './browserStorage';
 
 const firebase = connectEmulators({ persistence: browserLocalPersistence });
-const server = createFirebaseServices(firebase);
+const server = mendEmulatorStream(createFirebaseServices(firebase));
 const faults = createFaults(firebase);
 const files = createBrowserFiles();
 

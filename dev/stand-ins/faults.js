@@ -2,7 +2,6 @@ import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { createStore } from 'zustand';
 import { Setback } from '../../frontend/src/services/offline/Setback';
 import { createFakeMediaStore } from './fakeMediaStore';
-import { mendEmulatorStream } from './mendEmulatorStream';
 
 // Firestore's own switch stops its listeners and reads. These requests go round it.
 const ACCOUNT_REQUESTS = [
@@ -73,7 +72,7 @@ export function withFaults(services, { store }) {
   return {
     ...services,
     account: cutWhenOffline(account, ACCOUNT_REQUESTS),
-    records: cutWhenOffline(mendEmulatorStream(records), RECORD_REQUESTS),
+    records: cutWhenOffline(records, RECORD_REQUESTS),
     callables: cutWhenOffline(callables),
     media: cutWhenOffline(createFakeMediaStore({ files, server: media, modeOf })),
     network: switchedNetwork(network, store),

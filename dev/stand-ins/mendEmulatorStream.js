@@ -48,8 +48,12 @@ function repeatingWatch(records) {
   };
 }
 
-export const mendEmulatorStream = (records) => ({
-  ...records,
-  watchMembers: reconnectingWatch(records),
-  watchRecord: repeatingWatch(records),
+/** The same services, with listeners that get past both faults. */
+export const mendEmulatorStream = ({ records, ...others }) => ({
+  ...others,
+  records: {
+    ...records,
+    watchMembers: reconnectingWatch(records),
+    watchRecord: repeatingWatch(records),
+  },
 });

@@ -7,6 +7,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { connectEmulators } from '../../../dev/stand-ins/connectEmulators';
 import { createFaults, withFaults } from '../../../dev/stand-ins/faults';
+import { mendEmulatorStream } from '../../../dev/stand-ins/mendEmulatorStream';
 import App from '../../../frontend/App';
 import { createFirebaseServices } from '../../../frontend/src/services/firebase/createFirebaseServices';
 import { storedSession } from '../../../frontend/src/services/firebase/storedSession';
@@ -41,7 +42,7 @@ export async function openApp(account, overrides) {
     const firebase = connectEmulators({ persistence, name: path.basename(folder) });
     if (login) await signInWithEmailAndPassword(firebase.auth, login.email, login.password);
 
-    const backend = createFirebaseServices(firebase);
+    const backend = mendEmulatorStream(createFirebaseServices(firebase));
     const media = createSignedUrlStore({ callables: backend.callables, files: device.files });
     phone.faults = createFaults(firebase);
     if (offline) await phone.faults.set({ offline });
