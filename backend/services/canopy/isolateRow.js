@@ -5,7 +5,8 @@ import { profilesOf } from './profiles.js';
 /** Below this height are the soil and the grass. */
 export const FIRST_LEVEL = Math.round(0.16 / CELL_M);
 /** Above this height there are no weeds. */
-const WEED_FREE_LEVEL = Math.round(0.6 / CELL_M);
+export const WEED_FREE_M = 0.6;
+const WEED_FREE_LEVEL = Math.round(WEED_FREE_M / CELL_M);
 /** Foliage has ended where it has thinned to this share of its densest. */
 const EMPTY_SHARE = 0.015;
 /** Once it has thinned to this share, a doubling is something else: weeds, or the next row. */

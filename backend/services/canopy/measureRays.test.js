@@ -58,6 +58,11 @@ describe('a row is refused if', () => {
     );
   });
 
+  test('only the weeds under it are green', () => {
+    const canes = foliage({ color: BROWN, contactsPerM: 0.2 });
+    expect(() => measure(fansThrough([canes, foliage({ z: [0, 0.5] })]))).toThrow('walk.noFoliage');
+  });
+
   test('it is a green wall', () => {
     expect(() => measure(fansThrough([foliage({ contactsPerM: 999 })]))).toThrow(
       'walk.flatSurface',

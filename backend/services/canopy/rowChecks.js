@@ -1,6 +1,7 @@
 // Each check refuses a scan whose measures would look plausible and be wrong.
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { centreY } from './centrePlane.js';
+import { WEED_FREE_M } from './isolateRow.js';
 import { profilesOf } from './profiles.js';
 
 /** The longest and the mean step between stereo pairs, as shares of the distance to the foliage. */
@@ -76,7 +77,9 @@ export function checkFraming(grid, box) {
   if (leafAtFrameEdge(grid, box, 0, 1) > allowed) throw new Refusal('walk.noGround');
 }
 
-export function checkMeasures({ leafAreaM2PerM, thicknessM }) {
+export function checkMeasures({ leafAreaM2PerM, foliageBaseM, heightM, thicknessM }) {
+  // Under a bare row, the weeds are all that is green.
+  if (!(foliageBaseM + heightM > WEED_FREE_M)) throw new Refusal('walk.noFoliage');
   if (!(leafAreaM2PerM >= MIN_LEAF_M2_PER_M)) throw new Refusal('walk.noFoliage');
   if (!(thicknessM >= MIN_THICKNESS_M)) throw new Refusal('walk.flatSurface');
 }
