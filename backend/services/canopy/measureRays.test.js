@@ -84,6 +84,19 @@ describe('a row is refused if', () => {
     );
   });
 
+  test('the marker stands by a nearer row, just past the end of the walk', () => {
+    const row = { ...ROW, markerCentre: [ROW.toX + 0.2, 1.9, 1.2] };
+    expect(() => measureRays(row, fansThrough([foliage({ y: [3.8, 4.4] })]), 1000)).toThrow(
+      'walk.markerFarFromRow',
+    );
+  });
+
+  test('a tall cover crop grows in front of the marker', () => {
+    const row = { ...ROW, markerCentre: [0, 2.9, 1.2] };
+    const fans = fansThrough([foliage({ y: [3, 3.6] }), foliage({ y: [2, 2.4], z: [0, 1] })]);
+    expect(() => measureRays(row, fans, 1000)).toThrow('walk.markerFarFromRow');
+  });
+
   test('one of its sections looks through a long gap at the next row', () => {
     expect(() => checkSameRow([ROW, { ...ROW, faceY: 4.4 }])).toThrow('walk.notFacingRow');
   });

@@ -21,6 +21,8 @@ const MIN_THICKNESS_M = 0.15;
 /** Both are less than the distance from one row to the next. */
 const MAX_MARKER_TO_LEAVES_M = 1.5;
 const MAX_DISTANCE_CHANGE_M = 1.5;
+/** The photos see this far past the ends of a walk, as a share of the distance to the foliage. */
+const VIEW_PAST_ENDS = 0.5;
 
 /** A stretch that no stereo pair saw would read as a gap in the row. */
 export function checkCoverage({ fromX, toX, faceY }, fans) {
@@ -31,10 +33,16 @@ export function checkCoverage({ fromX, toX, faceY }, fans) {
   }
 }
 
-/** Where a row is bare or missing, the one behind it is the first foliage in view. */
-export function checkMarkedRow({ fromX, toX, markerCentre: [x, y, z] }, plane, { thicknessM }) {
+/**
+ * The first foliage in view is what gets measured. Far behind the marker, it is the next row, seen
+ * through a bare or missing one. Wholly in front of the marker, it is a tall crop in the alley.
+ */
+export function checkMarkedRow({ fromX, toX, faceY, markerCentre }, plane, { thicknessM }) {
+  const [x, y, z] = markerCentre;
+  const pastEndsM = Math.max(fromX - x, x - toX);
+  if (pastEndsM > VIEW_PAST_ENDS * faceY) return;
   const toLeavesM = centreY(plane, x, z) - thicknessM / 2 - y;
-  if (x >= fromX && x <= toX && toLeavesM > MAX_MARKER_TO_LEAVES_M) {
+  if (toLeavesM > MAX_MARKER_TO_LEAVES_M || toLeavesM < -thicknessM) {
     throw new Refusal('walk.markerFarFromRow');
   }
 }
