@@ -31,15 +31,19 @@ async function extendRuns(runs, photo, match, minParallaxPx) {
   return [...runs, [photo]];
 }
 
+function firstBreakBetween(runs) {
+  const starts = runs.map(([first]) => first.number).sort((a, b) => a - b);
+  return new Refusal('walk.brokenWalk', { photo: starts[1] });
+}
+
 /** A second run is another stretch or another row, and many strays mean a shuffled order. */
 function refuseBreaks(runs, walk) {
   const others = runs.filter((run) => run !== walk);
-  const isBroken =
-    others.some((run) => run.length > MAX_STRAY_PHOTOS) ||
-    others.flat().length > Math.max(MAX_STRAY_PHOTOS, MAX_STRAY_SHARE * walk.length);
-  if (!isBroken) return;
-  const starts = runs.map(([first]) => first.number).sort((a, b) => a - b);
-  throw new Refusal('walk.brokenWalk', { photo: starts[1] });
+  const stretches = others.filter((run) => run.length > MAX_STRAY_PHOTOS);
+  if (stretches.length > 0) throw firstBreakBetween([walk, ...stretches]);
+  if (others.flat().length > Math.max(MAX_STRAY_PHOTOS, MAX_STRAY_SHARE * walk.length)) {
+    throw firstBreakBetween(runs);
+  }
 }
 
 /**

@@ -31,6 +31,11 @@ test('a break is refused, naming the photo after it', async () => {
   await expect(numbersKept([0, 1, 2, 3, 4, 20, 21, 22, 23])).rejects.toMatchObject(brokenAt(6));
 });
 
+test('a stray photo is not blamed for a later break', async () => {
+  const steps = [0, 1, ELSEWHERE, 3, 4, 20, 21, 22, 23];
+  await expect(numbersKept(steps)).rejects.toMatchObject(brokenAt(6));
+});
+
 test('photos of two rows in turn are refused', async () => {
   await expect(numbersKept([0, 50, 1, 51, 2, 52, 3, 53])).rejects.toMatchObject(brokenAt(2));
 });
