@@ -2,7 +2,7 @@ import { mean, sum } from '../reconstruction/maths/statistics.js';
 
 export const CALIBRATION_FILE = new URL('../../data/lai-calibration.json', import.meta.url);
 
-/** The error that matters as much in one measure as in the other, as a share of it. */
+/** Errors of these shares of the true height and thickness weigh the same in the fit. */
 const TOLERANCES = { heightM: 0.02, thicknessM: 0.07 };
 
 /** A survey's measures, corrected by one crop's entry in the calibration file. */

@@ -36,14 +36,8 @@ export function isolateRow(grid) {
   const aboveWeeds = { columns, levels: [WEED_FREE_LEVEL, grid.levels], layers: [0, grid.layers] };
   const byLayer = smooth(profilesOf(grid, grid.solid, aboveWeeds).byLayer);
   const rowDensity = ROW_SHARE * Math.max(...byLayer);
-  const layers = [
-    0,
-    edgeOfMass(
-      byLayer,
-      byLayer.findIndex((density) => density >= rowDensity),
-      1,
-    ) + 1,
-  ];
+  const nearestOfRow = byLayer.findIndex((density) => density >= rowDensity);
+  const layers = [0, edgeOfMass(byLayer, nearestOfRow, 1) + 1];
 
   const byLevel = smooth(
     profilesOf(grid, grid.leaf, { columns, levels: [0, grid.levels], layers }).byLevel,

@@ -90,6 +90,7 @@ export function placeCameras({ photos, links }, focal35mm) {
   adjust(moving, { movesLens: true, maxSteps: 3 });
   for (const point of scene.points) updatePoint(scene, point);
   adjust(moving, { movesLens: true, maxSteps: 20 });
+  // Whole tracks are handed on, because dense stereo corrects each photo by its misfits.
   const points = scene.points
     .filter(({ position }) => position)
     .map(({ position, track }) => ({ position, sightings: track }));

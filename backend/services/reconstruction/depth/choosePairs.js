@@ -5,6 +5,7 @@ import { misfitsOfPhotos } from './misfits.js';
 /**
  * Depth is worked out at one size of pixel on the foliage and about one angle between the two
  * views, so that the measures do not move with the lens, the distance or the number of photos.
+ * Foliage too far away for that size gets the photo's own pixels.
  */
 const PIXEL_M = 0.0047;
 const BASE_TO_RANGE = { min: 0.035, best: 0.08, max: 0.28 };
