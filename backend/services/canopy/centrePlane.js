@@ -34,7 +34,8 @@ function foliageBlocks(grid, box) {
       const x = xOfColumn(grid, column + (BLOCK_COLUMNS - 1) / 2);
       const y = grid.nearY + (nearM + farM) / 2;
       const z = zOfLevel(level + (BLOCK_LEVELS - 1) / 2);
-      blocks.push({ x, y, z, depthM: farM - nearM, hiddenM: opticalDepth * (farM - nearM) });
+      const depthM = farM - nearM;
+      blocks.push({ x, y, z, depthM, opticalDepth, hiddenM: opticalDepth * depthM });
     }
   }
   return blocks;
@@ -63,6 +64,7 @@ function fitPlane(readings, previous) {
 /**
  * The plane through the middle of the row, fitted to the foliage and the trunks together. It need not
  * be parallel to the walk nor square to the ground. Null if there is too little foliage to fit.
+ * `opticalDepth` is how many leaves a ray across the row would usually meet.
  */
 export function findCentrePlane(grid, box, trunks) {
   const blocks = foliageBlocks(grid, box);
@@ -72,5 +74,5 @@ export function findCentrePlane(grid, box, trunks) {
   const wood = trunks.flat().map(([x, y, z]) => ({ x, y, z, hiddenM: 0, spreadM: TRUNK_SPREAD_M }));
   let plane = fitPlane(foliage, null);
   for (let round = 0; round < REWEIGHTINGS; round++) plane = fitPlane([...foliage, ...wood], plane);
-  return plane;
+  return { ...plane, opticalDepth: median(blocks.map(({ opticalDepth }) => opticalDepth)) };
 }

@@ -11,7 +11,7 @@ const WEED_FREE_LEVEL = Math.round(WEED_FREE_M / CELL_M);
 const EMPTY_SHARE = 0.015;
 /** Once it has thinned to this share, a doubling is something else: weeds, or the next row. */
 const VALLEY_SHARE = 0.25;
-/** The row is the nearest thing with this share of the densest layer's density. */
+/** The row is the nearest thing with this share of the greatest density, and so is a tier of it. */
 const ROW_SHARE = 0.15;
 
 const smooth = (profile) =>
@@ -30,11 +30,31 @@ function edgeOfMass(profile, start, step) {
   return thinnest;
 }
 
+/** The level at which the lowest tier of foliage ends. Weeds are no tier: they reach the ground. */
+function baseOfTiers(byLevel) {
+  const peak = Math.max(...byLevel.slice(WEED_FREE_LEVEL));
+  let base = edgeOfMass(byLevel, byLevel.lastIndexOf(peak), -1);
+  for (let level = base - 1; level >= WEED_FREE_LEVEL; level--) {
+    if (level >= base || byLevel[level] < ROW_SHARE * peak) continue;
+    const baseOfTier = edgeOfMass(byLevel, level, -1);
+    if (baseOfTier <= FIRST_LEVEL) break;
+    base = baseOfTier;
+  }
+  return Math.max(FIRST_LEVEL, base);
+}
+
+/** One of the grid's `values`, summed for each layer over all that is above the weeds. */
+export const layersAboveWeeds = (grid, values) =>
+  profilesOf(grid, values, {
+    columns: [0, grid.columns],
+    levels: [WEED_FREE_LEVEL, grid.levels],
+    layers: [0, grid.layers],
+  }).byLayer;
+
 /** The box of cells that holds the scanned row's foliage, without the weeds below or the rows behind. */
 export function isolateRow(grid) {
   const columns = [0, grid.columns];
-  const aboveWeeds = { columns, levels: [WEED_FREE_LEVEL, grid.levels], layers: [0, grid.layers] };
-  const byLayer = smooth(profilesOf(grid, grid.solid, aboveWeeds).byLayer);
+  const byLayer = smooth(layersAboveWeeds(grid, grid.solid));
   const rowDensity = ROW_SHARE * Math.max(...byLayer);
   const nearestOfRow = byLayer.findIndex((density) => density >= rowDensity);
   const layers = [0, edgeOfMass(byLayer, nearestOfRow, 1) + 1];
@@ -42,7 +62,5 @@ export function isolateRow(grid) {
   const byLevel = smooth(
     profilesOf(grid, grid.leaf, { columns, levels: [0, grid.levels], layers }).byLevel,
   );
-  const densest = byLevel.lastIndexOf(Math.max(...byLevel.slice(WEED_FREE_LEVEL)));
-  const base = Math.max(FIRST_LEVEL, edgeOfMass(byLevel, densest, -1));
-  return { columns, layers, levels: [base, grid.levels] };
+  return { columns, layers, levels: [baseOfTiers(byLevel), grid.levels] };
 }

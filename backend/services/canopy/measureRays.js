@@ -5,7 +5,9 @@ import { isolateRow } from './isolateRow.js';
 import { measureFoliage } from './measureFoliage.js';
 import { profilesOf } from './profiles.js';
 import {
+  checkCentre,
   checkCoverage,
+  checkFarSide,
   checkFraming,
   checkLeaves,
   checkMarkedRow,
@@ -28,11 +30,14 @@ export function measureRays(row, fans, maxPoints) {
   const box = isolateRow(grid);
   const shares = sharesOfHits(grid, box);
   checkLeaves(shares);
-  const plane = findCentrePlane(grid, box, findTrunks(grid, box, row.markerCentre));
+  const trunks = findTrunks(grid, box, row.markerCentre);
+  const plane = findCentrePlane(grid, box, trunks);
   if (!plane) throw new Refusal('walk.noFoliage');
   const measures = measureFoliage(grid, box, plane, shares.confirmedShare);
   checkMeasures(measures);
   checkMarkedRow(row, plane, measures);
   checkFraming(grid, box);
+  checkFarSide(row, grid, box);
+  checkCentre(plane, trunks);
   return { ...measures, cloud: rowCloud({ grid, box, plane, fans }, maxPoints) };
 }

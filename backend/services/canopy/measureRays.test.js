@@ -31,6 +31,11 @@ describe('a hedge 1.2 m tall and 0.6 m thick', () => {
     expect(shareOff(heightM, hedge.heightM)).toBeLessThan(0.01);
   });
 
+  test('keeps its height when a gap divides it into two tiers', () => {
+    const tiers = [foliage({ z: [0.8, 1.2], contactsPerM: 2 }), foliage({ z: [1.5, 2] })];
+    expect(shareOff(measure(fansThrough(tiers)).heightM, hedge.heightM)).toBeLessThan(0.03);
+  });
+
   test('is not made taller by posts', () => {
     const post = (x) =>
       foliage({ x: [x, x + 0.1], y: [2.25, 2.35], z: [0, 2.6], contactsPerM: 999, color: BROWN });
@@ -43,6 +48,11 @@ describe('a hedge 1.2 m tall and 0.6 m thick', () => {
       0.25,
     );
   });
+});
+
+test('tall weeds under a high canopy are not taken for its lowest tier', () => {
+  const fans = fansThrough([foliage({ z: [1.2, 2] }), foliage({ z: [0, 0.9], contactsPerM: 2 })]);
+  expect(measure(fans).foliageBaseM).toBeCloseTo(1.2, 1);
 });
 
 describe('a row is refused if', () => {
@@ -95,6 +105,21 @@ describe('a row is refused if', () => {
     const row = { ...ROW, markerCentre: [0, 2.9, 1.2] };
     const fans = fansThrough([foliage({ y: [3, 3.6] }), foliage({ y: [2, 2.4], z: [0, 1] })]);
     expect(() => measureRays(row, fans, 1000)).toThrow('walk.markerFarFromRow');
+  });
+
+  test('it has two curtains', () => {
+    const fans = fansThrough([foliage({ y: [2, 2.3] }), foliage({ y: [2.8, 3.1] })]);
+    expect(() => measure(fans)).toThrow('walk.twoCurtains');
+  });
+
+  test('it is too dense to see into and shows no trunk', () => {
+    const fans = fansThrough([foliage({ y: [2, 3.2], contactsPerM: 8 })]);
+    expect(() => measure(fans)).toThrow('walk.tooDense');
+  });
+
+  test('something much nearer than it puts its far side out of reach', () => {
+    const fans = fansThrough([foliage()], { fanCount: 24 });
+    expect(() => measureRays({ ...ROW, faceY: 1 }, fans, 1000)).toThrow('walk.tooClose');
   });
 
   test('one of its sections looks through a long gap at the next row', () => {

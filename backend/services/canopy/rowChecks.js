@@ -1,7 +1,9 @@
 // Each check refuses a scan whose measures would look plausible and be wrong.
 import { Refusal } from '@leafwall/core/records/Refusal.js';
+import { sum } from '../reconstruction/maths/statistics.js';
 import { centreY } from './centrePlane.js';
-import { WEED_FREE_M } from './isolateRow.js';
+import { CELL_M } from './densityGrid.js';
+import { layersAboveWeeds, WEED_FREE_M } from './isolateRow.js';
 import { profilesOf } from './profiles.js';
 
 /** The longest and the mean step between stereo pairs, as shares of the distance to the foliage. */
@@ -23,6 +25,15 @@ const MAX_MARKER_TO_LEAVES_M = 1.5;
 const MAX_DISTANCE_CHANGE_M = 1.5;
 /** The photos see this far past the ends of a walk, as a share of the distance to the foliage. */
 const VIEW_PAST_ENDS = 0.5;
+/** The grid ends inside the row if its last layer holds this share of the densest layer's leaf. */
+const MAX_LAST_LAYER_SHARE = 0.3;
+/** An alley is wider than this share of the walker's distance from the foliage. */
+const LEAST_ALLEY = 0.5;
+/** Stray matches put up to 3% as much leaf behind a row as is in it; a second curtain, far more. */
+const MAX_SHARE_BEHIND = 0.07;
+/** In denser foliage the middle reads too near, unless a trunk this close to it bears it out. */
+const MAX_OPTICAL_DEPTH = 3.5;
+const MAX_TRUNK_TO_CENTRE_M = 0.15;
 
 /** A stretch that no stereo pair saw would read as a gap in the row. */
 export function checkCoverage({ fromX, toX, faceY }, fans) {
@@ -59,6 +70,25 @@ export function checkLeaves({ leafShare, confirmedShare }) {
   // In a strong wind little but the wood is confirmed, which would pass for a bare row.
   if (confirmedShare < MIN_CONFIRMED_SHARE) throw new Refusal('walk.unclearLeaves');
   if (!(leafShare >= MIN_LEAF_SHARE)) throw new Refusal('walk.noFoliage');
+}
+
+/** The row must end inside the grid, and have an alley behind it. */
+export function checkFarSide({ faceY }, grid, { layers: [, endLayer] }) {
+  const byLayer = layersAboveWeeds(grid, grid.likelyLeaf);
+  if (byLayer.at(-1) > MAX_LAST_LAYER_SHARE * Math.max(...byLayer)) {
+    throw new Refusal('walk.tooClose');
+  }
+  const alley = byLayer.slice(endLayer, endLayer + Math.round((LEAST_ALLEY * faceY) / CELL_M));
+  if (sum(alley) > MAX_SHARE_BEHIND * sum(byLayer.slice(0, endLayer))) {
+    throw new Refusal('walk.twoCurtains');
+  }
+}
+
+export function checkCentre(plane, trunks) {
+  const isAtCentre = ([x, y, z]) => Math.abs(y - centreY(plane, x, z)) < MAX_TRUNK_TO_CENTRE_M;
+  if (plane.opticalDepth > MAX_OPTICAL_DEPTH && !trunks.flat().some(isAtCentre)) {
+    throw new Refusal('walk.tooDense');
+  }
 }
 
 /** The leaf density summed over the last cells in frame, met by coming from `firstLevel` by `step`. */
