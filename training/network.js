@@ -1,35 +1,36 @@
 import tf from '@tensorflow/tfjs-node';
 import { BATCH_NORM_EPSILON, normaliseAndRectify } from './batchNorm.js';
-
-/** Five halvings leave one cell of features for each 32 px of the photo, in the teacher too. */
-export const CELL_PX = 32;
-/** How many of the main axes of the teacher's features the network imitates. */
-export const LESSON_WIDTH = 192;
+import { LESSONS, TAUGHT_PER_BATCH } from './lessons.js';
 
 const FEATURE_WIDTH = 512;
 const RUNNING_MOMENTUM = 0.95;
-const DROPOUT = 0.2;
+const DROPOUT = 0.1;
 
-const halving = (filters) => ({ filters, kernelSize: 3, strides: 2, residual: false });
-const residual = (filters) => ({ filters, kernelSize: 3, strides: 1, residual: true });
+const PLAIN = { kernelSize: 3, strides: 1, pooled: false, residual: false };
+/** Halving by the maximum keeps small spots, and learns much faster than a stride does. */
+const halving = (filters) => ({ ...PLAIN, filters, pooled: true });
+const residual = (filters) => ({ ...PLAIN, filters, residual: true });
 const LAYERS = [
-  halving(16),
+  { ...PLAIN, filters: 24, strides: 2 },
   ...[halving(32), residual(32)],
   ...[halving(64), residual(64)],
   ...[halving(128), residual(128), residual(128)],
   ...[halving(256), residual(256)],
-  { filters: FEATURE_WIDTH, kernelSize: 1, strides: 1, residual: false },
+  { ...PLAIN, filters: FEATURE_WIDTH, kernelSize: 1 },
 ];
 
 /** A network with random weights. */
 export function createNetwork(classCount, random) {
   const randomWeights = (shape, deviation) =>
     tf.variable(tf.randomNormal(shape, 0, deviation, 'float32', random()));
+  let cellPx = 1;
   const layers = LAYERS.map((layer, index) => {
     const { filters, kernelSize } = layer;
     const inputs = index === 0 ? 3 : LAYERS[index - 1].filters;
+    cellPx *= layer.pooled ? 2 : layer.strides;
     return {
       ...layer,
+      cellPx,
       kernel: randomWeights(
         [kernelSize, kernelSize, inputs, filters],
         1 / (kernelSize * Math.sqrt(inputs)),
@@ -41,7 +42,9 @@ export function createNetwork(classCount, random) {
     };
   });
   const classifier = randomWeights([FEATURE_WIDTH, classCount], 0.01);
-  const projection = randomWeights([FEATURE_WIDTH, LESSON_WIDTH], 0.04);
+  const projections = LESSONS.map(({ cellPx, width }) =>
+    randomWeights([layers.findLast((layer) => layer.cellPx === cellPx).filters, width], 0.02),
+  );
   const ofLayers = layers.flatMap(({ kernel, scale, offset, mean, variance }) => [
     kernel,
     scale,
@@ -49,20 +52,23 @@ export function createNetwork(classCount, random) {
     mean,
     variance,
   ]);
-  return { layers, classifier, projection, variables: [...ofLayers, classifier, projection] };
+  return { layers, classifier, projections, variables: [...ofLayers, classifier, ...projections] };
 }
 
-/** One training pass: the class scores, and for each cell its guess at the teacher's features. */
-export function runNetwork({ layers, classifier, projection }, images, random) {
+/** One training pass: the class scores, and its guess at each of the teacher's lessons. */
+export function runNetwork({ layers, classifier, projections }, images, random) {
   const follow = (running, latest) =>
     running.assign(running.mul(RUNNING_MOMENTUM).add(tf.mul(latest, 1 - RUNNING_MOMENTUM)));
+  const mapsByCellPx = {};
   let map = images;
   for (const layer of layers) {
+    if (layer.pooled) map = tf.maxPool(map, 2, 2, 'same');
     const convolved = tf.conv2d(map, layer.kernel, layer.strides, 'same');
     const { output, mean, variance } = normaliseAndRectify(convolved, layer.scale, layer.offset);
     follow(layer.mean, mean);
     follow(layer.variance, variance);
     map = layer.residual ? map.add(output) : output;
+    mapsByCellPx[layer.cellPx] = map;
   }
   // The maximum keeps one small lesion from being averaged away.
   const features = map
@@ -71,10 +77,13 @@ export function runNetwork({ layers, classifier, projection }, images, random) {
     .div(2);
   return {
     scores: tf.dropout(features, DROPOUT, null, random()).matMul(classifier),
-    guesses: map
-      .reshape([-1, FEATURE_WIDTH])
-      .matMul(projection)
-      .reshape([images.shape[0], -1, LESSON_WIDTH]),
+    guesses: LESSONS.map(({ cellPx, width }, index) =>
+      mapsByCellPx[cellPx]
+        .slice(0, TAUGHT_PER_BATCH)
+        .reshape([-1, projections[index].shape[0]])
+        .matMul(projections[index])
+        .reshape([TAUGHT_PER_BATCH, -1, width]),
+    ),
   };
 }
 
@@ -86,6 +95,7 @@ export function toLayersModel({ layers, classifier }) {
     const { filters, kernelSize, strides } = layer;
     const gain = layer.scale.div(layer.variance.add(BATCH_NORM_EPSILON).sqrt());
     const weights = [layer.kernel.mul(gain), layer.offset.sub(layer.mean.mul(gain))];
+    if (layer.pooled) map = tf.layers.maxPooling2d({ poolSize: 2, padding: 'same' }).apply(map);
     const output = tf.layers
       .conv2d({ filters, kernelSize, strides, padding: 'same', activation: 'relu', weights })
       .apply(map);

@@ -5,8 +5,9 @@ const WEIGHT_DECAY = 0.1;
 // Muon (Jordan et al. 2024): this polynomial, applied a few times, brings a matrix's singular values near 1.
 const [LINEAR, CUBIC, QUINTIC] = [3.4445, -4.775, 2.0315];
 const ORTHOGONALISING_STEPS = 4;
-// Gives a Muon step the size of an Adam step, so that one learning rate serves both (Liu et al. 2025).
+// Gives a Muon step the size of an Adam step at the same learning rate (Liu et al. 2025).
 const ADAM_STEP_SIZE = 0.2;
+const ADAM_SHARE_OF_RATE = 0.4;
 
 /** The steps are taken on the small Gram matrix, and applied to the tall one only once. */
 function orthogonalise(direction) {
@@ -41,7 +42,7 @@ export function createOptimiser(network) {
       const direction = orthogonalise(ahead.reshape([-1, kernel.shape[3]])).reshape(kernel.shape);
       kernel.assign(kernel.mul(1 - learningRate * WEIGHT_DECAY).sub(direction.mul(learningRate)));
     }
-    adam.learningRate = learningRate;
+    adam.learningRate = ADAM_SHARE_OF_RATE * learningRate;
     adam.applyGradients(forAdam);
   };
 }

@@ -1,153 +1,126 @@
 // Trains the network from random weights. Started again with the same --out, it resumes.
-// Usage: node train.js --photos FOLDER --lessons FILE --out FOLDER [--steps 8000] [--minutes N] [--leave-out CLASS,CLASS]
+// Usage: node train.js --photos FOLDER --teacher FILE --out FOLDER [--steps N] [--leave-out CLASS,CLASS]
+import { on } from 'node:events';
 import { existsSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { deserialize, serialize } from 'node:v8';
+import { Worker } from 'node:worker_threads';
 import tf from '@tensorflow/tfjs-node';
 import seedrandom from 'seedrandom';
-import { drawByWeight } from './chance.js';
-import { makeExample, UNFAMILIAR_CLASS } from './examples.js';
-import { findLeafMask } from './leafMask.js';
-import { createNetwork, LESSON_WIDTH, runNetwork, toLayersModel } from './network.js';
+import { imitationLoss } from './imitation.js';
+import { UNFAMILIAR_CLASS } from './lesions.js';
+import { createNetwork, runNetwork, toLayersModel } from './network.js';
 import { createOptimiser } from './optimiser.js';
-import { loadTrainingPhotos } from './photos.js';
+import { listTrainingPhotos } from './photos.js';
 
-const BATCH_SIZE = 64;
-const PEAK_LEARNING_RATE = 0.003;
+const PEAK_LEARNING_RATE = 0.006;
 const WARM_UP_STEPS = 100;
 const LABEL_SMOOTHING = 0.1;
-const TEACHER_WEIGHT = 2.5;
+const TEACHER_WEIGHT = 1.25;
 const PHOTOS_PER_HELD_OUT = 14;
 const STEPS_PER_CHECKPOINT = 100;
-/** A step that took longer was paused, and a pause spends none of the time budget. */
-const LONGEST_STEP_MS = 10_000;
+const BATCHES_AHEAD = 3;
 
 /** Small views teach most for their cost; the last part, near the size used in the app, teaches fine detail. */
 function viewSizePx(progress) {
+  if (progress < 0.15) return 96;
   if (progress < 0.55) return 128;
   return progress < 0.82 ? 160 : 192;
-}
-
-/** Photos are drawn more often the more they resemble a grower's own. */
-function weightOf({ source, setting, species }) {
-  if (source === 'plantdoc') return 4;
-  if (species === 'none') return 0.7;
-  return setting === 'field' ? 1.3 : 1;
-}
-
-function cosineDistance(guesses, lessons) {
-  const unit = (vectors) => vectors.mul(vectors.square().sum(-1, true).add(1e-6).rsqrt());
-  return tf.sub(1, unit(guesses).mul(unit(lessons)).sum(-1).mean());
-}
-
-function stack(arrays, shape) {
-  const values = new Float32Array(arrays.length * arrays[0].length);
-  arrays.forEach((array, index) => values.set(array, index * array.length));
-  return tf.tensor(values).reshape([arrays.length, ...shape]);
 }
 
 const text = { type: 'string' };
 const { values: options } = parseArgs({
   options: {
     photos: text,
-    lessons: text,
+    teacher: text,
     out: text,
-    steps: { ...text, default: '8000' },
-    minutes: { ...text, default: 'Infinity' },
+    steps: { ...text, default: '17000' },
     'leave-out': { ...text, default: '' },
   },
 });
+const steps = Number(options.steps);
 const checkpointFile = path.join(options.out, 'checkpoint.bin');
 const checkpoint = existsSync(checkpointFile)
   ? deserialize(await readFile(checkpointFile))
-  : { step: 0, progress: 0, weights: [] };
-let { step, progress } = checkpoint;
-const random = seedrandom.alea(`leafwall ${step}`);
+  : { step: 0, weights: [] };
+const random = seedrandom.alea(`network ${checkpoint.step}`);
 
-const lessons = deserialize(await readFile(options.lessons));
 const leftOut = options['leave-out'].split(',');
-const allPhotos = await loadTrainingPhotos(options.photos);
-const isHeldOut = (photo, index) =>
-  index % PHOTOS_PER_HELD_OUT === 0 || leftOut.includes(photo.className);
-const photos = allPhotos.filter((photo, index) => !isHeldOut(photo, index));
-for (const photo of photos) {
-  photo.lesson = lessons.get(photo.file);
-  photo.mask = photo.setting === 'lab' && photo.organ === 'leaf' ? findLeafMask(photo) : null;
-}
-const backgrounds = photos.filter(
-  ({ setting, label }) => setting === 'field' && ['healthy', 'not_plant'].includes(label),
-);
-const classes = [...new Set(photos.map(({ className }) => className)), UNFAMILIAR_CLASS].sort();
+const allRows = await listTrainingPhotos(options.photos);
+// The PlantDoc photos are too few to spare.
+const isHeldOut = (row, index) =>
+  (index % PHOTOS_PER_HELD_OUT === 0 && row.source !== 'plantdoc') ||
+  leftOut.includes(row.className);
+const rows = allRows.filter((row, index) => !isHeldOut(row, index));
+const classes = [...new Set(rows.map(({ className }) => className)), UNFAMILIAR_CLASS].sort();
 
 const network = createNetwork(classes.length, random);
 checkpoint.weights.forEach((values, index) =>
   network.variables[index].assign(tf.tensor(values, network.variables[index].shape)),
 );
 const takeStep = createOptimiser(network);
-const draws = drawByWeight(random, photos, weightOf);
 
-function learnFromBatch() {
-  const sizePx = viewSizePx(progress);
-  const examples = Array.from({ length: BATCH_SIZE }, () =>
-    makeExample(random, draws.next().value, backgrounds, sizePx),
-  );
-  const images = stack(
-    examples.map(({ pixels }) => pixels),
-    [sizePx, sizePx, 3],
-  );
-  const taught = stack(
-    examples.map(({ lesson }) => lesson),
-    [-1, LESSON_WIDTH],
-  );
+function learnFrom({ views, sizePx, classNames, lessons }, learningRate) {
+  const images = tf.tensor(views, [classNames.length, sizePx, sizePx, 3]);
   const answers = tf.oneHot(
-    examples.map(({ className }) => classes.indexOf(className)),
+    classNames.map((name) => classes.indexOf(name)),
     classes.length,
   );
   const { value: loss, grads } = tf.variableGrads(
     () => {
       const { scores, guesses } = runNetwork(network, images, random);
-      const imitation = cosineDistance(guesses, taught).add(
-        cosineDistance(guesses.mean(1), taught.mean(1)),
-      );
-      return tf.losses
-        .softmaxCrossEntropy(answers, scores, undefined, LABEL_SMOOTHING)
-        .add(imitation.mul(TEACHER_WEIGHT));
+      return tf.addN([
+        tf.losses.softmaxCrossEntropy(answers, scores, undefined, LABEL_SMOOTHING),
+        ...lessons.map((lesson, index) =>
+          imitationLoss(guesses[index], lesson).mul(TEACHER_WEIGHT),
+        ),
+      ]);
     },
     network.variables.filter(({ trainable }) => trainable),
   );
-  takeStep(grads, PEAK_LEARNING_RATE * Math.min(1, step / WARM_UP_STEPS) * (1 - progress));
+  takeStep(grads, learningRate);
   return loss.arraySync();
 }
 
-async function save() {
+async function save(step) {
   let model;
   tf.tidy(() => {
     model = toLayersModel(network);
   });
   await model.save(`file://${options.out}`);
   model.dispose();
-  const heldOut = allPhotos.filter(isHeldOut).map(({ file }) => file);
+  const heldOut = allRows.filter(isHeldOut).map(({ file }) => file);
   await writeFile(path.join(options.out, 'run.json'), JSON.stringify({ classes, heldOut }));
-  await writeFile(
-    checkpointFile,
-    serialize({
-      step,
-      progress,
-      weights: network.variables.map((variable) => variable.dataSync()),
-    }),
-  );
+  const weights = network.variables.map((variable) => variable.dataSync());
+  await writeFile(checkpointFile, serialize({ step, weights }));
 }
 
-while (progress < 1) {
-  const startedMs = Date.now();
-  step++;
-  const loss = tf.tidy(learnFromBatch);
-  const stepMs = Math.min(LONGEST_STEP_MS, Date.now() - startedMs);
-  // On a slow machine --minutes shortens the schedule, so the learning rate still ends at zero.
-  progress += Math.max(1 / Number(options.steps), stepMs / (Number(options.minutes) * 60_000));
-  if (step % 20 === 0)
-    console.log(`step ${step}, ${(100 * progress).toFixed(2)}%, loss ${loss.toFixed(3)}`);
-  if (step % STEPS_PER_CHECKPOINT === 0 || progress >= 1) await save();
+const worker = new Worker(new URL('./batchWorker.js', import.meta.url), {
+  workerData: {
+    rows,
+    photoFolder: options.photos,
+    teacherFile: options.teacher,
+    seed: `batches ${checkpoint.step}`,
+  },
+});
+const batches = on(worker, 'message');
+const orderBatch = (step) => worker.postMessage(viewSizePx(step / steps));
+for (let ahead = 1; ahead <= BATCHES_AHEAD; ahead++) orderBatch(checkpoint.step + ahead);
+
+let losses = 0;
+for (let step = checkpoint.step + 1; step <= steps; step++) {
+  const [batch] = (await batches.next()).value;
+  if (step + BATCHES_AHEAD <= steps) orderBatch(step + BATCHES_AHEAD);
+  const learningRate = PEAK_LEARNING_RATE * Math.min(step / WARM_UP_STEPS, 1 - step / steps);
+  losses += tf.tidy(() => learnFrom(batch, learningRate));
+  if (step % STEPS_PER_CHECKPOINT === 0 || step === steps) {
+    console.log(
+      `step ${step} of ${steps}, loss ${(losses / STEPS_PER_CHECKPOINT).toFixed(3)}, ${Math.round(process.uptime())} s`,
+    );
+    losses = 0;
+    await save(step);
+  }
 }
+await worker.terminate();

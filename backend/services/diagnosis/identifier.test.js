@@ -35,6 +35,8 @@ test('a photo stored on its side gives the same answer as the upright one', asyn
 
 test.each([
   ['greyscale JPEG', (photo) => photo.toColourspace('b-w')],
+  ['grey picture in a colour JPEG', (photo) => photo.modulate({ saturation: 0 })],
+  ['long strip', (photo) => photo.resize(1600, 400, { fit: 'fill' })],
   ['CMYK JPEG', (photo) => photo.toColourspace('cmyk')],
   ['PNG with transparency', (photo) => photo.ensureAlpha(0.95).png()],
   ['16-bit PNG', (photo) => photo.toColourspace('rgb16').png()],

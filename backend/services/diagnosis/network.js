@@ -5,9 +5,8 @@ import tf from '@tensorflow/tfjs-core';
 import layers from '@tensorflow/tfjs-layers';
 import { readPixels } from './readPixels.js';
 
-const INPUT_SIDE_PX = 224;
-/** Most symptoms are colours. Without them the scores count for less, and the answer is uncertain. */
-const GREYSCALE_WEIGHT = 0.4;
+const LARGE_VIEW_PX = 256;
+const SMALL_VIEW_PX = 192;
 
 /** Loads a trained network. The function returned gives a photo's score for each of `classes`. */
 export async function loadNetwork(folder, classes) {
@@ -21,15 +20,14 @@ export async function loadNetwork(folder, classes) {
   );
 
   return async function score(bytes) {
-    const { pixels, greyscale } = await readPixels(bytes, INPUT_SIDE_PX);
+    const { pixels, shape } = await readPixels(bytes, LARGE_VIEW_PX);
     const scores = tf.tidy(() => {
-      const levels = tf.tensor(new Float32Array(pixels), [INPUT_SIDE_PX, INPUT_SIDE_PX, 3]);
-      const photo = tf.sub(tf.div(levels, 127.5), 1);
-      // Mirrored across its diagonal, the photo gives a second opinion.
-      const mirrored = tf.reverse(tf.transpose(photo, [1, 0, 2]), [0, 1]);
-      return tf.mean(model.predict(tf.stack([photo, mirrored])), 0).arraySync();
+      const large = tf.sub(tf.div(tf.tensor(new Float32Array(pixels), [1, ...shape]), 127.5), 1);
+      // Smaller, and mirrored across its diagonal, the photo gives a second opinion.
+      const small = tf.image.resizeBilinear(large, [SMALL_VIEW_PX, SMALL_VIEW_PX], false, true);
+      const views = [large, tf.transpose(small, [0, 2, 1, 3])];
+      return tf.mean(tf.concat(views.map((view) => model.predict(view))), 0).arraySync();
     });
-    const weight = greyscale ? GREYSCALE_WEIGHT : 1;
-    return Object.fromEntries(classes.map((name, index) => [name, weight * scores[index]]));
+    return Object.fromEntries(classes.map((name, index) => [name, scores[index]]));
   };
 }

@@ -7,7 +7,8 @@ const NOT_PLANT = 'none__not_plant';
 const UNFAMILIAR = 'none__unfamiliar';
 
 const STILL_UNCERTAIN = UNCERTAIN_BELOW - 0.01;
-const NOT_PLANT_ABOVE = 0.5;
+/** A plant seldom resembles a non-plant at all, so well under half is enough. */
+const NOT_PLANT_FROM = 0.25;
 
 /** Softmax: the share of one class among its `rivals`. A class left out of training has none. */
 function shareOf(name, rivals, scores, temperature) {
@@ -28,19 +29,18 @@ function ceilingFor(disease, scores, { resemblance }) {
 /** Turns the network's `scores`, by class, into the answer for a photo of `subject`. */
 export function rankCandidates(scores, subject, calibration) {
   const { diseases, taught, gap } = coverageOf(subject);
-  const chanceOf = (name, rivals) => shareOf(name, rivals, scores, calibration.temperature);
+  const rivals = [...diseases, UNFAMILIAR];
 
   // Bark that the model has never seen passes for a non-plant, so there it must be far surer.
   const unseenOrgan = gap && subject.organ && subject.organ !== 'leaf';
-  const plant = unseenOrgan
-    ? resemblanceTo(NOT_PLANT, scores) < calibration.resemblance.surelyNotPlant
-    : chanceOf(NOT_PLANT, Object.keys(scores)) <= NOT_PLANT_ABOVE;
+  const notPlantFrom = unseenOrgan ? calibration.resemblance.surelyNotPlant : NOT_PLANT_FROM;
+  const plant = resemblanceTo(NOT_PLANT, scores) < notPlantFrom;
   if (!plant || diseases.length === 0) return { plant, candidates: [], gap };
 
   const ranked = diseases
     .map((disease) => {
       const trust = taught.includes(disease) ? 1 : STILL_UNCERTAIN;
-      return { disease, chance: trust * chanceOf(disease, [...diseases, UNFAMILIAR]) };
+      return { disease, chance: trust * shareOf(disease, rivals, scores, calibration.temperature) };
     })
     .sort((a, b) => b.chance - a.chance);
   const kept = Math.min(1, ceilingFor(ranked[0].disease, scores, calibration) / ranked[0].chance);

@@ -3,30 +3,30 @@ import { Refusal } from '@leafwall/core/records/Refusal.js';
 import sharp from 'sharp';
 
 const FORMATS = ['jpeg', 'png', 'webp'];
-/** The model saw plants only in colour, and takes a grey leaf for no plant. */
-const LEAF_GREEN = { r: 105, g: 130, b: 85 };
+/** A longer photo, such as a panorama, is pressed into this ratio of sides. */
+const LONGEST_SHAPE = 2;
 
 function refuseAsUnreadable() {
   throw new Refusal('diagnosis.unreadable');
 }
 
-/** The whole photo, upright and pressed into a square, as RGB bytes. */
+/** The whole photo, upright and with the area of a square of `sidePx`: its RGB `pixels` and their `shape`. */
 export async function readPixels(bytes, sidePx) {
   if (bytes.length === 0) throw new Refusal('diagnosis.empty');
   const photo = sharp(bytes, { autoOrient: true, limitInputPixels: false });
-  const { format, width, height, channels } = await photo.metadata().catch(refuseAsUnreadable);
+  const { format, width, height } = await photo.metadata().catch(refuseAsUnreadable);
   if (!FORMATS.includes(format)) refuseAsUnreadable();
   if (width * height > MAX_PHOTO_MEGAPIXELS * 1e6) {
     throw new Refusal('diagnosis.tooLarge', { megapixels: MAX_PHOTO_MEGAPIXELS });
   }
-  const greyscale = channels < 3;
-  if (greyscale) photo.pipelineColourspace('srgb').tint(LEAF_GREEN);
+  const stretch = Math.sqrt(Math.max(1 / LONGEST_SHAPE, Math.min(LONGEST_SHAPE, width / height)));
+  const [columns, rows] = [sidePx * stretch, sidePx / stretch].map(Math.round);
   const pixels = await photo
-    .resize(sidePx, sidePx, { fit: 'fill' })
+    .resize(columns, rows, { fit: 'fill' })
     .flatten({ background: 'white' })
     .toColourspace('srgb')
     .raw()
     .toBuffer()
     .catch(refuseAsUnreadable);
-  return { pixels, greyscale };
+  return { pixels, shape: [rows, columns, 3] };
 }

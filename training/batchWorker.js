@@ -1,0 +1,49 @@
+// Answers each view size that train.js posts with a batch, while the network learns from the last.
+import { on } from 'node:events';
+import { parentPort, workerData } from 'node:worker_threads';
+import seedrandom from 'seedrandom';
+import { drawByWeight } from './chance.js';
+import { makeExample } from './examples.js';
+import { TAUGHT_PER_BATCH } from './lessons.js';
+import { loadPhoto } from './photos.js';
+import { openTeacher } from './teacher.js';
+
+const BATCH_SIZE = 64;
+
+/** Photos are drawn more often the more they resemble a grower's own. */
+function weightOf({ source, setting, species }) {
+  if (source === 'plantdoc') return 6;
+  if (species === 'none') return 0.6;
+  return setting === 'field' ? 1.4 : 1;
+}
+
+const { rows, photoFolder, teacherFile, seed } = workerData;
+const random = seedrandom.alea(seed);
+const teach = await openTeacher(teacherFile);
+const photos = await Promise.all(rows.map((row) => loadPhoto(photoFolder, row)));
+const draws = drawByWeight(random, photos, weightOf);
+
+const inField = (label) =>
+  photos.filter((photo) => photo.setting === 'field' && photo.label === label);
+const scenery = inField('not_plant');
+const sceneryAndFoliage = [...scenery, ...inField('healthy')];
+const byClass = {};
+for (const photo of photos) (byClass[photo.className] ??= []).push(photo);
+
+const surroundingsOf = ({ species, className }) => ({
+  backgrounds: species === 'none' ? scenery : sceneryAndFoliage,
+  kin: byClass[className],
+});
+
+for await (const [sizePx] of on(parentPort, 'message')) {
+  const examples = Array.from({ length: BATCH_SIZE }, () => {
+    const photo = draws.next().value;
+    return makeExample(random, photo, surroundingsOf(photo), sizePx);
+  });
+  const inputs = examples.map(({ input }) => input);
+  const views = new Float32Array(BATCH_SIZE * inputs[0].length);
+  inputs.forEach((input, index) => views.set(input, index * input.length));
+  const lessons = await teach(inputs.slice(0, TAUGHT_PER_BATCH), sizePx);
+  const classNames = examples.map(({ className }) => className);
+  parentPort.postMessage({ views, sizePx, classNames, lessons }, [views.buffer]);
+}

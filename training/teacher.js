@@ -1,0 +1,45 @@
+import { readFile } from 'node:fs/promises';
+import onnxProto from 'onnx-proto';
+import { LESSONS } from './lessons.js';
+
+process.env.ORT_DISABLE_TELEMETRY = '1';
+const { InferenceSession, Tensor } = await import('onnxruntime-node');
+
+// For levels from -1 to 1.
+const IMAGENET_MEAN = [-0.03, -0.088, -0.188];
+const IMAGENET_DEVIATION = [0.458, 0.448, 0.45];
+
+/**
+ * The teacher centres a cell on its first pixel, and TensorFlow on its last. So the teacher sees
+ * each view upside down, and its cells, read backwards, fall exactly on the network's.
+ */
+function toUpturnedPlanes(inputs, sizePx) {
+  const area = sizePx * sizePx;
+  const planes = new Float32Array(inputs.length * 3 * area);
+  let next = 0;
+  for (const input of inputs) {
+    for (let channel = 0; channel < 3; channel++) {
+      const [mean, deviation] = [IMAGENET_MEAN[channel], IMAGENET_DEVIATION[channel]];
+      for (let pixel = area - 1; pixel >= 0; pixel--)
+        planes[next++] = (input[pixel * 3 + channel] - mean) / deviation;
+    }
+  }
+  return new Tensor(planes, [inputs.length, 3, sizePx, sizePx]);
+}
+
+/** The function returned gives each lesson's values for some views: by view, feature, then cell. */
+export async function openTeacher(file) {
+  const { ModelProto } = onnxProto.onnx;
+  const model = ModelProto.decode(await readFile(file));
+  model.graph.output = LESSONS.map(({ node }) => ({ name: node }));
+  const lastNeeded = model.graph.node.findIndex(({ output }) => output[0] === LESSONS.at(-1).node);
+  model.graph.node = model.graph.node.slice(0, lastNeeded + 1);
+  const session = await InferenceSession.create(ModelProto.encode(model).finish(), {
+    intraOpNumThreads: 1,
+    logSeverityLevel: 3,
+  });
+  return async function teach(inputs, sizePx) {
+    const maps = await session.run({ image: toUpturnedPlanes(inputs, sizePx) });
+    return LESSONS.map(({ node }) => maps[node].data);
+  };
+}
