@@ -14,8 +14,9 @@ function refuseAsUnreadable() {
 export async function readPixels(bytes, sidePx) {
   if (bytes.length === 0) throw new Refusal('diagnosis.empty');
   const photo = sharp(bytes, { autoOrient: true, limitInputPixels: false });
-  const { format, width, height } = await photo.metadata().catch(refuseAsUnreadable);
+  const { format, autoOrient: upright } = await photo.metadata().catch(refuseAsUnreadable);
   if (!FORMATS.includes(format)) refuseAsUnreadable();
+  const { width, height } = upright;
   if (width * height > MAX_PHOTO_MEGAPIXELS * 1e6) {
     throw new Refusal('diagnosis.tooLarge', { megapixels: MAX_PHOTO_MEGAPIXELS });
   }
