@@ -1,6 +1,7 @@
 import { MAX_PHOTO_MEGAPIXELS } from '@leafwall/core/records/limits.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 import sharp from 'sharp';
+import { clamp } from '../reconstruction/maths/statistics.js';
 
 const FORMATS = ['jpeg', 'png', 'webp'];
 /** A longer photo, such as a panorama, is pressed into this ratio of sides. */
@@ -20,7 +21,7 @@ export async function readPixels(bytes, sidePx) {
   if (width * height > MAX_PHOTO_MEGAPIXELS * 1e6) {
     throw new Refusal('diagnosis.tooLarge', { megapixels: MAX_PHOTO_MEGAPIXELS });
   }
-  const stretch = Math.sqrt(Math.max(1 / LONGEST_SHAPE, Math.min(LONGEST_SHAPE, width / height)));
+  const stretch = Math.sqrt(clamp(width / height, 1 / LONGEST_SHAPE, LONGEST_SHAPE));
   const [columns, rows] = [sidePx * stretch, sidePx / stretch].map(Math.round);
   const pixels = await photo
     .resize(columns, rows, { fit: 'fill' })
