@@ -10,8 +10,8 @@ const IMAGENET_MEAN = [-0.03, -0.088, -0.188];
 const IMAGENET_DEVIATION = [0.458, 0.448, 0.45];
 
 /**
- * The teacher centres a cell on its first pixel, and TensorFlow on its last. So the teacher sees
- * each view upside down, and its cells, read backwards, fall exactly on the network's.
+ * The teacher sees each view upside down, and imitation.js reads its cells backwards. It centres a
+ * cell on a corner and the network on the middle, so the two lie about half a cell apart.
  */
 function toUpturnedPlanes(inputs, sizePx) {
   const area = sizePx * sizePx;
