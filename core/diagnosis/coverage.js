@@ -47,3 +47,13 @@ export function coverageOf({ crop, species, organ }) {
     gap: Object.keys(narrowing).find((step) => narrowing[step].length === 0) ?? null,
   };
 }
+
+/** Whether a plot with no species could be one that the model was not taught, with no gap to say so. */
+export const needsSpecies = ({ crop, species, organ }) =>
+  !species &&
+  !coverageOf({ crop, organ }).gap &&
+  SPECIES_BY_CROP[crop].some((grown) => coverageOf({ crop, species: grown, organ }).gap);
+
+/** Whether the model has seen the species of this disease only when sick. */
+export const neverSeenHealthy = (disease) =>
+  !TAUGHT_CLASSES.some((taught) => disease.startsWith(taught.species) && isHealthy(taught.disease));

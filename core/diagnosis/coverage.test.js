@@ -1,4 +1,4 @@
-import { coverageOf } from './coverage.js';
+import { coverageOf, needsSpecies, neverSeenHealthy, TAUGHT_CLASSES } from './coverage.js';
 
 const speciesIn = (diseases) => [...new Set(diseases.map((disease) => disease.split('__')[0]))];
 
@@ -26,4 +26,19 @@ test.each([
   [{ crop: 'olive', species: 'olive', organ: 'leaf' }, 'crop'],
 ])('the gap for %o is %s', (subject, gap) => {
   expect(coverageOf(subject).gap).toBe(gap);
+});
+
+test.each([
+  [{ crop: 'fruit', species: null, organ: 'leaf' }, true],
+  [{ crop: 'tropical', species: null, organ: 'trunk' }, true],
+  [{ crop: 'fruit', species: 'apple', organ: 'leaf' }, false],
+  [{ crop: 'fruit', species: null, organ: 'flower' }, false],
+  [{ crop: 'citrus', species: null, organ: 'leaf' }, false],
+])('whether %o needs its species is %s', (subject, needed) => {
+  expect(needsSpecies(subject)).toBe(needed);
+});
+
+test('coconut alone was never seen healthy', () => {
+  const diseases = TAUGHT_CLASSES.map(({ disease }) => disease);
+  expect(speciesIn(diseases.filter(neverSeenHealthy))).toEqual(['coconut']);
 });

@@ -25,10 +25,16 @@ async function save() {
   await screen.findByLabelText('Delete observation');
 }
 
-async function openEscaObservation(role) {
+async function correctPosition() {
+  await tap('Change');
+  await act(async () => tapMap(150, 150));
+  await tap('Use this position');
+}
+
+async function openObservation(role, disease = 'grape__esca') {
   const owner = await server.newAccount();
   const plot = await server.addPlot(owner);
-  const candidates = [{ disease: 'grape__esca', probability: 0.812 }];
+  const candidates = [{ disease, probability: 0.812 }];
   const observation = await server.addRecord(owner, 'observations', {
     plotId: plot.id,
     status: 'identified',
@@ -37,7 +43,7 @@ async function openEscaObservation(role) {
   });
   await openApp(await server.joinAs(role, owner));
   await openPlot(plot.name);
-  await tap(/^Esca · 81\.2%/);
+  await tap(/ · 81\.2%/);
   return observation;
 }
 
@@ -66,6 +72,34 @@ test('an organ that the model was not taught is uncertain, beside its symptom gu
   expect(screen.getByText('Grey mould (botrytis)')).toBeVisible();
 });
 
+test("a peach plot does not list apple's diseases as known", async () => {
+  await openIdentification({ crop: 'fruit', species: 'peach' });
+  expect(await screen.findByText(/bacterial spot/i)).toBeVisible();
+  expect(screen.queryByText(/scab/i)).toBeNull();
+});
+
+test('a fruit plot with no species is asked for it, and a pear is then said to be untaught', async () => {
+  await openIdentification({ crop: 'fruit', species: null });
+  await tap('Set the species');
+  await tap('Pear');
+  await tap('Save plot');
+  expect(await screen.findByText(/has not been taught this species/)).toBeVisible();
+});
+
+test('a coconut disease comes with the warning that a healthy palm would get one too', async () => {
+  await openObservation('viewer', 'coconut__leaf_rot');
+  expect(await screen.findByText(/seen this species only when sick/)).toBeVisible();
+});
+
+test('a corrected position outlasts a change of photo', async () => {
+  const phone = await openIdentification();
+  await pickFromGallery(phone, SKY_PHOTO);
+  await correctPosition();
+  await pickFromGallery(phone, LEAF_PHOTO);
+  await probabilities();
+  expect(screen.getByText(/^Set on the map/)).toBeVisible();
+});
+
 test('a photo saved offline is identified at the next start with a signal', async () => {
   const phone = await openIdentification();
   await act(() => phone.faults.set({ offline: true }));
@@ -81,9 +115,7 @@ test('a photo saved offline is identified at the next start with a signal', asyn
 
 test("an olive observation keeps the user's diagnosis and corrected position", async () => {
   await pickFromGallery(await openIdentification({ crop: 'olive' }), LEAF_PHOTO);
-  await tap('Change');
-  await act(async () => tapMap(150, 150));
-  await tap('Use this position');
+  await correctPosition();
   await tap('Add your diagnosis');
   await tap('Peacock spot');
   await save();
@@ -93,13 +125,13 @@ test("an olive observation keeps the user's diagnosis and corrected position", a
 });
 
 test('a candidate becomes the target of the dose calculator', async () => {
-  await openEscaObservation('editor');
+  await openObservation('editor');
   await tap('Calculate a dose: Esca');
   expect(await screen.findByDisplayValue('Esca')).toBeVisible();
 });
 
 test('saving notes keeps a diagnosis that a teammate made while the form was open', async () => {
-  const { workspaceId, id } = await openEscaObservation('editor');
+  const { workspaceId, id } = await openObservation('editor');
   const observations = server.collection('observations');
   await tap('Add your diagnosis');
   await observations.update(workspaceId, id, { ownDiagnosis: 'Sunburn' });
@@ -114,13 +146,13 @@ test('saving notes keeps a diagnosis that a teammate made while the form was ope
 });
 
 test('a deleted observation leaves the plot', async () => {
-  await openEscaObservation('editor');
+  await openObservation('editor');
   await tap('Delete observation');
   expect(await screen.findByText(/^None yet/)).toBeVisible();
 });
 
 test('a viewer reads an observation with no edit controls', async () => {
-  await openEscaObservation('viewer');
+  await openObservation('viewer');
   await probabilities();
   expect(screen.queryByLabelText(/^(Delete observation|Add your diagnosis|Change)$/)).toBeNull();
 });

@@ -1,4 +1,4 @@
-import { addPlot, newAccount } from '../../../tests/support/server/server.mjs';
+import { addPlot, addRecord, newAccount } from '../../../tests/support/server/server.mjs';
 import { LEAF_PHOTO, SKY_PHOTO } from '../../samples/closeUpPaths.mjs';
 
 const pickFromGallery = ({ t, chooseFiles }, photo) => chooseFiles(t('diagnosis.gallery'), photo);
@@ -72,11 +72,27 @@ async function photographOliveOffline(visitor) {
   await see(t('diagnosis.list.empty'));
 }
 
+async function reviewCoconuts({ t, tap, see, shot, text, back }) {
+  await tap(new RegExp(`^${t('diseases.coconut__leaf_rot.name')}`));
+  await shot('coconut', text(t('diagnosis.neverSeenHealthy')));
+  await back();
+  await tap(t('plots.overview.shortcut.Diagnosis'));
+  await see(t('diagnosis.noSpecies'));
+  await shot('no-species');
+}
+
 export async function visit(visitor) {
   const { t, signIn, openPlot, tap, back } = visitor;
   const account = await newAccount();
   await addPlot(account, { name: 'Vigna Nuova' });
   await addPlot(account, { name: 'Oliveta', crop: 'olive' });
+  const palms = await addPlot(account, { name: 'Palmeto', crop: 'tropical', species: null });
+  await addRecord(account, 'observations', {
+    plotId: palms.id,
+    status: 'identified',
+    plant: true,
+    candidates: [{ disease: 'coconut__leaf_rot', probability: 0.874 }],
+  });
   await signIn(account);
 
   await openPlot('Vigna Nuova');
@@ -88,4 +104,8 @@ export async function visit(visitor) {
   await openPlot('Oliveta');
   await tap(t('plots.overview.shortcut.Diagnosis'));
   await photographOliveOffline(visitor);
+
+  await back();
+  await openPlot('Palmeto');
+  await reviewCoconuts(visitor);
 }

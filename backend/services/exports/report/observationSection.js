@@ -42,7 +42,7 @@ function candidatesCell(observation, { t, format }) {
   const verdict = verdictOf(observation);
   const candidates = observation.candidates.map(({ disease, probability }) => ({
     name: t(`diseases.${disease}.name`),
-    value: format.measure('percent', 100 * probability),
+    value: format.measure('percent', 100 * probability, 1),
   }));
   const isClear = verdict === 'healthy' || verdict === 'diseased';
   const remark = (text) => ({ text, color: TONES.caution.color, margin: [0, 4, 0, 0] });

@@ -42,7 +42,7 @@ const risks = [
   },
 ];
 
-const candidates = [{ disease: 'grape__esca', probability: 0.2 }];
+const candidates = [{ disease: 'grape__esca', probability: 0.296 }];
 const photographed = {
   observations: [recordOf('observations', { status: 'identified', plant: true, candidates })],
   media: {
@@ -67,6 +67,10 @@ test.each(LANGUAGE_CODES)(
     expect(text).not.toMatch(/[a-z]\.[a-z]|\{\{|undefined|null|NaN/);
   },
 );
+
+test('a probability just under the bar for doubt is not rounded up to it', async () => {
+  expect(await textOf(['observations'], photographed)).toContain('Esca 29.6%');
+});
 
 test('a prescription lists its rates', async () => {
   const text = await textOf(['prescription'], { recipes: [prescription()] });

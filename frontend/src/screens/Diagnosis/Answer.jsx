@@ -1,3 +1,4 @@
+import { neverSeenHealthy } from '@leafwall/core/diagnosis/coverage.js';
 import { isDoubtful, verdictOf } from '@leafwall/core/diagnosis/verdict.js';
 import { useTranslation } from 'react-i18next';
 import NoticeBox from '../../components/NoticeBox';
@@ -17,6 +18,9 @@ export default function Answer({ result }) {
           title={t(`diagnosis.verdict.${verdict}`)}
           message={t(`diagnosis.why.${reason}`)}
         />
+      )}
+      {!doubted && neverSeenHealthy(result.candidates[0].disease) && (
+        <NoticeBox tone="caution" message={t('diagnosis.neverSeenHealthy')} />
       )}
       {result.candidates.map((candidate, index) => (
         <CandidateCard key={candidate.disease} {...candidate} leading={index === 0 && !doubted} />

@@ -21,6 +21,7 @@ import KnownDiseases from './KnownDiseases';
 import OwnDiagnosisFields, { ownDiagnosisSchema } from './OwnDiagnosisFields';
 import PhotoButtons from './PhotoButtons';
 import PlacePanel from './PlacePanel';
+import SpeciesNotice from './SpeciesNotice';
 import SymptomGuide from './SymptomGuide';
 import SymptomPhoto from './SymptomPhoto';
 
@@ -62,10 +63,12 @@ function DiagnosisForm() {
               first={!photo}
               onChosen={(chosen) => {
                 setFieldValue('photo', chosen);
+                if (place.locationSource === 'manual') return;
                 setPinnedPlace(here.place.locationSource === 'gps' ? here.place : null);
               }}
             />
           </Panel>
+          <SpeciesNotice subject={subject} />
           {photo ? (
             <Identification uri={photo.uri} subject={subject} />
           ) : (

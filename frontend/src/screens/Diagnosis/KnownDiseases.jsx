@@ -7,14 +7,14 @@ import Words from '../../components/Words';
 import { space } from '../../constants/metrics';
 
 /** What the model can name on this plot. */
-export default function KnownDiseases({ subject }) {
+export default function KnownDiseases({ subject: { crop, species } }) {
   const { t } = useTranslation();
-  const { diseases } = coverageOf(subject);
-  if (diseases.length === 0) return null;
+  const { taught } = coverageOf({ crop, species });
+  if (taught.length === 0) return null;
   return (
     <Panel icon="school-outline" title={t('diagnosis.known.title')}>
       <View style={styles.names}>
-        {diseases
+        {taught
           .filter((disease) => !isHealthy(disease))
           .map((disease) => (
             <StatusPill
