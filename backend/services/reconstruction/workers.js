@@ -11,8 +11,10 @@ export async function withWorkers(work) {
   const filename = new URL('./workerJobs.js', import.meta.url).href;
   const pool = new Piscina({ filename, minThreads: threads, maxThreads: threads });
   const jobs = JOBS.map((name) => [name, (task) => pool.run(task, { name })]);
+  // A thread that fails between jobs has no job to fail, and would end the process.
+  const threadFailure = new Promise((_, reject) => pool.on('error', reject));
   try {
-    return await work(Object.fromEntries(jobs));
+    return await Promise.race([work(Object.fromEntries(jobs)), threadFailure]);
   } finally {
     await pool.destroy();
   }
