@@ -5,6 +5,7 @@ import { verdictOf } from '@leafwall/core/diagnosis/verdict.js';
 import { groups, mean } from 'd3-array';
 import { loadIdentifier, SHIPPED_MODEL_FOLDER } from '../services/diagnosis/identifier.js';
 import { calibrationError } from './photos/calibrationError.js';
+import { HARDSHIPS } from './photos/hardships.js';
 import { labelledPhotos } from './photos/labelledPhotos.js';
 
 const CONFIDENT = 0.7;
@@ -69,6 +70,26 @@ console.table({
   'Expected calibration error': calibrationError(stated).toFixed(3),
 });
 
+const inField = plants.filter(SETS.field);
+const neighboursOf = ({ species }) =>
+  inField.filter(({ disease }) => disease === `${species}__healthy`);
+const sickInField = sick.filter((photo) => SETS.field(photo) && neighboursOf(photo).length > 0);
+
+async function hardshipRow([hardship, apply]) {
+  const harder = [];
+  for (const [index, photo] of sickInField.entries()) {
+    const healthy = neighboursOf(photo);
+    const four = [0, 1, 2, 3].map((offset) => healthy[(index + offset) % healthy.length]);
+    harder.push({ ...photo, ...(await identify(await apply(photo, four), photo.subject)) });
+  }
+  return {
+    sickFieldPhotos: hardship,
+    first: percent(harder, firstRight),
+    uncertain: percent(harder, uncertain),
+    'healthy at 0.7 or more': counted(harder, surelyHealthy),
+  };
+}
+
 const leftOut = answers.filter(({ disease }) => !classes.includes(disease));
 if (leftOut.length > 0) {
   console.table(
@@ -81,4 +102,6 @@ if (leftOut.length > 0) {
       noPlant: percent(ofClass, rejected),
     })),
   );
+} else {
+  console.table(await Promise.all(Object.entries(HARDSHIPS).map(hardshipRow)));
 }
