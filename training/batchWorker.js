@@ -12,7 +12,7 @@ const BATCH_SIZE = 64;
 
 /** Photos are drawn more often the more they resemble a grower's own. */
 function weightOf({ source, setting, species }) {
-  if (source === 'plantdoc') return 6;
+  if (source === 'plantdoc') return 10;
   if (species === 'none') return 0.6;
   return setting === 'field' ? 1.4 : 1;
 }
@@ -33,6 +33,7 @@ for (const photo of photos) (byClass[photo.className] ??= []).push(photo);
 const surroundingsOf = ({ species, className }) => ({
   backgrounds: species === 'none' ? scenery : sceneryAndFoliage,
   kin: byClass[className],
+  healthyKin: byClass[`${species}__healthy`],
 });
 
 for await (const [sizePx] of on(parentPort, 'message')) {

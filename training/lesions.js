@@ -39,3 +39,10 @@ export function addLesions(random, { levels, sizePx }) {
     }
   }
 }
+
+/** Turns a view's greens towards yellow: a healthy leaf as far as a young one's lime, a sick one all the way. */
+export function addYellowing(random, { levels }, healthy) {
+  const strength = between(random, 0.2, healthy ? 0.6 : 1.2);
+  for (let index = 0; index < levels.length; index += 3)
+    levels[index] += strength * Math.max(0, levels[index + 1] - levels[index]);
+}

@@ -1,10 +1,10 @@
 import tf from '@tensorflow/tfjs-node';
-import { BATCH_NORM_EPSILON, normaliseAndRectify } from './batchNorm.js';
+import { normaliseAndRectify } from './batchNorm.js';
 import { LESSONS, TAUGHT_PER_BATCH } from './lessons.js';
 
 const FEATURE_WIDTH = 512;
 const RUNNING_MOMENTUM = 0.95;
-const DROPOUT = 0.1;
+const DROPOUT = 0.2;
 
 const PLAIN = { kernelSize: 3, strides: 1, pooled: false, residual: false };
 /** Halving by the maximum keeps small spots, and learns much faster than a stride does. */
@@ -55,6 +55,12 @@ export function createNetwork(classCount, random) {
   return { layers, classifier, projections, variables: [...ofLayers, classifier, ...projections] };
 }
 
+export function setWeights({ variables }, weights) {
+  variables.forEach((variable, index) =>
+    variable.assign(tf.tensor(weights[index], variable.shape)),
+  );
+}
+
 /** One training pass: the class scores, and its guess at each of the teacher's lessons. */
 export function runNetwork({ layers, classifier, projections }, images, random) {
   const follow = (running, latest) =>
@@ -85,29 +91,4 @@ export function runNetwork({ layers, classifier, projections }, images, random) 
         .reshape([TAUGHT_PER_BATCH, -1, width]),
     ),
   };
-}
-
-/** The network as the backend loads it, with each batch norm folded into its convolution. */
-export function toLayersModel({ layers, classifier }) {
-  const photo = tf.input({ shape: [null, null, 3] });
-  let map = photo;
-  for (const layer of layers) {
-    const { filters, kernelSize, strides } = layer;
-    const gain = layer.scale.div(layer.variance.add(BATCH_NORM_EPSILON).sqrt());
-    const weights = [layer.kernel.mul(gain), layer.offset.sub(layer.mean.mul(gain))];
-    if (layer.pooled) map = tf.layers.maxPooling2d({ poolSize: 2, padding: 'same' }).apply(map);
-    const output = tf.layers
-      .conv2d({ filters, kernelSize, strides, padding: 'same', activation: 'relu', weights })
-      .apply(map);
-    map = layer.residual ? tf.layers.add().apply([map, output]) : output;
-  }
-  const pooled = [
-    tf.layers.globalAveragePooling2d({}).apply(map),
-    tf.layers.globalMaxPooling2d({}).apply(map),
-  ];
-  const features = tf.layers.average().apply(pooled);
-  const scores = tf.layers
-    .dense({ units: classifier.shape[1], useBias: false, weights: [classifier] })
-    .apply(features);
-  return tf.model({ inputs: photo, outputs: scores });
 }

@@ -2,10 +2,12 @@ import { between, factorUpTo, oneOf } from './chance.js';
 
 const MOST_STRETCH = 1.25;
 const MOST_TILT_RAD = Math.PI / 4;
+const MOST_BEND = 0.5;
 
 /**
  * A turned and mirrored window with `area` times the photo's area: its centre and its two sides, in
  * the photo's pixels. A small window stays inside the photo, and a large one keeps the photo inside.
+ * Its `bend` bows each side, as a leaf on a tree seldom lies flat.
  */
 export function chooseWindow(random, { width, height }, area) {
   const sidePx = Math.sqrt(area * width * height);
@@ -14,6 +16,7 @@ export function chooseWindow(random, { width, height }, area) {
   const tiltRad = oneOf(random, [0, between(random, -MOST_TILT_RAD, MOST_TILT_RAD)]);
   const angleRad = (oneOf(random, [0, 1, 2, 3]) * Math.PI) / 2 + tiltRad;
   const [cos, sin, mirror] = [Math.cos(angleRad), Math.sin(angleRad), oneOf(random, [1, -1])];
+  const bend = () => oneOf(random, [0, between(random, -MOST_BEND, MOST_BEND)]);
   return {
     centre: {
       x: between(random, spanX / 2, width - spanX / 2),
@@ -21,14 +24,16 @@ export function chooseWindow(random, { width, height }, area) {
     },
     across: { x: mirror * cos * spanX, y: mirror * sin * spanY },
     down: { x: -sin * spanX, y: cos * spanY },
+    bend: { across: bend(), down: bend() },
   };
 }
 
 /** The window moved by up to a third of its side, so that the photo can hang over its edge. */
-export function shift(random, { centre, across, down }) {
+export function shift(random, window) {
+  const { centre, across } = window;
   const reachPx = Math.hypot(across.x, across.y) / 3;
   const move = (place) => place + between(random, -reachPx, reachPx);
-  return { centre: { x: move(centre.x), y: move(centre.y) }, across, down };
+  return { ...window, centre: { x: move(centre.x), y: move(centre.y) } };
 }
 
 /** Past the photo's edge a window sees its reflection. */
@@ -42,15 +47,17 @@ function interpolate(values, index, stepX, stepY, partX, partY) {
 }
 
 /** Paints what the window sees over a square view: all of it, or with `cutOut` only the photo's subject. */
-export function paint(view, photo, { centre, across, down }, { cutOut = false } = {}) {
+export function paint(view, photo, { centre, across, down, bend }, { cutOut = false } = {}) {
   const { levels, sizePx } = view;
   const { pixels, mask, width, height } = photo;
   for (let row = 0; row < sizePx; row++) {
     const below = (row + 0.5) / sizePx - 0.5;
     for (let column = 0; column < sizePx; column++) {
       const right = (column + 0.5) / sizePx - 0.5;
-      const seenX = centre.x + right * across.x + below * down.x;
-      const seenY = centre.y + right * across.y + below * down.y;
+      const bentRight = right + bend.across * below * below;
+      const bentBelow = below + bend.down * right * right;
+      const seenX = centre.x + bentRight * across.x + bentBelow * down.x;
+      const seenY = centre.y + bentRight * across.y + bentBelow * down.y;
       if (cutOut && (seenX < 0 || seenX > width || seenY < 0 || seenY > height)) continue;
       const x = reflect(seenX, width - 1);
       const y = reflect(seenY, height - 1);

@@ -9,22 +9,24 @@ const { InferenceSession, Tensor } = await import('onnxruntime-node');
 const IMAGENET_MEAN = [-0.03, -0.088, -0.188];
 const IMAGENET_DEVIATION = [0.458, 0.448, 0.45];
 
-/**
- * The teacher sees each view upside down, and imitation.js reads its cells backwards. It centres a
- * cell on a corner and the network on the middle, so the two lie about half a cell apart.
- */
-function toUpturnedPlanes(inputs, sizePx) {
-  const area = sizePx * sizePx;
-  const planes = new Float32Array(inputs.length * 3 * area);
+// The teacher centres each cell on its top left corner, and the network on its middle. Taking this
+// much off the top and left of a view lines the cells of both lessons up to within 4 px.
+const MARGIN_PX = 12;
+
+function toPlanes(inputs, sizePx) {
+  const sidePx = sizePx - MARGIN_PX;
+  const planes = new Float32Array(inputs.length * 3 * sidePx * sidePx);
   let next = 0;
   for (const input of inputs) {
     for (let channel = 0; channel < 3; channel++) {
       const [mean, deviation] = [IMAGENET_MEAN[channel], IMAGENET_DEVIATION[channel]];
-      for (let pixel = area - 1; pixel >= 0; pixel--)
-        planes[next++] = (input[pixel * 3 + channel] - mean) / deviation;
+      for (let y = MARGIN_PX; y < sizePx; y++) {
+        for (let x = MARGIN_PX; x < sizePx; x++)
+          planes[next++] = (input[(y * sizePx + x) * 3 + channel] - mean) / deviation;
+      }
     }
   }
-  return new Tensor(planes, [inputs.length, 3, sizePx, sizePx]);
+  return new Tensor(planes, [inputs.length, 3, sidePx, sidePx]);
 }
 
 /** The function returned gives each lesson's values for some views: by view, feature, then cell. */
@@ -39,7 +41,7 @@ export async function openTeacher(file) {
     logSeverityLevel: 3,
   });
   return async function teach(inputs, sizePx) {
-    const maps = await session.run({ image: toUpturnedPlanes(inputs, sizePx) });
+    const maps = await session.run({ image: toPlanes(inputs, sizePx) });
     return LESSONS.map(({ node }) => maps[node].data);
   };
 }

@@ -1,5 +1,5 @@
-// Writes a training run's calibration.json, from the photos of `train/` that the run held out.
-// Usage: node backend/scripts/calibrateDiseaseModel.js PHOTO_FOLDER RUN_FOLDER
+// Writes an exported model's calibration.json, from the photos of `train/` that its training held out.
+// Usage: node backend/scripts/calibrateDiseaseModel.js PHOTO_FOLDER MODEL_FOLDER
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { coverageOf } from '@leafwall/core/diagnosis/coverage.js';
@@ -15,9 +15,9 @@ const HEALTHY_QUANTILES = { unfamiliar: 0.1, familiar: 0.18 };
 const SURELY_NOT_PLANT_QUANTILE = 0.25;
 const TEMPERATURES = range(30, 150, 5).map((hundredths) => hundredths / 100);
 
-const [photoFolder, runFolder] = process.argv.slice(2);
-const { classes, heldOut } = JSON.parse(await readFile(path.join(runFolder, 'run.json')));
-const score = await loadNetwork(runFolder, classes);
+const [photoFolder, modelFolder] = process.argv.slice(2);
+const { classes, heldOut } = JSON.parse(await readFile(path.join(modelFolder, 'run.json')));
+const score = await loadNetwork(modelFolder, classes);
 const photos = [];
 for (const photo of await labelledPhotos(photoFolder)) {
   if (heldOut.includes(photo.file) && classes.includes(photo.disease)) {
@@ -51,7 +51,7 @@ const brierScoreAt = (temperature) =>
 const calibration = { temperature: least(TEMPERATURES, brierScoreAt), resemblance };
 
 await writeFile(
-  path.join(runFolder, 'calibration.json'),
+  path.join(modelFolder, 'calibration.json'),
   `${JSON.stringify({ ...calibration, classes }, null, 2)}\n`,
 );
 console.log(`From ${photos.length} held-out photos:`, calibration);

@@ -29,7 +29,7 @@ test('a photo of the sky has no plant in it', async () => {
 
 test('a photo stored on its side gives the same answer as the upright one', async () => {
   // At the size that the network takes, no resampling can make the two differ.
-  const upright = await sharp(leaf).resize(222, 296).png().toBuffer();
+  const upright = await sharp(leaf).resize(208, 277).png().toBuffer();
   const onItsSide = await sharp(upright).rotate(-90).withMetadata({ orientation: 6 }).toBuffer();
   expect(await onVine(onItsSide)).toEqual(await onVine(upright));
 });

@@ -5,8 +5,7 @@ import tf from '@tensorflow/tfjs-core';
 import layers from '@tensorflow/tfjs-layers';
 import { readPixels } from './readPixels.js';
 
-const LARGE_VIEW_PX = 256;
-const SMALL_VIEW_PX = 192;
+const VIEW_PX = 240;
 
 /** Loads a trained network. The function returned gives a photo's score for each of `classes`. */
 export async function loadNetwork(folder, classes) {
@@ -20,13 +19,10 @@ export async function loadNetwork(folder, classes) {
   );
 
   return async function score(bytes) {
-    const { pixels, shape } = await readPixels(bytes, LARGE_VIEW_PX);
+    const { pixels, shape } = await readPixels(bytes, VIEW_PX);
     const scores = tf.tidy(() => {
-      const large = tf.sub(tf.div(tf.tensor(new Float32Array(pixels), [1, ...shape]), 127.5), 1);
-      // Smaller, and mirrored across its diagonal, the photo gives a second opinion.
-      const small = tf.image.resizeBilinear(large, [SMALL_VIEW_PX, SMALL_VIEW_PX], false, true);
-      const views = [large, tf.transpose(small, [0, 2, 1, 3])];
-      return tf.mean(tf.concat(views.map((view) => model.predict(view))), 0).arraySync();
+      const view = tf.sub(tf.div(tf.tensor(new Float32Array(pixels), [1, ...shape]), 127.5), 1);
+      return model.predict(view).arraySync()[0];
     });
     return Object.fromEntries(classes.map((name, index) => [name, scores[index]]));
   };
