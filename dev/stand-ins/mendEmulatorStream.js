@@ -15,10 +15,10 @@ const reconnectingWatch = (records) => (workspaceId, onMembers, onFailure) =>
 
 /**
  * When two writes overlap, the emulator can deliver a new document with a time that the SDK has
- * already passed, and the SDK ignores it. So a missing record is asked for again. The SDK keeps its
- * answer while anyone listens, so all listeners stop before any starts.
+ * already passed, and the SDK ignores it. So a missing document is asked for again. The SDK keeps its
+ * answer while anyone listens, so the listeners of all these `watches` stop before any starts.
  */
-function repeatingWatch(records) {
+function repeating(watches) {
   const watchers = new Set();
   let timer;
 
@@ -28,17 +28,17 @@ function repeatingWatch(records) {
   }
 
   function start(watcher) {
-    function receive(record) {
-      watcher.onRecord(record);
-      if (record) return;
+    function receive(answer) {
+      watcher.onAnswer(answer);
+      if (answer !== null) return;
       clearTimeout(timer);
       timer = setTimeout(lookAgain, LOOK_AGAIN_MS);
     }
-    watcher.stop = records.watchRecord(watcher.address, receive, watcher.onFailure);
+    watcher.stop = watcher.watch(watcher.address, receive, watcher.onFailure);
   }
 
-  return (address, onRecord, onFailure) => {
-    const watcher = { address, onRecord, onFailure };
+  const repeat = (watch) => (address, onAnswer, onFailure) => {
+    const watcher = { watch, address, onAnswer, onFailure };
     watchers.add(watcher);
     start(watcher);
     return () => {
@@ -46,14 +46,20 @@ function repeatingWatch(records) {
       watcher.stop();
     };
   };
+  return Object.fromEntries(Object.entries(watches).map(([name, watch]) => [name, repeat(watch)]));
 }
 
 /** The same services, with listeners that get past both faults. */
-export const mendEmulatorStream = ({ records, ...others }) => ({
-  ...others,
-  records: {
-    ...records,
-    watchMembers: reconnectingWatch(records),
-    watchRecord: repeatingWatch(records),
-  },
-});
+export function mendEmulatorStream({ records, ...others }) {
+  const { watchRecord, watchProfile, watchReachable } = records;
+  return {
+    ...others,
+    records: {
+      ...records,
+      watchMembers: reconnectingWatch(records),
+      ...repeating({ watchRecord }),
+      // Both listen to the user's document.
+      ...repeating({ watchProfile, watchReachable }),
+    },
+  };
+}

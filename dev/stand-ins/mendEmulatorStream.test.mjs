@@ -28,6 +28,25 @@ test('a listener that has stopped is not started again', () => {
   expect(received).toEqual([null]);
 });
 
+test('a missing profile is asked for again only once nobody listens to it', () => {
+  let listeners = 0;
+  const othersAtEachStart = [];
+  function listen() {
+    listeners++;
+    return () => listeners--;
+  }
+  function watchProfile(userId, onProfile) {
+    othersAtEachStart.push(listeners);
+    onProfile(null);
+    return listen();
+  }
+  const { records } = mendEmulatorStream({ records: { watchProfile, watchReachable: listen } });
+  records.watchProfile('grower', vi.fn());
+  records.watchReachable('grower', vi.fn());
+  vi.runOnlyPendingTimers();
+  expect(othersAtEachStart).toEqual([0, 0]);
+});
+
 test('losing sight of the members opens a new connection', () => {
   const reconnect = vi.fn();
   const watchMembers = (workspaceId, onMembers, onFailure) => onFailure(new Error('denied'));
