@@ -47,8 +47,9 @@ const [photoFolder, modelFolder = SHIPPED_MODEL_FOLDER] = process.argv.slice(2);
 const { classes, identify } = await loadIdentifier(modelFolder);
 const answers = [];
 for (const photo of await labelledPhotos(photoFolder)) {
-  if (photo.split === 'test')
-    answers.push({ ...photo, ...(await identify(await photo.read(), photo.subject)) });
+  if (photo.split !== 'test') continue;
+  const bytes = await photo.read();
+  answers.push({ ...photo, bytes, ...(await identify(bytes, photo.subject)) });
 }
 
 const nonPlants = answers.filter(({ group }) => group === 'none');
@@ -70,25 +71,27 @@ console.table({
   'Expected calibration error': calibrationError(stated).toFixed(3),
 });
 
-const inField = plants.filter(SETS.field);
-const neighboursOf = ({ species }) =>
-  inField.filter(({ disease }) => disease === `${species}__healthy`);
-const sickInField = sick.filter((photo) => SETS.field(photo) && neighboursOf(photo).length > 0);
+const inFieldByDisease = new Map(groups(plants.filter(SETS.field), ({ disease }) => disease));
+const neighboursOf = ({ species }) => inFieldByDisease.get(`${species}__healthy`);
+const sickInField = sick.filter((photo) => SETS.field(photo) && neighboursOf(photo));
 
-async function hardshipRow([hardship, apply]) {
+async function answersUnder(hardship) {
   const harder = [];
   for (const [index, photo] of sickInField.entries()) {
     const healthy = neighboursOf(photo);
-    const four = [0, 1, 2, 3].map((offset) => healthy[(index + offset) % healthy.length]);
-    harder.push({ ...photo, ...(await identify(await apply(photo, four), photo.subject)) });
+    const four = [0, 1, 2, 3].map((offset) => healthy[(index + offset) % healthy.length].bytes);
+    const bytes = await hardship(photo.bytes, four);
+    harder.push({ ...photo, ...(await identify(bytes, photo.subject)) });
   }
-  return {
-    sickFieldPhotos: hardship,
-    first: percent(harder, firstRight),
-    uncertain: percent(harder, uncertain),
-    'healthy at 0.7 or more': counted(harder, surelyHealthy),
-  };
+  return harder;
 }
+
+const hardshipRow = (name, ofHardship) => ({
+  sickFieldPhotos: name,
+  first: percent(ofHardship, firstRight),
+  uncertain: percent(ofHardship, uncertain),
+  'healthy at 0.7 or more': counted(ofHardship, surelyHealthy),
+});
 
 const leftOut = answers.filter(({ disease }) => !classes.includes(disease));
 if (leftOut.length > 0) {
@@ -103,5 +106,9 @@ if (leftOut.length > 0) {
     })),
   );
 } else {
-  console.table(await Promise.all(Object.entries(HARDSHIPS).map(hardshipRow)));
+  const rows = [hardshipRow('unchanged', sickInField)];
+  for (const [name, hardship] of Object.entries(HARDSHIPS)) {
+    rows.push(hardshipRow(name, await answersUnder(hardship)));
+  }
+  console.table(rows);
 }
