@@ -37,10 +37,11 @@ const surroundingsOf = ({ species, className }) => ({
 });
 
 for await (const [sizePx] of on(parentPort, 'message')) {
-  const examples = Array.from({ length: BATCH_SIZE }, () => {
+  const examples = [];
+  while (examples.length < BATCH_SIZE) {
     const photo = draws.next().value;
-    return makeExample(random, photo, surroundingsOf(photo), sizePx);
-  });
+    examples.push(await makeExample(random, photo, surroundingsOf(photo), sizePx));
+  }
   const inputs = examples.map(({ input }) => input);
   const views = new Float32Array(BATCH_SIZE * inputs[0].length);
   inputs.forEach((input, index) => views.set(input, index * input.length));

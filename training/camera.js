@@ -3,18 +3,6 @@ import { between, factorUpTo } from './chance.js';
 const GREY_SHARE = 0.03;
 const DIM_SHARE = 0.08;
 
-/** Softens or sharpens a view, by moving each pixel towards or away from its four neighbours. */
-export function refocus(random, { levels, sizePx }) {
-  const softening = between(random, -0.8, 0.8);
-  const before = levels.slice();
-  const line = sizePx * 3;
-  for (let index = line; index < levels.length - line; index++) {
-    const around =
-      before[index - 3] + before[index + 3] + before[index - line] + before[index + line];
-    levels[index] += softening * (around / 4 - before[index]);
-  }
-}
-
 /** Lays patches of sun and shade over a view, as under a canopy. */
 export function dapple(random, { levels, sizePx }) {
   const wave = () => {

@@ -7,16 +7,13 @@ const MOST_BEND = 0.5;
 /**
  * A turned and mirrored window with `area` times the photo's area: its centre and its two sides, in
  * the photo's pixels. A small window stays inside the photo, and a large one keeps the photo inside.
- * Its `bend` bows each side, as a leaf on a tree seldom lies flat.
  */
-export function chooseWindow(random, { width, height }, area) {
+export function chooseFlatWindow(random, { width, height }, area, tiltRad = 0) {
   const sidePx = Math.sqrt(area * width * height);
   const stretch = factorUpTo(random, MOST_STRETCH) * (width / height) ** (random() / 2);
   const [spanX, spanY] = [sidePx * stretch, sidePx / stretch];
-  const tiltRad = oneOf(random, [0, between(random, -MOST_TILT_RAD, MOST_TILT_RAD)]);
   const angleRad = (oneOf(random, [0, 1, 2, 3]) * Math.PI) / 2 + tiltRad;
   const [cos, sin, mirror] = [Math.cos(angleRad), Math.sin(angleRad), oneOf(random, [1, -1])];
-  const bend = () => oneOf(random, [0, between(random, -MOST_BEND, MOST_BEND)]);
   return {
     centre: {
       x: between(random, spanX / 2, width - spanX / 2),
@@ -24,7 +21,16 @@ export function chooseWindow(random, { width, height }, area) {
     },
     across: { x: mirror * cos * spanX, y: mirror * sin * spanY },
     down: { x: -sin * spanX, y: cos * spanY },
-    bend: { across: bend(), down: bend() },
+    bend: { across: 0, down: 0 },
+  };
+}
+
+/** A window that may be tilted, and have each side bowed, as a leaf on a tree seldom lies flat. */
+export function chooseWindow(random, photo, area) {
+  const maybeUpTo = (most) => oneOf(random, [0, between(random, -most, most)]);
+  return {
+    ...chooseFlatWindow(random, photo, area, maybeUpTo(MOST_TILT_RAD)),
+    bend: { across: maybeUpTo(MOST_BEND), down: maybeUpTo(MOST_BEND) },
   };
 }
 

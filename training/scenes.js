@@ -2,6 +2,8 @@
 import { between, oneOf } from './chance.js';
 import { chooseWindow, paint, shift } from './paint.js';
 
+/** Without these, a bare background is only ever seen behind a subject, and passes for a plant. */
+const EMPTY_SHARE = 0.1;
 const AMONG_HEALTHY_SHARE = 0.12;
 const OUTLINED_COLLAGE_SHARE = 0.5;
 const OVAL_COLLAGE_SHARE = 0.15;
@@ -9,13 +11,11 @@ const PLAIN_BACKGROUND_SHARE = 0.25;
 const CLOSE_UP_SHARE = 0.12;
 const DISTANT_SHARE = 0.08;
 
-/** A part of the photo, or from a distance the photo among its reflections. */
-function paintAsShot(random, view, photo) {
+/** How much of a photo a view takes in. Above 1 it shows the photo among its reflections. */
+function chooseArea(random) {
   const roll = random();
-  let area = between(random, 0.35, 1.05);
-  if (roll < CLOSE_UP_SHARE) area = between(random, 0.12, 0.35);
-  if (roll > 1 - DISTANT_SHARE) area = between(random, 1.05, 2.2);
-  paint(view, photo, chooseWindow(random, photo, area));
+  if (roll < CLOSE_UP_SHARE) return between(random, 0.12, 0.35);
+  return roll < 1 - DISTANT_SHARE ? between(random, 0.35, 1.05) : between(random, 1.05, 2.2);
 }
 
 /** Paper, a table or a dark cloth. */
@@ -52,7 +52,7 @@ function paintCollage(random, view, photo, { backgrounds, kin }) {
   paint(view, photo, chooseWindow(random, photo, area), { cutOut: true });
 }
 
-/** The photo's subject among healthy ones of its species, so that they never outvote a sick one. */
+/** The photo's subject among healthy ones of its species, which teaches that one sick leaf decides. */
 function paintAmongHealthy(random, view, photo, { backgrounds, healthyKin }) {
   const neighbour = oneOf(random, healthyKin);
   if (neighbour.outlined) paintBackground(random, view, backgrounds);
@@ -62,11 +62,13 @@ function paintAmongHealthy(random, view, photo, { backgrounds, healthyKin }) {
 }
 
 export function paintScene(random, view, photo, surroundings) {
-  if (surroundings.healthyKin && random() < AMONG_HEALTHY_SHARE) {
+  if (photo.species === 'none' && random() < EMPTY_SHARE) {
+    paintBackground(random, view, surroundings.backgrounds);
+  } else if (surroundings.healthyKin && random() < AMONG_HEALTHY_SHARE) {
     paintAmongHealthy(random, view, photo, surroundings);
   } else if (random() < (photo.outlined ? OUTLINED_COLLAGE_SHARE : OVAL_COLLAGE_SHARE)) {
     paintCollage(random, view, photo, surroundings);
   } else {
-    paintAsShot(random, view, photo);
+    paint(view, photo, chooseWindow(random, photo, chooseArea(random)));
   }
 }

@@ -1,7 +1,7 @@
-// Trains one network, from random weights or from those of the exported model in --start.
+// Trains one network, from random weights or from those of the run in --start.
 // Started again with the same --out, it resumes.
 // Usage: node train.js --photos FOLDER --teacher FILE --out RUN
-//          [--start MODEL] [--seed WORD] [--steps N] [--leave-out CLASS,CLASS]
+//          [--start RUN] [--seed WORD] [--steps N] [--rate PEAK] [--leave-out CLASS,CLASS]
 import assert from 'node:assert/strict';
 import { on } from 'node:events';
 import { parseArgs } from 'node:util';
@@ -14,9 +14,7 @@ import { UNFAMILIAR_CLASS } from './lesions.js';
 import { createNetwork, runNetwork, setWeights } from './network.js';
 import { createOptimiser } from './optimiser.js';
 import { listTrainingPhotos } from './photos.js';
-import { readModel, startFrom } from './start.js';
 
-const PEAK_LEARNING_RATE = 0.004;
 const WARM_UP_STEPS = 100;
 const LABEL_SMOOTHING = 0.1;
 const TEACHER_WEIGHT = 1.25;
@@ -26,8 +24,9 @@ const BATCHES_AHEAD = 3;
 
 /** Small views teach most for their cost; the last part, near the size used in the app, teaches fine detail. */
 function viewSizePx(progress) {
-  if (progress < 0.55) return 128;
-  return progress < 0.82 ? 160 : 192;
+  if (progress < 0.3) return 128;
+  if (progress < 0.6) return 160;
+  return progress < 0.82 ? 192 : 224;
 }
 
 const text = { type: 'string' };
@@ -39,6 +38,7 @@ const { values: options } = parseArgs({
     start: text,
     seed: { ...text, default: 'first' },
     steps: { ...text, default: '11000' },
+    rate: { ...text, default: '0.004' },
     'leave-out': { ...text, default: '' },
   },
 });
@@ -64,14 +64,15 @@ const heldOut = allRows.filter(isHeldOut).map(({ file }) => file);
 const classes = [...new Set(rows.map(({ className }) => className)), UNFAMILIAR_CLASS].sort();
 
 const network = createNetwork(classes.length, random);
-const earlier = resumed ?? (options.start && (await readModel(options.start)));
-if (earlier) assertSamePhotos(earlier, { classes, heldOut });
-if (resumed) setWeights(network, resumed.weights);
+const earlier = resumed ?? (options.start && (await readCheckpoint(options.start)));
+if (earlier) {
+  assertSamePhotos(earlier, { classes, heldOut });
+  setWeights(network, earlier.weights);
+}
 const takeStep = createOptimiser(network);
 
 function learnFrom({ views, sizePx, classNames, lessons }, step) {
   const images = tf.tensor(views, [classNames.length, sizePx, sizePx, 3]);
-  if (step === 1 && options.start) startFrom(earlier.model, network, images);
   const answers = tf.oneHot(
     classNames.map((name) => classes.indexOf(name)),
     classes.length,
@@ -88,7 +89,7 @@ function learnFrom({ views, sizePx, classNames, lessons }, step) {
     },
     network.variables.filter(({ trainable }) => trainable),
   );
-  takeStep(grads, PEAK_LEARNING_RATE * Math.min(step / WARM_UP_STEPS, 1 - step / steps));
+  takeStep(grads, Number(options.rate) * Math.min(step / WARM_UP_STEPS, 1 - step / steps));
   return loss.arraySync();
 }
 
