@@ -7,7 +7,7 @@ const NOT_PLANT = 'none__not_plant';
 const UNFAMILIAR = 'none__unfamiliar';
 
 const STILL_UNCERTAIN = UNCERTAIN_BELOW - 0.01;
-/** A lower bar turns away plants in unfamiliar surroundings; a higher one lets a bare sky through. */
+/** A lower bar turns away plants in unfamiliar surroundings; a higher one lets more non-plants through. */
 const NOT_PLANT_FROM = 0.35;
 
 /** Softmax: the share of one class among its `rivals`. A class left out of training has none. */
