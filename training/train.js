@@ -44,6 +44,7 @@ const { values: options } = parseArgs({
 });
 const steps = Number(options.steps);
 assert(Number.isInteger(steps), '--steps takes a whole number, in digits alone.');
+assert(Number(options.rate) > 0, '--rate takes a number such as 0.004.');
 const resumed = hasCheckpoint(options.out) ? await readCheckpoint(options.out) : null;
 const stepsDone = resumed?.step ?? 0;
 const seed = `${options.seed} ${stepsDone}`;
