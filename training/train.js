@@ -44,7 +44,8 @@ const { values: options } = parseArgs({
 });
 const steps = Number(options.steps);
 assert(Number.isInteger(steps), '--steps takes a whole number, in digits alone.');
-assert(Number(options.rate) > 0, '--rate takes a number such as 0.004.');
+const peakLearningRate = Number(options.rate);
+assert(peakLearningRate > 0, '--rate takes a number such as 0.004.');
 const resumed = hasCheckpoint(options.out) ? await readCheckpoint(options.out) : null;
 const stepsDone = resumed?.step ?? 0;
 const seed = `${options.seed} ${stepsDone}`;
@@ -72,7 +73,7 @@ if (earlier) {
 }
 const takeStep = createOptimiser(network);
 
-function learnFrom({ views, sizePx, classNames, lessons }, step) {
+function learnFrom({ views, sizePx, classNames, lessons }, learningRate) {
   const images = tf.tensor(views, [classNames.length, sizePx, sizePx, 3]);
   const answers = tf.oneHot(
     classNames.map((name) => classes.indexOf(name)),
@@ -90,7 +91,7 @@ function learnFrom({ views, sizePx, classNames, lessons }, step) {
     },
     network.variables.filter(({ trainable }) => trainable),
   );
-  takeStep(grads, Number(options.rate) * Math.min(step / WARM_UP_STEPS, 1 - step / steps));
+  takeStep(grads, learningRate);
   return loss.arraySync();
 }
 
@@ -110,7 +111,8 @@ let losses = 0;
 for (let step = stepsDone + 1; step <= steps; step++) {
   const [batch] = (await batches.next()).value;
   if (step + BATCHES_AHEAD <= steps) orderBatch(step + BATCHES_AHEAD);
-  losses += tf.tidy(() => learnFrom(batch, step));
+  const learningRate = peakLearningRate * Math.min(step / WARM_UP_STEPS, 1 - step / steps);
+  losses += tf.tidy(() => learnFrom(batch, learningRate));
   if (step % STEPS_PER_CHECKPOINT === 0 || step === steps) {
     console.log(
       `step ${step} of ${steps}, loss ${(losses / STEPS_PER_CHECKPOINT).toFixed(3)}, ${Math.round(process.uptime())} s`,

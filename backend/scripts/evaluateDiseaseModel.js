@@ -2,7 +2,7 @@
 // Usage: node backend/scripts/evaluateDiseaseModel.js PHOTO_FOLDER [MODEL_FOLDER]
 import { coverageOf, isHealthy } from '@leafwall/core/diagnosis/coverage.js';
 import { verdictOf } from '@leafwall/core/diagnosis/verdict.js';
-import { groups, mean } from 'd3-array';
+import { group as groupBy, groups, mean } from 'd3-array';
 import { loadIdentifier, SHIPPED_MODEL_FOLDER } from '../services/diagnosis/identifier.js';
 import { calibrationError } from './photos/calibrationError.js';
 import { HARDSHIPS } from './photos/hardships.js';
@@ -71,7 +71,7 @@ console.table({
   'Expected calibration error': calibrationError(stated).toFixed(3),
 });
 
-const inFieldByDisease = new Map(groups(plants.filter(SETS.field), ({ disease }) => disease));
+const inFieldByDisease = groupBy(plants.filter(SETS.field), ({ disease }) => disease);
 const neighboursOf = ({ species }) => inFieldByDisease.get(`${species}__healthy`);
 const sickInField = sick.filter((photo) => SETS.field(photo) && neighboursOf(photo));
 

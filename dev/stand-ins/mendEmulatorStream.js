@@ -16,9 +16,9 @@ const reconnectingWatch = (records) => (workspaceId, onMembers, onFailure) =>
 /**
  * When two writes overlap, the emulator can deliver a new document with a time that the SDK has
  * already passed, and the SDK ignores it. So a missing document is asked for again. The SDK keeps its
- * answer while anyone listens, so the listeners of all these `watches` stop before any starts.
+ * answer while anyone listens, so all listeners of one repeater stop before any starts.
  */
-function repeating(watches) {
+function createRepeater() {
   const watchers = new Set();
   let timer;
 
@@ -37,7 +37,7 @@ function repeating(watches) {
     watcher.stop = watcher.watch(watcher.address, receive, watcher.onFailure);
   }
 
-  const repeat = (watch) => (address, onAnswer, onFailure) => {
+  return (watch) => (address, onAnswer, onFailure) => {
     const watcher = { watch, address, onAnswer, onFailure };
     watchers.add(watcher);
     start(watcher);
@@ -46,20 +46,21 @@ function repeating(watches) {
       watcher.stop();
     };
   };
-  return Object.fromEntries(Object.entries(watches).map(([name, watch]) => [name, repeat(watch)]));
 }
 
 /** The same services, with listeners that get past both faults. */
 export function mendEmulatorStream({ records, ...others }) {
-  const { watchRecord, watchProfile, watchReachable } = records;
+  const repeatForRecords = createRepeater();
+  const repeatForUser = createRepeater();
   return {
     ...others,
     records: {
       ...records,
       watchMembers: reconnectingWatch(records),
-      ...repeating({ watchRecord }),
+      watchRecord: repeatForRecords(records.watchRecord),
       // Both listen to the user's document.
-      ...repeating({ watchProfile, watchReachable }),
+      watchProfile: repeatForUser(records.watchProfile),
+      watchReachable: repeatForUser(records.watchReachable),
     },
   };
 }
