@@ -1,6 +1,6 @@
 import { MAX_PHOTO_MEGAPIXELS } from '@leafwall/core/records/limits.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
-import sharp from 'sharp';
+import { openPhoto } from '../openPhoto.js';
 import { clamp } from '../reconstruction/maths/statistics.js';
 
 const FORMATS = ['jpeg', 'png', 'webp'];
@@ -14,7 +14,7 @@ function refuseAsUnreadable() {
 /** The whole photo, upright and with the area of a square of `sidePx`: its RGB `pixels` and their `shape`. */
 export async function readPixels(bytes, sidePx) {
   if (bytes.length === 0) throw new Refusal('diagnosis.empty');
-  const photo = sharp(bytes, { autoOrient: true, limitInputPixels: false });
+  const photo = openPhoto(bytes, { limitInputPixels: false });
   const { format, autoOrient: upright } = await photo.metadata().catch(refuseAsUnreadable);
   if (!FORMATS.includes(format)) refuseAsUnreadable();
   const { width, height } = upright;

@@ -1,6 +1,6 @@
 import { verdictOf } from '@leafwall/core/diagnosis/verdict.js';
 import pMap from 'p-map';
-import sharp from 'sharp';
+import { openPhoto } from '../../openPhoto.js';
 import { caption, dataTable, factTable, hasLongNote, note, stackOf } from './blocks.js';
 import { COLOURS, TONES } from './look.js';
 import { positionText } from './plotSection.js';
@@ -14,8 +14,7 @@ const PHOTOS_AT_ONCE = 8;
 async function photoCell({ status, photoKey }, { media, t }) {
   const photo = status === 'identified' && (await media.read(photoKey).catch(() => null));
   if (!photo) return caption(t('report.observations.noPhoto'), 0);
-  const image = await sharp(photo)
-    .autoOrient()
+  const image = await openPhoto(photo)
     .resize(PHOTO.width * PIXELS_PER_POINT, PHOTO.height * PIXELS_PER_POINT, {
       fit: 'contain',
       background: COLOURS.tint,

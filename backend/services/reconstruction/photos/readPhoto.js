@@ -1,9 +1,9 @@
-import sharp from 'sharp';
+import { openPhoto } from '../../openPhoto.js';
 
 /** The upright size in pixels, from the header alone. Null if the file is not a readable picture. */
 export async function readPhotoSize(path) {
   try {
-    return (await sharp(path, { limitInputPixels: false }).metadata()).autoOrient;
+    return (await openPhoto(path, { limitInputPixels: false }).metadata()).autoOrient;
   } catch {
     return null;
   }
@@ -12,7 +12,7 @@ export async function readPhotoSize(path) {
 /** The photo turned upright and resized, as { width, height, rgb }. Null if the file is damaged. */
 export async function readPhoto(path, { width, height }) {
   try {
-    const resized = sharp(path, { autoOrient: true }).resize(width, height, {
+    const resized = openPhoto(path).resize(width, height, {
       fit: 'fill',
       kernel: 'cubic',
     });
