@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { riskBasis } from '@leafwall/core/agronomy/risk.js';
+import { riskBasis } from '@leafwall/core/advice/risk.js';
 import { getFirestore } from 'firebase-admin/firestore';
 import { Alert } from './Alert.js';
 import { Member } from './Member.js';

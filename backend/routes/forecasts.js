@@ -1,8 +1,8 @@
-import { forecastPlace, isFresh } from '@leafwall/core/agronomy/forecast.js';
-import { riskBasis } from '@leafwall/core/agronomy/risk.js';
+import { riskBasis } from '@leafwall/core/advice/risk.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { MEMBER_ROLES } from '@leafwall/core/records/roles.js';
 import { id } from '@leafwall/core/records/schemas/fields.js';
+import { forecastPlace, isFresh } from '@leafwall/core/weather/forecast.js';
 import { logger } from 'firebase-functions/logger';
 import pMap from 'p-map';
 import { object } from 'yup';

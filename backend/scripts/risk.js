@@ -1,10 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
-import { driverText } from '@leafwall/core/agronomy/driverText.js';
 import { CROPS, SPECIES_BY_CROP } from '@leafwall/core/records/enums.js';
 import { isTimeZone } from '@leafwall/core/time/days.js';
 import { splitIntoDays } from '@leafwall/core/time/hours.js';
 import { createFormat } from '@leafwall/core/units/createFormat.js';
+import { driverText } from '@leafwall/core/wording/driverText.js';
 import { decodeBuffer } from 'encoding-sniffer';
 import { assessRisk } from '../services/risk/assessRisk.js';
 import { hourlySeries } from '../services/weather/hourlySeries.js';

@@ -1,5 +1,5 @@
 // The scan engine on a folder of photos. Prints one JSON object: the result, or { error } with exit 1.
-import { deriveCanopy } from '@leafwall/core/agronomy/canopy.js';
+import { deriveCanopy } from '@leafwall/core/canopy/canopy.js';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { toPly } from '../services/canopy/cloudFiles.js';

@@ -1,4 +1,4 @@
-import { isDoneSpray, operationDay } from '../agronomy/intervals.js';
+import { isDoneSpray, operationDay } from '../spraying/intervals.js';
 import { dayOf, instantOf } from '../time/days.js';
 
 const timedBy = (field) => ({

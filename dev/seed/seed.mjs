@@ -1,12 +1,12 @@
 import { Operation } from '@leafwall/backend/models/Operation.js';
 import { Plot } from '@leafwall/backend/models/Plot.js';
 import { buildMap } from '@leafwall/backend/routes/maps.js';
-import { finishedAt } from '@leafwall/core/agronomy/intervals.js';
-import { sprayDefaults } from '@leafwall/core/agronomy/sprayRecord.js';
 import { boundaryFields } from '@leafwall/core/geo/boundaryFields.js';
 import { localPlane } from '@leafwall/core/geo/localPlane.js';
 import { operationSchema } from '@leafwall/core/records/schemas/operation.js';
 import { plotFieldsSchema } from '@leafwall/core/records/schemas/plot.js';
+import { finishedAt } from '@leafwall/core/spraying/intervals.js';
+import { sprayDefaults } from '@leafwall/core/spraying/sprayRecord.js';
 import { addDays, dayOf } from '@leafwall/core/time/days.js';
 import { getFirestore } from 'firebase-admin/firestore';
 import { connectAdmin } from '../stack/connectAdmin.mjs';

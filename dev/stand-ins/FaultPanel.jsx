@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import ChoiceGroup from '../../frontend/src/components/ChoiceGroup';
-import SlideUpPanel from '../../frontend/src/components/SlideUpPanel';
-import TickRow from '../../frontend/src/components/TickRow';
+import ChoiceGroup from '../../frontend/src/components/inputs/ChoiceGroup';
+import TickRow from '../../frontend/src/components/inputs/TickRow';
+import SlideUpPanel from '../../frontend/src/components/layout/SlideUpPanel';
 import { palette, tones } from '../../frontend/src/constants/colors';
 import { MEDIA_MODES } from './fakeMediaStore';
 

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
-import { FETCHED_DAYS, PAST_DAYS } from '@leafwall/core/agronomy/forecast.js';
 import { dayOf, instantOf } from '@leafwall/core/time/days.js';
 import { HOUR_MS } from '@leafwall/core/time/hours.js';
+import { FETCHED_DAYS, PAST_DAYS } from '@leafwall/core/weather/forecast.js';
 
 const FAIR = { lowC: 13, highC: 23.5, dawnRhPct: 82, afternoonWindMs: 3, rainHours: [0, 0] };
 

@@ -1,7 +1,7 @@
 import { weekOutlook } from '@leafwall/backend/services/risk/weekOutlook.js';
 import { fetchWeather } from '@leafwall/backend/services/weather/fetchWeather.js';
-import { sprayAdvice } from '@leafwall/core/agronomy/sprayAdvice.js';
-import { rateHours } from '@leafwall/core/agronomy/sprayWindow.js';
+import { sprayAdvice } from '@leafwall/core/advice/sprayAdvice.js';
+import { rateHours } from '@leafwall/core/weather/sprayWindow.js';
 import { sampleFields } from '../../tests/support/sampleRecords.mjs';
 import { createSampleForecast } from './sampleForecast.mjs';
 

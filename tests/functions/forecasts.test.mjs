@@ -4,7 +4,7 @@ import { Summary } from '@leafwall/backend/models/Summary.js';
 import { User } from '@leafwall/backend/models/User.js';
 import { Weather } from '@leafwall/backend/models/Weather.js';
 import { refreshForecast } from '@leafwall/backend/routes/forecasts.js';
-import { todaysRisk } from '@leafwall/core/agronomy/todaysRisk.js';
+import { todaysRisk } from '@leafwall/core/advice/todaysRisk.js';
 import { addHours } from '@leafwall/core/time/days.js';
 import { outcomeOf } from '../support/server/outcomes.mjs';
 import {

@@ -1,5 +1,5 @@
-import { measuredScans } from '@leafwall/core/agronomy/canopy.js';
-import { outdatedBy, scansOfMap, warningsNow } from '@leafwall/core/agronomy/mapBasis.js';
+import { measuredScans } from '@leafwall/core/canopy/canopy.js';
+import { outdatedBy, scansOfMap, warningsNow } from '@leafwall/core/maps/mapBasis.js';
 import { DATED_CONTENTS, exportedRecords } from '@leafwall/core/records/exportedRecords.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { layerOf, MAP_LAYERS } from '@leafwall/core/records/schemas/map.js';

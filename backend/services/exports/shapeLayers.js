@@ -1,4 +1,4 @@
-import { prescriptionTotals } from '@leafwall/core/agronomy/rateZones.js';
+import { prescriptionTotals } from '@leafwall/core/maps/rateZones.js';
 import { roundDown } from '@leafwall/core/units/roundDown.js';
 import { DOSE_DIGITS, exportedRates, WATER_DIGITS } from './exportedRates.js';
 

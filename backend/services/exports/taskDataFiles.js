@@ -1,5 +1,5 @@
-import { calculateDose } from '@leafwall/core/agronomy/dose.js';
 import { M2_PER_HA } from '@leafwall/core/geo/area.js';
+import { calculateDose } from '@leafwall/core/spraying/dose.js';
 import { create } from 'xmlbuilder2';
 import { exportedRates } from './exportedRates.js';
 import { codeOf, DEGREE_DIGITS, NO_RATE_CODE, taskGrid } from './taskGrid.js';

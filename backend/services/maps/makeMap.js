@@ -1,8 +1,8 @@
-import { doseWarnings } from '@leafwall/core/agronomy/dose.js';
-import { mapBasis } from '@leafwall/core/agronomy/mapBasis.js';
-import { chooseMapScans, MAP_SPAN_DAYS, MIN_MAP_SCANS } from '@leafwall/core/agronomy/mapScans.js';
 import { isOutsidePlot } from '@leafwall/core/geo/contains.js';
+import { mapBasis } from '@leafwall/core/maps/mapBasis.js';
+import { chooseMapScans, MAP_SPAN_DAYS, MIN_MAP_SCANS } from '@leafwall/core/maps/mapScans.js';
 import { MAPPED_FIELD } from '@leafwall/core/records/schemas/map.js';
+import { doseWarnings } from '@leafwall/core/spraying/dose.js';
 import { dayOf, daysBetween } from '@leafwall/core/time/days.js';
 import { drawMap } from './drawMap.js';
 import { GRID_M } from './plotGrid.js';

@@ -1,4 +1,4 @@
-import { zoneIndexOf, zoneRates, zoneSplits } from '@leafwall/core/agronomy/rateZones.js';
+import { zoneIndexOf, zoneRates, zoneSplits } from '@leafwall/core/maps/rateZones.js';
 
 const VARIABILITY_CLASSES = 5;
 const MIDDLE_CLASS = 2;

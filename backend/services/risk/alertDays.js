@@ -1,4 +1,4 @@
-import { HIGH_RISK } from '@leafwall/core/agronomy/risk.js';
+import { HIGH_RISK } from '@leafwall/core/advice/risk.js';
 
 const isHigh = (risk) => risk?.index >= HIGH_RISK;
 

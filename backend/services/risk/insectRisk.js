@@ -1,5 +1,5 @@
-import { meanOf, readingsOf } from '@leafwall/core/agronomy/forecast.js';
-import { HIGH_RISK, MAX_RISK, unknownRisk } from '@leafwall/core/agronomy/risk.js';
+import { HIGH_RISK, MAX_RISK, unknownRisk } from '@leafwall/core/advice/risk.js';
+import { meanOf, readingsOf } from '@leafwall/core/weather/forecast.js';
 import { missingHours } from './missingHours.js';
 import { riskIndex } from './riskIndex.js';
 

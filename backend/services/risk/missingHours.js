@@ -1,4 +1,4 @@
-import { hasReadings } from '@leafwall/core/agronomy/forecast.js';
+import { hasReadings } from '@leafwall/core/weather/forecast.js';
 
 const MOST_MISSING_SHARE = 0.25;
 

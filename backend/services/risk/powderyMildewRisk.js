@@ -1,5 +1,5 @@
-import { PAST_DAYS } from '@leafwall/core/agronomy/forecast.js';
-import { HIGH_RISK, MAX_RISK, unknownRisk } from '@leafwall/core/agronomy/risk.js';
+import { HIGH_RISK, MAX_RISK, unknownRisk } from '@leafwall/core/advice/risk.js';
+import { PAST_DAYS } from '@leafwall/core/weather/forecast.js';
 import { missingHours } from './missingHours.js';
 
 const MILD = { minC: 21, maxC: 30 };

@@ -1,4 +1,4 @@
-import { HIGH_RISK, MAX_RISK } from '@leafwall/core/agronomy/risk.js';
+import { HIGH_RISK, MAX_RISK } from '@leafwall/core/advice/risk.js';
 
 /** Sums of decimals fall this far short of their exact value. */
 export const ROUNDING_ERROR = 1e-9;

@@ -1,6 +1,6 @@
-import { shownDays } from '@leafwall/core/agronomy/forecast.js';
 import { dayOf, instantOf } from '@leafwall/core/time/days.js';
 import { remembered } from '@leafwall/core/time/remembered.js';
+import { shownDays } from '@leafwall/core/weather/forecast.js';
 
 /** Early enough to use the morning's spraying window. */
 const ALERT_TIME = '06:00';

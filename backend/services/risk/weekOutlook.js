@@ -1,4 +1,4 @@
-import { highestRisk, riskBasis, riskOnDays } from '@leafwall/core/agronomy/risk.js';
+import { highestRisk, riskBasis, riskOnDays } from '@leafwall/core/advice/risk.js';
 import { alertDays } from './alertDays.js';
 import { assessRisk } from './assessRisk.js';
 import { weekAhead } from './weekAhead.js';

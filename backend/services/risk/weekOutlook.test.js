@@ -1,4 +1,4 @@
-import { todaysRisk } from '@leafwall/core/agronomy/todaysRisk.js';
+import { todaysRisk } from '@leafwall/core/advice/todaysRisk.js';
 import { addHours } from '@leafwall/core/time/days.js';
 import { sampleFields } from '../../../tests/support/sampleRecords.mjs';
 import {

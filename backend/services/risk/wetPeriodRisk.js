@@ -1,6 +1,6 @@
-import { meanOf, totalOf } from '@leafwall/core/agronomy/forecast.js';
-import { HIGH_RISK, unknownRisk } from '@leafwall/core/agronomy/risk.js';
+import { HIGH_RISK, unknownRisk } from '@leafwall/core/advice/risk.js';
 import { addHours } from '@leafwall/core/time/days.js';
+import { meanOf, totalOf } from '@leafwall/core/weather/forecast.js';
 import { missingHours } from './missingHours.js';
 import { ROUNDING_ERROR } from './riskIndex.js';
 import { wetSpells } from './wetSpells.js';

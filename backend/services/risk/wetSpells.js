@@ -1,5 +1,5 @@
-import { isWet } from '@leafwall/core/agronomy/forecast.js';
-import { HIGH_RISK } from '@leafwall/core/agronomy/risk.js';
+import { HIGH_RISK } from '@leafwall/core/advice/risk.js';
+import { isWet } from '@leafwall/core/weather/forecast.js';
 import { riskIndex, ROUNDING_ERROR } from './riskIndex.js';
 import { wetHoursNeeded } from './wetHoursNeeded.js';
 

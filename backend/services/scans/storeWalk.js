@@ -1,4 +1,4 @@
-import { deriveCanopy } from '@leafwall/core/agronomy/canopy.js';
+import { deriveCanopy } from '@leafwall/core/canopy/canopy.js';
 import { recordPrefix } from '@leafwall/core/records/mediaKeys.js';
 import { toPhoneCloud, toPly } from '../canopy/cloudFiles.js';
 

@@ -1,3 +1,5 @@
+import { addDays, addHours, dayOf, instantOf } from '@leafwall/core/time/days.js';
+import { hoursBetween } from '@leafwall/core/time/hours.js';
 import {
   FETCHED_DAYS,
   forecastPlace,
@@ -5,9 +7,7 @@ import {
   isComplete,
   isFresh,
   PAST_DAYS,
-} from '@leafwall/core/agronomy/forecast.js';
-import { addDays, addHours, dayOf, instantOf } from '@leafwall/core/time/days.js';
-import { hoursBetween } from '@leafwall/core/time/hours.js';
+} from '@leafwall/core/weather/forecast.js';
 import { hourlySeries } from './hourlySeries.js';
 
 /** A reply with fewer complete hours in the coming 24 is worse than the forecast already held. */

@@ -1,4 +1,4 @@
-import { FETCHED_DAYS, PAST_DAYS } from '@leafwall/core/agronomy/forecast.js';
+import { FETCHED_DAYS, PAST_DAYS } from '@leafwall/core/weather/forecast.js';
 import { readOpenMeteo } from './readOpenMeteo.js';
 
 const TIMEOUT_MS = 10_000;

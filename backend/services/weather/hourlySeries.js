@@ -1,5 +1,5 @@
-import { isWet } from '@leafwall/core/agronomy/forecast.js';
 import { HOUR_MS } from '@leafwall/core/time/hours.js';
+import { isWet } from '@leafwall/core/weather/forecast.js';
 import { estimateLeafWetMin } from './leafWetness.js';
 
 /**

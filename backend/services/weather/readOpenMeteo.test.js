@@ -1,4 +1,4 @@
-import { rateHours } from '@leafwall/core/agronomy/sprayWindow.js';
+import { rateHours } from '@leafwall/core/weather/sprayWindow.js';
 import { readOpenMeteo } from './readOpenMeteo.js';
 
 const CLOCK_HOURS = [11, 12, 13, 14, 15, 16, 17, 18];

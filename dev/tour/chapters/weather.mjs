@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
-import { shownDays } from '@leafwall/core/agronomy/forecast.js';
 import { addHours, dayOf } from '@leafwall/core/time/days.js';
+import { shownDays } from '@leafwall/core/weather/forecast.js';
 import { addPlot, addRecord, clock, newAccount } from '../../../tests/support/server/server.mjs';
 
 const startingWith = (words) => new RegExp(`^${words}`);

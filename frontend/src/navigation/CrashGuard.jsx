@@ -1,7 +1,7 @@
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import ActionButton from '../components/ActionButton';
-import FailureState from '../components/FailureState';
+import ActionButton from '../components/buttons/ActionButton';
+import FailureState from '../components/status/FailureState';
 
 /** Keeps a crash inside one screen or tab, and shows a way back. */
 export default function CrashGuard({ navigation, children }) {

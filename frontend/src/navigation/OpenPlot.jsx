@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import BlankState from '../components/BlankState';
-import BusyState from '../components/BusyState';
+import BlankState from '../components/status/BlankState';
+import BusyState from '../components/status/BusyState';
 import { useRecord } from '../hooks/data/useRecord';
 import { OpenPlotContext } from './OpenPlotContext';
 

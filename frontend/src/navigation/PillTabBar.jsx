@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import Touchable from '../components/Touchable';
-import Words from '../components/Words';
+import Touchable from '../components/buttons/Touchable';
+import Words from '../components/content/Words';
 import { palette } from '../constants/colors';
 import { radius, space } from '../constants/metrics';
 

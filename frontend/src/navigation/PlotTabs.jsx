@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import IconButton from '../components/IconButton';
+import IconButton from '../components/buttons/IconButton';
 import { palette } from '../constants/colors';
 import { useRole } from '../hooks/account/useRole';
 import { usePlot } from '../hooks/plots/usePlot';

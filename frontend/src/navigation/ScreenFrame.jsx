@@ -1,4 +1,4 @@
-import SyncBanner from '../components/SyncBanner';
+import SyncBanner from '../components/status/SyncBanner';
 import CrashGuard from './CrashGuard';
 import OpenPlot from './OpenPlot';
 

@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
-import BusyState from '../components/BusyState';
+import BusyState from '../components/status/BusyState';
 import { palette } from '../constants/colors';
 import { typeScale } from '../constants/metrics';
 import { useSession } from '../hooks/account/useSession';

@@ -1,5 +1,5 @@
-import { deriveCanopy } from '@leafwall/core/agronomy/canopy.js';
-import { todaysRisk } from '@leafwall/core/agronomy/todaysRisk.js';
+import { todaysRisk } from '@leafwall/core/advice/todaysRisk.js';
+import { deriveCanopy } from '@leafwall/core/canopy/canopy.js';
 import { sortedByName } from './ordering';
 
 const riskRank = ({ risk }) => risk?.index ?? -1;

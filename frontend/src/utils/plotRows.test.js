@@ -1,4 +1,4 @@
-import { riskBasis } from '@leafwall/core/agronomy/risk.js';
+import { riskBasis } from '@leafwall/core/advice/risk.js';
 import { sampleFields } from '../../../tests/support/sampleRecords.mjs';
 import { plotRows } from './plotRows';
 

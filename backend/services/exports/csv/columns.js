@@ -1,6 +1,6 @@
-import { missingFromRecord } from '@leafwall/core/agronomy/sprayRecord.js';
 import { verdictOf } from '@leafwall/core/diagnosis/verdict.js';
 import { centroid } from '@leafwall/core/geo/centroid.js';
+import { missingFromRecord } from '@leafwall/core/spraying/sprayRecord.js';
 import { roundDown } from '@leafwall/core/units/roundDown.js';
 import { DateTime } from 'luxon';
 import { DOSE_DIGITS } from '../exportedRates.js';

@@ -1,4 +1,4 @@
-import { eppoCodeOf } from '@leafwall/core/agronomy/sprayRecord.js';
+import { eppoCodeOf } from '@leafwall/core/spraying/sprayRecord.js';
 import { stringify } from 'csv-stringify/sync';
 import { COLUMNS } from './columns.js';
 

@@ -3,7 +3,7 @@ import {
   mapSourceText,
   prescriptionFacts,
   variableText,
-} from '@leafwall/core/agronomy/mapText.js';
+} from '@leafwall/core/wording/mapText.js';
 import { caption, dataTable, factTable, figureColumn, headed, warning } from './blocks.js';
 import { COLOURS, COLUMN_GAP, RAMPS, TONES } from './look.js';
 import { mapPicture } from './mapPicture.js';

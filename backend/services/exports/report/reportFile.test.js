@@ -1,14 +1,8 @@
-import { riskBasis } from '@leafwall/core/agronomy/risk.js';
+import { riskBasis } from '@leafwall/core/advice/risk.js';
 import { LANGUAGE_CODES } from '@leafwall/core/records/enums.js';
 import { CONTENTS_BY_FORMAT } from '@leafwall/core/records/schemas/exportRequest.js';
 import sharp from 'sharp';
 import { extractText } from 'unpdf';
-import {
-  AWKWARD_NAME,
-  exportOf,
-  productOf,
-  recordOf,
-} from '../../../../tests/support/server/exporting.mjs';
 import {
   fiveScans,
   LAI_MAP,
@@ -18,6 +12,12 @@ import {
   square,
   TRV_MAP,
 } from '../../../../tests/support/mappedPlots.mjs';
+import {
+  AWKWARD_NAME,
+  exportOf,
+  productOf,
+  recordOf,
+} from '../../../../tests/support/server/exporting.mjs';
 
 async function textOf(contents, farm) {
   const { bytes } = await exportOf('pdf', contents, farm);

@@ -1,6 +1,6 @@
-import { driverText } from '@leafwall/core/agronomy/driverText.js';
-import { HIGH_RISK, highestRisk, riskBasis, riskLevel } from '@leafwall/core/agronomy/risk.js';
+import { HIGH_RISK, highestRisk, riskBasis, riskLevel } from '@leafwall/core/advice/risk.js';
 import { MISSING } from '@leafwall/core/units/createFormat.js';
+import { driverText } from '@leafwall/core/wording/driverText.js';
 import { caption, dataTable, headed, warning } from './blocks.js';
 import { TONES } from './look.js';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { useCameraAccess } from '../../hooks/device/useCameraAccess';
-import BlankState from '../BlankState';
-import BusyState from '../BusyState';
+import BlankState from '../status/BlankState';
+import BusyState from '../status/BusyState';
 
 /** Shows `children` once the camera is allowed. If it is not, says the `reason` for needing it. */
 export default function CameraGate({ reason, children }) {

@@ -1,5 +1,5 @@
 import { useFormField } from '../../hooks/useFormField';
-import ChoiceGroup from '../ChoiceGroup';
+import ChoiceGroup from '../inputs/ChoiceGroup';
 
 export default function ChoiceField({ name, ...groupProps }) {
   const { value, setValue, error } = useFormField(name);

@@ -4,7 +4,7 @@ import { getIn, setIn, useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { useFormField } from '../../hooks/useFormField';
-import ChoiceGroup from '../ChoiceGroup';
+import ChoiceGroup from '../inputs/ChoiceGroup';
 
 /** More than anyone types, and few enough to shed the error of a division. */
 const TYPED_FIGURES = 12;

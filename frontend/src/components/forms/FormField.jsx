@@ -1,6 +1,6 @@
 import { useFormField } from '../../hooks/useFormField';
-import FieldFrame from '../FieldFrame';
-import InputBox from '../InputBox';
+import FieldFrame from '../inputs/FieldFrame';
+import InputBox from '../inputs/InputBox';
 
 export default function FormField({ name, label, hint, ...inputProps }) {
   const { value, setValue, touch, error } = useFormField(name);

@@ -1,5 +1,5 @@
 import { useConfirmDiscard } from '../../hooks/useConfirm';
-import SlideUpPanel from '../SlideUpPanel';
+import SlideUpPanel from '../layout/SlideUpPanel';
 import Form from './Form';
 import SubmitButton from './SubmitButton';
 

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { useFormField } from '../../hooks/useFormField';
-import FieldFrame from '../FieldFrame';
-import InputBox from '../InputBox';
+import FieldFrame from '../inputs/FieldFrame';
+import InputBox from '../inputs/InputBox';
 
 const SHOWN_FIGURES = 6;
 /** A third decimal would turn a tank of 105.669 US gal into 105,669 at the next key press. */

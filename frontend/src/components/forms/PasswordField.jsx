@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { space } from '../../constants/metrics';
-import IconButton from '../IconButton';
+import IconButton from '../buttons/IconButton';
 import FormField from './FormField';
 
 export default function PasswordField(fieldProps) {

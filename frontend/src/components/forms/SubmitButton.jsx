@@ -1,9 +1,9 @@
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import ActionButton from '../ActionButton';
-import FailureNotice from '../FailureNotice';
-import NoticeBox from '../NoticeBox';
+import ActionButton from '../buttons/ActionButton';
+import FailureNotice from '../status/FailureNotice';
+import NoticeBox from '../status/NoticeBox';
 
 export default function SubmitButton(buttonProps) {
   const { t } = useTranslation();

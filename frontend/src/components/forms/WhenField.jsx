@@ -6,12 +6,12 @@ import { space } from '../../constants/metrics';
 import { useFormat } from '../../hooks/useFormat';
 import { useFormField } from '../../hooks/useFormField';
 import { useServices } from '../../hooks/useServices';
-import FieldFrame from '../FieldFrame';
-import Icon from '../Icon';
-import IconButton from '../IconButton';
-import { boxStyles } from '../InputBox';
-import Touchable from '../Touchable';
-import Words from '../Words';
+import IconButton from '../buttons/IconButton';
+import Touchable from '../buttons/Touchable';
+import Icon from '../content/Icon';
+import Words from '../content/Words';
+import FieldFrame from '../inputs/FieldFrame';
+import { boxStyles } from '../inputs/InputBox';
 
 /** A day (`mode="date"`) or a time of day. While blank, its picker opens at `opensAt`. */
 export default function WhenField({ name, mode = 'date', opensAt, latest, clearable, ...frame }) {

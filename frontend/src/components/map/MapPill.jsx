@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { palette } from '../../constants/colors';
 import { floating, radius, space } from '../../constants/metrics';
-import Icon from '../Icon';
-import Touchable from '../Touchable';
-import Words from '../Words';
+import Touchable from '../buttons/Touchable';
+import Icon from '../content/Icon';
+import Words from '../content/Words';
 
 /** The button that floats in a map's upper right corner. */
 export default function MapPill({ icon, label, onPress }) {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { floating, radius } from '../../constants/metrics';
-import Touchable from '../Touchable';
+import Touchable from '../buttons/Touchable';
 import { DOT } from './mapLook';
 
 export default function MapPin({ color, label, onPress }) {

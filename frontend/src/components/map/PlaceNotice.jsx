@@ -1,6 +1,6 @@
 import { isOutsidePlot } from '@leafwall/core/geo/contains.js';
 import { useTranslation } from 'react-i18next';
-import NoticeBox from '../NoticeBox';
+import NoticeBox from '../status/NoticeBox';
 
 /** Flags a `place` (a scan or observation will do) that is the plot's centre, or outside the plot. */
 export default function PlaceNotice({ place, plot }) {

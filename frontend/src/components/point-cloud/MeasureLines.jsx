@@ -5,7 +5,7 @@ import Svg, { Circle, G, Polygon, Polyline } from 'react-native-svg';
 import { palette } from '../../constants/colors';
 import { radius, space } from '../../constants/metrics';
 import { useFormat } from '../../hooks/useFormat';
-import Words from '../Words';
+import Words from '../content/Words';
 
 const pathOf = (points) => points.map(({ x, y }) => `${x},${y}`).join(' ');
 const middleOf = ([from, to]) => ({ x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 });

@@ -1,4 +1,4 @@
-import { isDoneSpray } from '@leafwall/core/agronomy/intervals.js';
+import { isDoneSpray } from '@leafwall/core/spraying/intervals.js';
 import { useRecords } from '../data/useRecords';
 
 function useCount(collection, plotId, counts = () => true) {

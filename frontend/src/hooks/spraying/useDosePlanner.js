@@ -1,4 +1,4 @@
-import { trvSources } from '@leafwall/core/agronomy/trvSources.js';
+import { trvSources } from '@leafwall/core/canopy/trvSources.js';
 import { dayOf } from '@leafwall/core/time/days.js';
 import { useMemo, useState } from 'react';
 import { compareText } from '../../utils/ordering';

@@ -1,4 +1,4 @@
-import { outdatedBy } from '@leafwall/core/agronomy/mapBasis.js';
+import { outdatedBy } from '@leafwall/core/maps/mapBasis.js';
 import { layerOf } from '@leafwall/core/records/schemas/map.js';
 import { useMemo } from 'react';
 import { useCallable } from '../data/useCallable';

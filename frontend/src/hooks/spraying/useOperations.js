@@ -1,4 +1,4 @@
-import { harvestClashes, operationDay } from '@leafwall/core/agronomy/intervals.js';
+import { harvestClashes, operationDay } from '@leafwall/core/spraying/intervals.js';
 import { useMemo } from 'react';
 import { compareText } from '../../utils/ordering';
 import { useRecords } from '../data/useRecords';

@@ -1,5 +1,5 @@
-import { riskBasis } from '@leafwall/core/agronomy/risk.js';
-import { wasAssessedToday } from '@leafwall/core/agronomy/todaysRisk.js';
+import { riskBasis } from '@leafwall/core/advice/risk.js';
+import { wasAssessedToday } from '@leafwall/core/advice/todaysRisk.js';
 import { useEffect, useState } from 'react';
 import { delay } from '../../utils/delay';
 import { useCallable } from '../data/useCallable';

@@ -1,5 +1,5 @@
-import { forecastPlace, isFresh } from '@leafwall/core/agronomy/forecast.js';
-import { riskBasis } from '@leafwall/core/agronomy/risk.js';
+import { riskBasis } from '@leafwall/core/advice/risk.js';
+import { forecastPlace, isFresh } from '@leafwall/core/weather/forecast.js';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useCallable } from '../data/useCallable';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import ActionButton from '../../components/ActionButton';
+import ActionButton from '../../components/buttons/ActionButton';
 import Form from '../../components/forms/Form';
 import SubmitButton from '../../components/forms/SubmitButton';
-import NoticeBox from '../../components/NoticeBox';
-import ScrollPage from '../../components/ScrollPage';
+import ScrollPage from '../../components/layout/ScrollPage';
+import NoticeBox from '../../components/status/NoticeBox';
 import { useSession } from '../../hooks/account/useSession';
 import AboutYouFields from './AboutYouFields';
 import { aboutYouSchema, withWorkspaceName } from './authForms';

@@ -1,10 +1,10 @@
 import { ORG_TYPES } from '@leafwall/core/records/enums.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import FieldFrame from '../../components/FieldFrame';
-import Icon from '../../components/Icon';
-import Touchable from '../../components/Touchable';
-import Words from '../../components/Words';
+import Touchable from '../../components/buttons/Touchable';
+import Icon from '../../components/content/Icon';
+import Words from '../../components/content/Words';
+import FieldFrame from '../../components/inputs/FieldFrame';
 import { palette, tones } from '../../constants/colors';
 import { radius, space } from '../../constants/metrics';
 import { useFormField } from '../../hooks/useFormField';

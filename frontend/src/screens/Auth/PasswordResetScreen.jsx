@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import BlankState from '../../components/BlankState';
+import Words from '../../components/content/Words';
 import EmailField from '../../components/forms/EmailField';
 import Form from '../../components/forms/Form';
 import SubmitButton from '../../components/forms/SubmitButton';
-import ScrollPage from '../../components/ScrollPage';
-import Words from '../../components/Words';
+import ScrollPage from '../../components/layout/ScrollPage';
+import BlankState from '../../components/status/BlankState';
 import { useSession } from '../../hooks/account/useSession';
 import { resetSchema } from './authForms';
 

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import Words from '../../components/content/Words';
 import EmailField from '../../components/forms/EmailField';
 import Form from '../../components/forms/Form';
 import LeaveGuard from '../../components/forms/LeaveGuard';
 import PasswordField from '../../components/forms/PasswordField';
 import SubmitButton from '../../components/forms/SubmitButton';
-import ScrollPage from '../../components/ScrollPage';
-import Words from '../../components/Words';
+import ScrollPage from '../../components/layout/ScrollPage';
 import { useSession } from '../../hooks/account/useSession';
 import AboutYouFields from './AboutYouFields';
 import { LEAST_PASSWORD_LENGTH, signUpSchema, withWorkspaceName } from './authForms';

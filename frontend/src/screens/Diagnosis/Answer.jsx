@@ -1,7 +1,7 @@
 import { neverSeenHealthy } from '@leafwall/core/diagnosis/coverage.js';
 import { isDoubtful, verdictOf } from '@leafwall/core/diagnosis/verdict.js';
 import { useTranslation } from 'react-i18next';
-import NoticeBox from '../../components/NoticeBox';
+import NoticeBox from '../../components/status/NoticeBox';
 import CandidateCard from './CandidateCard';
 
 /** The three candidates, under the reason for doubting them if there is one. */

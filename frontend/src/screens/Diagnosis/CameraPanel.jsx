@@ -1,10 +1,10 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import ActionButton from '../../components/ActionButton';
+import ActionButton from '../../components/buttons/ActionButton';
 import CameraGate from '../../components/camera/CameraGate';
-import FailureNotice from '../../components/FailureNotice';
-import SlideUpPanel from '../../components/SlideUpPanel';
+import SlideUpPanel from '../../components/layout/SlideUpPanel';
+import FailureNotice from '../../components/status/FailureNotice';
 import { palette } from '../../constants/colors';
 import { radius } from '../../constants/metrics';
 import { useAction } from '../../hooks/useAction';

@@ -1,9 +1,9 @@
 import { isHealthy } from '@leafwall/core/diagnosis/coverage.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import MeterBar from '../../components/MeterBar';
-import Panel from '../../components/Panel';
-import Words from '../../components/Words';
+import Words from '../../components/content/Words';
+import Panel from '../../components/layout/Panel';
+import MeterBar from '../../components/status/MeterBar';
 import { palette } from '../../constants/colors';
 import { space } from '../../constants/metrics';
 import { useFormat } from '../../hooks/useFormat';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import TextLink from '../../components/TextLink';
+import TextLink from '../../components/buttons/TextLink';
 import { space } from '../../constants/metrics';
 import { usePlot } from '../../hooks/plots/usePlot';
 

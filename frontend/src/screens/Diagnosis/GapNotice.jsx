@@ -1,6 +1,6 @@
 import { coverageOf } from '@leafwall/core/diagnosis/coverage.js';
 import { useTranslation } from 'react-i18next';
-import NoticeBox from '../../components/NoticeBox';
+import NoticeBox from '../../components/status/NoticeBox';
 
 /** Says ahead of any answer that the model was not taught this crop, species or organ. */
 export default function GapNotice({ subject }) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import BusyState from '../../components/BusyState';
-import FailureNotice from '../../components/FailureNotice';
-import NoticeBox from '../../components/NoticeBox';
+import BusyState from '../../components/status/BusyState';
+import FailureNotice from '../../components/status/FailureNotice';
+import NoticeBox from '../../components/status/NoticeBox';
 import { useIdentification } from '../../hooks/diagnosis/useIdentification';
 import Answer from './Answer';
 import GapNotice from './GapNotice';

@@ -1,9 +1,9 @@
 import { coverageOf, isHealthy } from '@leafwall/core/diagnosis/coverage.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Panel from '../../components/Panel';
-import StatusPill from '../../components/StatusPill';
-import Words from '../../components/Words';
+import Words from '../../components/content/Words';
+import Panel from '../../components/layout/Panel';
+import StatusPill from '../../components/status/StatusPill';
 import { space } from '../../constants/metrics';
 
 /** What the model can name on this plot. */

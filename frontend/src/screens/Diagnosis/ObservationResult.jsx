@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import FailureNotice from '../../components/FailureNotice';
-import NoticeBox from '../../components/NoticeBox';
+import FailureNotice from '../../components/status/FailureNotice';
+import NoticeBox from '../../components/status/NoticeBox';
 import { useRole } from '../../hooks/account/useRole';
 import { useCallable } from '../../hooks/data/useCallable';
 import { useSyncState } from '../../hooks/data/useSyncState';

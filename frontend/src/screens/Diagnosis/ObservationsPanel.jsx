@@ -1,10 +1,10 @@
 import { newestCaptureFirst } from '@leafwall/core/records/newestCaptureFirst.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import ActionButton from '../../components/ActionButton';
-import FailureNotice from '../../components/FailureNotice';
-import Panel from '../../components/Panel';
-import Words from '../../components/Words';
+import ActionButton from '../../components/buttons/ActionButton';
+import Words from '../../components/content/Words';
+import Panel from '../../components/layout/Panel';
+import FailureNotice from '../../components/status/FailureNotice';
 import { useRecords } from '../../hooks/data/useRecords';
 import { usePlot } from '../../hooks/plots/usePlot';
 import ObservationRow from './ObservationRow';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import ActionButton from '../../components/ActionButton';
+import ActionButton from '../../components/buttons/ActionButton';
+import Words from '../../components/content/Words';
 import FormPanel from '../../components/forms/FormPanel';
-import Panel from '../../components/Panel';
-import Words from '../../components/Words';
+import Panel from '../../components/layout/Panel';
 import { useRole } from '../../hooks/account/useRole';
 import { useRecordWriter } from '../../hooks/data/useRecordWriter';
 import { changedFields } from '../../utils/changedFields';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import ActionButton from '../../components/ActionButton';
-import FailureNotice from '../../components/FailureNotice';
-import SideBySide from '../../components/SideBySide';
-import Words from '../../components/Words';
+import ActionButton from '../../components/buttons/ActionButton';
+import Words from '../../components/content/Words';
+import SideBySide from '../../components/layout/SideBySide';
+import FailureNotice from '../../components/status/FailureNotice';
 import { usePhotoChoice } from '../../hooks/diagnosis/usePhotoChoice';
 import CameraPanel from './CameraPanel';
 

@@ -1,7 +1,7 @@
 import { needsSpecies } from '@leafwall/core/diagnosis/coverage.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import NoticeBox from '../../components/NoticeBox';
+import NoticeBox from '../../components/status/NoticeBox';
 import { usePlot } from '../../hooks/plots/usePlot';
 
 /** Asks for the plot's species where, without it, a pear would be answered as an apple. */

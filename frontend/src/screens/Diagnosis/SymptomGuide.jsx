@@ -1,8 +1,8 @@
 import { diseasesToLookFor } from '@leafwall/core/diagnosis/symptomGuide.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Panel from '../../components/Panel';
-import Words from '../../components/Words';
+import Words from '../../components/content/Words';
+import Panel from '../../components/layout/Panel';
 import { palette } from '../../constants/colors';
 import { space } from '../../constants/metrics';
 

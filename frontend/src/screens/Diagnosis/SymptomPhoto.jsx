@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
-import SlideUpPanel from '../../components/SlideUpPanel';
-import Touchable from '../../components/Touchable';
+import Touchable from '../../components/buttons/Touchable';
+import SlideUpPanel from '../../components/layout/SlideUpPanel';
 import { palette } from '../../constants/colors';
 import { radius } from '../../constants/metrics';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import FactRow from '../../components/FactRow';
+import FactRow from '../../components/content/FactRow';
 import ChoiceField from '../../components/forms/ChoiceField';
 import MeasureField from '../../components/forms/MeasureField';
-import NoticeBox from '../../components/NoticeBox';
+import NoticeBox from '../../components/status/NoticeBox';
 import { useFormat } from '../../hooks/useFormat';
 
 export default function CanopyChoice({ sources, trvSource }) {

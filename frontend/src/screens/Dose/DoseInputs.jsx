@@ -1,13 +1,13 @@
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
-import Disclosure from '../../components/Disclosure';
 import DoseAmountField from '../../components/forms/DoseAmountField';
 import FormField from '../../components/forms/FormField';
 import LabelDoseFields from '../../components/forms/LabelDoseFields';
 import MeasureField from '../../components/forms/MeasureField';
 import SprayerField from '../../components/forms/SprayerField';
-import Panel from '../../components/Panel';
-import SideBySide from '../../components/SideBySide';
+import Disclosure from '../../components/layout/Disclosure';
+import Panel from '../../components/layout/Panel';
+import SideBySide from '../../components/layout/SideBySide';
 import CanopyChoice from './CanopyChoice';
 
 const OTHER_AMOUNTS = {

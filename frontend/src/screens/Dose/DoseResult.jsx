@@ -1,12 +1,12 @@
-import { productPerTank } from '@leafwall/core/agronomy/tankMix.js';
+import { productPerTank } from '@leafwall/core/spraying/tankMix.js';
 import { productFigure } from '@leafwall/core/units/product.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import MeasureRow from '../../components/MeasureRow';
-import MeterBar from '../../components/MeterBar';
-import NoticeBox from '../../components/NoticeBox';
-import Panel from '../../components/Panel';
-import Words from '../../components/Words';
+import MeasureRow from '../../components/content/MeasureRow';
+import Words from '../../components/content/Words';
+import Panel from '../../components/layout/Panel';
+import MeterBar from '../../components/status/MeterBar';
+import NoticeBox from '../../components/status/NoticeBox';
 import { palette } from '../../constants/colors';
 import { space } from '../../constants/metrics';
 import { useFormat } from '../../hooks/useFormat';

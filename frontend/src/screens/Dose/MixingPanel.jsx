@@ -1,9 +1,9 @@
 import { productText } from '@leafwall/core/units/product.js';
 import { useTranslation } from 'react-i18next';
+import TankFacts from '../../components/content/TankFacts';
 import DoseAmountField from '../../components/forms/DoseAmountField';
-import NoticeBox from '../../components/NoticeBox';
-import Panel from '../../components/Panel';
-import TankFacts from '../../components/TankFacts';
+import Panel from '../../components/layout/Panel';
+import NoticeBox from '../../components/status/NoticeBox';
 import { useFormat } from '../../hooks/useFormat';
 
 export default function MixingPanel({ dose, plot }) {

@@ -1,5 +1,3 @@
-import { calculateDose, doseWarnings } from '@leafwall/core/agronomy/dose.js';
-import { sprayDefaults } from '@leafwall/core/agronomy/sprayRecord.js';
 import { LABEL_DOSE_PER_HA, TRV_M3_HA } from '@leafwall/core/records/limits.js';
 import { doseSchema } from '@leafwall/core/records/schemas/dose.js';
 import {
@@ -11,6 +9,8 @@ import {
   optional,
   timeOfDay,
 } from '@leafwall/core/records/schemas/fields.js';
+import { calculateDose, doseWarnings } from '@leafwall/core/spraying/dose.js';
+import { sprayDefaults } from '@leafwall/core/spraying/sprayRecord.js';
 import { productUnitOf } from '@leafwall/core/units/product.js';
 import { mixed } from 'yup';
 

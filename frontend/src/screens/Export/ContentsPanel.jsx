@@ -1,8 +1,8 @@
-import { mapSourceText } from '@leafwall/core/agronomy/mapText.js';
 import { MAP_LAYERS } from '@leafwall/core/records/schemas/map.js';
+import { mapSourceText } from '@leafwall/core/wording/mapText.js';
 import { useTranslation } from 'react-i18next';
-import Panel from '../../components/Panel';
-import TickRow from '../../components/TickRow';
+import TickRow from '../../components/inputs/TickRow';
+import Panel from '../../components/layout/Panel';
 import { useFormat } from '../../hooks/useFormat';
 import { useFormField } from '../../hooks/useFormField';
 

@@ -1,9 +1,9 @@
 import { exportRequestSchema } from '@leafwall/core/records/schemas/exportRequest.js';
 import { useTranslation } from 'react-i18next';
-import BlankState from '../../components/BlankState';
-import BusyState from '../../components/BusyState';
-import FailureState from '../../components/FailureState';
 import Form from '../../components/forms/Form';
+import BlankState from '../../components/status/BlankState';
+import BusyState from '../../components/status/BusyState';
+import FailureState from '../../components/status/FailureState';
 import { useExport } from '../../hooks/exports/useExport';
 import { useExportableRecords } from '../../hooks/exports/useExportableRecords';
 import { usePlot } from '../../hooks/plots/usePlot';

@@ -1,10 +1,10 @@
 import { EXPORT_FORMATS } from '@leafwall/core/records/schemas/exportRequest.js';
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
-import ChoiceGroup from '../../components/ChoiceGroup';
-import Panel from '../../components/Panel';
-import TickRow from '../../components/TickRow';
-import Words from '../../components/Words';
+import Words from '../../components/content/Words';
+import ChoiceGroup from '../../components/inputs/ChoiceGroup';
+import TickRow from '../../components/inputs/TickRow';
+import Panel from '../../components/layout/Panel';
 import { formatChoice } from './exportContents';
 
 export default function FormatPanel() {

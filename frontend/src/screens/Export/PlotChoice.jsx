@@ -1,11 +1,11 @@
 import { useFormikContext } from 'formik';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import LinkRow from '../../components/LinkRow';
-import Panel from '../../components/Panel';
-import SearchBox from '../../components/SearchBox';
-import SlideUpPanel from '../../components/SlideUpPanel';
-import Words from '../../components/Words';
+import LinkRow from '../../components/content/LinkRow';
+import Words from '../../components/content/Words';
+import SearchBox from '../../components/inputs/SearchBox';
+import Panel from '../../components/layout/Panel';
+import SlideUpPanel from '../../components/layout/SlideUpPanel';
 import { useFormat } from '../../hooks/useFormat';
 import { sortedByName } from '../../utils/ordering';
 import { search } from '../../utils/textSearch';

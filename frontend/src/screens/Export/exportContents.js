@@ -1,4 +1,4 @@
-import { outdatedBy } from '@leafwall/core/agronomy/mapBasis.js';
+import { outdatedBy } from '@leafwall/core/maps/mapBasis.js';
 import { DATED_CONTENTS, exportedRecords } from '@leafwall/core/records/exportedRecords.js';
 import { CONTENTS_BY_FORMAT } from '@leafwall/core/records/schemas/exportRequest.js';
 import { layerOf, MAP_LAYERS } from '@leafwall/core/records/schemas/map.js';

@@ -1,10 +1,10 @@
-import { mappableScans, MIN_MAP_SCANS } from '@leafwall/core/agronomy/mapScans.js';
+import { mappableScans, MIN_MAP_SCANS } from '@leafwall/core/maps/mapScans.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import ActionButton from '../../components/ActionButton';
-import FailureNotice from '../../components/FailureNotice';
-import NoticeBox from '../../components/NoticeBox';
-import Words from '../../components/Words';
+import ActionButton from '../../components/buttons/ActionButton';
+import Words from '../../components/content/Words';
+import FailureNotice from '../../components/status/FailureNotice';
+import NoticeBox from '../../components/status/NoticeBox';
 import { useRole } from '../../hooks/account/useRole';
 import { useSyncState } from '../../hooks/data/useSyncState';
 import { usePlot } from '../../hooks/plots/usePlot';

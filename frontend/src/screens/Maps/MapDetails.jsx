@@ -1,11 +1,11 @@
-import { warningsNow } from '@leafwall/core/agronomy/mapBasis.js';
-import { mapSourceText, prescriptionFacts, variableText } from '@leafwall/core/agronomy/mapText.js';
+import { warningsNow } from '@leafwall/core/maps/mapBasis.js';
+import { mapSourceText, prescriptionFacts, variableText } from '@leafwall/core/wording/mapText.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import FactRow from '../../components/FactRow';
-import NoticeBox from '../../components/NoticeBox';
-import Panel from '../../components/Panel';
-import Words from '../../components/Words';
+import FactRow from '../../components/content/FactRow';
+import Words from '../../components/content/Words';
+import Panel from '../../components/layout/Panel';
+import NoticeBox from '../../components/status/NoticeBox';
 import { usePlot } from '../../hooks/plots/usePlot';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';

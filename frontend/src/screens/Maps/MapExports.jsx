@@ -2,8 +2,8 @@ import { CONTENTS_BY_FORMAT } from '@leafwall/core/records/schemas/exportRequest
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import ActionButton from '../../components/ActionButton';
-import FailureNotice from '../../components/FailureNotice';
+import ActionButton from '../../components/buttons/ActionButton';
+import FailureNotice from '../../components/status/FailureNotice';
 import { space } from '../../constants/metrics';
 import { useSyncState } from '../../hooks/data/useSyncState';
 import { useExport } from '../../hooks/exports/useExport';

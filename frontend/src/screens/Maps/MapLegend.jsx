@@ -1,8 +1,8 @@
-import { legendRows } from '@leafwall/core/agronomy/mapText.js';
+import { legendRows } from '@leafwall/core/wording/mapText.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import StatusPill from '../../components/StatusPill';
-import Words from '../../components/Words';
+import Words from '../../components/content/Words';
+import StatusPill from '../../components/status/StatusPill';
 import { palette } from '../../constants/colors';
 import { space } from '../../constants/metrics';
 import { useFormat } from '../../hooks/useFormat';

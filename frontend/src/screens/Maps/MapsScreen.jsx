@@ -2,10 +2,10 @@ import { layerOf, MAP_KINDS, MAP_VARIABLES } from '@leafwall/core/records/schema
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import BusyState from '../../components/BusyState';
-import ChoiceGroup from '../../components/ChoiceGroup';
-import FailureNotice from '../../components/FailureNotice';
-import FailureState from '../../components/FailureState';
+import ChoiceGroup from '../../components/inputs/ChoiceGroup';
+import BusyState from '../../components/status/BusyState';
+import FailureNotice from '../../components/status/FailureNotice';
+import FailureState from '../../components/status/FailureState';
 import { palette } from '../../constants/colors';
 import { radius, space } from '../../constants/metrics';
 import { usePlot } from '../../hooks/plots/usePlot';

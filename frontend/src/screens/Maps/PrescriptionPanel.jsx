@@ -2,12 +2,12 @@ import { doseUnit } from '@leafwall/core/records/schemas/fields.js';
 import { MAP_VARIABLES, mapRecipeSchema, spraySchema } from '@leafwall/core/records/schemas/map.js';
 import { productUnitOf } from '@leafwall/core/units/product.js';
 import { useTranslation } from 'react-i18next';
+import Words from '../../components/content/Words';
 import ChoiceField from '../../components/forms/ChoiceField';
 import FormField from '../../components/forms/FormField';
 import FormPanel from '../../components/forms/FormPanel';
 import LabelDoseFields from '../../components/forms/LabelDoseFields';
 import SprayerField from '../../components/forms/SprayerField';
-import Words from '../../components/Words';
 
 const formSchema = spraySchema
   .omit(['productUnit'])

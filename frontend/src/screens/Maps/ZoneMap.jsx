@@ -1,5 +1,5 @@
-import { readyScans } from '@leafwall/core/agronomy/canopy.js';
-import { scansOfMap } from '@leafwall/core/agronomy/mapBasis.js';
+import { readyScans } from '@leafwall/core/canopy/canopy.js';
+import { scansOfMap } from '@leafwall/core/maps/mapBasis.js';
 import PlotMap from '../../components/map/PlotMap';
 import { palette } from '../../constants/colors';
 import { usePlot } from '../../hooks/plots/usePlot';

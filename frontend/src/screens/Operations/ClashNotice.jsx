@@ -1,6 +1,6 @@
-import { operationDay } from '@leafwall/core/agronomy/intervals.js';
+import { operationDay } from '@leafwall/core/spraying/intervals.js';
 import { useTranslation } from 'react-i18next';
-import NoticeBox from '../../components/NoticeBox';
+import NoticeBox from '../../components/status/NoticeBox';
 import { useFormat } from '../../hooks/useFormat';
 
 export default function ClashNotice({ clash }) {

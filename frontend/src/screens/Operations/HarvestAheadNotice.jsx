@@ -1,6 +1,6 @@
-import { harvestAhead } from '@leafwall/core/agronomy/intervals.js';
+import { harvestAhead } from '@leafwall/core/spraying/intervals.js';
 import { useTranslation } from 'react-i18next';
-import NoticeBox from '../../components/NoticeBox';
+import NoticeBox from '../../components/status/NoticeBox';
 import { useRecords } from '../../hooks/data/useRecords';
 import { usePlot } from '../../hooks/plots/usePlot';
 import { useFormat } from '../../hooks/useFormat';

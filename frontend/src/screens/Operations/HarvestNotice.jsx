@@ -1,4 +1,4 @@
-import { hasBlank } from '@leafwall/core/agronomy/intervals.js';
+import { hasBlank } from '@leafwall/core/spraying/intervals.js';
 import ClashNotice from './ClashNotice';
 import HarvestAheadNotice from './HarvestAheadNotice';
 

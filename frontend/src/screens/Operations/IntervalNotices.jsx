@@ -1,6 +1,6 @@
-import { runningIntervals, worstClash } from '@leafwall/core/agronomy/intervals.js';
+import { runningIntervals, worstClash } from '@leafwall/core/spraying/intervals.js';
 import { useTranslation } from 'react-i18next';
-import NoticeBox from '../../components/NoticeBox';
+import NoticeBox from '../../components/status/NoticeBox';
 import { usePlot } from '../../hooks/plots/usePlot';
 import { useOperations } from '../../hooks/spraying/useOperations';
 import { useFormat } from '../../hooks/useFormat';

@@ -1,6 +1,6 @@
-import { missingFromRecord } from '@leafwall/core/agronomy/sprayRecord.js';
+import { missingFromRecord } from '@leafwall/core/spraying/sprayRecord.js';
 import { useTranslation } from 'react-i18next';
-import NoticeBox from '../../components/NoticeBox';
+import NoticeBox from '../../components/status/NoticeBox';
 
 export default function MissingNotice({ operation }) {
   const { t } = useTranslation();

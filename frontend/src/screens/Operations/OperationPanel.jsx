@@ -1,5 +1,5 @@
-import { harvestClashes, worstClash } from '@leafwall/core/agronomy/intervals.js';
 import { OPERATION_STATUSES, OPERATION_TYPES } from '@leafwall/core/records/enums.js';
+import { harvestClashes, worstClash } from '@leafwall/core/spraying/intervals.js';
 import { dayOf } from '@leafwall/core/time/days.js';
 import { clockTimeOf } from '@leafwall/core/time/hours.js';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,7 @@ import ChoiceField from '../../components/forms/ChoiceField';
 import FormField from '../../components/forms/FormField';
 import FormPanel from '../../components/forms/FormPanel';
 import WhenField from '../../components/forms/WhenField';
-import NoticeBox from '../../components/NoticeBox';
+import NoticeBox from '../../components/status/NoticeBox';
 import { useRecordWriter } from '../../hooks/data/useRecordWriter';
 import { usePlot } from '../../hooks/plots/usePlot';
 import { useFormat } from '../../hooks/useFormat';

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import Words from '../../components/content/Words';
 import DoseAmountField from '../../components/forms/DoseAmountField';
 import DoseUnitField from '../../components/forms/DoseUnitField';
 import FormField from '../../components/forms/FormField';
 import NumberField from '../../components/forms/NumberField';
-import Panel from '../../components/Panel';
-import SideBySide from '../../components/SideBySide';
-import Words from '../../components/Words';
+import Panel from '../../components/layout/Panel';
+import SideBySide from '../../components/layout/SideBySide';
 
 export default function ProductFields({ index, onRemove }) {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { productText } from '@leafwall/core/units/product.js';
 import { useTranslation } from 'react-i18next';
-import FactRow from '../../components/FactRow';
-import Panel from '../../components/Panel';
-import TankFacts from '../../components/TankFacts';
+import FactRow from '../../components/content/FactRow';
+import TankFacts from '../../components/content/TankFacts';
+import Panel from '../../components/layout/Panel';
 import { useFormat } from '../../hooks/useFormat';
 
 export default function SprayFacts({ spray }) {

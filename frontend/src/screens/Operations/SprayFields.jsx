@@ -1,12 +1,12 @@
 import { MAX_PRODUCTS_IN_MIX } from '@leafwall/core/records/limits.js';
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
-import ActionButton from '../../components/ActionButton';
-import Disclosure from '../../components/Disclosure';
+import ActionButton from '../../components/buttons/ActionButton';
 import FormField from '../../components/forms/FormField';
 import MeasureField from '../../components/forms/MeasureField';
 import NumberField from '../../components/forms/NumberField';
-import SideBySide from '../../components/SideBySide';
+import Disclosure from '../../components/layout/Disclosure';
+import SideBySide from '../../components/layout/SideBySide';
 import { BLANK_PRODUCT, SPRAY_FIELDS } from './operationForm';
 import ProductFields from './ProductFields';
 import TimeFields from './TimeFields';

@@ -1,7 +1,7 @@
-import { finishedAt, operationDay } from '@leafwall/core/agronomy/intervals.js';
-import { sprayDefaults } from '@leafwall/core/agronomy/sprayRecord.js';
 import { day, doseUnit, optional } from '@leafwall/core/records/schemas/fields.js';
 import { operationSchema, productSchema } from '@leafwall/core/records/schemas/operation.js';
+import { finishedAt, operationDay } from '@leafwall/core/spraying/intervals.js';
+import { sprayDefaults } from '@leafwall/core/spraying/sprayRecord.js';
 import { fittingDoseUnit, productUnitOf } from '@leafwall/core/units/product.js';
 import { array } from 'yup';
 

@@ -1,7 +1,7 @@
 import { newestCaptureFirst } from '@leafwall/core/records/newestCaptureFirst.js';
 import { useTranslation } from 'react-i18next';
+import ScrollPage from '../../components/layout/ScrollPage';
 import PlotMap from '../../components/map/PlotMap';
-import ScrollPage from '../../components/ScrollPage';
 import { tones } from '../../constants/colors';
 import { useRecords } from '../../hooks/data/useRecords';
 import { usePlot } from '../../hooks/plots/usePlot';

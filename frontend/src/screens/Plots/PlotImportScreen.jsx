@@ -1,11 +1,11 @@
 import { IMPORT_LIMITS } from '@leafwall/core/geo/importLimits.js';
 import { useTranslation } from 'react-i18next';
-import BlankState from '../../components/BlankState';
-import BusyState from '../../components/BusyState';
-import FailureNotice from '../../components/FailureNotice';
-import NoticeBox from '../../components/NoticeBox';
-import ScrollPage from '../../components/ScrollPage';
-import Words from '../../components/Words';
+import Words from '../../components/content/Words';
+import ScrollPage from '../../components/layout/ScrollPage';
+import BlankState from '../../components/status/BlankState';
+import BusyState from '../../components/status/BusyState';
+import FailureNotice from '../../components/status/FailureNotice';
+import NoticeBox from '../../components/status/NoticeBox';
 import { useRecords } from '../../hooks/data/useRecords';
 import { useSyncState } from '../../hooks/data/useSyncState';
 import { useBoundaryImport } from '../../hooks/plots/useBoundaryImport';

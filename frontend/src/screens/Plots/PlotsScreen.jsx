@@ -1,11 +1,11 @@
 import { useCallback, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import AddButton from '../../components/AddButton';
-import FailureNotice from '../../components/FailureNotice';
-import InitialsDisc from '../../components/InitialsDisc';
-import ScrollPage from '../../components/ScrollPage';
-import Touchable from '../../components/Touchable';
+import AddButton from '../../components/buttons/AddButton';
+import Touchable from '../../components/buttons/Touchable';
+import InitialsDisc from '../../components/content/InitialsDisc';
+import ScrollPage from '../../components/layout/ScrollPage';
+import FailureNotice from '../../components/status/FailureNotice';
 import { useProfile } from '../../hooks/account/useProfile';
 import { useRole } from '../../hooks/account/useRole';
 import { useWorkspace } from '../../hooks/account/useWorkspace';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import Icon from '../../components/Icon';
-import Panel from '../../components/Panel';
-import StatusPill from '../../components/StatusPill';
-import Touchable from '../../components/Touchable';
+import Touchable from '../../components/buttons/Touchable';
+import Icon from '../../components/content/Icon';
+import Panel from '../../components/layout/Panel';
+import StatusPill from '../../components/status/StatusPill';
 import { palette } from '../../constants/colors';
 import { useFormat } from '../../hooks/useFormat';
 import RiskBars from './RiskBars';

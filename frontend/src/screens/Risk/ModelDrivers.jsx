@@ -1,9 +1,9 @@
-import { driverText } from '@leafwall/core/agronomy/driverText.js';
+import { driverText } from '@leafwall/core/wording/driverText.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import NoticeBox from '../../components/NoticeBox';
-import SlideUpPanel from '../../components/SlideUpPanel';
-import Words from '../../components/Words';
+import Words from '../../components/content/Words';
+import SlideUpPanel from '../../components/layout/SlideUpPanel';
+import NoticeBox from '../../components/status/NoticeBox';
 import { palette } from '../../constants/colors';
 import { space } from '../../constants/metrics';
 import { useFormat } from '../../hooks/useFormat';

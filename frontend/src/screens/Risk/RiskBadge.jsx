@@ -1,6 +1,6 @@
-import { riskLevel } from '@leafwall/core/agronomy/risk.js';
+import { riskLevel } from '@leafwall/core/advice/risk.js';
 import { useTranslation } from 'react-i18next';
-import StatusPill from '../../components/StatusPill';
+import StatusPill from '../../components/status/StatusPill';
 import { riskTone } from './riskTone';
 
 /** An unknown risk has no badge, so that it is never taken for a low one. */

@@ -1,7 +1,7 @@
-import { HIGH_RISK, MAX_RISK } from '@leafwall/core/agronomy/risk.js';
+import { HIGH_RISK, MAX_RISK } from '@leafwall/core/advice/risk.js';
 import { StyleSheet, View } from 'react-native';
 import { Line, Rect, Svg } from 'react-native-svg';
-import Words from '../../components/Words';
+import Words from '../../components/content/Words';
 import { palette, tones } from '../../constants/colors';
 import { space } from '../../constants/metrics';
 import { useFormat } from '../../hooks/useFormat';

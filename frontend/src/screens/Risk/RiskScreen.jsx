@@ -1,11 +1,11 @@
-import { shownDays } from '@leafwall/core/agronomy/forecast.js';
-import { HIGH_RISK, highestRisk, riskOnDays } from '@leafwall/core/agronomy/risk.js';
+import { HIGH_RISK, highestRisk, riskOnDays } from '@leafwall/core/advice/risk.js';
+import { shownDays } from '@leafwall/core/weather/forecast.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import BlankState from '../../components/BlankState';
-import NoticeBox from '../../components/NoticeBox';
-import ScrollPage from '../../components/ScrollPage';
-import Words from '../../components/Words';
+import Words from '../../components/content/Words';
+import ScrollPage from '../../components/layout/ScrollPage';
+import BlankState from '../../components/status/BlankState';
+import NoticeBox from '../../components/status/NoticeBox';
 import { usePlot } from '../../hooks/plots/usePlot';
 import { useForecast } from '../../hooks/weather/useForecast';
 import ForecastAge from '../Weather/ForecastAge';

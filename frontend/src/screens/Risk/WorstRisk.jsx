@@ -1,7 +1,7 @@
-import { HIGH_RISK } from '@leafwall/core/agronomy/risk.js';
+import { HIGH_RISK } from '@leafwall/core/advice/risk.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Words from '../../components/Words';
+import Words from '../../components/content/Words';
 import { tones } from '../../constants/colors';
 import { radius, space } from '../../constants/metrics';
 import { useFormat } from '../../hooks/useFormat';

@@ -1,4 +1,4 @@
-import { riskLevel } from '@leafwall/core/agronomy/risk.js';
+import { riskLevel } from '@leafwall/core/advice/risk.js';
 
 const TONES = { low: 'good', moderate: 'caution', high: 'danger' };
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import BusyState from '../../components/BusyState';
 import CameraGate from '../../components/camera/CameraGate';
+import BusyState from '../../components/status/BusyState';
 import { usePlot } from '../../hooks/plots/usePlot';
 import { useMarkerSide } from '../../hooks/scans/useMarkerSide';
 import { useWalk } from '../../hooks/scans/useWalk';

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CANOPY_QUANTITIES } from '@leafwall/core/units/quantities.js';
-import Icon from '../../components/Icon';
-import Panel from '../../components/Panel';
-import StatusPill from '../../components/StatusPill';
-import Touchable from '../../components/Touchable';
-import Words from '../../components/Words';
+import Touchable from '../../components/buttons/Touchable';
+import Icon from '../../components/content/Icon';
+import Words from '../../components/content/Words';
+import Panel from '../../components/layout/Panel';
+import StatusPill from '../../components/status/StatusPill';
 import { palette } from '../../constants/colors';
 import { space } from '../../constants/metrics';
 import { useUpload } from '../../hooks/data/useUpload';

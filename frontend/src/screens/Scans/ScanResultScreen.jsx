@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { measuredScans } from '@leafwall/core/agronomy/canopy.js';
-import BlankState from '../../components/BlankState';
-import BusyState from '../../components/BusyState';
+import { measuredScans } from '@leafwall/core/canopy/canopy.js';
+import BlankState from '../../components/status/BlankState';
+import BusyState from '../../components/status/BusyState';
 import { useRole } from '../../hooks/account/useRole';
 import { useRecord } from '../../hooks/data/useRecord';
 import { usePlot } from '../../hooks/plots/usePlot';

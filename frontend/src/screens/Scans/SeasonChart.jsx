@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { canopyByDay } from '@leafwall/core/agronomy/season.js';
+import { canopyByDay } from '@leafwall/core/canopy/canopyByDay.js';
 import { daysBetween } from '@leafwall/core/time/days.js';
 import { CANOPY_QUANTITIES } from '@leafwall/core/units/quantities.js';
 import TrendLine from '../../components/charts/TrendLine';
-import Panel from '../../components/Panel';
-import Words from '../../components/Words';
+import Words from '../../components/content/Words';
+import Panel from '../../components/layout/Panel';
 import { tones } from '../../constants/colors';
 import { space } from '../../constants/metrics';
 import { useFormat } from '../../hooks/useFormat';

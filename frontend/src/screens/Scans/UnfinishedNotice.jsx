@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import NoticeBox from '../../components/NoticeBox';
+import NoticeBox from '../../components/status/NoticeBox';
 import { usePlot } from '../../hooks/plots/usePlot';
 import { useFormat } from '../../hooks/useFormat';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import MeterBar from '../../components/MeterBar';
+import MeterBar from '../../components/status/MeterBar';
 
 export default function UploadProgress({ upload: { sent, total, share } }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import Words from '../../components/content/Words';
 import FormPanel from '../../components/forms/FormPanel';
 import PasswordField from '../../components/forms/PasswordField';
-import Words from '../../components/Words';
 import { useDeletionPreview } from '../../hooks/account/useDeletionPreview';
 import { useSession } from '../../hooks/account/useSession';
 import { useWorkspace } from '../../hooks/account/useWorkspace';

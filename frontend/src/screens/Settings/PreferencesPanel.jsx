@@ -1,8 +1,8 @@
 import { LANGUAGE_CODES, UNIT_SYSTEMS } from '@leafwall/core/records/enums.js';
 import { useTranslation } from 'react-i18next';
-import ChoiceGroup from '../../components/ChoiceGroup';
-import FailureNotice from '../../components/FailureNotice';
-import Panel from '../../components/Panel';
+import ChoiceGroup from '../../components/inputs/ChoiceGroup';
+import Panel from '../../components/layout/Panel';
+import FailureNotice from '../../components/status/FailureNotice';
 import { useProfile } from '../../hooks/account/useProfile';
 import { useAction } from '../../hooks/useAction';
 

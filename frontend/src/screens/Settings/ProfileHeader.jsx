@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import TextLink from '../../components/buttons/TextLink';
+import InitialsDisc from '../../components/content/InitialsDisc';
+import Words from '../../components/content/Words';
 import FormPanel from '../../components/forms/FormPanel';
-import InitialsDisc from '../../components/InitialsDisc';
-import StatusPill from '../../components/StatusPill';
-import TextLink from '../../components/TextLink';
-import Words from '../../components/Words';
+import StatusPill from '../../components/status/StatusPill';
 import { space } from '../../constants/metrics';
 import { useProfile } from '../../hooks/account/useProfile';
 import { useSession } from '../../hooks/account/useSession';

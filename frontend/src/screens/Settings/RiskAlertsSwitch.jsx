@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, Switch, View } from 'react-native';
-import FailureNotice from '../../components/FailureNotice';
-import LinkRow from '../../components/LinkRow';
-import NoticeBox from '../../components/NoticeBox';
+import LinkRow from '../../components/content/LinkRow';
+import FailureNotice from '../../components/status/FailureNotice';
+import NoticeBox from '../../components/status/NoticeBox';
 import { palette } from '../../constants/colors';
 import { useProfile } from '../../hooks/account/useProfile';
 import { useNotificationAccess } from '../../hooks/device/useNotificationAccess';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import ActionButton from '../../components/ActionButton';
-import LinkRow from '../../components/LinkRow';
-import Panel from '../../components/Panel';
-import ScrollPage from '../../components/ScrollPage';
+import ActionButton from '../../components/buttons/ActionButton';
+import LinkRow from '../../components/content/LinkRow';
+import Panel from '../../components/layout/Panel';
+import ScrollPage from '../../components/layout/ScrollPage';
 import { useSession } from '../../hooks/account/useSession';
 import { useWorkspace } from '../../hooks/account/useWorkspace';
 import { useSyncState } from '../../hooks/data/useSyncState';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import ActionButton from '../../components/ActionButton';
-import FailureNotice from '../../components/FailureNotice';
+import ActionButton from '../../components/buttons/ActionButton';
+import FailureNotice from '../../components/status/FailureNotice';
 import { useSession } from '../../hooks/account/useSession';
 import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import ActionButton from '../../components/ActionButton';
-import BlankState from '../../components/BlankState';
-import FailureNotice from '../../components/FailureNotice';
-import ListPage from '../../components/ListPage';
-import NoticeBox from '../../components/NoticeBox';
-import ScrollPage from '../../components/ScrollPage';
+import ActionButton from '../../components/buttons/ActionButton';
+import ListPage from '../../components/layout/ListPage';
+import ScrollPage from '../../components/layout/ScrollPage';
+import BlankState from '../../components/status/BlankState';
+import FailureNotice from '../../components/status/FailureNotice';
+import NoticeBox from '../../components/status/NoticeBox';
 import { useSyncState } from '../../hooks/data/useSyncState';
 import { useUnsentWork } from '../../hooks/data/useUnsentWork';
 import { useAction } from '../../hooks/useAction';

@@ -1,11 +1,11 @@
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import CardActions from '../../components/CardActions';
-import FailureNotice from '../../components/FailureNotice';
-import NoticeBox from '../../components/NoticeBox';
-import Panel from '../../components/Panel';
-import Words from '../../components/Words';
+import CardActions from '../../components/buttons/CardActions';
+import Words from '../../components/content/Words';
+import Panel from '../../components/layout/Panel';
+import FailureNotice from '../../components/status/FailureNotice';
+import NoticeBox from '../../components/status/NoticeBox';
 import { useSession } from '../../hooks/account/useSession';
 import { useAction } from '../../hooks/useAction';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import ActionButton from '../../components/ActionButton';
-import FailureNotice from '../../components/FailureNotice';
-import SlideUpPanel from '../../components/SlideUpPanel';
-import Words from '../../components/Words';
+import ActionButton from '../../components/buttons/ActionButton';
+import Words from '../../components/content/Words';
+import SlideUpPanel from '../../components/layout/SlideUpPanel';
+import FailureNotice from '../../components/status/FailureNotice';
 import { useDeletionPreview } from '../../hooks/account/useDeletionPreview';
 import { useCallable } from '../../hooks/data/useCallable';
 import { useAction } from '../../hooks/useAction';

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import ActionButton from '../../components/ActionButton';
-import BusyState from '../../components/BusyState';
-import FactRow from '../../components/FactRow';
-import FailureNotice from '../../components/FailureNotice';
-import NoticeBox from '../../components/NoticeBox';
-import Panel from '../../components/Panel';
+import ActionButton from '../../components/buttons/ActionButton';
+import FactRow from '../../components/content/FactRow';
+import Panel from '../../components/layout/Panel';
+import BusyState from '../../components/status/BusyState';
+import FailureNotice from '../../components/status/FailureNotice';
+import NoticeBox from '../../components/status/NoticeBox';
 import { useWorkspace } from '../../hooks/account/useWorkspace';
 import { useFormat } from '../../hooks/useFormat';
 

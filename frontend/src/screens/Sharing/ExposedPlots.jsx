@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import NoticeBox from '../../components/NoticeBox';
+import NoticeBox from '../../components/status/NoticeBox';
 import { useRecords } from '../../hooks/data/useRecords';
 import { sortedByName } from '../../utils/ordering';
 

@@ -7,8 +7,8 @@ import EmailField from '../../components/forms/EmailField';
 import Form from '../../components/forms/Form';
 import LeaveGuard from '../../components/forms/LeaveGuard';
 import SubmitButton from '../../components/forms/SubmitButton';
-import NoticeBox from '../../components/NoticeBox';
-import Panel from '../../components/Panel';
+import Panel from '../../components/layout/Panel';
+import NoticeBox from '../../components/status/NoticeBox';
 import { useCallable } from '../../hooks/data/useCallable';
 import ExposedPlots from './ExposedPlots';
 

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import BlankState from '../../components/BlankState';
-import BusyState from '../../components/BusyState';
-import FailureState from '../../components/FailureState';
-import ListPage from '../../components/ListPage';
-import NoticeBox from '../../components/NoticeBox';
-import ScrollPage from '../../components/ScrollPage';
-import Words from '../../components/Words';
+import Words from '../../components/content/Words';
+import ListPage from '../../components/layout/ListPage';
+import ScrollPage from '../../components/layout/ScrollPage';
+import BlankState from '../../components/status/BlankState';
+import BusyState from '../../components/status/BusyState';
+import FailureState from '../../components/status/FailureState';
+import NoticeBox from '../../components/status/NoticeBox';
 import { useSyncState } from '../../hooks/data/useSyncState';
 import InvitePanel from './InvitePanel';
 import TeammateCard from './TeammateCard';

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import CardActions from '../../components/CardActions';
-import FailureNotice from '../../components/FailureNotice';
-import InitialsDisc from '../../components/InitialsDisc';
-import Panel from '../../components/Panel';
-import StatusPill from '../../components/StatusPill';
-import Words from '../../components/Words';
+import CardActions from '../../components/buttons/CardActions';
+import InitialsDisc from '../../components/content/InitialsDisc';
+import Words from '../../components/content/Words';
+import Panel from '../../components/layout/Panel';
+import FailureNotice from '../../components/status/FailureNotice';
+import StatusPill from '../../components/status/StatusPill';
 import { space } from '../../constants/metrics';
 import { useCallable } from '../../hooks/data/useCallable';
 import { useAction } from '../../hooks/useAction';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import Touchable from '../../components/Touchable';
-import Words from '../../components/Words';
+import Touchable from '../../components/buttons/Touchable';
+import Words from '../../components/content/Words';
 import { palette } from '../../constants/colors';
 import { space } from '../../constants/metrics';
 

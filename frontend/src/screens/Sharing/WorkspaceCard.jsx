@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import CardActions from '../../components/CardActions';
-import FailureNotice from '../../components/FailureNotice';
-import Panel from '../../components/Panel';
-import RadioRow from '../../components/RadioRow';
+import CardActions from '../../components/buttons/CardActions';
+import RadioRow from '../../components/inputs/RadioRow';
+import Panel from '../../components/layout/Panel';
+import FailureNotice from '../../components/status/FailureNotice';
 import { useCallable } from '../../hooks/data/useCallable';
 import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import ActionButton from '../../components/ActionButton';
-import ListPage from '../../components/ListPage';
-import Words from '../../components/Words';
+import ActionButton from '../../components/buttons/ActionButton';
+import Words from '../../components/content/Words';
+import ListPage from '../../components/layout/ListPage';
 import { useWorkspace } from '../../hooks/account/useWorkspace';
 import { useCallable } from '../../hooks/data/useCallable';
 import { useServices } from '../../hooks/useServices';

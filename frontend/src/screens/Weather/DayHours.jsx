@@ -1,9 +1,9 @@
 import { hasPassed } from '@leafwall/core/time/hours.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Disclosure from '../../components/Disclosure';
-import SlideUpPanel from '../../components/SlideUpPanel';
-import Words from '../../components/Words';
+import Words from '../../components/content/Words';
+import Disclosure from '../../components/layout/Disclosure';
+import SlideUpPanel from '../../components/layout/SlideUpPanel';
 import HourRow, { HourHeadings } from './HourRow';
 
 function HourTable({ hours, ...rowProps }) {

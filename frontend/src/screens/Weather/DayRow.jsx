@@ -1,9 +1,9 @@
 import { hasPassed } from '@leafwall/core/time/hours.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Icon from '../../components/Icon';
-import Touchable from '../../components/Touchable';
-import Words from '../../components/Words';
+import Touchable from '../../components/buttons/Touchable';
+import Icon from '../../components/content/Icon';
+import Words from '../../components/content/Words';
 import { palette } from '../../constants/colors';
 import { space } from '../../constants/metrics';
 import { useFormat } from '../../hooks/useFormat';

@@ -1,6 +1,6 @@
 import { hoursBetween } from '@leafwall/core/time/hours.js';
 import { useTranslation } from 'react-i18next';
-import NoticeBox from '../../components/NoticeBox';
+import NoticeBox from '../../components/status/NoticeBox';
 import { useFailureText } from '../../hooks/useFailureText';
 
 const COUNT_DAYS_FROM_HOURS = 48;

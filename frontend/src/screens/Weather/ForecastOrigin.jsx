@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
-import StatusPill from '../../components/StatusPill';
-import TextLink from '../../components/TextLink';
+import TextLink from '../../components/buttons/TextLink';
+import StatusPill from '../../components/status/StatusPill';
 import { space } from '../../constants/metrics';
 
 /** Credits the provider, or says that the weather is not real. */

@@ -1,11 +1,11 @@
-import { figuresOf } from '@leafwall/core/agronomy/driverText.js';
+import { figuresOf } from '@leafwall/core/wording/driverText.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Icon from '../../components/Icon';
-import NoticeBox from '../../components/NoticeBox';
-import Touchable from '../../components/Touchable';
-import Words from '../../components/Words';
+import Touchable from '../../components/buttons/Touchable';
+import Icon from '../../components/content/Icon';
+import Words from '../../components/content/Words';
+import NoticeBox from '../../components/status/NoticeBox';
 import { palette, tones } from '../../constants/colors';
 import { space } from '../../constants/metrics';
 import { useFormat } from '../../hooks/useFormat';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import BlankState from '../../components/BlankState';
-import BusyState from '../../components/BusyState';
-import FailureState from '../../components/FailureState';
+import BlankState from '../../components/status/BlankState';
+import BusyState from '../../components/status/BusyState';
+import FailureState from '../../components/status/FailureState';
 
 /** Why there is nothing to show yet: it is loading, it failed, or the phone is offline. */
 export default function NoForecast({ forecast: { online, loading, failure, retry } }) {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Icon from '../../components/Icon';
-import StatusPill from '../../components/StatusPill';
-import Words from '../../components/Words';
+import Icon from '../../components/content/Icon';
+import Words from '../../components/content/Words';
+import StatusPill from '../../components/status/StatusPill';
 import { palette } from '../../constants/colors';
 import { radius, space } from '../../constants/metrics';
 import { useFormat } from '../../hooks/useFormat';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import NoticeBox from '../../components/NoticeBox';
-import Words from '../../components/Words';
+import Words from '../../components/content/Words';
+import NoticeBox from '../../components/status/NoticeBox';
 import { usePlot } from '../../hooks/plots/usePlot';
 
 /** Goes wherever a spraying window is shown: good weather is not permission. */

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Words from '../../components/Words';
+import Words from '../../components/content/Words';
 import { palette, tones } from '../../constants/colors';
 import { space } from '../../constants/metrics';
 import { RATINGS } from './ratings';

@@ -1,11 +1,11 @@
-import { shownDays } from '@leafwall/core/agronomy/forecast.js';
-import { rateHours } from '@leafwall/core/agronomy/sprayWindow.js';
 import { hasPassed, splitIntoDays } from '@leafwall/core/time/hours.js';
+import { shownDays } from '@leafwall/core/weather/forecast.js';
+import { rateHours } from '@leafwall/core/weather/sprayWindow.js';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Panel from '../../components/Panel';
-import ScrollPage from '../../components/ScrollPage';
-import Words from '../../components/Words';
+import Words from '../../components/content/Words';
+import Panel from '../../components/layout/Panel';
+import ScrollPage from '../../components/layout/ScrollPage';
 import { usePlot } from '../../hooks/plots/usePlot';
 import { useFormat } from '../../hooks/useFormat';
 import { useForecast } from '../../hooks/weather/useForecast';

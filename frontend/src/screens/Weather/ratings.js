@@ -1,4 +1,4 @@
-import { figuresOf } from '@leafwall/core/agronomy/driverText.js';
+import { figuresOf } from '@leafwall/core/wording/driverText.js';
 
 /** A rating differs in bar height and icon as well as in colour. */
 export const RATINGS = {

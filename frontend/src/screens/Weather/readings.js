@@ -1,6 +1,6 @@
-import { rainDigits, rainText } from '@leafwall/core/agronomy/driverText.js';
-import { isWet, readingsOf, totalOf } from '@leafwall/core/agronomy/forecast.js';
 import { MISSING } from '@leafwall/core/units/createFormat.js';
+import { isWet, readingsOf, totalOf } from '@leafwall/core/weather/forecast.js';
+import { rainDigits, rainText } from '@leafwall/core/wording/driverText.js';
 
 export const READING_ICONS = {
   tempC: 'thermometer-outline',

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import IconButton from '../../../components/IconButton';
-import ScreenModal from '../../../components/ScreenModal';
-import Words from '../../../components/Words';
+import IconButton from '../../../components/buttons/IconButton';
+import Words from '../../../components/content/Words';
+import ScreenModal from '../../../components/layout/ScreenModal';
 import { palette } from '../../../constants/colors';
 import { space } from '../../../constants/metrics';
 

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import ActionButton from '../../../components/ActionButton';
-import FactRow from '../../../components/FactRow';
-import FailureNotice from '../../../components/FailureNotice';
-import NoticeBox from '../../../components/NoticeBox';
-import SlideUpPanel from '../../../components/SlideUpPanel';
-import Words from '../../../components/Words';
+import ActionButton from '../../../components/buttons/ActionButton';
+import FactRow from '../../../components/content/FactRow';
+import Words from '../../../components/content/Words';
+import SlideUpPanel from '../../../components/layout/SlideUpPanel';
+import FailureNotice from '../../../components/status/FailureNotice';
+import NoticeBox from '../../../components/status/NoticeBox';
 import { useRecordWriter } from '../../../hooks/data/useRecordWriter';
 import { usePlotCounts } from '../../../hooks/plots/usePlotCounts';
 import { useAction } from '../../../hooks/useAction';

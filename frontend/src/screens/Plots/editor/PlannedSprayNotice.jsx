@@ -1,6 +1,6 @@
 import { useField } from 'formik';
 import { useTranslation } from 'react-i18next';
-import NoticeBox from '../../../components/NoticeBox';
+import NoticeBox from '../../../components/status/NoticeBox';
 import { useRecords } from '../../../hooks/data/useRecords';
 
 /** Scans follow a corrected row spacing, but a dose that was saved from one does not. */

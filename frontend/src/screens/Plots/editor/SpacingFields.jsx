@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import MeasureField from '../../../components/forms/MeasureField';
-import SideBySide from '../../../components/SideBySide';
+import SideBySide from '../../../components/layout/SideBySide';
 
 export default function SpacingFields() {
   const { t } = useTranslation();

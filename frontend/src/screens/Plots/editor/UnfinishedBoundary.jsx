@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import ActionButton from '../../../components/ActionButton';
-import NoticeBox from '../../../components/NoticeBox';
-import SideBySide from '../../../components/SideBySide';
+import ActionButton from '../../../components/buttons/ActionButton';
+import SideBySide from '../../../components/layout/SideBySide';
+import NoticeBox from '../../../components/status/NoticeBox';
 import { useConfirmDiscard } from '../../../hooks/useConfirm';
 
 export default function UnfinishedBoundary({ onContinue, onDiscard }) {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import ActionButton from '../../../components/ActionButton';
-import BlankState from '../../../components/BlankState';
-import BusyState from '../../../components/BusyState';
-import FailureState from '../../../components/FailureState';
+import ActionButton from '../../../components/buttons/ActionButton';
+import BlankState from '../../../components/status/BlankState';
+import BusyState from '../../../components/status/BusyState';
+import FailureState from '../../../components/status/FailureState';
 import { useRole } from '../../../hooks/account/useRole';
 
 /** What the home screen says when it has no plot to list. */

@@ -1,12 +1,12 @@
-import { riskLevel } from '@leafwall/core/agronomy/risk.js';
+import { riskLevel } from '@leafwall/core/advice/risk.js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Touchable from '../../../components/buttons/Touchable';
+import Words from '../../../components/content/Words';
+import Panel from '../../../components/layout/Panel';
 import PlotOutline from '../../../components/map/PlotOutline';
-import Panel from '../../../components/Panel';
-import StatusPill from '../../../components/StatusPill';
-import Touchable from '../../../components/Touchable';
-import Words from '../../../components/Words';
+import StatusPill from '../../../components/status/StatusPill';
 import { palette } from '../../../constants/colors';
 import { space } from '../../../constants/metrics';
 import { useFormat } from '../../../hooks/useFormat';

@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import BlankState from '../../../components/BlankState';
-import ListPage from '../../../components/ListPage';
-import SearchBox from '../../../components/SearchBox';
+import SearchBox from '../../../components/inputs/SearchBox';
+import ListPage from '../../../components/layout/ListPage';
+import BlankState from '../../../components/status/BlankState';
 import { searchBy } from '../../../utils/textSearch';
 import { cropText } from '../cropText';
 import PlotCard from './PlotCard';

@@ -2,11 +2,11 @@ import { MAX_BOUNDARY_CORNERS } from '@leafwall/core/records/limits.js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import TickRow from '../../../components/inputs/TickRow';
+import Panel from '../../../components/layout/Panel';
 import PlotOutline from '../../../components/map/PlotOutline';
-import NoticeBox from '../../../components/NoticeBox';
-import Panel from '../../../components/Panel';
-import StatusPill from '../../../components/StatusPill';
-import TickRow from '../../../components/TickRow';
+import NoticeBox from '../../../components/status/NoticeBox';
+import StatusPill from '../../../components/status/StatusPill';
 import { space } from '../../../constants/metrics';
 import { useFormat } from '../../../hooks/useFormat';
 

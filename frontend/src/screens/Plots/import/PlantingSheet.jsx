@@ -1,7 +1,7 @@
 import { plotFieldsSchema } from '@leafwall/core/records/schemas/plot.js';
 import { useTranslation } from 'react-i18next';
+import Words from '../../../components/content/Words';
 import FormPanel from '../../../components/forms/FormPanel';
-import Words from '../../../components/Words';
 import CropFields from '../editor/CropFields';
 import SpacingFields from '../editor/SpacingFields';
 

@@ -1,10 +1,10 @@
-import { deriveCanopy } from '@leafwall/core/agronomy/canopy.js';
+import { deriveCanopy } from '@leafwall/core/canopy/canopy.js';
 import { dayOf } from '@leafwall/core/time/days.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import CanopyMeasures from '../../../components/CanopyMeasures';
-import Panel from '../../../components/Panel';
-import Words from '../../../components/Words';
+import CanopyMeasures from '../../../components/content/CanopyMeasures';
+import Words from '../../../components/content/Words';
+import Panel from '../../../components/layout/Panel';
 import { useRecord } from '../../../hooks/data/useRecord';
 import { useFormat } from '../../../hooks/useFormat';
 

@@ -1,7 +1,7 @@
 import { M2_PER_HA } from '@leafwall/core/geo/area.js';
 import { useTranslation } from 'react-i18next';
-import FactRow from '../../../components/FactRow';
-import Panel from '../../../components/Panel';
+import FactRow from '../../../components/content/FactRow';
+import Panel from '../../../components/layout/Panel';
 import { useFormat } from '../../../hooks/useFormat';
 import { cropText } from '../cropText';
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import IconDisc from '../../../components/IconDisc';
-import Touchable from '../../../components/Touchable';
-import Words from '../../../components/Words';
+import Touchable from '../../../components/buttons/Touchable';
+import IconDisc from '../../../components/content/IconDisc';
+import Words from '../../../components/content/Words';
 import { space } from '../../../constants/metrics';
 import { useRole } from '../../../hooks/account/useRole';
 import { useLargeText } from '../../../hooks/useLargeText';

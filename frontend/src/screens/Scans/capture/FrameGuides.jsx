@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Icon from '../../../components/Icon';
-import Words from '../../../components/Words';
+import Icon from '../../../components/content/Icon';
+import Words from '../../../components/content/Words';
 import { palette } from '../../../constants/colors';
 import { radius, space } from '../../../constants/metrics';
 

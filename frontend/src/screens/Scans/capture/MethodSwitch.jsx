@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Touchable from '../../../components/Touchable';
-import Words from '../../../components/Words';
+import Touchable from '../../../components/buttons/Touchable';
+import Words from '../../../components/content/Words';
 import { palette, tones } from '../../../constants/colors';
 import { radius } from '../../../constants/metrics';
 import { CAPTURE_METHODS } from '../../../services/capture/captureMethods';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SCAN_PHOTOS } from '@leafwall/core/records/limits.js';
-import ActionButton from '../../../components/ActionButton';
-import IconButton from '../../../components/IconButton';
+import ActionButton from '../../../components/buttons/ActionButton';
+import IconButton from '../../../components/buttons/IconButton';
 import { palette, tones } from '../../../constants/colors';
 import { radius, space } from '../../../constants/metrics';
 

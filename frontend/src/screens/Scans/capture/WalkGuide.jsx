@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { scanSchema } from '@leafwall/core/records/schemas/captures.js';
-import FailureNotice from '../../../components/FailureNotice';
 import Form from '../../../components/forms/Form';
 import MeasureField from '../../../components/forms/MeasureField';
 import SubmitButton from '../../../components/forms/SubmitButton';
+import Panel from '../../../components/layout/Panel';
+import ScrollPage from '../../../components/layout/ScrollPage';
 import PlaceNotice from '../../../components/map/PlaceNotice';
-import Panel from '../../../components/Panel';
-import ScrollPage from '../../../components/ScrollPage';
+import FailureNotice from '../../../components/status/FailureNotice';
 import { usePlot } from '../../../hooks/plots/usePlot';
 import { useShareMarker } from '../../../hooks/scans/useShareMarker';
 import UnfinishedNotice from '../UnfinishedNotice';

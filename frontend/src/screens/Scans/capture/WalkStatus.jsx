@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { isOutsidePlot } from '@leafwall/core/geo/contains.js';
 import { SCAN_PHOTOS } from '@leafwall/core/records/limits.js';
-import MeterBar from '../../../components/MeterBar';
-import StatusPill from '../../../components/StatusPill';
+import MeterBar from '../../../components/status/MeterBar';
+import StatusPill from '../../../components/status/StatusPill';
 import { space } from '../../../constants/metrics';
 import { usePlot } from '../../../hooks/plots/usePlot';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Panel from '../../../components/Panel';
-import Words from '../../../components/Words';
+import Words from '../../../components/content/Words';
+import Panel from '../../../components/layout/Panel';
 import { palette } from '../../../constants/colors';
 import { radius, space } from '../../../constants/metrics';
 import { useFormat } from '../../../hooks/useFormat';

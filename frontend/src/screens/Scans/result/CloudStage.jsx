@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Icon from '../../../components/Icon';
+import TextLink from '../../../components/buttons/TextLink';
+import Icon from '../../../components/content/Icon';
+import Words from '../../../components/content/Words';
 import CloudViewer from '../../../components/point-cloud/CloudViewer';
-import TextLink from '../../../components/TextLink';
-import Words from '../../../components/Words';
 import { palette } from '../../../constants/colors';
 import { radius, space } from '../../../constants/metrics';
 import { useSyncState } from '../../../hooks/data/useSyncState';

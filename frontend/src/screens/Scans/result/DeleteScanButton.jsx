@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import ActionButton from '../../../components/ActionButton';
-import FailureNotice from '../../../components/FailureNotice';
+import ActionButton from '../../../components/buttons/ActionButton';
+import FailureNotice from '../../../components/status/FailureNotice';
 import { useRecordWriter } from '../../../hooks/data/useRecordWriter';
 import { useAction } from '../../../hooks/useAction';
 import { useConfirm } from '../../../hooks/useConfirm';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import ActionButton from '../../../components/ActionButton';
-import FailureNotice from '../../../components/FailureNotice';
-import FailureState from '../../../components/FailureState';
-import ScrollPage from '../../../components/ScrollPage';
+import ActionButton from '../../../components/buttons/ActionButton';
+import ScrollPage from '../../../components/layout/ScrollPage';
+import FailureNotice from '../../../components/status/FailureNotice';
+import FailureState from '../../../components/status/FailureState';
 import { useRole } from '../../../hooks/account/useRole';
 import { useCallable } from '../../../hooks/data/useCallable';
 import { useAction } from '../../../hooks/useAction';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import ActionButton from '../../../components/ActionButton';
+import ActionButton from '../../../components/buttons/ActionButton';
 import { useRole } from '../../../hooks/account/useRole';
 import { usePlot } from '../../../hooks/plots/usePlot';
 

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import ActionButton from '../../../components/ActionButton';
-import FailureNotice from '../../../components/FailureNotice';
+import ActionButton from '../../../components/buttons/ActionButton';
+import Panel from '../../../components/layout/Panel';
+import ScrollPage from '../../../components/layout/ScrollPage';
 import PlaceNotice from '../../../components/map/PlaceNotice';
-import NoticeBox from '../../../components/NoticeBox';
-import Panel from '../../../components/Panel';
-import ScrollPage from '../../../components/ScrollPage';
-import StageTrail from '../../../components/StageTrail';
+import FailureNotice from '../../../components/status/FailureNotice';
+import NoticeBox from '../../../components/status/NoticeBox';
+import StageTrail from '../../../components/status/StageTrail';
 import { useSyncState } from '../../../hooks/data/useSyncState';
 import { useUpload } from '../../../hooks/data/useUpload';
 import { useNotificationAccess } from '../../../hooks/device/useNotificationAccess';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import FactRow from '../../../components/FactRow';
-import Panel from '../../../components/Panel';
-import Words from '../../../components/Words';
+import FactRow from '../../../components/content/FactRow';
+import Words from '../../../components/content/Words';
+import Panel from '../../../components/layout/Panel';
 import { useFormat } from '../../../hooks/useFormat';
 
 export default function ScanFacts({ scan, plot }) {

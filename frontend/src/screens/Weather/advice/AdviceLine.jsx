@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import IconDisc from '../../../components/IconDisc';
-import Words from '../../../components/Words';
+import IconDisc from '../../../components/content/IconDisc';
+import Words from '../../../components/content/Words';
 import { space } from '../../../constants/metrics';
 
 export default function AdviceLine({ icon, tone, title, detail }) {

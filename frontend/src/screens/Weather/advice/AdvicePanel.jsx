@@ -1,12 +1,12 @@
-import { rainText } from '@leafwall/core/agronomy/driverText.js';
-import { shownDays } from '@leafwall/core/agronomy/forecast.js';
-import { sinceLastSpray } from '@leafwall/core/agronomy/sinceLastSpray.js';
-import { sprayAdvice } from '@leafwall/core/agronomy/sprayAdvice.js';
-import { rateHours } from '@leafwall/core/agronomy/sprayWindow.js';
+import { sprayAdvice } from '@leafwall/core/advice/sprayAdvice.js';
+import { sinceLastSpray } from '@leafwall/core/spraying/sinceLastSpray.js';
 import { instantOf } from '@leafwall/core/time/days.js';
+import { shownDays } from '@leafwall/core/weather/forecast.js';
+import { rateHours } from '@leafwall/core/weather/sprayWindow.js';
+import { rainText } from '@leafwall/core/wording/driverText.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import Panel from '../../../components/Panel';
+import Panel from '../../../components/layout/Panel';
 import { usePlot } from '../../../hooks/plots/usePlot';
 import { useOperations } from '../../../hooks/spraying/useOperations';
 import { useFormat } from '../../../hooks/useFormat';

@@ -1,4 +1,4 @@
-import { HIGH_RISK } from '@leafwall/core/agronomy/risk.js';
+import { HIGH_RISK } from '@leafwall/core/advice/risk.js';
 import { useTranslation } from 'react-i18next';
 import { usePlot } from '../../../hooks/plots/usePlot';
 import { useFormat } from '../../../hooks/useFormat';

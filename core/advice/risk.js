@@ -1,0 +1,33 @@
+import { forecastPlace } from '../weather/forecast.js';
+
+/** The index at which a model's infection conditions are met. */
+export const HIGH_RISK = 60;
+export const MAX_RISK = 100;
+const MODERATE_RISK = 30;
+
+export function riskLevel(index) {
+  if (index >= HIGH_RISK) return 'high';
+  return index >= MODERATE_RISK ? 'moderate' : 'low';
+}
+
+/** What of a plot its risk depends on. A stored risk with another `basis` is out of date. */
+export const riskBasis = (plot) =>
+  [plot.crop, plot.species, plot.growthStage, forecastPlace(plot)].join(' ');
+
+export const unknownRisk = (day) => ({ day, index: null, drivers: [{ code: 'noData' }] });
+
+/** A model's risk on each of `days`, unknown where it has none. Out of season it has no days. */
+export function riskOnDays(model, days) {
+  if (model.outOfSeason) return [];
+  return days.map((day) => model.days.find((risk) => risk.day === day) ?? unknownRisk(day));
+}
+
+/** The highest `{ model, day, index }` on any of `days`, the earliest on a tie; or null. */
+export function highestRisk(models, days) {
+  const known = models.flatMap((model) =>
+    model.days
+      .filter(({ day, index }) => index !== null && days.includes(day))
+      .map(({ day, index }) => ({ model, day, index })),
+  );
+  return known.sort((a, b) => b.index - a.index || a.day.localeCompare(b.day))[0] ?? null;
+}
