@@ -1,0 +1,46 @@
+import { diluteWaterLHa } from './workOutMix.js';
+
+/** A value that differs from a limit by floating-point error alone is on the limit. */
+const TOLERANCE = 1 + 1e-9;
+
+/** False when either is unknown. */
+export const exceeds = (value, limit) =>
+  Number.isFinite(value) && Number.isFinite(limit) && value > limit * TOLERANCE;
+
+/** The most product a hectare that this much water may carry. */
+function mostInWater(entry, waterLHa) {
+  const { basis, labelDose, labelDosePerHa, minWaterLHa, maxPer100L, mayConcentrate } = entry;
+  const limits = [maxPer100L && (maxPer100L * waterLHa) / 100];
+  if (basis === 'concentration') {
+    limits.push(labelDose && (labelDose * diluteWaterLHa(entry, waterLHa)) / 100);
+  } else if (minWaterLHa > waterLHa && !mayConcentrate) {
+    limits.push(labelDosePerHa && (labelDosePerHa * waterLHa) / minWaterLHa);
+  }
+  return Math.min(...limits.filter(Boolean));
+}
+
+/** What the label's lowest dose comes to on a hectare, or null. */
+function lowestPerHa({ basis, minDose, labelDose, labelDosePerHa }, waterLHa) {
+  if (!minDose) return null;
+  if (basis === 'concentration') return waterLHa ? (minDose * waterLHa) / 100 : null;
+  if (basis === 'leafWall') return labelDosePerHa ? (labelDosePerHa * minDose) / labelDose : null;
+  return minDose;
+}
+
+/**
+ * How an entry of a mix breaks its label: any of `overCap`, `aboveLabel`, `tooStrong` and
+ * `underMinimum`. A plan with one cannot be saved. A done spray can.
+ */
+export function labelFaults(entry, waterLHa) {
+  const { basis, dosePerHa, labelDosePerHa, maxPerHa } = entry;
+  const heldByCap = maxPerHa > 0 && !exceeds(maxPerHa, dosePerHa);
+  return [
+    exceeds(dosePerHa, maxPerHa) && 'overCap',
+    basis !== 'concentration' && exceeds(dosePerHa, labelDosePerHa) && 'aboveLabel',
+    waterLHa > 0 && exceeds(dosePerHa, mostInWater(entry, waterLHa)) && 'tooStrong',
+    !heldByCap && exceeds(lowestPerHa(entry, waterLHa), dosePerHa) && 'underMinimum',
+  ].filter(Boolean);
+}
+
+export const isOutsideWaterRange = ({ minWaterLHa, maxWaterLHa }, waterLHa) =>
+  exceeds(minWaterLHa, waterLHa) || exceeds(waterLHa, maxWaterLHa);
