@@ -1,10 +1,8 @@
-const project = (platform) => ({
+const project = (platform, testMatch) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/frontend', '<rootDir>/dev', '<rootDir>/tests'],
-  testMatch: ['**/*.test.js?(x)'],
-  // The queues know no platform, so their long property test runs once.
-  testPathIgnorePatterns: ['/node_modules/', ...(platform === 'ios' ? [] : ['nothingLost'])],
+  testMatch,
   testEnvironment: '<rootDir>/tests/support/phone/environment.js',
   setupFiles: ['<rootDir>/tests/support/phone/setup.js'],
   transform: { '\\.mjs$': 'babel-jest', '\\.pdf$': 'jest-expo/src/preset/assetFileTransformer.js' },
@@ -15,5 +13,11 @@ const project = (platform) => ({
   ],
 });
 
-// The phone's code, under both presets. Server code runs in Vitest.
-module.exports = { testTimeout: 120000, projects: [project('ios'), project('android')] };
+// The phone's code. Only the device adapters differ by platform, so only their tests run twice.
+module.exports = {
+  testTimeout: 120000,
+  projects: [
+    project('ios', ['**/*.test.js?(x)']),
+    project('android', ['**/services/device/**/*.test.js?(x)']),
+  ],
+};

@@ -6,7 +6,7 @@ import { palette } from './src/constants/colors';
 import WordingProvider from './src/i18n/WordingProvider';
 import ScreenStack from './src/navigation/ScreenStack';
 import { ServicesContext } from './src/services/ServicesContext';
-import StoresProvider from './src/stores/StoresProvider';
+import StoresProvider from './src/sync/session/StoresProvider';
 
 /** Chooses no implementation: an entry point hands in the services. `children` draw on top. */
 export default function App({ services, stores, children }) {

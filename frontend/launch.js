@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import App from './App';
-import { catchUp } from './src/services/offline/catchUp';
-import { createStores } from './src/stores/createStores';
+import { catchUp } from './src/sync/session/catchUp';
+import { createStores } from './src/sync/session/createStores';
 
 export function launch(services, overlay = null) {
   // The screens and the background task share these stores, so each queue has a single sender.

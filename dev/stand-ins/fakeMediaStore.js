@@ -1,4 +1,4 @@
-import { Setback } from '../../frontend/src/services/offline/Setback';
+import { TemporaryFailure } from '../../frontend/src/services/TemporaryFailure';
 
 const SLOW_STEPS = 5;
 const SLOW_STEP_MS = 300;
@@ -16,10 +16,10 @@ const BEHAVIOURS = {
   },
   async timeout() {
     await pause(TIMEOUT_MS);
-    throw new Setback();
+    throw new TemporaryFailure();
   },
   refuse() {
-    throw new Setback('sync.storageRefused');
+    throw new TemporaryFailure('sync.storageRefused');
   },
 };
 

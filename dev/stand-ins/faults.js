@@ -1,6 +1,6 @@
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { createStore } from 'zustand';
-import { Setback } from '../../frontend/src/services/offline/Setback';
+import { TemporaryFailure } from '../../frontend/src/services/TemporaryFailure';
 import { createFakeMediaStore } from './fakeMediaStore';
 
 // Firestore's own switch stops its listeners and reads. These requests go round it.
@@ -56,7 +56,7 @@ export function withFaults(services, { store }) {
     const guarded = requests.map((name) => [
       name,
       async (...args) => {
-        if (store.getState().offline) throw new Setback();
+        if (store.getState().offline) throw new TemporaryFailure();
         return service[name](...args);
       },
     ]);

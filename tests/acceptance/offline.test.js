@@ -2,8 +2,8 @@ import { recordPrefix, scanPhotoKeys } from '@leafwall/core/records/mediaKeys.js
 import { screen, waitFor } from '@testing-library/react-native';
 import { existsSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { Setback } from '../../frontend/src/services/offline/Setback';
-import { selectCopy, selectUnsentCount } from '../../frontend/src/stores/selectors';
+import { TemporaryFailure } from '../../frontend/src/services/TemporaryFailure';
+import { selectCopy, selectUnsentCount } from '../../frontend/src/sync/selectors';
 import { openApp, server } from '../support/phone/phone';
 import { sampleFields } from '../support/sampleRecords.mjs';
 import { fill, openPlot, tap } from '../support/phone/user';
@@ -45,7 +45,7 @@ function loseReplies(write, times, meanwhile) {
   const lose = async (entry) => {
     await send(entry);
     if (spy.mock.calls.length === 1) await meanwhile(entry);
-    throw new Setback();
+    throw new TemporaryFailure();
   };
   const spy = jest.spyOn(phone.services.records, write);
   for (let lost = 0; lost < times; lost += 1) spy.mockImplementationOnce(lose);
@@ -136,7 +136,7 @@ test('when the store refuses photo 17 of 30, the photos stay and the upload resu
   const uploaded = () => server.media.list(recordPrefix('scans', scan));
   const isOnPhone = (key) => existsSync(path.join(phone.folder, userData().folder, 'unsent', key));
 
-  await untilState(({ uploadSetback }) => uploadSetback?.reason, 'sync.storageRefused');
+  await untilState(({ uploadsHeldBy }) => uploadsHeldBy?.reason, 'sync.storageRefused');
   expect(await uploaded()).toHaveLength(16);
   expect(scanPhotoKeys(scan).filter(isOnPhone)).toHaveLength(30);
   expect(await onServer('scans')).toMatchObject([{ status: 'uploading' }]);
@@ -149,7 +149,9 @@ test('when the store refuses photo 17 of 30, the photos stay and the upload resu
 
 test('a server snapshot loses none of three queued operations', async () => {
   await openTab('Operations');
-  const create = jest.spyOn(phone.services.records, 'create').mockRejectedValue(new Setback());
+  const create = jest
+    .spyOn(phone.services.records, 'create')
+    .mockRejectedValue(new TemporaryFailure());
   for (const notes of ['First', 'Second', 'Third']) await planSpray(notes);
 
   await server.addRecord(owner, 'operations', { plotId: plot.id, notes: 'From the office' });

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { createRecordReads } from '../../frontend/src/services/firebase/recordReads.js';
 import { createRecordWrites } from '../../frontend/src/services/firebase/recordWrites.js';
-import { RECORDS_PER_FETCH } from '../../frontend/src/services/offline/backlog.js';
-import { PLOTS_PER_REQUEST } from '../../frontend/src/services/offline/sendWrite.js';
+import { RECORDS_PER_FETCH } from '../../frontend/src/sync/mirror/backlog.js';
+import { PLOTS_PER_REQUEST } from '../../frontend/src/sync/outbox/writeSender.js';
 import { sampleFields } from '../support/sampleRecords.mjs';
 import { as, asServer, edit, inFarm } from './farm.mjs';
 

@@ -12,8 +12,8 @@ import App from '../../../frontend/App';
 import { createFirebaseServices } from '../../../frontend/src/services/firebase/createFirebaseServices';
 import { storedSession } from '../../../frontend/src/services/firebase/storedSession';
 import { createSignedUrlStore } from '../../../frontend/src/services/media/createSignedUrlStore';
-import { userKeys } from '../../../frontend/src/services/offline/userKeys';
-import { createStores } from '../../../frontend/src/stores/createStores';
+import { userKeys } from '../../../frontend/src/sync/userKeys';
+import { createStores } from '../../../frontend/src/sync/session/createStores';
 import { createTestDevice } from './testDevice';
 
 /** Everything that server.mjs exports. */

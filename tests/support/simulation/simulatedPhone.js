@@ -2,8 +2,8 @@ import { setImmediate } from 'node:timers/promises';
 import { scanPhotoKeys } from '@leafwall/core/records/mediaKeys.js';
 import { createMemoryNotifier } from '../../../dev/stand-ins/memoryNotifier';
 import { steadyNetwork } from '../../../dev/stand-ins/steadyNetwork';
-import { createStores } from '../../../frontend/src/stores/createStores';
-import { visibleList } from '../../../frontend/src/stores/visibleRecords';
+import { createStores } from '../../../frontend/src/sync/session/createStores';
+import { visibleList } from '../../../frontend/src/sync/visibleRecords';
 import { createMemoryStorage, storedText } from '../phone/memoryStorage';
 import { sampleFields } from '../sampleRecords.mjs';
 

@@ -1,6 +1,6 @@
 import { Refusal } from '@leafwall/core/records/Refusal.js';
-import { RECORDS_PER_FETCH } from '../../../frontend/src/services/offline/backlog';
-import { Setback } from '../../../frontend/src/services/offline/Setback';
+import { RECORDS_PER_FETCH } from '../../../frontend/src/sync/mirror/backlog';
+import { TemporaryFailure } from '../../../frontend/src/services/TemporaryFailure';
 import { compareText } from '../../../frontend/src/utils/ordering';
 
 const PROFILE = {
@@ -86,20 +86,20 @@ export function createSimulatedServer() {
   const listen = (tell) => onEveryChange(() => server.online && !server.snapshotsHeld && tell());
 
   async function read(answer) {
-    if (!server.online) throw new Setback();
+    if (!server.online) throw new TemporaryFailure();
     return answer();
   }
 
   /** A request with a `receipt` that the server has seen before changes nothing. */
   async function request(receipt, effect, apply) {
     const outcome = server.online ? server.outcomes.shift() : 'unreachable';
-    if (outcome === 'unreachable') throw new Setback();
+    if (outcome === 'unreachable') throw new TemporaryFailure();
     if (!server.applied.some((earlier) => earlier.receipt === receipt)) {
       if (outcome === 'refused') throw new Refusal('access.viewOnly');
       apply?.();
       server.applied.push({ receipt, ...effect });
     }
-    if (outcome === 'replyLost') throw new Setback();
+    if (outcome === 'replyLost') throw new TemporaryFailure();
   }
 
   const create = ({ workspaceId, collection, id, ownerId, fields }) =>

@@ -1,4 +1,4 @@
-import { selectLanguage, selectUnits } from '../../stores/selectors';
+import { selectLanguage, selectUnits } from '../../sync/selectors';
 import { useUserState } from '../data/useUserState';
 import { useServices } from '../useServices';
 

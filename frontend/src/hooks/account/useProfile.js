@@ -1,4 +1,4 @@
-import { selectProfile } from '../../stores/selectors';
+import { selectProfile } from '../../sync/selectors';
 import { useUserData } from '../data/useUserData';
 import { useUserState } from '../data/useUserState';
 

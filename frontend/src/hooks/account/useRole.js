@@ -1,5 +1,5 @@
 import { canEdit } from '@leafwall/core/records/roles.js';
-import { selectWorkspace } from '../../stores/selectors';
+import { selectWorkspace } from '../../sync/selectors';
 import { useUserState } from '../data/useUserState';
 
 export function useRole() {

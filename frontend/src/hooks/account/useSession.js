@@ -1,6 +1,6 @@
 import { useContext } from 'react';
 import { useStore } from 'zustand';
-import { StoresContext } from '../../stores/StoresContext';
+import { StoresContext } from '../../sync/session/StoresContext';
 import { useUserState } from '../data/useUserState';
 
 function selectStatus({ needsProfile, profile, workspaces }) {

@@ -1,4 +1,4 @@
-import { selectWorkspace } from '../../stores/selectors';
+import { selectWorkspace } from '../../sync/selectors';
 import { useUserData } from '../data/useUserData';
 import { useUserState } from '../data/useUserState';
 

@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import { selectWorkspaceId } from '../../stores/selectors';
+import { selectWorkspaceId } from '../../sync/selectors';
 import { useServices } from '../useServices';
 import { useUserState } from './useUserState';
 

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { selectCopy, selectOnline, selectWorkspaceId } from '../../stores/selectors';
+import { selectCopy, selectOnline, selectWorkspaceId } from '../../sync/selectors';
 import { useUserData } from './useUserData';
 import { useUserState } from './useUserState';
 

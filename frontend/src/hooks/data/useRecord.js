@@ -1,5 +1,5 @@
-import { selectCopy, selectOnline, selectWorkspaceId } from '../../stores/selectors';
-import { visibleRecords } from '../../stores/visibleRecords';
+import { selectCopy, selectOnline, selectWorkspaceId } from '../../sync/selectors';
+import { visibleRecords } from '../../sync/visibleRecords';
 import { useUserState } from './useUserState';
 
 function mayStillArrive(state, collection) {

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { selectWorkspaceId } from '../../stores/selectors';
+import { selectWorkspaceId } from '../../sync/selectors';
 import { useUserData } from './useUserData';
 
 /** Writes to the workspace in which the screen opened, so a form never lands in another farm. */

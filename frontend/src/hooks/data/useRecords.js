@@ -1,10 +1,10 @@
-import { Setback } from '../../services/offline/Setback';
-import { selectCopy, selectOnline, selectWorkspaceId } from '../../stores/selectors';
-import { visibleList } from '../../stores/visibleRecords';
+import { TemporaryFailure } from '../../services/TemporaryFailure';
+import { selectCopy, selectOnline, selectWorkspaceId } from '../../sync/selectors';
+import { visibleList } from '../../sync/visibleRecords';
 import { useUserData } from './useUserData';
 import { useUserState } from './useUserState';
 
-const NOT_ON_PHONE = new Setback('sync.notOnPhone');
+const NOT_ON_PHONE = new TemporaryFailure('sync.notOnPhone');
 const READY = { loading: false, failure: null };
 
 /** Each of these records is true by itself. A latest scan or a running interval needs them all. */

@@ -1,4 +1,4 @@
-import { selectOnline, selectRefusedCount, selectUnsentCount } from '../../stores/selectors';
+import { selectOnline, selectRefusedCount, selectUnsentCount } from '../../sync/selectors';
 import { useUserState } from './useUserState';
 
 /** `unsentCount` includes the `refusedCount` changes that the server turned down. */

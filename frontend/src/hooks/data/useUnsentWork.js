@@ -1,4 +1,4 @@
-import { UNREACHABLE } from '../../services/offline/Setback';
+import { UNREACHABLE } from '../../services/TemporaryFailure';
 import { useUserData } from './useUserData';
 import { useUserState } from './useUserState';
 
@@ -8,8 +8,8 @@ const isRefused = ({ failure }) => Boolean(failure);
 export function useUnsentWork() {
   const { writes, uploads } = useUserData();
   const queued = useUserState((state) => ({ writes: state.writes, uploads: state.uploads }));
-  const setback = useUserState(({ writeSetback, uploadSetback }) =>
-    [writeSetback, uploadSetback].find((failure) => failure && failure.reason !== UNREACHABLE),
+  const setback = useUserState(({ writesHeldBy, uploadsHeldBy }) =>
+    [writesHeldBy, uploadsHeldBy].find((failure) => failure && failure.reason !== UNREACHABLE),
   );
   const entries = [...queued.writes, ...queued.uploads];
 

@@ -1,8 +1,8 @@
-import { UNREACHABLE } from '../../services/offline/Setback';
+import { UNREACHABLE } from '../../services/TemporaryFailure';
 import { useUserData } from './useUserData';
 import { useUserState } from './useUserState';
 
-function selectUpload({ writes, uploads, uploadProgress, uploadSetback }, recordId) {
+function selectUpload({ writes, uploads, uploadProgress, uploadsHeldBy }, recordId) {
   const upload = uploads.find(({ id }) => id === recordId);
   if (!upload) {
     const write = writes.find((each) => each.id === recordId && each.upload && !each.failure);
@@ -11,7 +11,7 @@ function selectUpload({ writes, uploads, uploadProgress, uploadSetback }, record
   const { sent, files } = upload;
   const isMoving = uploadProgress?.id === recordId && uploadProgress.index === sent;
   // Having no signal is no failure: the upload just waits.
-  const setback = uploadSetback?.reason === UNREACHABLE ? null : uploadSetback;
+  const setback = uploadsHeldBy?.reason === UNREACHABLE ? null : uploadsHeldBy;
   return {
     sent,
     total: files.length,

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { UNREACHABLE } from '../../services/offline/Setback';
+import { UNREACHABLE } from '../../services/TemporaryFailure';
 import { useCallable } from '../data/useCallable';
 import { useSyncState } from '../data/useSyncState';
 import { useLoaded } from '../useLoaded';

@@ -6,7 +6,7 @@ import FailureNotice from '../../components/status/FailureNotice';
 import { useDeletionPreview } from '../../hooks/account/useDeletionPreview';
 import { useCallable } from '../../hooks/data/useCallable';
 import { useAction } from '../../hooks/useAction';
-import { DELETE_TIMEOUT_MS } from '../../services/offline/sendWrite';
+import { DELETE_TIMEOUT_MS } from '../../sync/outbox/writeSender';
 import DeletionPreview from './DeletionPreview';
 
 export default function DeleteWorkspacePanel({ workspace, onClose }) {

@@ -1,7 +1,7 @@
 import { createFormat } from '@leafwall/core/units/createFormat.js';
 import { createTranslator } from '../../i18n/createTranslator';
 import { oneAtATime } from '../../utils/oneAtATime';
-import { userKeys } from '../offline/userKeys';
+import { userKeys } from '../../sync/userKeys';
 import { riskNotifications } from './riskNotifications';
 import { scanNotifications } from './scanNotifications';
 

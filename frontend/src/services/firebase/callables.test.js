@@ -1,7 +1,7 @@
 import { deleteApp, initializeApp } from 'firebase/app';
 import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 import { createServer } from 'node:http';
-import { Setback } from '../offline/Setback';
+import { TemporaryFailure } from '../TemporaryFailure';
 import { createCallables } from './callables';
 
 /** What a call through Firebase's own SDK comes to when the server does `respond`. */
@@ -17,7 +17,7 @@ async function outcomeWhen(respond) {
     .catch((error) => error);
   server.close();
   await deleteApp(app);
-  return { reason: failure.reason, mayPass: failure instanceof Setback };
+  return { reason: failure.reason, mayPass: failure instanceof TemporaryFailure };
 }
 
 const answer = (httpStatus, error) => (response) =>

@@ -1,5 +1,5 @@
 import { Refusal } from '@leafwall/core/records/Refusal.js';
-import { Setback, UNEXPECTED } from '../offline/Setback';
+import { TemporaryFailure, UNEXPECTED } from '../TemporaryFailure';
 
 export const DENIED = 'sync.denied';
 
@@ -31,17 +31,17 @@ const UNREACHABLE_CODES = [
 // A callable that got no answer has the same code as one that crashed, but HTTP status 0.
 const gotNoAnswer = ({ code, message }) => code === 'functions/internal' && message.endsWith('[0]');
 
-/** Sorts an error from Firebase into a Refusal, which is final, or a Setback, which may pass. */
+/** Sorts an error from Firebase into a Refusal, which is final, or a TemporaryFailure, which may pass. */
 export function toFailure(error) {
   const { name, code, details } = error;
   if (name !== 'FirebaseError') return error;
-  if (UNREACHABLE_CODES.includes(code) || gotNoAnswer(error)) return new Setback();
+  if (UNREACHABLE_CODES.includes(code) || gotNoAnswer(error)) return new TemporaryFailure();
   if (details?.reason) {
-    const Failure = code === 'functions/resource-exhausted' ? Setback : Refusal;
+    const Failure = code === 'functions/resource-exhausted' ? TemporaryFailure : Refusal;
     return new Failure(details.reason, details.values);
   }
   const reason = REASON_BY_CODE[code];
-  return reason ? new Refusal(reason) : new Setback(UNEXPECTED);
+  return reason ? new Refusal(reason) : new TemporaryFailure(UNEXPECTED);
 }
 
 export function throwFailure(error) {

@@ -17,7 +17,7 @@ import {
   Timestamp,
   where,
 } from 'firebase/firestore';
-import { RECORDS_PER_FETCH } from '../offline/backlog';
+import { RECORDS_PER_FETCH } from '../../sync/mirror/backlog';
 import { throwFailure, toFailure } from './failures';
 
 const toRecord = (workspaceId, snapshot) =>

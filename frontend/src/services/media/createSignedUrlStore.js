@@ -1,4 +1,4 @@
-import { Setback } from '../offline/Setback';
+import { TemporaryFailure } from '../TemporaryFailure';
 
 // Every key begins with `workspaces/{workspaceId}/`.
 const addressOf = (key) => ({ workspaceId: key.split('/')[1], key });
@@ -31,10 +31,10 @@ export function createSignedUrlStore({ callables, files }) {
       preparedUrls.delete(key);
       const url = (await prepared) ?? (await sign(key, { uri, contentType }));
       const { status } = await files.upload(uri, url, { contentType, onProgress }).catch(() => {
-        throw new Setback();
+        throw new TemporaryFailure();
       });
       // The server has just allowed this file, so a no from storage is worth another try.
-      if (status < 200 || status >= 300) throw new Setback('sync.storageRefused');
+      if (status < 200 || status >= 300) throw new TemporaryFailure('sync.storageRefused');
     },
 
     async getUrl(key) {

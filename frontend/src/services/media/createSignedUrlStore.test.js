@@ -1,4 +1,4 @@
-import { Setback } from '../offline/Setback';
+import { TemporaryFailure } from '../TemporaryFailure';
 import { createSignedUrlStore } from './createSignedUrlStore';
 
 const KEY = 'workspaces/home/photo.jpg';
@@ -21,7 +21,7 @@ test('a prepared address serves one try, and the next try gets a new one', async
 });
 
 test('a file that could not be prepared is signed when it is sent', async () => {
-  call.mockRejectedValueOnce(new Setback());
+  call.mockRejectedValueOnce(new TemporaryFailure());
   store.prepare(KEY, PHOTO);
   await store.put(KEY, PHOTO);
   expect(addressesUsed()).toEqual(['address 2']);

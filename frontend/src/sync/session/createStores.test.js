@@ -1,7 +1,7 @@
-import { openSimulatedPhone, settle } from '../../../tests/support/simulation/simulatedPhone';
-import { createSimulatedServer } from '../../../tests/support/simulation/simulatedServer';
-import { catchUp } from '../services/offline/catchUp';
-import { selectOnline } from './selectors';
+import { openSimulatedPhone, settle } from '../../../../tests/support/simulation/simulatedPhone';
+import { createSimulatedServer } from '../../../../tests/support/simulation/simulatedServer';
+import { catchUp } from './catchUp';
+import { selectOnline } from '../selectors';
 
 let server, phone, account;
 

@@ -1,6 +1,6 @@
 import { plotPrefix, recordPrefix, workspacePrefix } from '@leafwall/core/records/mediaKeys.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
-import { Setback } from './Setback';
+import { TemporaryFailure } from '../services/TemporaryFailure';
 
 const prefixOf = (record) =>
   record.collection === 'plots'
@@ -22,7 +22,7 @@ export function createMediaFiles({ files, media }, folder) {
       return files.keep(await files.uriOf(unsentPath(key)), path);
     }
     return files.download(await media.getUrl(key), path).catch(() => {
-      throw new Setback('sync.downloadFailed');
+      throw new TemporaryFailure('sync.downloadFailed');
     });
   }
 

@@ -1,4 +1,4 @@
-import { Setback } from './Setback';
+import { TemporaryFailure } from '../../services/TemporaryFailure';
 
 /** Deleting a plot of thousands of records outlasts a callable's usual 70 seconds. */
 export const DELETE_TIMEOUT_MS = 9 * 60 * 1000;
@@ -19,7 +19,7 @@ export function createWriteSender({ services, userId, mirror, uploads, identity 
 
   async function readBack(write) {
     const record = await records.fetchRecord(write).catch((failure) => {
-      if (failure instanceof Setback) throw failure;
+      if (failure instanceof TemporaryFailure) throw failure;
       // The write itself went through, even if access has ended since.
       return null;
     });

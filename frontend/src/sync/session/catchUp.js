@@ -1,5 +1,5 @@
-import { selectLanguage, selectProfile } from '../../stores/selectors';
-import { deliverAlerts } from '../alerts/deliverAlerts';
+import { selectLanguage, selectProfile } from '../selectors';
+import { deliverAlerts } from '../../services/alerts/deliverAlerts';
 
 /** The background task: sends what is waiting, then shows the alerts that have arisen. */
 export async function catchUp(services, stores) {

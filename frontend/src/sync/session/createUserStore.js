@@ -16,9 +16,9 @@ export const createUserStore = () =>
       mirrorFailure: null,
 
       writes: [],
-      writeSetback: null,
+      writesHeldBy: null,
       uploads: [],
-      uploadSetback: null,
+      uploadsHeldBy: null,
       uploadProgress: null,
 
       connected: true,

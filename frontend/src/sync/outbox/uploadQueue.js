@@ -8,7 +8,7 @@ export function createUploadQueue({ services, keys, store, confirmUser, mediaFil
     delay,
     pickNext: (waiting) => waiting.filter(isFree).slice(0, 1),
     send,
-    onChange: (uploads, uploadSetback) => store.setState({ uploads, uploadSetback }),
+    onChange: (uploads, uploadsHeldBy) => store.setState({ uploads, uploadsHeldBy }),
   });
 
   const isQueued = (id) => store.getState().uploads.some((upload) => upload.id === id);

@@ -1,5 +1,5 @@
 import isEqual from 'react-fast-compare';
-import { selectWorkspace } from '../../stores/selectors';
+import { selectWorkspace } from '../selectors';
 import { oneAtATime } from '../../utils/oneAtATime';
 
 const STORED = ['profile', 'workspaces', 'chosenWorkspaceId'];

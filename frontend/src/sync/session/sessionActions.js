@@ -1,6 +1,6 @@
 import { Refusal } from '@leafwall/core/records/Refusal.js';
-import { DELETE_TIMEOUT_MS } from '../services/offline/sendWrite';
-import { selectLanguage, selectUnsentCount } from './selectors';
+import { DELETE_TIMEOUT_MS } from '../outbox/writeSender';
+import { selectLanguage, selectUnsentCount } from '../selectors';
 
 export function createSessionActions({ services, session, follow }) {
   const { account, callables, locale } = services;

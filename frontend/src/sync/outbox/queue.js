@@ -1,5 +1,5 @@
 import { oneAtATime } from '../../utils/oneAtATime';
-import { Setback, UNEXPECTED, UNREACHABLE } from './Setback';
+import { TemporaryFailure, UNEXPECTED, UNREACHABLE } from '../../services/TemporaryFailure';
 
 const FIRST_WAIT_MS = 1000;
 const LONGEST_WAIT_MS = 60 * 1000;
@@ -15,7 +15,7 @@ function isAmong(chosen) {
 
 /**
  * Work that is saved on the phone first and sent later, in order. `pickNext(waiting)` chooses the
- * next entry for `send`, or several for `sendTogether`. An entry leaves once sent. After a Setback it
+ * next entry for `send`, or several for `sendTogether`. An entry leaves once sent. After a TemporaryFailure it
  * is tried again; after any other failure it stays, with its `failure`, until retried or removed.
  */
 export function createQueue({ keys, delay, pickNext, send, sendTogether, onChange }) {
@@ -52,7 +52,7 @@ export function createQueue({ keys, delay, pickNext, send, sendTogether, onChang
     });
 
   function isWorthAnotherTry({ place }, failure) {
-    if (!(failure instanceof Setback)) return false;
+    if (!(failure instanceof TemporaryFailure)) return false;
     if (failure.reason !== UNEXPECTED) return true;
     serverErrors.set(place, (serverErrors.get(place) ?? 0) + 1);
     return serverErrors.get(place) < MOST_SERVER_ERRORS;

@@ -1,4 +1,4 @@
-import { UNREACHABLE } from './Setback';
+import { UNREACHABLE } from '../../services/TemporaryFailure';
 
 /** At each change, Firestore goes through every document that any of its listeners holds. */
 export const MOST_OLD_RECORDS = 200;

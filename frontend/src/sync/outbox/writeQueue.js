@@ -1,5 +1,5 @@
 import { createQueue } from './queue';
-import { createWriteSender, PLOTS_PER_REQUEST } from './sendWrite';
+import { createWriteSender, PLOTS_PER_REQUEST } from './writeSender';
 
 const NEW_PLOTS_AT_ONCE = 4 * PLOTS_PER_REQUEST;
 
@@ -23,7 +23,7 @@ export function createWriteQueue({ services, keys, store, confirmUser, mediaFile
     pickNext,
     send: asThisUser(sender.send),
     sendTogether: asThisUser(sender.createPlots),
-    onChange: (writes, writeSetback) => store.setState({ writes, writeSetback }),
+    onChange: (writes, writesHeldBy) => store.setState({ writes, writesHeldBy }),
   });
 
   async function discard(writes) {

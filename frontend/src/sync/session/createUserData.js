@@ -1,15 +1,15 @@
-import { createUserStore } from '../../stores/createUserStore';
-import { selectHomeIsFresh, selectOnline, selectWorkspaceId } from '../../stores/selectors';
+import { createUserStore } from './createUserStore';
+import { selectHomeIsFresh, selectOnline, selectWorkspaceId } from '../selectors';
 import { createIdentity } from './identity';
-import { keepWatching } from './keepWatching';
-import { createMediaFiles } from './mediaFiles';
-import { createMirror } from './mirror';
-import { createRecordWriter } from './recordWriter';
-import { Setback } from './Setback';
-import { createUploadQueue } from './uploadQueue';
-import { userFolder, userKeys } from './userKeys';
+import { restartOnFailure } from './restartOnFailure';
+import { createMediaFiles } from '../mediaFiles';
+import { createMirror } from '../mirror/mirror';
+import { createRecordWriter } from '../outbox/recordWriter';
+import { TemporaryFailure } from '../../services/TemporaryFailure';
+import { createUploadQueue } from '../outbox/uploadQueue';
+import { userFolder, userKeys } from '../userKeys';
 import { watchConnection } from './watchConnection';
-import { createWriteQueue } from './writeQueue';
+import { createWriteQueue } from '../outbox/writeQueue';
 
 /** All that the phone holds for one user. Nothing in it is shared with the next one. */
 export function createUserData(services, userId) {
@@ -21,7 +21,7 @@ export function createUserData(services, userId) {
   /** Comes before each request, so that one account's work is never sent as another's. */
   async function confirmUser() {
     const signedInId = await services.account.currentUserId();
-    if (signedInId !== userId || !keys.isOpen()) throw new Setback();
+    if (signedInId !== userId || !keys.isOpen()) throw new TemporaryFailure();
   }
 
   const parts = { services, userId, store, mediaFiles, confirmUser };
@@ -64,8 +64,8 @@ export function createUserData(services, userId) {
       store.subscribe((state) => state.workspaces, fetchOthers),
       store.subscribe((state) => state.writes, uploads.sendNow),
       store.subscribe(selectOnline, (online) => online && resume()),
-      keepWatching(services.delay, identity.watchProfile),
-      keepWatching(services.delay, identity.watchWorkspaces),
+      restartOnFailure(services.delay, identity.watchProfile),
+      restartOnFailure(services.delay, identity.watchWorkspaces),
       watchConnection(services, userId, store),
       mirror.stop,
       writes.stop,

@@ -1,8 +1,8 @@
 import { createStore } from 'zustand';
-import { createUserData } from '../services/offline/createUserData';
-import { phoneKeys } from '../services/offline/userKeys';
-import { delay } from '../utils/delay';
-import { oneAtATime } from '../utils/oneAtATime';
+import { createUserData } from './createUserData';
+import { phoneKeys } from '../userKeys';
+import { delay } from '../../utils/delay';
+import { oneAtATime } from '../../utils/oneAtATime';
 import { createSessionActions } from './sessionActions';
 
 /** The session store, which holds who is signed in and that user's `data`, and what changes it. */

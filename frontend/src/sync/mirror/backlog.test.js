@@ -2,7 +2,7 @@ import { renderHook } from '@testing-library/react-native';
 import { openSimulatedPhone, settle } from '../../../../tests/support/simulation/simulatedPhone';
 import { createSimulatedServer } from '../../../../tests/support/simulation/simulatedServer';
 import { useRecords } from '../../hooks/data/useRecords';
-import { StoresContext } from '../../stores/StoresContext';
+import { StoresContext } from '../session/StoresContext';
 import { RECORDS_PER_FETCH } from './backlog';
 import { OVERLAP_MS } from './cursor';
 

@@ -2,8 +2,8 @@ import { checkNotDoneMeanwhile } from '@leafwall/core/records/checkNotDoneMeanwh
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { profileSchema } from '@leafwall/core/records/schemas/profile.js';
 import { WRITABLE } from '@leafwall/core/records/writable.js';
-import { selectProfile } from '../../stores/selectors';
-import { visibleRecords } from '../../stores/visibleRecords';
+import { selectProfile } from '../selectors';
+import { visibleRecords } from '../visibleRecords';
 import { changedFields } from '../../utils/changedFields';
 
 const validate = (schema, fields) => schema.validateSync(fields, { stripUnknown: true });

@@ -1,6 +1,6 @@
 import { createMemoryStorage } from '../../../../tests/support/phone/memoryStorage';
 import { openPages, PAGE_CHARACTERS } from './pages';
-import { userKeys } from './userKeys';
+import { userKeys } from '../userKeys';
 
 const ANDROID_ROW_BYTES = 2 * 1024 * 1024;
 const IDS = Array.from({ length: 50 }, (_, index) => `plot-${index}`);

@@ -1,7 +1,7 @@
 const RESTART_AFTER_MS = 5 * 1000;
 
 /** Firestore ends a listener for good at its first error. This starts it again. */
-export function keepWatching(delay, watch) {
+export function restartOnFailure(delay, watch) {
   let stop;
   function start() {
     stop = watch(() => {

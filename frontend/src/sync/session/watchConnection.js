@@ -1,4 +1,4 @@
-import { keepWatching } from './keepWatching';
+import { restartOnFailure } from './restartOnFailure';
 
 /** With bars but no data, Firebase says nothing for up to a minute while Auth waits on its check. */
 const FIRST_ANSWER_MS = 10 * 1000;
@@ -20,7 +20,7 @@ export function watchConnection({ network, records, delay }, userId, store) {
   const stops = [
     cancelWait,
     network.watch(onConnected),
-    keepWatching(delay, (onFailure) => records.watchReachable(userId, onReachable, onFailure)),
+    restartOnFailure(delay, (onFailure) => records.watchReachable(userId, onReachable, onFailure)),
   ];
   return () => stops.forEach((stop) => stop());
 }

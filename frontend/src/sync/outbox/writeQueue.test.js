@@ -2,7 +2,7 @@ import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { openSimulatedPhone, settle } from '../../../../tests/support/simulation/simulatedPhone';
 import { createSimulatedServer } from '../../../../tests/support/simulation/simulatedServer';
 import { MOST_SERVER_ERRORS } from './queue';
-import { Setback, UNEXPECTED } from './Setback';
+import { TemporaryFailure, UNEXPECTED } from '../../services/TemporaryFailure';
 
 let server, phone;
 
@@ -57,7 +57,7 @@ test('a write is never given up on for want of a signal', async () => {
 
 test('a write that keeps making the server fail is set aside, and the next one goes', async () => {
   const id = await phone.create('operations', {});
-  phone.services.records.update = () => Promise.reject(new Setback(UNEXPECTED));
+  phone.services.records.update = () => Promise.reject(new TemporaryFailure(UNEXPECTED));
   await phone.update('operations', id, { notes: 'Copper' });
   await phone.create('operations', {});
   for (let tries = 0; tries < MOST_SERVER_ERRORS; tries += 1) await phone.passTime();

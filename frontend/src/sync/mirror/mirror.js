@@ -1,4 +1,4 @@
-import { selectWorkspace } from '../../stores/selectors';
+import { selectWorkspace } from '../selectors';
 import { oneAtATime } from '../../utils/oneAtATime';
 import { createWorkspaceMirror } from './workspaceMirror';
 
