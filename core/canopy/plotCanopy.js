@@ -1,0 +1,38 @@
+import { DECIDUOUS_CROPS } from '../records/enums.js';
+import { dayOf, daysBetween } from '../time/days.js';
+import { canopyFault, scanCanopy, tapeCanopy } from './canopy.js';
+
+/** After this many days the canopy has probably outgrown its measures. */
+const FRESH_DAYS = { deciduous: 14, evergreen: 60 };
+
+const checked = (canopy, plot) => ({ ...canopy, fault: canopyFault(canopy, plot) });
+
+export const canopyFromScan = (plot, scan) => ({
+  source: 'scan',
+  scanId: scan.id,
+  day: dayOf(scan.capturedAt, plot.timeZone),
+  ...checked(scanCanopy(scan, plot), plot),
+});
+
+export const canopyFromTape = (plot) => ({
+  source: 'tape',
+  scanId: null,
+  day: plot.tape.measuredOn,
+  ...checked(tapeCanopy(plot.tape, plot), plot),
+});
+
+/**
+ * The canopy that a dose starts from: the newer of the plot's latest ready `scan` and its tape
+ * measures, and the tape if they share a day. Null with neither. One with a `fault` gives no dose.
+ */
+export function plotCanopy(plot, scan) {
+  const scanned = scan ? canopyFromScan(plot, scan) : null;
+  if (!plot.tape) return scanned;
+  return scanned && scanned.day > plot.tape.measuredOn ? scanned : canopyFromTape(plot);
+}
+
+export function canopyAge(day, plot, now) {
+  const ageDays = Math.max(0, daysBetween(day, dayOf(now, plot.timeZone)));
+  const habit = DECIDUOUS_CROPS.includes(plot.crop) ? 'deciduous' : 'evergreen';
+  return { ageDays, stale: ageDays > FRESH_DAYS[habit] };
+}
