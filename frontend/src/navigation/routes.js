@@ -8,12 +8,12 @@ import DoseScreen from '../screens/Dose/DoseScreen';
 import ExportScreen from '../screens/Export/ExportScreen';
 import PlotEditorScreen from '../screens/Plots/PlotEditorScreen';
 import PlotImportScreen from '../screens/Plots/PlotImportScreen';
-import PlotsScreen from '../screens/Plots/PlotsScreen';
 import ScanCaptureScreen from '../screens/Scans/ScanCaptureScreen';
 import ScanResultScreen from '../screens/Scans/ScanResultScreen';
 import SettingsScreen from '../screens/Settings/SettingsScreen';
 import UnsentWorkScreen from '../screens/Settings/UnsentWorkScreen';
 import SharingScreen from '../screens/Sharing/SharingScreen';
+import HomeTabs from './HomeTabs';
 import PlotTabs from './PlotTabs';
 
 /** The screens of each session status, the opening one first, with their params. */
@@ -27,7 +27,7 @@ export const ROUTES = {
     FinishProfile: FinishProfileScreen,
   },
   signedIn: {
-    Plots: PlotsScreen,
+    Home: HomeTabs, // { screen? }, where `screen` names a tab
     PlotEditor: PlotEditorScreen, // { plotId? }
     PlotImport: PlotImportScreen,
     PlotDetail: PlotTabs, // { plotId, screen? }, where `screen` names a tab

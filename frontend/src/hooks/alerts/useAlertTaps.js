@@ -15,7 +15,7 @@ const once = (navigation, event, isMet) =>
 
 // A changed form asks before it is left, so this waits for as long as the user stays in it.
 function goHome(navigation) {
-  const isHome = () => navigation.getCurrentRoute()?.name === 'Plots';
+  const isHome = () => navigation.getRootState()?.routes.length === 1;
   if (!isHome()) navigation.dispatch(StackActions.popToTop());
   return once(navigation, 'state', isHome);
 }

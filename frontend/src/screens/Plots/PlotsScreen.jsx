@@ -1,28 +1,14 @@
-import { useCallback, useLayoutEffect } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import AddButton from '../../components/buttons/AddButton';
-import Touchable from '../../components/buttons/Touchable';
-import InitialsDisc from '../../components/content/InitialsDisc';
 import ScrollPage from '../../components/layout/ScrollPage';
 import FailureNotice from '../../components/status/FailureNotice';
-import { useProfile } from '../../hooks/account/useProfile';
 import { useRole } from '../../hooks/account/useRole';
 import { useWorkspace } from '../../hooks/account/useWorkspace';
 import { usePlotList } from '../../hooks/plots/usePlotList';
 import NoPlots from './home/NoPlots';
 import PlotList from './home/PlotList';
 import WorkspaceHeading from './home/WorkspaceHeading';
-
-function SettingsButton({ onPress }) {
-  const { t } = useTranslation();
-  const { profile } = useProfile();
-  return (
-    <Touchable label={t('navigation.title.Settings')} onPress={onPress} style={styles.avatar}>
-      <InitialsDisc name={profile.displayName} size={36} />
-    </Touchable>
-  );
-}
 
 export default function PlotsScreen({ navigation }) {
   const { t } = useTranslation();
@@ -31,16 +17,10 @@ export default function PlotsScreen({ navigation }) {
   const { rows, ...progress } = usePlotList();
   const open = useCallback((plotId) => navigation.navigate('PlotDetail', { plotId }), [navigation]);
 
-  useLayoutEffect(() => {
-    navigation.setOptions({
-      headerRight: () => <SettingsButton onPress={() => navigation.navigate('Settings')} />,
-    });
-  }, [navigation]);
-
   const { loading, failure, retry } = progress;
   // The totals of some of the plots would pass for those of the farm.
   const countedRows = loading || failure ? [] : rows;
-  const heading = workspace && <WorkspaceHeading workspace={workspace} rows={countedRows} />;
+  const heading = workspace && <WorkspaceHeading rows={countedRows} />;
   if (rows.length === 0) {
     return (
       <ScrollPage>
@@ -72,7 +52,3 @@ export default function PlotsScreen({ navigation }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  avatar: { alignItems: 'center', justifyContent: 'center' },
-});

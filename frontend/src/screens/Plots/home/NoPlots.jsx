@@ -5,6 +5,7 @@ import BlankState from '../../../components/status/BlankState';
 import BusyState from '../../../components/status/BusyState';
 import FailureState from '../../../components/status/FailureState';
 import { useRole } from '../../../hooks/account/useRole';
+import NoWorkspace from '../../Farm/NoWorkspace';
 
 /** What the home screen says when it has no plot to list. */
 export default function NoPlots({ workspace, loading, failure, retry }) {
@@ -14,20 +15,7 @@ export default function NoPlots({ workspace, loading, failure, retry }) {
 
   if (failure) return <FailureState failure={failure} onRetry={retry} />;
   if (loading) return <BusyState message={t('plots.home.loading')} />;
-  if (!workspace) {
-    return (
-      <BlankState
-        icon="business-outline"
-        title={t('plots.home.noWorkspaceTitle')}
-        message={t('plots.home.noWorkspace')}
-        action={{
-          icon: 'add',
-          label: t('plots.home.createWorkspace'),
-          onPress: () => navigation.navigate('Sharing', { tab: 'workspaces' }),
-        }}
-      />
-    );
-  }
+  if (!workspace) return <NoWorkspace />;
   if (!canEdit) {
     return (
       <BlankState

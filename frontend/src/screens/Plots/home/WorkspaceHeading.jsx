@@ -1,74 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import TextLink from '../../../components/buttons/TextLink';
-import Touchable from '../../../components/buttons/Touchable';
-import Icon from '../../../components/content/Icon';
-import Words from '../../../components/content/Words';
-import StatusPill from '../../../components/status/StatusPill';
-import { palette } from '../../../constants/colors';
-import { space } from '../../../constants/metrics';
-import { useRole } from '../../../hooks/account/useRole';
 import { useFormat } from '../../../hooks/useFormat';
-import { useLargeText } from '../../../hooks/useLargeText';
-import WorkspacePicker from './WorkspacePicker';
+import WorkspaceSwitcher from '../../Farm/WorkspaceSwitcher';
 
-export default function WorkspaceHeading({ workspace, rows }) {
+export default function WorkspaceHeading({ rows }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const { canEdit } = useRole();
-  const largeText = useLargeText();
-  const [picking, setPicking] = useState(false);
   const totalHa = rows.reduce((sum, { plot }) => sum + plot.areaHa, 0);
 
+  if (rows.length === 0) return <WorkspaceSwitcher />;
   return (
-    <View style={!largeText && styles.row}>
-      <Touchable
-        label={t('plots.home.switchFrom', { name: workspace.name })}
-        onPress={() => setPicking(true)}
-        style={styles.switcher}
-      >
-        <View style={styles.nameRow}>
-          <Words variant="title" style={styles.name}>
-            {workspace.name}
-          </Words>
-          <Icon name="chevron-down" color={palette.outline} />
-        </View>
-        {rows.length > 0 && (
-          <Words variant="caption">
-            {t('plots.home.totals', {
-              count: rows.length,
-              plots: format.number(rows.length),
-              area: format.measure('area', totalHa),
-            })}
-          </Words>
-        )}
-      </Touchable>
-      {canEdit && rows.length > 0 && (
-        <TextLink
-          label={t('plots.home.import')}
-          onPress={() => navigation.navigate('PlotImport')}
-        />
-      )}
-      {!canEdit && (
-        <StatusPill
-          tone="neutral"
-          icon="eye-outline"
-          label={t('plots.home.viewOnly')}
-          style={styles.role}
-        />
-      )}
-      {picking && <WorkspacePicker onClose={() => setPicking(false)} />}
-    </View>
+    <WorkspaceSwitcher
+      caption={t('plots.home.totals', {
+        count: rows.length,
+        plots: format.number(rows.length),
+        area: format.measure('area', totalHa),
+      })}
+      link={{ label: t('plots.home.import'), onPress: () => navigation.navigate('PlotImport') }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  switcher: { flex: 1, justifyContent: 'center' },
-  nameRow: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  name: { flexShrink: 1 },
-  role: { alignSelf: 'center' },
-});

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import ActionButton from '../../../components/buttons/ActionButton';
-import RadioRow from '../../../components/inputs/RadioRow';
-import SlideUpPanel from '../../../components/layout/SlideUpPanel';
-import { useWorkspace } from '../../../hooks/account/useWorkspace';
+import ActionButton from '../../components/buttons/ActionButton';
+import RadioRow from '../../components/inputs/RadioRow';
+import SlideUpPanel from '../../components/layout/SlideUpPanel';
+import { useWorkspace } from '../../hooks/account/useWorkspace';
 
 export default function WorkspacePicker({ onClose }) {
   const { t } = useTranslation();

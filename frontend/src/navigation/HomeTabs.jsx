@@ -1,0 +1,45 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import { useLayoutEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import FarmScreen from '../screens/Farm/FarmScreen';
+import PlotsScreen from '../screens/Plots/PlotsScreen';
+import CrashGuard from './CrashGuard';
+import HomeTabBar from './HomeTabBar';
+import SettingsButton from './SettingsButton';
+
+const Tabs = createBottomTabNavigator();
+
+/** The tab bar already clears the phone's home bar, so the screen above it need not. */
+function TabFrame({ navigation, children }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <SafeAreaInsetsContext value={{ ...insets, bottom: 0 }}>
+      <CrashGuard navigation={navigation}>{children}</CrashGuard>
+    </SafeAreaInsetsContext>
+  );
+}
+
+export default function HomeTabs({ navigation, route }) {
+  const { t } = useTranslation();
+  const openTab = getFocusedRouteNameFromRoute(route) ?? 'Plots';
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      title: openTab === 'Plots' ? t('navigation.title.Home') : t(`navigation.tab.${openTab}`),
+      headerRight: () => <SettingsButton onPress={() => navigation.navigate('Settings')} />,
+    });
+  }, [navigation, openTab, t]);
+
+  return (
+    <Tabs.Navigator
+      tabBar={(bar) => <HomeTabBar {...bar} />}
+      screenLayout={(layout) => <TabFrame {...layout} />}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tabs.Screen name="Plots" component={PlotsScreen} options={{ icon: 'map' }} />
+      <Tabs.Screen name="Farm" component={FarmScreen} options={{ icon: 'business' }} />
+    </Tabs.Navigator>
+  );
+}
