@@ -6,6 +6,7 @@ import walk from '@leafwall/core/wording/it/walk.json';
 import access from './access.json';
 import alerts from './alerts.json';
 import auth from './auth.json';
+import canopy from './canopy.json';
 import common from './common.json';
 import diagnosis from './diagnosis.json';
 import dose from './dose.json';
@@ -27,6 +28,7 @@ export const it = {
   access,
   alerts,
   auth,
+  canopy,
   common,
   diagnosis,
   diseases,
