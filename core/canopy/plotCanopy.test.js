@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { plotCanopy } from './plotCanopy.js';
 
 const olives = { crop: 'olive', rowSpacingM: 10, plantSpacingM: 10, timeZone: 'Europe/Rome' };
