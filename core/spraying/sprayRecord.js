@@ -1,3 +1,6 @@
+import { centroid } from '../geo/centroid.js';
+import { SPECIES_BY_CROP } from '../records/enums.js';
+
 // EPPO plant codes. One that ends in SS names a genus. The user can correct it on each spray.
 const EPPO_CODES = {
   vine: 'VITVI',
@@ -41,3 +44,24 @@ export function missingFromRecord(operation) {
 
 /** What a new spray takes from its plot. It is copied, so later plot edits leave the record be. */
 export const sprayDefaults = (plot) => ({ treatedAreaHa: plot.areaHa, eppoCode: eppoCodeOf(plot) });
+
+/** A plan's area and crop code, brought in line with a plot that was redrawn or replanted since. */
+export function fittedToPlot({ treatedAreaHa, eppoCode }, plot) {
+  const codesOfCrop = [plot.crop, ...SPECIES_BY_CROP[plot.crop]].map((name) => EPPO_CODES[name]);
+  const isOfOtherCrop =
+    Object.values(EPPO_CODES).includes(eppoCode) && !codesOfCrop.includes(eppoCode);
+  return {
+    treatedAreaHa: Math.min(treatedAreaHa ?? plot.areaHa, plot.areaHa),
+    eppoCode: !eppoCode || isOfOtherCrop ? eppoCodeOf(plot) : eppoCode,
+  };
+}
+
+/** What done work keeps of its plot, as its `plotWhenDone`. */
+export const plotSnapshot = (plot) => ({
+  crop: plot.crop,
+  species: plot.species,
+  variety: plot.variety,
+  parcelRef: plot.parcelRef ?? null,
+  areaHa: plot.areaHa,
+  centre: centroid(plot.boundary),
+});

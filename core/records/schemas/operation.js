@@ -1,5 +1,12 @@
-import { array, object } from 'yup';
-import { OPERATION_STATUSES, OPERATION_TYPES, PRODUCT_UNITS } from '../enums.js';
+import { array, mixed, object } from 'yup';
+import {
+  CROPS,
+  OPERATION_STATUSES,
+  OPERATION_TYPES,
+  PRODUCT_UNITS,
+  SPECIES,
+  SPRAYERS,
+} from '../enums.js';
 import * as limits from '../limits.js';
 import {
   choiceOf,
@@ -11,6 +18,7 @@ import {
   notAboveLabel,
   numberIn,
   optional,
+  point,
   textUpTo,
   timeOfDay,
 } from './fields.js';
@@ -27,13 +35,46 @@ export const productSchema = object({
   preHarvestDays: optional(integerIn(limits.PRE_HARVEST_DAYS)),
 });
 
-// Only done work has these. So a cancellation from a phone that has not yet heard that the spray
-// was done is refused, and cannot take it out of the register or end its intervals.
+// Required of done work, and null for any other.
 const onceDone = (field) =>
   field.when('status', {
     is: 'done',
     otherwise: (unwanted) => optional(unwanted).oneOf([null], INVALID),
   });
+
+/** A copy, so that editing or deleting a saved sprayer changes no record. */
+const sprayerCopy = object({
+  id: optional(id()),
+  name: shortText(),
+  type: choiceOf(SPRAYERS),
+  registration: shortText(),
+});
+
+const plotCopy = object({
+  crop: choiceOf(CROPS),
+  species: optional(choiceOf(SPECIES)),
+  variety: shortText(),
+  parcelRef: shortText(),
+  areaHa: numberIn(limits.AREA_HA),
+  centre: point(),
+});
+
+/** `status` is the one that the correction left, and `before` holds the values that it replaced. */
+export const correctionSchema = object({
+  at: instant(),
+  userId: id(),
+  userName: shortText(),
+  reason: optional(textUpTo(limits.NOTES_LENGTH)),
+  status: choiceOf(OPERATION_STATUSES),
+  before: mixed().default({}),
+});
+
+export const NEW_OPERATION_FIELDS = {
+  batchId: optional(id()),
+  sprayer: optional(sprayerCopy),
+  plotWhenDone: optional(plotCopy),
+  corrections: array(correctionSchema).required().default([]),
+};
 
 // Days and times of day are on the plot's clock, so they read the same on every phone.
 export const operationSchema = object({

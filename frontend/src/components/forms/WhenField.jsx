@@ -8,12 +8,16 @@ import { useFormField } from '../../hooks/useFormField';
 import { useServices } from '../../hooks/useServices';
 import IconButton from '../buttons/IconButton';
 import Touchable from '../buttons/Touchable';
+import ActionButton from '../buttons/ActionButton';
 import Icon from '../content/Icon';
 import Words from '../content/Words';
 import FieldFrame from '../inputs/FieldFrame';
 import { boxStyles } from '../inputs/InputBox';
 
-/** A day (`mode="date"`) or a time of day. While blank, its picker opens at `opensAt`. */
+/**
+ * A day (`mode="date"`) or a time of day. While blank, its picker opens at `opensAt`. Opening it
+ * sets nothing, and a picker reports only changes, so a button takes the value that it opens at.
+ */
 export default function WhenField({ name, mode = 'date', opensAt, latest, clearable, ...frame }) {
   const { t } = useTranslation();
   const { WhenPicker } = useServices();
@@ -21,17 +25,18 @@ export default function WhenField({ name, mode = 'date', opensAt, latest, cleara
   const { value, setValue, error } = useFormField(name);
   const [open, setOpen] = useState(false);
   const close = useCallback(() => setOpen(false), []);
-  const chosen = mode === 'date' ? format.day(value) : value;
-  const shown = value ? chosen : t('forms.notSet');
+  const textOf = (when) => (mode === 'date' ? format.day(when) : when);
+  const shown = value ? textOf(value) : t('forms.notSet');
+  const offered = value > latest ? latest : (value ?? opensAt);
 
   function toggle() {
     Keyboard.dismiss();
     setOpen(!open);
   }
 
-  function clear() {
+  function settle(when) {
     close();
-    setValue(null);
+    setValue(when);
   }
 
   return (
@@ -48,7 +53,7 @@ export default function WhenField({ name, mode = 'date', opensAt, latest, cleara
             icon="close"
             size={20}
             label={t('forms.clear', { field: frame.label })}
-            onPress={clear}
+            onPress={() => settle(null)}
           />
         )}
       </View>
@@ -56,10 +61,18 @@ export default function WhenField({ name, mode = 'date', opensAt, latest, cleara
         <WhenPicker
           label={frame.label}
           mode={mode}
-          value={value ?? opensAt}
+          value={offered}
           latest={latest}
           onPick={setValue}
           onClose={close}
+        />
+      )}
+      {open && offered !== value && (
+        <ActionButton
+          kind="tinted"
+          icon="checkmark"
+          label={t('forms.useValue', { value: textOf(offered) })}
+          onPress={() => settle(offered)}
         />
       )}
     </FieldFrame>

@@ -1,4 +1,4 @@
-import { harvestClashes, operationDay } from '@leafwall/core/spraying/intervals.js';
+import { operationDay } from '@leafwall/core/spraying/intervals.js';
 import { useMemo } from 'react';
 import { compareText } from '../../utils/ordering';
 import { useRecords } from '../data/useRecords';
@@ -14,7 +14,6 @@ export function useOperations(plot) {
     return {
       planned: sorted.filter(({ status }) => status === 'planned'),
       logged: sorted.filter(({ status }) => status !== 'planned').reverse(),
-      clashes: harvestClashes(records),
     };
   }, [records]);
   return { operations: records, ...lists, ...state };

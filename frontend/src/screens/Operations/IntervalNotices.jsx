@@ -1,24 +1,26 @@
-import { runningIntervals, worstClash } from '@leafwall/core/spraying/intervals.js';
+import { runningBans } from '@leafwall/core/spraying/intervals.js';
 import { useTranslation } from 'react-i18next';
 import NoticeBox from '../../components/status/NoticeBox';
 import { usePlot } from '../../hooks/plots/usePlot';
 import { useOperations } from '../../hooks/spraying/useOperations';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
-import ClashNotice from './ClashNotice';
+import { banText } from './banText';
+import ClashNotices from './ClashNotices';
 
 /** What the plot's sprays forbid now: entering it, harvesting it, and harvests planned too soon. */
 export default function IntervalNotices({ withClashes = true }) {
   const { t } = useTranslation();
   const format = useFormat();
   const plot = usePlot();
-  const { operations, planned, clashes, loading, failure } = useOperations(plot);
-  const { reentry, harvest } = runningIntervals(operations, plot.timeZone, useNow());
-  const unknown = Object.entries({ reentry, harvest })
-    .filter(([, interval]) => interval.unknownSince)
-    .map(([name, { unknownSince }]) =>
-      t(`operations.unknown.${name}`, { day: format.day(unknownSince) }),
-    );
+  const { operations, planned, loading, failure } = useOperations(plot);
+  const bans = runningBans(operations, plot.timeZone, useNow());
+  const titleOf = (ban) => banText(ban, bans[ban], { timeZone: plot.timeZone, t, format });
+  const since = (key, day) => day && t(key, { day: format.day(day) });
+  const unknown = [
+    since('operations.unknown.reentry', bans.entryUnknownSince),
+    since('operations.unknown.harvest', bans.harvestUnknownSince),
+  ].filter(Boolean);
   const harvests = withClashes ? planned.filter(({ type }) => type === 'harvest') : [];
 
   return (
@@ -26,27 +28,17 @@ export default function IntervalNotices({ withClashes = true }) {
       {(loading || failure) && (
         <NoticeBox tone="caution" message={t('operations.unknown.sprays')} />
       )}
-      {reentry.ends && (
-        <NoticeBox
-          tone="danger"
-          icon="hand-left-outline"
-          title={t('operations.noEntryUntil', {
-            when: format.dateTime(reentry.ends, plot.timeZone, 'withWeekday'),
-          })}
-        />
+      {bans.noEntryUntil && (
+        <NoticeBox tone="danger" icon="hand-left-outline" title={titleOf('noEntryUntil')} />
       )}
-      {harvest.ends && (
-        <NoticeBox
-          tone="caution"
-          icon="basket-outline"
-          title={t('operations.harvestFrom', { day: format.day(harvest.ends) })}
-        />
+      {bans.harvestFrom && (
+        <NoticeBox tone="caution" icon="basket-outline" title={titleOf('harvestFrom')} />
       )}
       {unknown.length > 0 && (
         <NoticeBox tone="neutral" icon="help-circle-outline" message={unknown.join(' ')} />
       )}
-      {harvests.map(({ id }) => (
-        <ClashNotice key={id} clash={worstClash(clashes, id)} />
+      {harvests.map((harvest) => (
+        <ClashNotices key={harvest.id} operation={harvest} plot={plot} />
       ))}
     </>
   );

@@ -14,9 +14,10 @@ import { palette } from '../../constants/colors';
 import { space, TOUCH } from '../../constants/metrics';
 import { useRole } from '../../hooks/account/useRole';
 import { useRecordWriter } from '../../hooks/data/useRecordWriter';
+import { usePlot } from '../../hooks/plots/usePlot';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
-import HarvestNotice from './HarvestNotice';
+import ClashNotices from './ClashNotices';
 import MissingNotice from './MissingNotice';
 import SprayFacts from './SprayFacts';
 
@@ -27,9 +28,10 @@ const LOOKS = {
 };
 const TICK_SIZE = 32;
 
-export default function OperationCard({ operation, clash, onOpen }) {
+export default function OperationCard({ operation, onOpen }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const plot = usePlot();
   const { canEdit } = useRole();
   const { update } = useRecordWriter();
   const cancel = useAction(() => update('operations', operation.id, { status: 'cancelled' }));
@@ -81,7 +83,7 @@ export default function OperationCard({ operation, clash, onOpen }) {
       {operation.unsent && (
         <StatusPill tone="caution" icon="cloud-upload-outline" label={t('operations.unsent')} />
       )}
-      <HarvestNotice operation={operation} clash={clash} />
+      <ClashNotices operation={operation} plot={plot} />
       <MissingNotice operation={operation} />
       {type === 'spray' && (
         <Disclosure label={t('operations.sprayDetails')}>

@@ -1,5 +1,4 @@
 import { OPERATION_STATUSES, OPERATION_TYPES } from '@leafwall/core/records/enums.js';
-import { harvestClashes, worstClash } from '@leafwall/core/spraying/intervals.js';
 import { dayOf } from '@leafwall/core/time/days.js';
 import { clockTimeOf } from '@leafwall/core/time/hours.js';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +13,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useServices';
 import { changedFields } from '../../utils/changedFields';
-import HarvestNotice from './HarvestNotice';
+import ClashNotices from './ClashNotices';
 import MissingNotice from './MissingNotice';
 import {
   asJustDone,
@@ -27,7 +26,7 @@ import SprayFields from './SprayFields';
 import TimeFields from './TimeFields';
 
 /** Adds an operation, edits the `saved` one, or marks it done: `task` is add, edit or finish. */
-export default function OperationPanel({ task, saved, operations, onClose }) {
+export default function OperationPanel({ task, saved, onClose }) {
   const { t } = useTranslation();
   const { units } = useFormat();
   const { clock } = useServices();
@@ -44,12 +43,6 @@ export default function OperationPanel({ task, saved, operations, onClose }) {
     saved
       ? update('operations', saved.id, changedFields(saved, fieldsOf(values)))
       : create('operations', { ...fieldsOf(values), plotId: plot.id });
-
-  function clashOf(values) {
-    const draft = { ...fieldsOf(values), id: 'draft' };
-    const others = operations.filter(({ id }) => id !== saved?.id);
-    return worstClash(harvestClashes([...others, draft]), draft.id);
-  }
 
   return (
     <FormPanel
@@ -87,7 +80,7 @@ export default function OperationPanel({ task, saved, operations, onClose }) {
             latest={values.status === 'done' ? today : undefined}
           />
           {task === 'finish' && values.type === 'spray' && <TimeFields />}
-          <HarvestNotice operation={fieldsOf(values)} clash={clashOf(values)} />
+          <ClashNotices operation={fieldsOf(values)} plot={plot} />
           <FormField name="notes" label={t('operations.notes')} multiline />
           <SprayFields withTimes={task !== 'finish'} />
           <MissingNotice operation={values} />

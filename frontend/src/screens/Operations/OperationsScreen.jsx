@@ -1,4 +1,3 @@
-import { worstClash } from '@leafwall/core/spraying/intervals.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AddButton from '../../components/buttons/AddButton';
@@ -20,8 +19,7 @@ const section = (heading, operations) =>
 export default function OperationsScreen() {
   const { t } = useTranslation();
   const { canEdit } = useRole();
-  const { operations, planned, logged, clashes, loading, failure, retry } =
-    useOperations(usePlot());
+  const { planned, logged, loading, failure, retry } = useOperations(usePlot());
   const [panel, setPanel] = useState(null);
   const add = { label: t('operations.task.add'), onPress: () => setPanel({ task: 'add' }) };
   const rows = [...section(t('operations.plan'), planned), ...section(t('operations.log'), logged)];
@@ -36,11 +34,7 @@ export default function OperationsScreen() {
         {item.heading}
       </Words>
     ) : (
-      <OperationCard
-        operation={item}
-        clash={worstClash(clashes, item.id)}
-        onOpen={(task) => setPanel({ task, saved: item })}
-      />
+      <OperationCard operation={item} onOpen={(task) => setPanel({ task, saved: item })} />
     );
 
   return (
@@ -60,9 +54,7 @@ export default function OperationsScreen() {
         }
       />
       {canEdit && rows.length > 0 && <AddButton {...add} />}
-      {panel && (
-        <OperationPanel {...panel} operations={operations} onClose={() => setPanel(null)} />
-      )}
+      {panel && <OperationPanel {...panel} onClose={() => setPanel(null)} />}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { DateTime } from 'luxon';
-import { useCallback, useEffect, useEffectEvent } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions } from 'react-native';
 import { palette } from '../../constants/colors';
@@ -17,14 +17,7 @@ const PLAIN_DIGITS = { locale: 'en' };
 export default function WhenPicker({ mode, value, latest, onPick, onClose }) {
   const { i18n } = useTranslation();
   const { width } = useWindowDimensions();
-  const shown = latest && value > latest ? latest : value;
   const toDate = (text) => DateTime.fromFormat(text, PATTERNS[mode], PLAIN_DIGITS).toJSDate();
-
-  // iOS reports only a change, so the day or time that it opens at could never be picked.
-  const pickShown = useEffectEvent(() => onPick(shown));
-  useEffect(() => {
-    if (Platform.OS === 'ios') pickShown();
-  }, []);
 
   // Android resets its open dialog whenever a handler changes.
   const pick = useCallback(
@@ -38,7 +31,7 @@ export default function WhenPicker({ mode, value, latest, onPick, onClose }) {
   return (
     <DateTimePicker
       mode={mode}
-      value={toDate(shown)}
+      value={toDate(value)}
       maximumDate={latest ? toDate(latest) : undefined}
       display={Platform.OS === 'ios' ? IOS_DISPLAYS[mode] : 'default'}
       locale={i18n.language}
