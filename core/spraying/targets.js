@@ -13,6 +13,6 @@ export const targetText = (t, target) =>
 
 /** The id of the target that `text` names in the user's language, or else the text itself. */
 export function targetNamed(t, text) {
-  const wanted = text.trim().toLowerCase();
-  return KNOWN_TARGETS.find((id) => targetText(t, id).toLowerCase() === wanted) ?? text.trim();
+  const wanted = text.toLowerCase();
+  return KNOWN_TARGETS.find((id) => targetText(t, id).toLowerCase() === wanted) ?? text;
 }

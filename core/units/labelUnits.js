@@ -87,3 +87,10 @@ export function areaUnitOf(labelUnit) {
   if (per === 'area') return labelUnit;
   return system === 'us' ? `${amount}/ac` : `${productUnit}/ha`;
 }
+
+/** The unit of the same label's highest strength, which labels give in the small unit. */
+export function strengthUnitOf(labelUnit) {
+  const { system, productUnit } = LABEL_UNITS[labelUnit];
+  if (system === 'us') return productUnit === 'L' ? 'floz/100gal' : 'oz/100gal';
+  return productUnit === 'L' ? 'mL/hL' : 'g/hL';
+}

@@ -24,3 +24,9 @@ const EXACT_FIGURES = 15;
 /** A typed number in stored units. Multiplied bare, 700 g would be a hair over a label's 0.7 kg. */
 export const toStoredUnits = (number, unitSize) =>
   Number((number * unitSize).toPrecision(EXACT_FIGURES));
+
+/** Text typed in a unit of this `size`, in stored units: null if blank, NaN if unreadable. */
+export function readTyped(text, { size, thousands }) {
+  const number = parseTyped(text, { thousands });
+  return number === null ? null : toStoredUnits(number, size);
+}

@@ -1,24 +1,7 @@
 import { MISSING } from './createFormat.js';
+import { AMOUNTS, LABEL_UNITS } from './labelUnits.js';
 import { HA_PER_AC, L_PER_US_GAL } from './quantities.js';
 import { roundDown, ROUNDING_SLACK } from './roundDown.js';
-
-const KG_PER_LB = 0.45359237;
-
-const liquid = (symbol, size) => ({ symbol, size, productUnit: 'L' });
-const solid = (symbol, size) => ({ symbol, size, productUnit: 'kg' });
-
-const AMOUNTS = {
-  L: liquid('L', 1),
-  mL: liquid('mL', 0.001),
-  kg: solid('kg', 1),
-  g: solid('g', 0.001),
-  gal: liquid('US gal', L_PER_US_GAL),
-  qt: liquid('qt', L_PER_US_GAL / 4),
-  pt: liquid('pt', L_PER_US_GAL / 8),
-  floz: liquid('fl oz', L_PER_US_GAL / 128),
-  lb: solid('lb', KG_PER_LB),
-  oz: solid('oz', KG_PER_LB / 16),
-};
 
 /** The units in which a dose can be typed. */
 export const DOSE_UNITS = {
@@ -43,6 +26,8 @@ const BASES = {
 };
 
 const SHOWN_FIGURES = 4;
+/** As fine as a farm scale or a measuring jug reads. */
+const WEIGHED_FIGURES = 3;
 const FIGURES_UNDER_ONE = 3;
 /** With a third decimal, "1.333 g" could be weighed out as 1333 g. Nobody mistakes 1.333 kg so. */
 const MOST_DECIMALS = { g: 2, mL: 2 };
@@ -69,23 +54,46 @@ export function typedDoseUnit(basis, doseUnit, units) {
 }
 
 // Cutting the figure, never rounding it up, means that nothing shown exceeds the label.
-function cutShort(value, mostDecimals = Infinity) {
+function cutShort(value, figures, mostDecimals = Infinity) {
   if (value <= 0) return 0;
   const wholeDigits = Math.floor(Math.log10(value)) + 1;
   // Each zero after the decimal mark counts as -1, so a tiny amount keeps its figures.
   if (wholeDigits <= 0) return roundDown(value, FIGURES_UNDER_ONE - wholeDigits);
-  return roundDown(value, Math.max(0, Math.min(mostDecimals, SHOWN_FIGURES - wholeDigits)));
+  return roundDown(value, Math.max(0, Math.min(mostDecimals, figures - wholeDigits)));
 }
 
-/** An amount of product, stored in `productUnit` (L or kg), as `{ figure, unit }`. */
-export function productFigure(format, value, productUnit, basis = 'amount') {
+function figureOf(format, value, { productUnit, basis, figures }) {
   if (!Number.isFinite(value) || !productUnit) return { figure: MISSING, unit: '' };
   const doseUnit = fittingDoseUnit(value, productUnit, basis, format.units);
   const { symbol, size } = doseUnitOn(basis, doseUnit, format.units);
-  return { figure: format.plain(cutShort(value / size, MOST_DECIMALS[doseUnit])), unit: symbol };
+  const shown = cutShort(value / size, figures, MOST_DECIMALS[doseUnit]);
+  return { figure: format.plain(shown), unit: symbol };
 }
 
-export function productText(format, value, productUnit, basis) {
-  const { figure, unit } = productFigure(format, value, productUnit, basis);
-  return `${figure} ${unit}`.trim();
+const joined = ({ figure, unit }) => `${figure} ${unit}`.trim();
+
+/** An amount of product, stored in `productUnit` (L or kg), as `{ figure, unit }`. */
+export const productFigure = (format, value, productUnit, basis = 'amount') =>
+  figureOf(format, value, { productUnit, basis, figures: SHOWN_FIGURES });
+
+export const productText = (format, value, productUnit, basis) =>
+  joined(productFigure(format, value, productUnit, basis));
+
+/** An amount to weigh or measure into a tank. */
+export const pouredText = (format, value, productUnit) =>
+  joined(figureOf(format, value, { productUnit, basis: 'amount', figures: WEIGHED_FIGURES }));
+
+/** A dose, or the range from `minDose` up to it, in the unit that its label prints. */
+export function labelDoseText(format, { minDose, labelDose, labelUnit }) {
+  if (!labelDose || !labelUnit) return MISSING;
+  const { symbol, size } = LABEL_UNITS[labelUnit];
+  const figures = [minDose, labelDose].filter(Boolean).map((dose) => format.plain(dose / size));
+  return `${[...new Set(figures)].join('–')} ${symbol}`;
+}
+
+/** The unit of an entry of a mix. One that was saved without it gets the unit that fits its dose. */
+export function labelUnitOf({ labelUnit, unit, labelDosePerHa, dosePerHa }, units) {
+  if (labelUnit || !unit) return labelUnit ?? null;
+  const amount = fittingDoseUnit(labelDosePerHa ?? dosePerHa, unit, 'perArea', units);
+  return `${amount}/${units === 'us' ? 'ac' : 'ha'}`;
 }

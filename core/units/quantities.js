@@ -18,7 +18,11 @@ export const QUANTITIES = {
   markerSide: { metric: unit('mm', 0), us: unit('in', 2, MM_PER_IN) },
   area: { metric: unit('ha', 2), us: unit('ac', 2, HA_PER_AC) },
   volumePerLength: { metric: unit('m³/m', 2), us: unit('ft³/ft', 1, M_PER_FT ** 2) },
-  lwa: { metric: unit('m²/ha', 0), us: unit('ft²/ac', 0, M_PER_FT ** 2 / HA_PER_AC) },
+  lwa: {
+    metric: unit('m²/ha', 0),
+    us: unit('ft²/ac', 0, M_PER_FT ** 2 / HA_PER_AC),
+    thousands: true,
+  },
   trv: {
     metric: unit('m³/ha', 0),
     us: unit('ft³/ac', 0, M_PER_FT ** 3 / HA_PER_AC),

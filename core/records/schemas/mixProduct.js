@@ -7,8 +7,16 @@ import { doseOfBasis, labelUseSchema, MAX_TARGETS, MAX_USES, productSchema } fro
 /** `canopy` is the formula's dose, `label` the label's highest, `own` the one in `ownDose`. */
 export const DOSE_CHOICES = ['canopy', 'label', 'own'];
 
-/** Litres or kilograms. A citrus oil at 2% in 6,000 L/ha is already 120. */
-export const MIXED_PER_HA = { min: 0.0000001, max: 2500 };
+/** Litres or kilograms. The least is the least label dose, scaled to the least canopy. */
+const BY_AREA = { min: 0.0000001, max: 100 };
+/** A dose that grows with the water or the leaf wall: 2% of citrus oil in 6,000 L/ha is 120. */
+export const MIXED_PER_HA = { ...BY_AREA, max: 2500 };
+
+const amountPerHa = () =>
+  optional(numberIn(BY_AREA)).when('basis', {
+    is: (basis) => ['concentration', 'leafWall'].includes(basis),
+    then: () => optional(numberIn(MIXED_PER_HA)),
+  });
 
 /**
  * One entry of an operation's `products`: a copy of the product and of the use that was followed,
@@ -35,6 +43,6 @@ export const mixProductSchema = productSchema
     ownDose: doseOfBasis(optional),
     unit: optional(choiceOf(PRODUCT_UNITS)),
     // What the label's highest dose comes to on this plot, and what is applied.
-    labelDosePerHa: optional(numberIn(MIXED_PER_HA)),
-    dosePerHa: optional(numberIn(MIXED_PER_HA)),
+    labelDosePerHa: amountPerHa(),
+    dosePerHa: amountPerHa(),
   });

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 /**
  * One Formik field. Its error shows after blur or submit, in the user's language;
- * `limitText` puts a range's limits into the field's own unit.
+ * `rangeText` puts a range's `{ min, max }` into the field's own unit.
  */
-export function useFormField(name, limitText = String) {
+export function useFormField(name, rangeText = (range) => range) {
   const { t } = useTranslation();
   const { submitCount } = useFormikContext();
   const [{ value }, { error, touched }, { setValue, setTouched }] = useField(name);
 
   function errorText({ key = 'forms.invalid', min, max, ...values }) {
-    const range = min === undefined ? {} : { min: limitText(min), max: limitText(max) };
+    const range = min === undefined ? {} : rangeText({ min, max });
     return t(key, { ...values, ...range });
   }
 

@@ -17,6 +17,7 @@ import maps from './maps.json';
 import navigation from './navigation.json';
 import operations from './operations.json';
 import plots from './plots.json';
+import products from './products.json';
 import risk from './risk.json';
 import scans from './scans.json';
 import settings from './settings.json';
@@ -42,6 +43,7 @@ export const es = {
   navigation,
   operations,
   plots,
+  products,
   risk,
   scans,
   settings,
