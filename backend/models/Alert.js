@@ -1,13 +1,25 @@
+import { isDeepStrictEqual } from 'node:util';
 import { SCAN_ALERT_HOURS } from '@leafwall/core/records/alerts.js';
 import { alertsPath } from '@leafwall/core/records/paths.js';
 import { addHours } from '@leafwall/core/time/days.js';
-import { getFirestore } from 'firebase-admin/firestore';
+import { FieldValue, getFirestore } from 'firebase-admin/firestore';
 import { Member } from './Member.js';
 import { Scan } from './Scan.js';
-import { User } from './User.js';
 
 const alertsOf = (userId) => getFirestore().collection(alertsPath(userId));
-const about = (plot) => ({ workspaceId: plot.workspaceId, plotId: plot.id, plotName: plot.name });
+const riskAlertOf = (userId, plot) => alertsOf(userId).doc(`risk_${plot.workspaceId}_${plot.id}`);
+
+const about = (plot) => ({
+  workspaceId: plot.workspaceId,
+  plotId: plot.id,
+  plotName: plot.name,
+  updatedAt: FieldValue.serverTimestamp(),
+});
+
+function alreadySays(held, plot, days) {
+  if (!held) return days.length === 0;
+  return 'updatedAt' in held && held.plotName === plot.name && isDeepStrictEqual(held.days, days);
+}
 
 /** Outside a transaction, whose lock on the query would hold up a scan that ends at the same time. */
 async function dropOldScanAlerts(userId, now) {
@@ -52,27 +64,33 @@ export const Alert = {
     return [...new Set(alerted.map((member) => member.get('workspaceId')))];
   },
 
-  /** Those of `members` who still are. Reading each locks less than a query for them would. */
-  async readAudience(transaction, members) {
+  /**
+   * Those of `members` who still are, each with the alert `held` for the plot. Reading each locks
+   * less than a query would. The alert is read outside the transaction, because two that read and
+   * then write one document wait on each other for seconds.
+   */
+  async readAudience(transaction, members, plot) {
     const audience = await Promise.all(
       members.map(async ({ workspaceId, id: userId }) => {
-        const [member, user] = await transaction.getAll(
-          Member.ref(workspaceId, userId),
-          User.ref(userId),
-        );
-        return member.exists && { userId, riskAlerts: user.get('riskAlerts') };
+        const [member, alert] = await Promise.all([
+          transaction.get(Member.ref(workspaceId, userId)),
+          riskAlertOf(userId, plot).get(),
+        ]);
+        return member.exists && { userId, held: alert.data() };
       }),
     );
     return audience.filter(Boolean);
   },
 
-  /** One record holds all of a plot's alert `days`, so a new forecast withdraws the old ones. */
+  /**
+   * One record holds all of a plot's alert `days`. Phones read only the records that were written
+   * since they last looked, so one is written only when it changes, and is withdrawn by emptying
+   * it. Members with alerts off get it too, so that switching them on takes effect at once.
+   */
   writeRisk(transaction, audience, plot, days) {
-    for (const { userId, riskAlerts } of audience) {
-      const ref = alertsOf(userId).doc(`risk_${plot.workspaceId}_${plot.id}`);
-      if (riskAlerts && days.length > 0)
-        transaction.set(ref, { kind: 'risk', ...about(plot), days });
-      else transaction.delete(ref);
+    for (const { userId, held } of audience) {
+      if (alreadySays(held, plot, days)) continue;
+      transaction.set(riskAlertOf(userId, plot), { kind: 'risk', ...about(plot), days });
     }
   },
 };

@@ -29,7 +29,7 @@ export const Weather = {
     await getFirestore().runTransaction(async (transaction) => {
       const stored = await transaction.get(Plot.ref(workspaceId, plotId));
       if (!stored.exists || riskBasis(Plot.fromSnapshot(stored)) !== risks.basis) return;
-      const audience = await Alert.readAudience(transaction, members);
+      const audience = await Alert.readAudience(transaction, members, plot);
       const workspaceIsDeleted = audience.length === 0;
       if (workspaceIsDeleted) return;
       const summaryStands =

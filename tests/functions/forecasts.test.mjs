@@ -122,18 +122,24 @@ describe('risk alerts', () => {
     ]);
   });
 
-  test('go to each member who wants them and to no other', async () => {
+  test('go to every member, so that one who switches them on has them at once', async () => {
     const viewer = await joinAs('viewer', owner);
-    await User.ref(owner.uid).update({ riskAlerts: false });
+    await User.ref(viewer.uid).update({ riskAlerts: false });
     await refresh(plot, wetToday);
     expect(await alertsOf(viewer)).toHaveLength(1);
-    expect(await alertsOf(owner)).toEqual([]);
+  });
+
+  test('are not written again by a forecast that changes nothing', async () => {
+    await refresh(plot, wetToday);
+    const before = await alertsOf(owner);
+    await refresh(plot, wetToday, 2);
+    expect(await alertsOf(owner)).toEqual(before);
   });
 
   test('are withdrawn when the forecast turns dry', async () => {
     await refresh(plot, wetToday);
     await refresh(plot, dryWeek, 2);
-    expect(await alertsOf(owner)).toEqual([]);
+    expect(await alertsOf(owner)).toMatchObject([{ days: [] }]);
   });
 });
 

@@ -4,8 +4,8 @@ import { useDailyRiskRefresh } from '../hooks/weather/useDailyRiskRefresh';
 
 /** Draws nothing. It is mounted for as long as someone is signed in. */
 export default function AlertListener({ navigation }) {
-  useDailyRiskRefresh();
-  useAlertDelivery();
+  const { refreshing } = useDailyRiskRefresh();
+  useAlertDelivery({ moreToCome: refreshing });
   useAlertTaps(navigation);
   return null;
 }

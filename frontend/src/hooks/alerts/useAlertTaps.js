@@ -20,7 +20,7 @@ function goHome(navigation) {
   return once(navigation, 'state', isHome);
 }
 
-/** Opens what a tapped notification is about: a scan, a plot's risk, or a workspace's plots. */
+/** Opens what a tapped notification is about: a scan, a plot's risk or, for several plots, Today. */
 export function useAlertTaps(navigation) {
   const { notifier } = useServices();
   const { workspace, workspaces, switchTo } = useWorkspace();
@@ -29,10 +29,11 @@ export function useAlertTaps(navigation) {
     const mustSwitch =
       workspaceId !== workspace.id && workspaces.some(({ id }) => id === workspaceId);
     await once(navigation, 'ready', () => navigation.isReady());
-    if (mustSwitch || !plotId) await goHome(navigation);
+    // Another plot's open screen would be reused, with its tab and without its title.
+    if (mustSwitch || !scanId) await goHome(navigation);
     if (mustSwitch) await switchTo(workspaceId);
 
-    if (scanId) navigation.navigate('ScanResult', { plotId, scanId });
+    if (scanId) navigation.dispatch(StackActions.push('ScanResult', { plotId, scanId }));
     else if (plotId) navigation.navigate('PlotDetail', { plotId, screen: 'Risk' });
   });
 

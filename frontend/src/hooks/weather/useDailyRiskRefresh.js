@@ -51,4 +51,6 @@ export function useDailyRiskRefresh() {
     const moveOn = () => setAttempts((earlier) => [...earlier.slice(-MOST_PLOTS_AN_HOUR), attempt]);
     return delay(pauseMs, () => call('refreshForecast', { plotId }).then(moveOn, moveOn));
   }, [attempt, plotId, pauseMs, call]);
+
+  return { refreshing: Boolean(attempt) };
 }

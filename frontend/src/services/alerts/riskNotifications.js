@@ -1,6 +1,11 @@
+import { addHours } from '@leafwall/core/time/days.js';
+
 /** iOS keeps only 64 scheduled notifications an app. Later ones follow as these pass. */
 const MOST_NOTIFICATIONS = 60;
 const MOST_PLOTS_NAMED = 4;
+/** Risks that turn up soon after a notification wait this long, and share the next one. */
+const QUIET_HOURS = 1;
+const WAIT_FOR_OTHER_PLOTS_HOURS = 5 / 60;
 
 const hasNews = ({ warnings }) => warnings.some(({ isNew }) => isNew);
 
@@ -36,19 +41,30 @@ function aboutSeveralPlots(plotDays, wording) {
   return {
     title: wording.t('alerts.severalTitle', { plots: plotDays.length }),
     body: lines.join('\n'),
-    target: { workspaceId: plotDays[0].workspaceId },
+    target: {},
   };
 }
 
-/** One notification for each workspace and morning, about the plots not yet `announced` that day. */
-export function riskNotifications(alerts, { announced, now }, wording) {
+function earliestMoment({ shown, now, moreToCome }) {
+  const quietUntil = shown
+    .filter(({ id }) => id.startsWith('risk/'))
+    .map(({ at }) => addHours(at, QUIET_HOURS));
+  return [moreToCome ? addHours(now, WAIT_FOR_OTHER_PLOTS_HOURS) : now, ...quietUntil]
+    .sort()
+    .at(-1);
+}
+
+/** One notification a morning for all workspaces, about the plots not yet `announced` that day. */
+export function riskNotifications(alerts, known, wording) {
+  const { announced, now } = known;
+  const earliest = earliestMoment(known);
   const groups = new Map();
   for (const { days, ...plot } of alerts.filter(({ kind }) => kind === 'risk')) {
     for (const { day, showAt, endsAt, warnings } of days) {
       const key = `${plot.plotId}/${day}`;
       if (announced.has(key) || endsAt <= now) continue;
-      const at = showAt > now ? showAt : now;
-      const id = `risk/${plot.workspaceId}/${at}`;
+      const at = showAt > earliest ? showAt : earliest;
+      const id = `risk/${at}`;
       if (!groups.has(id)) groups.set(id, { id, at, plotDays: [] });
       groups.get(id).plotDays.push({ ...plot, key, endsAt, warnings });
     }

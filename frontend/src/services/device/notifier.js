@@ -54,11 +54,13 @@ export const notifier = {
   onTap(listener) {
     function handOn(response) {
       Notifications.clearLastNotificationResponse();
-      listener(response.notification.request.content.data);
+      listener(response.notification.request.content.data ?? {});
     }
+    const subscription = Notifications.addNotificationResponseReceivedListener(handOn);
+    // The native side sends a tap's event once, even if nobody listens yet, and keeps the tap until
+    // it is cleared. Asking after subscribing leaves no moment in which one can be missed.
     const opening = Notifications.getLastNotificationResponse();
     if (opening) handOn(opening);
-    const subscription = Notifications.addNotificationResponseReceivedListener(handOn);
     return () => subscription.remove();
   },
 };

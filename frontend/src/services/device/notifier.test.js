@@ -37,3 +37,13 @@ test('the tap that opened the app is handed on', () => {
   notifier.onTap(listener);
   expect(listener).toHaveBeenCalledWith({ plotId: 'hill' });
 });
+
+test('the tap that opened the app is not handed on again after the next sign-in', () => {
+  let kept = { notification: { request: { content: { data: { plotId: 'hill' } } } } };
+  Notifications.getLastNotificationResponse.mockImplementation(() => kept);
+  Notifications.clearLastNotificationResponse.mockImplementation(() => (kept = null));
+  const listener = jest.fn();
+  notifier.onTap(listener);
+  notifier.onTap(listener);
+  expect(listener).toHaveBeenCalledTimes(1);
+});

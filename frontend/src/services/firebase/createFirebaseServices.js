@@ -1,10 +1,11 @@
 import { createAccount } from './account';
+import { createAlertReads } from './alertReads';
 import { createCallables } from './callables';
 import { createRecordReads } from './recordReads';
 import { createRecordWrites } from './recordWrites';
 
 export const createFirebaseServices = ({ auth, db, functions }) => ({
   account: createAccount(auth),
-  records: { ...createRecordReads(db), ...createRecordWrites(db) },
+  records: { ...createRecordReads(db), ...createAlertReads(db), ...createRecordWrites(db) },
   callables: createCallables(functions),
 });

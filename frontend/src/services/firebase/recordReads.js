@@ -1,4 +1,4 @@
-import { alertsPath, collectionPath, recordPath, userPath } from '@leafwall/core/records/paths.js';
+import { collectionPath, recordPath, userPath } from '@leafwall/core/records/paths.js';
 import { fromStored } from '@leafwall/core/records/stored.js';
 import {
   collection as collectionAt,
@@ -23,7 +23,6 @@ import { throwFailure, toFailure } from './failures';
 const toRecord = (workspaceId, snapshot) =>
   snapshot.exists() ? fromStored(workspaceId, snapshot.id, snapshot.data()) : null;
 const toRecords = (workspaceId, docs) => docs.map((each) => toRecord(workspaceId, each));
-const toAlerts = ({ docs }) => docs.map((each) => toRecord(each.get('workspaceId'), each));
 
 /** The exact place of the last record of a full answer. Null if the answer had room for more. */
 function endOf(snapshot) {
@@ -131,12 +130,6 @@ export function createRecordReads(db) {
       const { docs } = await getDocsFromServer(chosen).catch(throwFailure);
       return toRecords(source.workspaceId, docs);
     },
-
-    watchAlerts: (userId, onAlerts) =>
-      listenToServer(collectionAt(db, alertsPath(userId)), (alerts) => onAlerts(toAlerts(alerts))),
-
-    fetchAlerts: (userId) =>
-      getDocsFromServer(collectionAt(db, alertsPath(userId))).then(toAlerts, throwFailure),
 
     /** On a phone Firestore does not hear that the network is back, and waits up to a minute. */
     async reconnect() {

@@ -5,12 +5,12 @@ import { deliverAlerts } from '../../services/alerts/deliverAlerts';
 export async function catchUp(services, stores) {
   const stop = stores.start();
   try {
-    const { userId, store, sendAll } = await stores.restored();
+    const { userId, keys: userKeys, store, sendAll } = await stores.restored();
     if (!userId) return;
     await sendAll();
     const language = selectLanguage(store.getState(), services.locale);
     const riskAlerts = selectProfile(store.getState())?.riskAlerts;
-    await deliverAlerts({ services, userId, language, riskAlerts });
+    await deliverAlerts({ services, userId, userKeys, language, riskAlerts });
   } finally {
     await stop();
   }
