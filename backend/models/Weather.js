@@ -1,5 +1,4 @@
-import { isDeepStrictEqual } from 'node:util';
-import { riskBasis } from '@leafwall/core/advice/risk.js';
+import { isRiskOf } from '@leafwall/core/advice/risk.js';
 import { getFirestore } from 'firebase-admin/firestore';
 import { Alert } from './Alert.js';
 import { Member } from './Member.js';
@@ -16,31 +15,26 @@ export const Weather = {
 
   /**
    * Writes a forecast together with all that follows from it, so that they never disagree.
-   * Nothing is written for a plot that has since been deleted, moved or replanted.
+   * Nothing is written for a plot that has since been deleted, or changed in a way that matters.
    */
-  async publish(plot, weather, { risks, badges, alerts }) {
+  async publish(plot, weather, { risks, summary, alerts }) {
     const { workspaceId, id: plotId } = plot;
-    const summaryRef = Summary.ref(workspaceId, plotId);
-    const hasTheseBadges = (snapshot) => isDeepStrictEqual(snapshot.get('risk'), badges);
-    // Two transactions that both read a document and then write it wait on each other for seconds.
-    // So this one reads the summary only to confirm that it need not be written.
-    const [summary, members] = await Promise.all([summaryRef.get(), Member.list(workspaceId)]);
+    const members = await Member.list(workspaceId);
 
     await getFirestore().runTransaction(async (transaction) => {
       const stored = await transaction.get(Plot.ref(workspaceId, plotId));
-      if (!stored.exists || riskBasis(Plot.fromSnapshot(stored)) !== risks.basis) return;
+      if (!stored.exists || !isRiskOf(Plot.fromSnapshot(stored), risks)) return;
       const audience = await Alert.readAudience(transaction, members, plot);
       const workspaceIsDeleted = audience.length === 0;
       if (workspaceIsDeleted) return;
-      const summaryStands =
-        hasTheseBadges(summary) && hasTheseBadges(await transaction.get(summaryRef));
 
       transaction.set(forecasts.ref(workspaceId, plotId), stamped({ plotId, ...weather }));
       transaction.set(Risk.ref(workspaceId, plotId), stamped({ plotId, ...risks }));
       Alert.writeRisk(transaction, audience, plot, alerts);
-      // Every phone in the workspace reads a summary again when it is written.
-      if (summaryStands) return;
-      transaction.set(summaryRef, stamped({ plotId, risk: badges }), { merge: true });
+      const fields = stamped({ plotId, risk: summary });
+      transaction.set(Summary.ref(workspaceId, plotId), fields, {
+        mergeFields: Object.keys(fields),
+      });
     });
   },
 };

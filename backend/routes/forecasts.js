@@ -1,4 +1,4 @@
-import { riskBasis } from '@leafwall/core/advice/risk.js';
+import { isRiskOf } from '@leafwall/core/advice/risk.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { MEMBER_ROLES } from '@leafwall/core/records/roles.js';
 import { id } from '@leafwall/core/records/schemas/fields.js';
@@ -12,14 +12,14 @@ import { Risk } from '../models/Risk.js';
 import { Weather } from '../models/Weather.js';
 import { weekOutlook } from '../services/risk/weekOutlook.js';
 import { fetchWeather } from '../services/weather/fetchWeather.js';
+import { MOST_AT_ONCE } from '../services/weather/forecastSource.js';
 
-/** Keeps up with thousands of plots an hour without flooding the forecast server. */
-const AT_ONCE = 8;
-
-function publish(plot, { place, fetchedAt, sample, credit, hours }, { clock }) {
-  const weather = { place, fetchedAt, sample, credit, hours };
+function publish(plot, { place, fetchedAt, sample, credit, hours, days = [] }, { clock }) {
+  const weather = { place, fetchedAt, sample, credit, hours, days };
   return Weather.publish(plot, weather, weekOutlook(plot, weather, clock.now()));
 }
+
+const ifOfPlace = (weather, plot) => (weather?.place === forecastPlace(plot) ? weather : null);
 
 /** Any member may ask, since a forecast changes nothing that anyone has entered. */
 export const refreshForecast = {
@@ -31,13 +31,13 @@ export const refreshForecast = {
       Weather.find(workspaceId, plotId),
       Risk.find(workspaceId, plotId),
     ]);
-    const held = stored?.place === forecastPlace(plot) ? stored : null;
+    const held = ifOfPlace(stored, plot);
     async function keepHeld() {
-      if (held && risks?.basis !== riskBasis(plot)) await publish(plot, held, adapters);
+      if (held && !isRiskOf(plot, risks)) await publish(plot, held, adapters);
     }
 
     if (held && isFresh(held, adapters.clock.now(), plot.timeZone)) return keepHeld();
-    const weather = await fetchWeather(plot, adapters).catch(async (error) => {
+    const weather = await fetchWeather(plot, adapters, held).catch(async (error) => {
       logger.warn('A forecast could not be fetched.', error.message, { workspaceId, plotId });
       await keepHeld();
       throw new Refusal('weather.unavailable');
@@ -57,22 +57,19 @@ export async function refreshAlertedForecasts(adapters) {
           counts.failed += 1;
           logger.warn('A forecast was not refreshed.', error.message);
         }),
-      { concurrency: AT_ONCE },
+      { concurrency: MOST_AT_ONCE },
     );
 
-  const placedPlots = [];
+  const snapshots = [];
   await attemptEach(await Alert.listAlertedWorkspaces(), async (workspaceId) => {
     const { docs } = await Plot.query(workspaceId).get();
-    await attemptEach(docs, async (snapshot) => {
-      const plot = Plot.fromSnapshot(snapshot);
-      placedPlots.push({ plot, place: forecastPlace(plot) });
-    });
+    snapshots.push(...docs);
   });
 
-  // Neighbours follow one another, while their shared fetch is still remembered.
-  placedPlots.sort((a, b) => a.place.localeCompare(b.place));
-  await attemptEach(placedPlots, async ({ plot }) => {
-    await publish(plot, await fetchWeather(plot, adapters), adapters);
+  await attemptEach(snapshots, async (snapshot) => {
+    const plot = Plot.fromSnapshot(snapshot);
+    const held = ifOfPlace(await Weather.find(plot.workspaceId, plot.id), plot);
+    await publish(plot, await fetchWeather(plot, adapters, held), adapters);
     counts.refreshed += 1;
   });
   return counts;

@@ -1,4 +1,5 @@
 import { forecastPlace } from '../weather/forecast.js';
+import { seasonBasis } from './modelChoice.js';
 
 /** The index at which a model's infection conditions are met. */
 export const HIGH_RISK = 60;
@@ -13,6 +14,10 @@ export function riskLevel(index) {
 /** What of a plot its risk depends on. A stored risk with another `basis` is out of date. */
 export const riskBasis = (plot) =>
   [plot.crop, plot.species, plot.growthStage, forecastPlace(plot)].join(' ');
+
+/** Whether a stored risk was computed for the plot as it now is, start dates and switches too. */
+export const isRiskOf = (plot, risk) =>
+  risk?.basis === riskBasis(plot) && (risk.seasonBasis ?? '') === seasonBasis(plot);
 
 export const unknownRisk = (day) => ({ day, index: null, drivers: [{ code: 'noData' }] });
 

@@ -3,6 +3,7 @@ import { remembered } from '../time/remembered.js';
 import { shownDays } from '../weather/forecast.js';
 import { boundsOfDay, rainSeries } from '../weather/rainSeries.js';
 import { packSprayHours } from '../weather/sprayHours.js';
+import { seasonBasis } from './modelChoice.js';
 import { highestRisk, riskBasis, riskOnDays } from './risk.js';
 
 const weekFrom = remembered((today, timeZone) =>
@@ -24,6 +25,7 @@ export function riskSummary(plot, { hours, fetchedAt, sample, credit }, models, 
   const days = week.map((day) => highestOn(day, models, plot.timeZone));
   return {
     basis: riskBasis(plot),
+    seasonBasis: seasonBasis(plot),
     fetchedAt,
     sample,
     credit,

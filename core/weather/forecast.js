@@ -4,27 +4,32 @@ import { hoursBetween } from '../time/hours.js';
 
 /** Wet spells and the powdery mildew index build up before today. */
 export const PAST_DAYS = 14;
+export const SHOWN_PAST_DAYS = 7;
 const SHOWN_DAYS = 7;
 /** The last hours shown look ahead for rain. */
 export const FETCHED_DAYS = SHOWN_DAYS + 1;
 
 const FRESH_HOURS = 1;
-/** A hundredth of a degree is about 1 km, the grid of the finest weather models. */
-const CELLS_PER_DEGREE = 100;
+/** About 10 m. The provider corrects temperature to the height of the point that it is given. */
+const POINT_DECIMALS = 4;
+/** About 1 km, the grid of the finest weather models. */
+const PLACE_DECIMALS = 2;
 const WET_FROM_MINUTES = 30;
 
-/** The plot's centroid as `[lng, lat]`, rounded so that neighbours share one forecast. */
-export const forecastPoint = (plot) =>
+const centreOf = (plot, decimals) =>
   centroid(plot.boundary).coordinates.map(
-    (degrees) => Math.round(degrees * CELLS_PER_DEGREE) / CELLS_PER_DEGREE,
+    (degrees) => Math.round(degrees * 10 ** decimals) / 10 ** decimals,
   );
+
+/** The `[lng, lat]` for which a plot's forecast is fetched. */
+export const forecastPoint = (plot) => centreOf(plot, POINT_DECIMALS);
 
 // The list of plots asks for the place of every one each minute.
 const places = new WeakMap();
 
-/** A stored forecast is a plot's only for as long as its `place` equals this. */
+/** Stored weather is a plot's while its `place` equals this, so it outlasts a redrawn corner. */
 export function forecastPlace(plot) {
-  if (!places.has(plot)) places.set(plot, `${forecastPoint(plot)} ${plot.timeZone}`);
+  if (!places.has(plot)) places.set(plot, `${centreOf(plot, PLACE_DECIMALS)} ${plot.timeZone}`);
   return places.get(plot);
 }
 

@@ -25,6 +25,8 @@ const WRITERS = {
   minC: limitText,
   maxC: limitText,
   deltaC: (value, format) => format.measure('temperatureGap', value),
+  degreeDays: (value, format) => format.measure('temperatureGap', value, 0),
+  days: (value, format) => format.number(value),
   rhPct: (value, format) => format.measure('percent', value),
   minPct: (value, format) => format.measure('percent', value),
   windMs: windText,

@@ -11,6 +11,8 @@ const FIRST_FAIR_DAY = -2;
 /** How some days differ from the rest, by their distance from today. */
 const STORY = new Map([
   [-6, { rainHours: [13, 18] }],
+  [-2, { lowC: 14, highC: 20, rainHours: [14, 24] }],
+  [-1, { lowC: 14, highC: 20, rainHours: [0, 12] }],
   [0, { lowC: 11.5, highC: 24, dawnRhPct: 89 }],
   [1, { highC: 27 }],
   [2, { afternoonWindMs: 6.2 }],
@@ -35,7 +37,7 @@ function weatherOfDay(point, ahead) {
     lowC: day.lowC + warmerC,
     highC: day.highC + warmerC,
     afternoonWindMs: day.afternoonWindMs + 0.3 * seeded(point, ahead, 'wind'),
-    rainMm: 1.2 + 0.5 * seeded(point, ahead, 'rain'),
+    rainMm: 1.3 + 0.3 * seeded(point, ahead, 'rain'),
   };
 }
 
@@ -54,12 +56,15 @@ function weatherOfHour(day, hour) {
   };
 }
 
-/** Makes a `fetchForecast` of growing-season weather, whose wet spell is always three days ahead. */
+/**
+ * Makes a `fetchForecast` of growing-season weather. One wet spell always ended yesterday at noon,
+ * and the next is three days ahead.
+ */
 export function createSampleForecast(clock) {
-  return async function fetchForecast({ point, timeZone }) {
+  return async function fetchForecast({ point, timeZone, pastDays = PAST_DAYS }) {
     const midnightMs = Date.parse(instantOf(dayOf(clock.now(), timeZone), '00:00', timeZone));
     const hours = [];
-    for (let ahead = -PAST_DAYS; ahead < FETCHED_DAYS; ahead += 1) {
+    for (let ahead = -pastDays; ahead < FETCHED_DAYS; ahead += 1) {
       const day = weatherOfDay(point, ahead);
       for (let hour = 0; hour < 24; hour += 1) {
         const time = new Date(midnightMs + (ahead * 24 + hour) * HOUR_MS).toISOString();

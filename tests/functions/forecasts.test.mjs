@@ -107,10 +107,22 @@ describe('a held forecast', () => {
     expect((await stored(Weather, plot)).place).toBe('12.33,43.47 Europe/Rome');
   });
 
-  test('leaves the summary unwritten when the next one gives the same badges', async () => {
-    const before = await stored(Summary, plot);
+  test('is not replaced by a reply made five days ago', async () => {
+    const before = await stored(Weather, plot);
+    const old = async () => forecastOf(hoursFrom(addHours(MIDNIGHT_IN_ROME, -120), fair(192)));
+    await outcomeOf(refresh(plot, old, 2));
+    expect(await stored(Weather, plot)).toEqual(before);
+  });
+
+  test('is assessed again within its hour when a model is switched off', async () => {
+    await edit(plot, { modelSwitches: { botrytis: false } });
+    await refresh(plot, unreachable, 0.1);
+    expect(await modelsOf(plot)).toEqual(['downyMildew', 'powderyMildew', 'blackRot']);
+  });
+
+  test("gives the summary the next one's age", async () => {
     await refresh(plot, wetToday, 2);
-    expect(await stored(Summary, plot)).toEqual(before);
+    expect((await stored(Summary, plot)).risk.fetchedAt).toBe(addHours(NOW, 2));
   });
 });
 

@@ -1,18 +1,9 @@
+import { MODEL_IDS } from '@leafwall/core/advice/modelChoice.js';
+import { CROPS } from '@leafwall/core/records/enums.js';
 import * as fc from 'fast-check';
-import { blank, fair, hoursFrom, wet } from '../../../tests/support/weatherHours.mjs';
+import { assess, indexesOf, riskOf } from '../../../tests/support/assessedRisk.mjs';
+import { blank, fair, wet } from '../../../tests/support/weatherHours.mjs';
 import { RISK_MODELS } from '../../data/riskModels.js';
-import { assessRisk } from './assessRisk.js';
-
-const assess = (plot, ...runs) =>
-  assessRisk({ timeZone: 'UTC', ...plot }, hoursFrom('2026-06-01T00:00:00.000Z', ...runs));
-
-function riskOf(id, ...runs) {
-  const crop = Object.keys(RISK_MODELS).find((name) =>
-    RISK_MODELS[name].some((model) => model.id === id),
-  );
-  return assess({ crop }, ...runs).find((model) => model.id === id);
-}
-const indexesOf = (id, ...runs) => riskOf(id, ...runs).days.map(({ index }) => index);
 
 describe('wet periods', () => {
   test.each([
@@ -52,9 +43,7 @@ describe('wet periods', () => {
     expect(indexesOf(id, wet(hours, tempC)).at(-1)).toBe(index);
   });
 
-  const tabled = Object.values(RISK_MODELS)
-    .flat()
-    .filter(({ wetness }) => wetness?.curve === 'table');
+  const tabled = RISK_MODELS.filter(({ wetness }) => wetness?.curve === 'table');
   test.each(tabled)('every row of the table for $id gives 60', ({ id, wetness }) => {
     const indexes = wetness.tempsC.map((tempC, row) =>
       indexesOf(id, wet(wetness.hours[row], tempC)).at(-1),
@@ -140,21 +129,6 @@ test.each([
   expect(indexesOf(id, fair(hours, { tempC: 24 }), fair(24 - hours, rest))).toEqual([index]);
 });
 
-describe('missing weather', () => {
-  test.each(['appleScab', 'powderyMildew', 'oliveFly'])('gives %s no index, not 0', (id) => {
-    expect(indexesOf(id, fair(12), blank(12))).toEqual([null]);
-  });
-
-  test('is named among the drivers when it is only a few hours', () => {
-    const [{ drivers }] = riskOf('appleScab', fair(22), blank(2)).days;
-    expect(drivers).toContainEqual({ code: 'hoursMissing', hours: 2 });
-  });
-
-  test('does not hide an infection that the known hours show', () => {
-    expect(indexesOf('appleScab', wet(6, 20), blank(18))).toEqual([60]);
-  });
-});
-
 describe('the choice of models', () => {
   const inSeason = (plot) =>
     assess(plot, fair(24))
@@ -165,9 +139,20 @@ describe('the choice of models', () => {
     [{ crop: 'fruit', species: 'peach' }, ['peachLeafCurl', 'brownRot']],
     [{ crop: 'fruit', species: null }, ['appleScab', 'pearScab', 'peachLeafCurl', 'brownRot']],
     [{ crop: 'fruit', growthStage: 'dormant' }, ['peachLeafCurl']],
+    [{ crop: 'fruit', species: 'pear', growthStage: 'bloom' }, ['pearScab', 'fireBlight']],
+    [{ crop: 'citrus' }, ['medfly']],
+    [{ crop: 'citrus', firstCatches: { redScale: '2026-06-01' } }, ['medfly', 'redScale']],
+    [
+      { crop: 'citrus', modelSwitches: { citrusBlackSpot: true, medfly: false } },
+      ['citrusBlackSpot'],
+    ],
     [{ crop: 'olive', growthStage: 'dormant' }, ['peacockSpot', 'oliveFly']],
   ])('%j runs %j', (plot, ids) => {
     expect(inSeason(plot)).toEqual(ids);
+  });
+
+  test('every model that a plot can get has parameters', () => {
+    expect(new Set(RISK_MODELS.map(({ id }) => id))).toEqual(new Set(MODEL_IDS));
   });
 
   test('an unverified model is marked experimental', () => {
@@ -182,7 +167,7 @@ test('any weather gives whole indexes from 0 to 100', () => {
     tempC,
     fc.record({ leafWetMin: fc.nat(60) }),
   );
-  const crops = fc.constantFrom(...Object.keys(RISK_MODELS));
+  const crops = fc.constantFrom(...CROPS);
   const property = fc.property(crops, fc.array(spell, { minLength: 1 }), (crop, spells) =>
     assess({ crop }, ...spells.map((each) => wet(...each)))
       .flatMap(({ days }) => days)

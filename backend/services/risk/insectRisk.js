@@ -35,7 +35,7 @@ function riskOn(model, { day, hours }) {
 }
 
 /** How much of each day suits egg laying. It says nothing of how many insects there are. */
-export const insectRisk = (model, days) => ({
+export const insectRisk = (model, { days }) => ({
   days: days.map((day) => riskOn(model, day)),
   infections: [],
 });

@@ -1,6 +1,9 @@
+import { riskLevel, unknownRisk } from '@leafwall/core/advice/risk.js';
 import { hasReadings } from '@leafwall/core/weather/forecast.js';
 
 const MOST_MISSING_SHARE = 0.25;
+/** An hour that favours nearly every model. One that prefers the cold has its own `favourableC`. */
+const WORST_HOUR = { tempC: 23, leafWetMin: 60, rainMm: 3 };
 
 /** Whether a day lacks `tooMany` hours to be given an index, and the `drivers` that say so. */
 export function missingHours(hours, readingNames) {
@@ -10,3 +13,26 @@ export function missingHours(hours, readingNames) {
     drivers: missing > 0 ? [{ code: 'hoursMissing', hours: missing }] : [],
   };
 }
+
+export const hasGaps = (hours) =>
+  hours.some(
+    ({ tempC, leafWetMin, rainMm }) => tempC === null || leafWetMin === null || rainMm === null,
+  );
+
+/** The hours with each missing reading as favourable to the model's disease as it could be. */
+export const worstCaseHours = (model, hours) =>
+  hours.map((hour) => ({
+    ...hour,
+    tempC: hour.tempC ?? model.favourableC ?? WORST_HOUR.tempC,
+    leafWetMin: hour.leafWetMin ?? WORST_HOUR.leafWetMin,
+    rainMm: hour.rainMm ?? WORST_HOUR.rainMm,
+  }));
+
+/** The `risks`, unknown on each day that the missing readings could raise to another level. */
+export const unknownWhereInDoubt = (risks, worstCaseRisks) =>
+  risks.map((risk, position) => {
+    const worst = worstCaseRisks[position].index;
+    const inDoubt =
+      risk.index !== null && worst > risk.index && riskLevel(worst) !== riskLevel(risk.index);
+    return inDoubt ? unknownRisk(risk.day) : risk;
+  });

@@ -28,7 +28,7 @@ function changeOf({ index, started }, favourable, hot) {
 }
 
 /** The Gubler-Thomas index: three favourable days in a row start it, then each day moves it. */
-export function powderyMildewRisk(model, days) {
+export function powderyMildewRisk(model, { days }) {
   let epidemic = { index: 0, started: false };
   let unknownDays = 0;
 

@@ -20,9 +20,38 @@ function outlookOf(wetHoursByDay) {
   return weekOutlook(orchard, forecastOf(hoursFrom(YESTERDAY, ...days)), NOW);
 }
 
-test('the risks hold seven days from today, with no index beyond the forecast', () => {
+test('the risks hold seven days back and seven from today, unknown outside the forecast', () => {
   const [{ days }] = outlookOf([6, 1, 2, 3]).risks.models;
-  expect(days.map(({ index }) => index)).toEqual([10, 20, 30, null, null, null, null]);
+  const unknown = (count) => Array(count).fill(null);
+  expect(days.map(({ index }) => index)).toEqual([...unknown(6), 60, 10, 20, 30, ...unknown(4)]);
+});
+
+test('the risks keep an infection that has ended', () => {
+  const [{ infections }] = outlookOf([6, 0]).risks.models;
+  expect(infections).toMatchObject([{ startsAt: YESTERDAY, endsAt: addHours(YESTERDAY, 6) }]);
+});
+
+describe('degree-days', () => {
+  const days = ['2026-05-29', '2026-05-30'].map((day) => ({ day, minC: 15, maxC: 25, rainMm: 0 }));
+  const weather = { ...forecastOf(hoursFrom(YESTERDAY, fair(72))), days };
+
+  function codlingMothFrom(codlingMoth) {
+    const { models } = weekOutlook(
+      { ...orchard, firstCatches: { codlingMoth } },
+      weather,
+      NOW,
+    ).risks;
+    return models.find(({ id }) => id === 'codlingMoth');
+  }
+
+  test('run on from the days kept into the hours of the forecast', () => {
+    const today = codlingMothFrom('2026-05-29').days.find(({ day }) => day === '2026-06-01');
+    expect(today.degreeDays).toBe(10 + 10 + 8 + 8);
+  });
+
+  test("are not summed from last season's first catch", () => {
+    expect(codlingMothFrom('2025-05-29')).toBeUndefined();
+  });
 });
 
 describe('alerts', () => {
@@ -46,7 +75,7 @@ describe('alerts', () => {
 });
 
 describe('the badge', () => {
-  const summary = { risk: outlookOf([0, 6, 2]).badges };
+  const summary = { risk: outlookOf([0, 6, 2]).summary };
 
   test("is today's highest risk", () => {
     expect(todaysRisk(summary, orchard, NOW)).toMatchObject({ index: 60, model: 'appleScab' });

@@ -10,9 +10,7 @@ test.each([
   ['coffeeRust', [24, 12.3, 14.1]],
   ['blackRot', [9.6, 7.4, 6.6]],
 ])('%s needs %j wet hours at 15, 20 and 25 °C', (id, expected) => {
-  const { wetness } = Object.values(RISK_MODELS)
-    .flat()
-    .find((model) => model.id === id);
+  const { wetness } = RISK_MODELS.find((model) => model.id === id);
   const needed = [15, 20, 25].map((tempC) => Number(wetHoursNeeded(wetness, tempC).toFixed(1)));
   expect(needed).toEqual(expected);
 });

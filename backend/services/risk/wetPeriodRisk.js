@@ -1,12 +1,11 @@
 import { HIGH_RISK, unknownRisk } from '@leafwall/core/advice/risk.js';
-import { addHours } from '@leafwall/core/time/days.js';
 import { meanOf, totalOf } from '@leafwall/core/weather/forecast.js';
 import { missingHours } from './missingHours.js';
 import { ROUNDING_ERROR } from './riskIndex.js';
-import { wetSpells } from './wetSpells.js';
+import { infectionsIn, wetSpells } from './wetSpells.js';
 
 function spellDrivers(model, peak, dayStartsAt) {
-  if (!peak) return [{ code: 'dry' }];
+  if (!peak) return [];
   if (peak.neededHours === Infinity) return [{ code: 'wrongTemperature' }];
   const drivers = [
     { code: 'wetHours', hours: peak.countedHours, tempC: peak.tempC },
@@ -29,14 +28,8 @@ function primaryInfectionDrivers({ primaryInfection: rule }, hours, hoursBefore 
     : [];
 }
 
-function infectionsIn(spell) {
-  const met = spell.find(({ index }) => index >= HIGH_RISK);
-  if (!met) return [];
-  return [{ startsAt: met.startsAt, metAt: met.time, endsAt: addHours(spell.at(-1).time, 1) }];
-}
-
 /** A day's index is the highest that any wet spell reaches during it. */
-export function wetPeriodRisk(model, days, allHours) {
+export function wetPeriodRisk(model, { days, hours: allHours }) {
   const spells = wetSpells(model, allHours);
   const stepAt = new Map(spells.flat().map((step) => [step.time, step]));
 
@@ -53,8 +46,11 @@ export function wetPeriodRisk(model, days, allHours) {
       ...primaryInfectionDrivers(model, hours, days[position - 1]?.hours),
       ...missing.drivers,
     ];
-    return { day, index, drivers };
+    return { day, index, drivers: drivers.length > 0 ? drivers : [{ code: 'dry' }] };
   }
 
-  return { days: days.map(riskOn), infections: spells.flatMap(infectionsIn) };
+  return {
+    days: days.map(riskOn),
+    infections: infectionsIn(spells, ({ index }) => index >= HIGH_RISK),
+  };
 }

@@ -1,4 +1,5 @@
 import { HIGH_RISK } from '@leafwall/core/advice/risk.js';
+import { addHours } from '@leafwall/core/time/days.js';
 import { isWet } from '@leafwall/core/weather/forecast.js';
 import { riskIndex, ROUNDING_ERROR } from './riskIndex.js';
 import { wetHoursNeeded } from './wetHoursNeeded.js';
@@ -39,3 +40,13 @@ export function wetSpells(model, hours) {
   }
   return spells;
 }
+
+/** One infection for each of the `spells` that has a step which `infects`. */
+export const infectionsIn = (spells, infects) =>
+  spells
+    .filter((spell) => spell.some(infects))
+    .map((spell) => ({
+      startsAt: spell[0].time,
+      metAt: spell.find(infects).time,
+      endsAt: addHours(spell.at(-1).time, 1),
+    }));

@@ -29,6 +29,10 @@ test('without humidity, wetness is unknown and not dry', () => {
   expect(wetnessOf({ rhPct: null })).toEqual([null]);
 });
 
+test('without rain, wetness is unknown unless dew settles it', () => {
+  expect(wetnessOf({ rainMm: null }, { rainMm: null, rhPct: 95 })).toEqual([null, 60]);
+});
+
 test('a skipped hour is filled with nulls', () => {
   const [first, skipped, last] = hoursFrom(START, fair(3));
   expect(hourlySeries([first, last])[1]).toMatchObject({

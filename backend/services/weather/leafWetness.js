@@ -16,5 +16,6 @@ export function estimateLeafWetMin({ tempC, rhPct, rainMm }, wasWet) {
   if (tempC === null || rhPct === null) return null;
   const depressionC = tempC - dewPointC(tempC, rhPct);
   const wet = wasWet ? depressionC < DRIES_AT_DEPRESSION_C : depressionC <= WETS_AT_DEPRESSION_C;
-  return wet ? MINUTES_IN_HOUR : 0;
+  if (wet) return MINUTES_IN_HOUR;
+  return rainMm === null ? null : 0;
 }
