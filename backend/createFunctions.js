@@ -59,8 +59,7 @@ export function createFunctions(adapters, { region, secrets = [] }) {
     changeRole: callable(members.changeRole, LIGHT),
     revokeMember: callable(members.revokeMember, LIGHT),
 
-    updateRecord: callable(records.updateRecord, LIGHT),
-    deleteRecord: callable(records.deleteRecord, BULK),
+    saveRecords: callable(records.saveRecords, BULK),
     completePurges: scheduled('every 15 minutes', purges.completePurges),
 
     signUpload: callable(media.signUpload, LIGHT),

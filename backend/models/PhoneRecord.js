@@ -1,46 +1,70 @@
+import { RECORD_KINDS } from '@leafwall/core/records/kinds.js';
+import { recordPath } from '@leafwall/core/records/paths.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { getFirestore } from 'firebase-admin/firestore';
+import { planWrites, receiptIdOf } from '../services/records/planWrites.js';
 import { Purge } from './Purge.js';
-import { stamped, workspaceCollection } from './workspaceCollection.js';
+import { fromSnapshot, stamped } from './workspaceCollection.js';
 
-const receipts = workspaceCollection('receipts');
-const deletions = workspaceCollection('deletions');
+/** Reads each path once, through a transaction or the database. Gives the records by path. */
+async function readAll(reader, paths) {
+  const refs = [...new Set(paths)].map((path) => getFirestore().doc(path));
+  const snapshots = await reader.getAll(...refs);
+  return new Map(snapshots.map((snapshot) => [snapshot.ref.path, fromSnapshot(snapshot)]));
+}
 
-const plotIdOf = (collection, snapshot) =>
-  collection === 'plots' ? snapshot.id : snapshot.get('plotId');
+/** Reads all that decides the writes, and returns `findStored(collection, id)`. */
+async function readForWrites(transaction, { workspaceId, userId, writes }) {
+  const pathOf = (collection, id) => recordPath(workspaceId, collection, id);
+  const ofKind = (kind) => writes.filter((write) => write.kind === kind);
+  const records = await readAll(transaction, [
+    ...writes.map(({ collection, id }) => pathOf(collection, id)),
+    ...ofKind('create').map(({ id }) => pathOf('deletions', id)),
+    ...ofKind('update').map((write) => pathOf('receipts', receiptIdOf(userId, write))),
+  ]);
+  const plotIds = writes
+    .map(({ collection, id, fields }) => (records.get(pathOf(collection, id)) ?? fields).plotId)
+    .filter(Boolean);
+  const parents = await readAll(transaction, [
+    pathOf('members', userId),
+    ...plotIds.map((plotId) => pathOf('plots', plotId)),
+  ]);
+  const stored = new Map([...records, ...parents]);
+  return (collection, id) => stored.get(pathOf(collection, id)) ?? null;
+}
 
-/** Changes to a record of any collection that phones write, whoever owns it. */
+const purgeTargetOf = ({ collection, id, plotId }) =>
+  collection === 'plots'
+    ? { kind: 'plot', plotId }
+    : { kind: 'record', plotId, collection, recordId: id };
+
+/** The records of every kind that phones write, whoever owns them. */
 export const PhoneRecord = {
-  /**
-   * Writes what `changesFor(record)` returns, once for each receipt. A phone that missed the reply
-   * sends its edit again, which must not undo what someone else has changed since.
-   */
-  updateOnce: ({ workspaceId, collection, id, receiptId }, changesFor) =>
+  /** Applies all the writes or none. Returns the purges of what belonged to deleted records. */
+  saveAll: (request, now) =>
     getFirestore().runTransaction(async (transaction) => {
-      const records = workspaceCollection(collection);
-      const [record, receipt] = await transaction.getAll(
-        records.ref(workspaceId, id),
-        receipts.ref(workspaceId, receiptId),
-      );
-      if (receipt.exists) return;
-      if (!record.exists) throw new Refusal('access.gone');
-      transaction.update(record.ref, stamped(await changesFor(records.fromSnapshot(record))));
-      transaction.create(receipt.ref, stamped({ plotId: plotIdOf(collection, record) }));
+      const { workspaceId, userId, writes } = request;
+      const findStored = await readForWrites(transaction, request);
+      // The workspace may have been deleted since the role was checked.
+      if (!findStored('members', userId)) throw new Refusal('access.notMember');
+
+      const steps = planWrites(writes, { userId, findStored });
+      for (const { action, collection, id, fields } of steps) {
+        const ref = getFirestore().doc(recordPath(workspaceId, collection, id));
+        if (action === 'delete') transaction.delete(ref);
+        else transaction[action](ref, stamped(fields));
+      }
+      return steps
+        .filter(
+          ({ action, collection }) => action === 'delete' && RECORD_KINDS[collection].hasFiles,
+        )
+        .map((step) => Purge.add(transaction, { ...purgeTargetOf(step), workspaceId }, now));
     }),
 
-  /**
-   * Swaps the record for a tombstone, which tells phones to drop it and stops a replayed create.
-   * Returns the purge of what belonged to it, or null if there is no such record.
-   */
-  remove: ({ workspaceId, collection, id }, now) =>
-    getFirestore().runTransaction(async (transaction) => {
-      const record = await transaction.get(workspaceCollection(collection).ref(workspaceId, id));
-      if (!record.exists) return null;
-      const plotId = plotIdOf(collection, record);
-      transaction.delete(record.ref);
-      transaction.set(deletions.ref(workspaceId, id), stamped({ collection, plotId }));
-      const target =
-        collection === 'plots' ? { kind: 'plot' } : { kind: 'record', collection, recordId: id };
-      return Purge.add(transaction, { ...target, workspaceId, plotId }, now);
-    }),
+  /** The record at each `{ collection, id }`, or null. */
+  async findAll(workspaceId, addresses) {
+    const paths = addresses.map(({ collection, id }) => recordPath(workspaceId, collection, id));
+    const records = await readAll(getFirestore(), paths);
+    return paths.map((path) => records.get(path));
+  },
 };

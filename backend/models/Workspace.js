@@ -1,3 +1,4 @@
+import { COUNTED_COLLECTIONS } from '@leafwall/core/records/kinds.js';
 import { collectionPath, workspacePath } from '@leafwall/core/records/paths.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { getFirestore } from 'firebase-admin/firestore';
@@ -75,16 +76,12 @@ export const Workspace = {
       return answers.reduce((total, answer) => total + answer.data().count, 0);
     }
     const doneSprays = (query) => query.where('type', '==', 'spray').where('status', '==', 'done');
-    const [plots, scans, observations, operations, sprays, everyone] = await Promise.all([
-      count('plots'),
-      count('scans'),
-      count('observations'),
-      count('operations'),
+    const [sprays, everyone, ...counted] = await Promise.all([
       count('operations', doneSprays),
       count('members'),
+      ...COUNTED_COLLECTIONS.map(async (collection) => [collection, await count(collection)]),
     ]);
     const workspaces = workspaceIds.length;
-    const members = everyone - workspaces;
-    return { workspaces, plots, scans, observations, operations, sprays, members };
+    return { workspaces, ...Object.fromEntries(counted), sprays, members: everyone - workspaces };
   },
 };

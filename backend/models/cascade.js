@@ -1,3 +1,4 @@
+import { PLOT_COLLECTIONS } from '@leafwall/core/records/kinds.js';
 import { plotPrefix, recordPrefix, workspacePrefix } from '@leafwall/core/records/mediaKeys.js';
 import { getFirestore } from 'firebase-admin/firestore';
 import { exportsPrefix } from '../services/exports/handOver.js';
@@ -7,17 +8,7 @@ import { User } from './User.js';
 import { Workspace } from './Workspace.js';
 import { workspaceCollection } from './workspaceCollection.js';
 
-const UNDER_A_PLOT = [
-  'summaries',
-  'weather',
-  'risks',
-  'scans',
-  'observations',
-  'doses',
-  'operations',
-  'maps',
-  'receipts',
-];
+const UNDER_A_PLOT = [...PLOT_COLLECTIONS, 'receipts'];
 
 /**
  * Not in a batch: the cloud counts each deleted document's size against a batch's 10 MiB, which

@@ -9,8 +9,8 @@ export const stamped = (fields) => ({
   updatedAt: FieldValue.serverTimestamp(),
 });
 
-const fromSnapshot = (snapshot) =>
-  snapshot.exists ? fromStored(snapshot.ref.parent.parent.id, snapshot.id, snapshot.data()) : null;
+export const fromSnapshot = (snapshot) =>
+  snapshot.exists ? fromStored(snapshot.ref.parent.parent.id, snapshot) : null;
 
 const writeWhileExists = (path, write) =>
   getFirestore().runTransaction(async (transaction) => {

@@ -3,8 +3,8 @@
  * which the phone words in the user's language with `values` filled in.
  */
 export class Refusal extends Error {
-  constructor(reason, values = {}) {
-    super(reason);
+  constructor(reason, values = {}, options) {
+    super(reason, options);
     this.name = 'Refusal';
     this.reason = reason;
     this.values = values;

@@ -7,13 +7,14 @@ export const SPECIES_BY_CROP = {
   olive: ['olive'],
   fruit: ['apple', 'pear', 'peach', 'cherry', 'apricot', 'plum', 'almond'],
   citrus: ['orange', 'mandarin', 'lemon', 'grapefruit'],
-  tropical: ['coffee', 'banana', 'mango', 'coconut', 'guava'],
+  tropical: ['coffee', 'banana', 'mango', 'coconut', 'guava', 'papaya'],
 };
 export const CROPS = Object.keys(SPECIES_BY_CROP);
 export const SPECIES = Object.values(SPECIES_BY_CROP).flat();
 export const DECIDUOUS_CROPS = ['vine', 'fruit'];
 
 export const ROW_ORIENTATIONS = ['ns', 'nesw', 'ew', 'nwse'];
+export const PLOT_FORMS = ['hedge', 'trees'];
 export const GROWTH_STAGES = ['dormant', 'growing', 'bloom'];
 export const LOCATION_SOURCES = ['gps', 'centroid', 'manual'];
 

@@ -4,6 +4,8 @@ export const NOTES_LENGTH = 2000;
 export const ROW_SPACING_M = { min: 0.5, max: 10 };
 export const PLANT_SPACING_M = { min: 0.2, max: 15 };
 export const PLANTING_YEAR = { min: 1000, max: 2100 };
+export const TAPE_HEIGHT_M = { min: 0.1, max: 30 };
+export const TAPE_WIDTH_M = { min: 0.05, max: 20 };
 export const AREA_HA = { min: 0.0001, max: 10000 };
 /** Keeps a plot well inside Firestore's limits on document size and index entries. */
 export const MAX_BOUNDARY_CORNERS = 5000;

@@ -1,3 +1,5 @@
+import { upgraded } from './upgrade.js';
+
 // Firestore refuses nested arrays, so a GeoJSON Polygon is stored as rings of points, outer first.
 const toRings = (polygon) => ({
   rings: polygon.coordinates.map((ring) => ({ points: ring.map(([lng, lat]) => ({ lng, lat })) })),
@@ -13,9 +15,10 @@ export const toStored = (fields) =>
   fields.boundary ? { ...fields, boundary: toRings(fields.boundary) } : fields;
 
 /** A Firestore document as the plain JSON record that the rest of the code uses. */
-export function fromStored(workspaceId, id, data) {
-  const record = { ...data, id, workspaceId };
+export function fromStored(workspaceId, snapshot) {
+  const data = snapshot.data();
+  const record = { ...data, id: snapshot.id, workspaceId };
   if (data.boundary) record.boundary = toPolygon(data.boundary);
   if (data.updatedAt) record.updatedAt = data.updatedAt.toDate().toISOString();
-  return record;
+  return upgraded(snapshot.ref.parent.id, record);
 }

@@ -13,7 +13,7 @@ const ACCOUNT_REQUESTS = [
   'confirmPassword',
   'remove',
 ];
-const RECORD_REQUESTS = ['create', 'createAll', 'update', 'updateProfile'];
+const RECORD_REQUESTS = ['create', 'update', 'updateProfile'];
 
 /**
  * Switches for trying the app in bad conditions: `offline`, and `media` ('normal', 'slow',

@@ -5,8 +5,7 @@ import { callFunction, clock, joinAs, media, newAccount } from '../support/serve
 const WITHOUT_WORKSPACE = ['setUpAccount', 'previewDeletion', 'deleteAccount', 'createWorkspace'];
 const FOR_MEMBERS = ['leaveWorkspace', 'signDownload', 'refreshForecast', 'exportFile'];
 const FOR_EDITORS = [
-  'updateRecord',
-  'deleteRecord',
+  'saveRecords',
   'signUpload',
   'removeMedia',
   'startScan',

@@ -20,10 +20,11 @@ import {
   newAccount,
 } from '../support/server/server.mjs';
 import { addAlert, addBusyPlot, tracesOf } from '../support/server/traces.mjs';
+import { save, toRemove } from '../support/server/writes.mjs';
 
 let owner, editor, workspaceId;
 
-const remove = (collection, { id }) => outcomeOf(editor.call('deleteRecord', { collection, id }));
+const remove = (collection, { id }) => outcomeOf(save(editor, toRemove(collection, id)));
 const tombstoneOf = ({ id }) => recordPath(workspaceId, 'deletions', id);
 
 beforeEach(async () => {
@@ -32,7 +33,7 @@ beforeEach(async () => {
   workspaceId = owner.workspaceId;
 });
 
-describe('deleteRecord', () => {
+describe('deleting a record', () => {
   test("leaves only a tombstone of a plot's records, alerts and files, and spares the next plot", async () => {
     await addBusyPlot(owner);
     const before = await tracesOf(workspaceId);
@@ -53,9 +54,9 @@ describe('deleteRecord', () => {
 
   test('names the collection and plot in the tombstone', async () => {
     const { id: plotId } = await addPlot(owner);
-    await remove('operations', await addRecord(owner, 'operations', { plotId }));
+    await remove('doses', await addRecord(owner, 'doses', { plotId }));
     const tombstones = await workspaceCollection('deletions').list(workspaceId);
-    expect(tombstones).toMatchObject([{ collection: 'operations', plotId }]);
+    expect(tombstones).toMatchObject([{ collection: 'doses', plotId }]);
   });
 
   test('accepts a replay', async () => {

@@ -7,6 +7,7 @@ import { parse } from 'csv-parse/sync';
 import { LAI_MAP, prescription, TRV_MAP } from '../support/mappedPlots.mjs';
 import { addScannedPlot } from '../support/server/scannedPlot.mjs';
 import * as server from '../support/server/server.mjs';
+import { save, toRemove } from '../support/server/writes.mjs';
 
 const { media, clock } = server;
 const SCANS_CSV = { format: 'csv', contents: ['scans'] };
@@ -88,7 +89,7 @@ test('a map built before the row spacing changed is refused', async () => {
 
 test('a map from a scan since deleted is refused', async () => {
   const { owner, plotId, scans } = await farmWith(prescription());
-  await owner.call('deleteRecord', { collection: 'scans', id: scans[0].id });
+  await save(owner, toRemove('scans', scans[0].id));
   await expect(download(owner, { ...PRESCRIPTION_SHP, plotId })).rejects.toMatchObject({
     reason: 'maps.outdated',
   });
@@ -118,6 +119,6 @@ describe('an earlier export', () => {
 test('deleting a plot removes the files of its maps and exports', async () => {
   const { owner, plotId } = await farmWith(LAI_MAP);
   await rowsOf(owner, { plotId });
-  await owner.call('deleteRecord', { collection: 'plots', id: plotId });
+  await save(owner, toRemove('plots', plotId));
   expect(await media.list(workspacePrefix(owner.workspaceId))).toEqual([]);
 });

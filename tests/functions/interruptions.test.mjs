@@ -5,7 +5,7 @@ import { ScanJob } from '@leafwall/backend/models/ScanJob.js';
 import { Summary } from '@leafwall/backend/models/Summary.js';
 import { eraseAccount } from '@leafwall/backend/routes/accounts.js';
 import { completePurges } from '@leafwall/backend/routes/purges.js';
-import { deleteRecord } from '@leafwall/backend/routes/records.js';
+import { saveRecords } from '@leafwall/backend/routes/records.js';
 import { failStalledScans, processScanJob } from '@leafwall/backend/routes/scanJobs.js';
 import { deleteWorkspace } from '@leafwall/backend/routes/workspaces.js';
 import { recordPrefix, scanPhotoKeys } from '@leafwall/core/records/mediaKeys.js';
@@ -21,6 +21,7 @@ import {
   media,
 } from '../support/server/admin.mjs';
 import { addBusyPlot, tracesOf } from '../support/server/traces.mjs';
+import { toRemove } from '../support/server/writes.mjs';
 
 // No trigger fires in a project of its own, and the sweeps meet no other test's data.
 connectAdmin(`demo-sweeps-${randomUUID().slice(0, 8)}`);
@@ -36,7 +37,10 @@ const outage = () => Promise.reject(new Error('The store is down'));
 let owner, workspaceId, plot, scan;
 
 const remove = (collection, { id }, using = adapters) =>
-  deleteRecord.handle({ workspaceId, collection, id }, using);
+  saveRecords.handle(
+    { workspaceId, writes: [toRemove(collection, id)] },
+    { ...using, userId: owner.uid },
+  );
 const leftOf = async ({ id }) =>
   (await tracesOf(workspaceId)).filter((path) => path.includes(id) && !path.includes('deletions'));
 

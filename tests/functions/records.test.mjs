@@ -1,8 +1,8 @@
 import { Plot } from '@leafwall/backend/models/Plot.js';
 import { areaHa } from '@leafwall/core/geo/area.js';
-import { randomUUID } from 'node:crypto';
 import { outcomeOf } from '../support/server/outcomes.mjs';
 import { addPlot, addRecord, joinAs, newAccount } from '../support/server/server.mjs';
+import { save, toRemove, toUpdate } from '../support/server/writes.mjs';
 
 const polygon = (...corners) => ({ type: 'Polygon', coordinates: [corners] });
 const SOUTH_WEST = [11, 43];
@@ -13,8 +13,8 @@ const TRIANGLE = polygon(SOUTH_WEST, SOUTH_EAST, NORTH_EAST, SOUTH_WEST);
 
 let owner, editor, plot;
 
-const update = (collection, { id }, changes, opId = randomUUID()) =>
-  outcomeOf(editor.call('updateRecord', { collection, id, changes, opId }));
+const update = (collection, { id }, changes) =>
+  outcomeOf(save(editor, toUpdate(collection, id, changes)));
 const storedPlot = () => Plot.get(plot.workspaceId, plot.id);
 
 beforeAll(async () => {
@@ -38,10 +38,10 @@ test('an edit moves updatedAt on, so that phones fetch it', async () => {
 });
 
 test('a replayed edit does not undo a later one', async () => {
-  const opId = randomUUID();
-  await update('plots', plot, { name: 'First' }, opId);
+  const first = toUpdate('plots', plot.id, { name: 'First' });
+  await save(editor, first);
   await update('plots', plot, { name: 'Second' });
-  await update('plots', plot, { name: 'First' }, opId);
+  await save(editor, first);
   expect((await storedPlot()).name).toBe('Second');
 });
 
@@ -51,13 +51,13 @@ test('the area follows a new boundary, whatever area was sent', async () => {
 });
 
 test('an edit does not revive a deleted record', async () => {
-  await owner.call('deleteRecord', { collection: 'plots', id: plot.id });
-  expect(await update('plots', plot, { name: 'Back again' })).toBe('access.gone');
+  await save(owner, toRemove('plots', plot.id));
+  expect(await update('plots', plot, { name: 'Back again' })).toBe('sync.deleted');
 });
 
 test("an edit does not reach another workspace's record", async () => {
   const foreign = await addPlot(await newAccount());
-  expect(await update('plots', foreign, { name: 'Mine' })).toBe('access.gone');
+  expect(await update('plots', foreign, { name: 'Mine' })).toBe('sync.deleted');
 });
 
 test.each([
@@ -87,7 +87,7 @@ test.each([
   ['doses', { waterLHa: 100 }],
   ['operations', { plotId: 'another' }],
   ['operations', { status: 'done' }],
-  ['operations', { products: [{ labelDosePerHa: 2, dosePerHa: 2.5 }] }],
+  ['operations', { products: [{ dosePerHa: -1 }] }],
 ])('%s are refused the change %j', async (collection, changes) => {
   const record = await addRecord(owner, collection, { plotId: plot.id });
   expect(await update(collection, record, changes)).toBe('access.invalid');

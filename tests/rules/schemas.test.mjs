@@ -1,7 +1,7 @@
+import { collectionsWhere, RECORD_KINDS } from '@leafwall/core/records/kinds.js';
 import { userPath } from '@leafwall/core/records/paths.js';
-import { productSchema } from '@leafwall/core/records/schemas/operation.js';
+import { tapeSchema } from '@leafwall/core/records/schemas/plot.js';
 import { profileSchema } from '@leafwall/core/records/schemas/profile.js';
-import { WRITABLE } from '@leafwall/core/records/writable.js';
 import { isDeepStrictEqual } from 'node:util';
 import { sampleFields } from '../support/sampleRecords.mjs';
 import { as, edit, inFarm, isAllowed, newRecord, stored } from './farm.mjs';
@@ -43,7 +43,8 @@ function rulesAgreeWith(schema, validFields, write) {
 
 const create = (collection, record) => as.author.doc(inFarm(collection)).set(record);
 
-describe.each(Object.entries(WRITABLE))('%s', (collection, { schema, editable }) => {
+describe.each(collectionsWhere(({ writtenBy }) => writtenBy === 'owner'))('%s', (collection) => {
+  const { schema, editable } = RECORD_KINDS[collection];
   const valid = newRecord(collection);
 
   rulesAgreeWith(schema, sampleFields(collection, { plotId: 'plot' }), (change) =>
@@ -75,10 +76,10 @@ describe.each(Object.entries(WRITABLE))('%s', (collection, { schema, editable })
   });
 });
 
-describe('a product in a spray', () => {
-  const blank = productSchema.getDefault();
-  rulesAgreeWith(productSchema, blank, (change) =>
-    create('operations', newRecord('operations', { products: [{ ...blank, ...change }] })),
+describe('a plot’s tape measures', () => {
+  const tape = { heightM: 4, widthM: 5, measuredOn: '2026-06-10' };
+  rulesAgreeWith(tapeSchema, tape, (change) =>
+    create('plots', newRecord('plots', { tape: { ...tape, ...change } })),
   );
 });
 

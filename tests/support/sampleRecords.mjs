@@ -1,5 +1,5 @@
 import { areaHa } from '@leafwall/core/geo/area.js';
-import { WRITABLE } from '@leafwall/core/records/writable.js';
+import { RECORD_KINDS } from '@leafwall/core/records/kinds.js';
 
 const boundary = {
   type: 'Polygon',
@@ -46,7 +46,7 @@ const SAMPLES = {
 
 /** Every field that a phone writes for one of its collections, then `overrides`, unchecked. */
 export const sampleFields = (collection, overrides) => ({
-  ...WRITABLE[collection]?.schema.getDefault(),
+  ...RECORD_KINDS[collection]?.schema?.getDefault(),
   ...SAMPLES[collection],
   ...overrides,
 });

@@ -18,11 +18,13 @@ export const scanSchema = object({
   photoCount: integerIn({ min: 1, max: SCAN_PHOTOS.max }),
   markerSideMm: numberIn(MARKER_SIDE_MM),
   focal35mm: optional(numberIn(FOCAL_35_MM)),
+  label: optional(textUpTo(NAME_LENGTH)),
 });
 
 export const observationSchema = object({
   ...whereAndWhen,
   organ: choiceOf(ORGANS),
+  confirmedDisease: optional(textUpTo(NAME_LENGTH)),
   ownDiagnosis: optional(textUpTo(NAME_LENGTH)),
   notes: optional(textUpTo(NOTES_LENGTH)),
 });

@@ -22,6 +22,7 @@ import {
   textUpTo,
   timeOfDay,
 } from './fields.js';
+import { mixProductSchema } from './mixProduct.js';
 
 const shortText = () => optional(textUpTo(limits.NAME_LENGTH));
 
@@ -69,13 +70,6 @@ export const correctionSchema = object({
   before: mixed().default({}),
 });
 
-export const NEW_OPERATION_FIELDS = {
-  batchId: optional(id()),
-  sprayer: optional(sprayerCopy),
-  plotWhenDone: optional(plotCopy),
-  corrections: array(correctionSchema).required().default([]),
-};
-
 // Days and times of day are on the plot's clock, so they read the same on every phone.
 export const operationSchema = object({
   plotId: id(),
@@ -87,7 +81,7 @@ export const operationSchema = object({
   notes: optional(textUpTo(limits.NOTES_LENGTH)),
   doseCalcId: optional(id()),
   target: shortText(),
-  products: array(productSchema).max(limits.MAX_PRODUCTS_IN_MIX).required().default([]),
+  products: array(mixProductSchema).max(limits.MAX_PRODUCTS_IN_MIX).required().default([]),
   waterLHa: optional(numberIn(limits.APPLIED_WATER_L_HA)),
   tankL: optional(numberIn(limits.TANK_L)),
   treatedAreaHa: optional(numberIn(limits.AREA_HA)),
@@ -96,4 +90,8 @@ export const operationSchema = object({
   bbchStage: optional(integerIn(limits.BBCH_STAGE)),
   eppoCode: shortText(),
   operator: shortText(),
+  batchId: optional(id()),
+  sprayer: optional(sprayerCopy),
+  plotWhenDone: optional(plotCopy),
+  corrections: array(correctionSchema).required().default([]),
 });

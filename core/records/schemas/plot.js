@@ -1,6 +1,13 @@
 import { mixed, object } from 'yup';
 import { boundaryFault } from '../../geo/boundaryFault.js';
-import { CROPS, GROWTH_STAGES, ROW_ORIENTATIONS, SPECIES, SPECIES_BY_CROP } from '../enums.js';
+import {
+  CROPS,
+  GROWTH_STAGES,
+  PLOT_FORMS,
+  ROW_ORIENTATIONS,
+  SPECIES,
+  SPECIES_BY_CROP,
+} from '../enums.js';
 import {
   AREA_HA,
   MAX_BOUNDARY_CORNERS,
@@ -8,8 +15,19 @@ import {
   PLANT_SPACING_M,
   PLANTING_YEAR,
   ROW_SPACING_M,
+  TAPE_HEIGHT_M,
+  TAPE_WIDTH_M,
 } from '../limits.js';
-import { choiceOf, integerIn, INVALID, numberIn, optional, textUpTo, timeZone } from './fields.js';
+import {
+  choiceOf,
+  day,
+  integerIn,
+  INVALID,
+  numberIn,
+  optional,
+  textUpTo,
+  timeZone,
+} from './fields.js';
 
 const boundary = mixed()
   .required({ key: 'plots.boundary.missing' })
@@ -30,6 +48,13 @@ const species = optional(choiceOf(SPECIES)).test({
   test: (value, { parent }) => Boolean(SPECIES_BY_CROP[parent.crop]?.includes(value)),
 });
 
+/** The canopy as measured by tape. */
+export const tapeSchema = object({
+  heightM: numberIn(TAPE_HEIGHT_M),
+  widthM: numberIn(TAPE_WIDTH_M),
+  measuredOn: day(),
+});
+
 export const plotFieldsSchema = object({
   name: textUpTo(NAME_LENGTH),
   crop: choiceOf(CROPS),
@@ -40,6 +65,9 @@ export const plotFieldsSchema = object({
   plantSpacingM: numberIn(PLANT_SPACING_M),
   rowOrientation: optional(choiceOf(ROW_ORIENTATIONS)),
   growthStage: optional(choiceOf(GROWTH_STAGES)),
+  form: optional(choiceOf(PLOT_FORMS)),
+  tape: optional(tapeSchema),
+  parcelRef: optional(textUpTo(NAME_LENGTH)),
   boundary,
   areaHa: numberIn(AREA_HA),
   timeZone: timeZone(),

@@ -1,3 +1,6 @@
+import { createSelector } from 'reselect';
+import { groupsOf } from './outbox/groups';
+
 export const selectOnline = ({ connected, reachable }) => connected && reachable;
 
 /** The chosen workspace, or else one of the user's own, or else any. */
@@ -9,8 +12,9 @@ export function selectWorkspace({ workspaces, chosenWorkspaceId }) {
 
 export const selectWorkspaceId = (state) => selectWorkspace(state)?.id ?? null;
 
-/** A collection or live record of the current workspace. Undefined until read from storage. */
-export const selectCopy = (state, name) => state.copies[selectWorkspaceId(state)]?.[name];
+/** A workspace's copy of a collection or live record. Undefined until read from storage. */
+export const selectCopy = (state, name, workspaceId = selectWorkspaceId(state)) =>
+  state.copies[workspaceId]?.[name];
 
 export const selectHomeIsFresh = (state) =>
   ['plots', 'summaries'].every((name) => selectCopy(state, name)?.status === 'fresh');
@@ -24,7 +28,13 @@ export function selectProfile({ profile, writes }) {
 export const selectLanguage = (state, locale) => selectProfile(state)?.language ?? locale.language;
 export const selectUnits = (state, locale) => selectProfile(state)?.units ?? locale.units;
 
-export const selectUnsentCount = ({ writes, uploads }) => writes.length + uploads.length;
+/** Both queues, as the things that the user saved: each is a list of the entries saved together. */
+export const selectUnsentGroups = createSelector(
+  [({ writes }) => writes, ({ uploads }) => uploads],
+  (writes, uploads) => groupsOf([...writes, ...uploads]),
+);
 
-export const selectRefusedCount = ({ writes, uploads }) =>
-  [...writes, ...uploads].filter(({ failure }) => failure).length;
+export const selectUnsentCount = (state) => selectUnsentGroups(state).length;
+
+export const selectRefusedCount = (state) =>
+  selectUnsentGroups(state).filter(([{ failure }]) => failure).length;

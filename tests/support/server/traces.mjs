@@ -1,5 +1,6 @@
 import { User } from '@leafwall/backend/models/User.js';
 import { Workspace } from '@leafwall/backend/models/Workspace.js';
+import { PLOT_COLLECTIONS } from '@leafwall/core/records/kinds.js';
 import { recordPrefix, workspacePrefix } from '@leafwall/core/records/mediaKeys.js';
 import { getFirestore } from 'firebase-admin/firestore';
 import { addFile, addPlot, addRecord, addUploadedScan, media } from './admin.mjs';
@@ -21,7 +22,7 @@ export async function addBusyPlot(account) {
     addUploadedScan(account, { plotId }),
     addAlert(account, { plotId }),
     ...['observations', 'maps'].map(addWithFile),
-    ...['doses', 'operations', 'receipts', 'summaries', 'weather', 'risks'].map((collection) =>
+    ...[...PLOT_COLLECTIONS, 'receipts'].map((collection) =>
       addRecord(account, collection, { id: plotId, plotId }),
     ),
   ]);

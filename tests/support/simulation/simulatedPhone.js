@@ -23,11 +23,11 @@ function createMemoryFiles() {
 }
 
 /** Firebase Auth. While `silent` it says nothing, as when it waits on a bad signal. */
-function createMemoryAccount() {
+function createMemoryAccount(uid) {
   let listener;
   const account = {
     silent: false,
-    user: { uid: 'ada' },
+    user: { uid },
     currentUserId: async () => account.user?.uid ?? null,
     signOut: async () => account.become(null),
     become(user) {
@@ -44,17 +44,17 @@ function createMemoryAccount() {
 }
 
 /** The phone's real stores, mirror and queues, with no screens, against a simulated server. */
-export async function openSimulatedPhone(server) {
+export async function openSimulatedPhone(server, uid = 'ada') {
   const waits = new Set();
   let lastId = 0;
   const services = {
-    ...server.services,
-    account: createMemoryAccount(),
+    ...server.servicesFor(uid),
+    account: createMemoryAccount(uid),
     clock: { now: server.now },
     files: createMemoryFiles(),
     locale: { language: 'en', units: 'metric' },
     network: steadyNetwork,
-    newId: () => `id-${++lastId}`,
+    newId: () => `${uid}-${++lastId}`,
     notifier: createMemoryNotifier(),
     storage: createMemoryStorage(),
     delay(waitMs, work) {
@@ -67,6 +67,7 @@ export async function openSimulatedPhone(server) {
   const data = () => phone.stores.session.getState().data;
   const state = () => data().store.getState();
   const at = (collection, id) => ({ workspaceId: 'home', collection, id });
+  const atHome = (change) => ({ workspaceId: 'home', ...change });
   const settled = (work) => work.finally(settle);
 
   const phone = {
@@ -85,6 +86,8 @@ export async function openSimulatedPhone(server) {
       ),
     update: (collection, id, changes) => settled(data().writer.update(at(collection, id), changes)),
     remove: (collection, id) => settled(data().writer.remove(at(collection, id))),
+    saveTogether: (changes) => settled(data().writer.saveTogether(changes.map(atHome))),
+    saveEach: (changes) => settled(data().writer.saveEach(changes.map(atHome))),
 
     scan(id, photoCount) {
       const keys = scanPhotoKeys({ workspaceId: 'home', plotId: 'plot', id, photoCount });

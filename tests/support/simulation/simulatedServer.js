@@ -1,7 +1,10 @@
+import { planWrites } from '@leafwall/backend/services/records/planWrites.js';
+import { RECORDS_PER_FETCH } from '@leafwall/core/records/syncLimits.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
-import { RECORDS_PER_FETCH } from '../../../frontend/src/sync/mirror/backlog';
+import { isDeepStrictEqual } from 'node:util';
 import { TemporaryFailure } from '../../../frontend/src/services/TemporaryFailure';
 import { compareText } from '../../../frontend/src/utils/ordering';
+import { sampleFields } from '../sampleRecords.mjs';
 
 const PROFILE = {
   displayName: 'Ada',
@@ -55,6 +58,9 @@ export function createSimulatedServer() {
       server.set({});
     },
 
+    /** The plot in which the simulated phone makes its records. */
+    addPlot: () => server.put('plots', sampleFields('plots', { id: 'plot', ownerId: 'ada' })),
+
     remove(collection, { workspaceId = 'home', id }) {
       const { plotId = id } = recordsOf({ workspaceId, collection }).get(id) ?? {};
       recordsOf({ workspaceId, collection }).delete(id);
@@ -83,57 +89,61 @@ export function createSimulatedServer() {
     Promise.resolve().then(() => listeners.has(listener) && listener());
     return () => listeners.delete(listener);
   }
-  const listen = (tell) => onEveryChange(() => server.online && !server.snapshotsHeld && tell());
+  const listen = (report) =>
+    onEveryChange(() => server.online && !server.snapshotsHeld && report());
 
   async function read(answer) {
     if (!server.online) throw new TemporaryFailure();
     return answer();
   }
 
-  /** A request with a `receipt` that the server has seen before changes nothing. */
-  async function request(receipt, effect, apply) {
+  /** Ends a request as the next outcome says. `apply` calls its argument before it changes anything. */
+  async function request(apply) {
     const outcome = server.online ? server.outcomes.shift() : 'unreachable';
     if (outcome === 'unreachable') throw new TemporaryFailure();
-    if (!server.applied.some((earlier) => earlier.receipt === receipt)) {
+    apply(() => {
       if (outcome === 'refused') throw new Refusal('access.viewOnly');
-      apply?.();
-      server.applied.push({ receipt, ...effect });
-    }
+    });
     if (outcome === 'replyLost') throw new TemporaryFailure();
   }
 
-  const create = ({ workspaceId, collection, id, ownerId, fields }) =>
-    request(`create ${id}`, { kind: 'create', id, fields }, () =>
-      server.put(collection, { workspaceId, id, ownerId, ...fields }),
-    );
-
-  const update = ({ workspaceId, collection, id, opId }, fields) =>
-    request(opId, { kind: 'update', id, fields }, () => {
-      if (!recordsOf({ workspaceId, collection }).has(id)) throw new Refusal('access.gone');
-      server.put(collection, { workspaceId, id, ...fields });
+  const doOnce = (effect) =>
+    request((refuseIfTold) => {
+      if (server.applied.some((earlier) => isDeepStrictEqual(earlier, effect))) return;
+      refuseIfTold();
+      server.applied.push(effect);
     });
 
-  const functions = {
-    updateRecord: (data) => update(data, data.changes),
-    deleteRecord: ({ collection, workspaceId, id }) =>
-      request(`remove ${id}`, { kind: 'remove', id }, () =>
-        server.remove(collection, { workspaceId, id }),
-      ),
-    startScan: ({ scanId: id }) => request(`start ${id}`, { kind: 'start', id }),
-  };
+  async function saveRecords({ workspaceId, writes }, userId) {
+    const findStored = (collection, id) => recordsOf({ workspaceId, collection }).get(id) ?? null;
+    await request((refuseIfTold) => {
+      const steps = planWrites(writes, { userId, findStored });
+      const unseen = writes.filter(
+        (write) => !server.applied.some(({ opId }) => opId === write.opId),
+      );
+      if (unseen.length > 0) refuseIfTold();
+      for (const { action, collection, id, fields } of steps) {
+        if (action === 'delete') recordsOf({ workspaceId, collection }).delete(id);
+        else server.put(collection, { ...fields, workspaceId, id });
+      }
+      server.applied.push(...unseen);
+    });
+    return { records: writes.map(({ collection, id }) => findStored(collection, id)) };
+  }
 
-  server.services = {
-    callables: { call: (name, data) => functions[name](data) },
-    media: { prepare: async () => {}, put: (key) => request(key, { kind: 'put', key }) },
+  const saveDirectly = (write) => saveRecords({ ...write, writes: [write] }, write.ownerId);
+  const functions = { saveRecords, startScan: ({ scanId: id }) => doOnce({ kind: 'start', id }) };
+
+  server.servicesFor = (userId) => ({
+    callables: { call: (name, data) => functions[name](data, userId) },
+    media: { prepare: async () => {}, put: (key) => doOnce({ kind: 'put', key }) },
     records: {
-      create,
-      createAll: (writes) => Promise.all(writes.map(create)),
-      update: (write) => update(write, write.fields),
+      create: saveDirectly,
+      update: saveDirectly,
       updateProfile: (_userId, fields) =>
         read(() => server.set({ profile: { ...server.profile, ...fields } })),
 
       fetchRecord: (address) => read(() => recordsOf(address).get(address.id) ?? null),
-      fetchRecords: ({ ids, ...source }) => read(() => ids.map((id) => recordsOf(source).get(id))),
       async fetchChanges(range) {
         const answer = await read(() => changesIn(range));
         server.recordsFetched += answer.records.length;
@@ -141,26 +151,26 @@ export function createSimulatedServer() {
       },
       fetchAlerts: () => read(() => []),
       reconnect() {},
-      watchReachable: (_userId, tell) => onEveryChange(() => tell(server.online)),
-      watchProfile: (_userId, tell) => listen(() => tell(server.profile)),
-      watchWorkspaces: (_userId, tell) => listen(() => tell(server.workspaces)),
+      watchReachable: (_userId, report) => onEveryChange(() => report(server.online)),
+      watchProfile: (_userId, report) => listen(() => report(server.profile)),
+      watchWorkspaces: (_userId, report) => listen(() => report(server.workspaces)),
 
-      watchChanges(range, tell) {
-        let told = new Set();
+      watchChanges(range, report) {
+        let reported = new Set();
         let complete = false;
-        if (!server.online) tell({ records: [], complete });
+        if (!server.online) report({ records: [], complete });
         return onEveryChange(() => {
           if (!server.online) complete = false;
           if (!server.online || server.snapshotsHeld) return;
           const { records: held, end } = changesIn(range);
-          const records = held.filter((record) => !told.has(record));
+          const records = held.filter((record) => !reported.has(record));
           if (complete && records.length === 0) return;
-          [told, complete] = [new Set(held), true];
+          [reported, complete] = [new Set(held), true];
           server.recordsRead += records.length;
-          tell({ records, complete, end });
+          report({ records, complete, end });
         });
       },
     },
-  };
+  });
   return server;
 }

@@ -3,7 +3,8 @@ import { visibleRecords } from '../../sync/visibleRecords';
 import { useUserState } from './useUserState';
 
 function mayStillArrive(state, collection) {
-  if (!selectWorkspaceId(state) || state.mirrorFailure) return false;
+  const workspaceId = selectWorkspaceId(state);
+  if (!workspaceId || state.mirrorFailures[workspaceId]) return false;
   const copy = selectCopy(state, collection);
   return !copy || (copy.status !== 'fresh' && selectOnline(state));
 }

@@ -1,29 +1,33 @@
 import { UNREACHABLE } from '../../services/TemporaryFailure';
+import { selectUnsentGroups } from '../../sync/selectors';
 import { useUserData } from './useUserData';
 import { useUserState } from './useUserState';
 
-const isRefused = ({ failure }) => Boolean(failure);
+const isRefused = ([{ failure }]) => Boolean(failure);
 
-/** Both queues as the user sees them. `setback` is what holds them up, other than being offline. */
+/**
+ * Both queues, as groups of the entries that were saved together. `heldBy` is the failure that
+ * holds them up, other than being offline.
+ */
 export function useUnsentWork() {
-  const { writes, uploads } = useUserData();
-  const queued = useUserState((state) => ({ writes: state.writes, uploads: state.uploads }));
-  const setback = useUserState(({ writesHeldBy, uploadsHeldBy }) =>
+  const { store, writes, uploads } = useUserData();
+  const groups = useUserState(selectUnsentGroups);
+  const heldBy = useUserState(({ writesHeldBy, uploadsHeldBy }) =>
     [writesHeldBy, uploadsHeldBy].find((failure) => failure && failure.reason !== UNREACHABLE),
   );
-  const entries = [...queued.writes, ...queued.uploads];
 
   return {
-    refused: entries.filter(isRefused),
-    waiting: entries.filter((entry) => !isRefused(entry)),
-    setback,
+    refused: groups.filter(isRefused),
+    waiting: groups.filter((group) => !isRefused(group)),
+    heldBy,
 
-    retryAll: () => Promise.all([writes.retry(queued.writes), uploads.retry(queued.uploads)]),
+    retryAll: () =>
+      Promise.all([writes.retry(store.getState().writes), uploads.retry(store.getState().uploads)]),
 
-    discard: (chosen) =>
+    discard: (entries) =>
       Promise.all([
-        writes.discard(chosen.filter(({ kind }) => kind !== 'upload')),
-        uploads.discard(chosen.filter(({ kind }) => kind === 'upload')),
+        writes.discard(entries.filter(({ kind }) => kind !== 'upload')),
+        uploads.discard(entries.filter(({ kind }) => kind === 'upload')),
       ]),
   };
 }

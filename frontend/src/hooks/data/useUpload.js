@@ -11,12 +11,12 @@ function selectUpload({ writes, uploads, uploadProgress, uploadsHeldBy }, record
   const { sent, files } = upload;
   const isMoving = uploadProgress?.id === recordId && uploadProgress.index === sent;
   // Having no signal is no failure: the upload just waits.
-  const setback = uploadsHeldBy?.reason === UNREACHABLE ? null : uploadsHeldBy;
+  const heldBy = uploadsHeldBy?.reason === UNREACHABLE ? null : uploadsHeldBy;
   return {
     sent,
     total: files.length,
     share: (sent + (isMoving ? uploadProgress.share : 0)) / files.length,
-    failure: upload.failure ?? setback,
+    failure: upload.failure ?? heldBy,
   };
 }
 

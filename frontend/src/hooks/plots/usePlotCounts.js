@@ -1,18 +1,19 @@
+import { COUNTED_COLLECTIONS, PLOT_COLLECTIONS } from '@leafwall/core/records/kinds.js';
 import { isDoneSpray } from '@leafwall/core/spraying/intervals.js';
-import { useRecords } from '../data/useRecords';
+import { selectWorkspaceId } from '../../sync/selectors';
+import { selectRecords } from '../../sync/selectRecords';
+import { useUserState } from '../data/useUserState';
 
-function useCount(collection, plotId, counts = () => true) {
-  const { records, loading, failure } = useRecords(collection, plotId);
-  return loading || failure ? null : records.filter(counts).length;
-}
+const COUNTED = PLOT_COLLECTIONS.filter((collection) => COUNTED_COLLECTIONS.includes(collection));
 
-/** How many records of each kind a plot has. A count that is not yet known is null. */
-export function usePlotCounts(plotId) {
-  return {
-    scans: useCount('scans', plotId),
-    observations: useCount('observations', plotId),
-    maps: useCount('maps', plotId),
-    operations: useCount('operations', plotId),
-    sprays: useCount('operations', plotId, isDoneSpray),
-  };
-}
+/** How many records of each kind, and done sprays, a plot has. A count not yet known is null. */
+export const usePlotCounts = (plotId) =>
+  useUserState((state) => {
+    const workspaceId = selectWorkspaceId(state);
+    function count(collection, isCounted = () => true) {
+      const found = selectRecords(state, { workspaceId, collection, plotId });
+      return found.loading || found.failure ? null : found.records.filter(isCounted).length;
+    }
+    const counts = COUNTED.map((collection) => [collection, count(collection)]);
+    return { ...Object.fromEntries(counts), sprays: count('operations', isDoneSpray) };
+  });

@@ -18,6 +18,7 @@ import navigation from './navigation.json';
 import operations from './operations.json';
 import plots from './plots.json';
 import products from './products.json';
+import records from './records.json';
 import risk from './risk.json';
 import scans from './scans.json';
 import settings from './settings.json';
@@ -44,6 +45,7 @@ export const it = {
   operations,
   plots,
   products,
+  records,
   risk,
   scans,
   settings,

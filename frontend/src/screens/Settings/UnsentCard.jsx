@@ -12,12 +12,23 @@ import { useWorkspace } from '../../hooks/account/useWorkspace';
 import { useFormat } from '../../hooks/useFormat';
 import { enteredFacts } from './enteredFacts';
 
-export default function UnsentCard({ entry, onDiscard }) {
+const PLOTS_NAMED = 3;
+
+function plotsText(group, t) {
+  const all = [...new Map(group.map(({ plotId, plotName }) => [plotId, plotName])).values()];
+  const names = all.slice(0, PLOTS_NAMED).filter(Boolean).join(', ');
+  const count = all.length - PLOTS_NAMED;
+  return count > 0 ? t('sync.andMore', { names, count }) : names;
+}
+
+/** What was saved in one step. The last entry stands for it: records follow those they refer to. */
+export default function UnsentCard({ group, onDiscard }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { kind, collection, workspaceId, plotName, queuedAt, fields, failure } = entry;
+  const entry = group.at(-1);
+  const { kind, collection, workspaceId, queuedAt, fields, failure } = entry;
   const title =
-    kind === 'profile' ? t('sync.settingsChanged') : t(`sync.work.${collection}.${kind}`);
+    kind === 'profile' ? t('sync.settingsChanged') : t(`records.kind.${collection}.${kind}`);
   const workspace = useWorkspace().workspaces.find(({ id }) => id === workspaceId);
 
   return (
@@ -30,7 +41,9 @@ export default function UnsentCard({ entry, onDiscard }) {
         <View style={styles.words}>
           <Words variant="heading">{title}</Words>
           <Words variant="caption">
-            {[plotName, workspace?.name, format.dateTime(queuedAt)].filter(Boolean).join(' · ')}
+            {[plotsText(group, t), workspace?.name, format.dateTime(queuedAt)]
+              .filter(Boolean)
+              .join(' · ')}
           </Words>
         </View>
       </View>

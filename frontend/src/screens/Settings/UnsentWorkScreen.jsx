@@ -15,16 +15,16 @@ export default function UnsentWorkScreen() {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { online } = useSyncState();
-  const { refused, waiting, setback, retryAll, discard } = useUnsentWork();
+  const { refused, waiting, heldBy, retryAll, discard } = useUnsentWork();
   const retry = useAction(retryAll);
 
-  const askAndDiscard = useAction(async (entries) => {
+  const askAndDiscard = useAction(async (groups) => {
     const confirmed = await confirm({
-      title: t('sync.discardTitle', { count: entries.length }),
+      title: t('sync.discardTitle', { count: groups.length }),
       message: t('sync.discardMessage'),
       confirmLabel: t('forms.discard'),
     });
-    if (confirmed) await discard(entries);
+    if (confirmed) await discard(groups.flat());
   });
 
   if (refused.length + waiting.length === 0) {
@@ -41,17 +41,17 @@ export default function UnsentWorkScreen() {
   return (
     <ListPage
       data={[...refused, ...waiting]}
-      keyExtractor={({ kind, opId }) => `${kind}/${opId}`}
+      keyExtractor={([{ kind, opId }]) => `${kind}/${opId}`}
       renderItem={({ item }) => (
-        <UnsentCard entry={item} onDiscard={() => askAndDiscard.run([item])} />
+        <UnsentCard group={item} onDiscard={() => askAndDiscard.run([item])} />
       )}
       ListHeaderComponent={
         <>
           {!online && waiting.length > 0 && (
             <NoticeBox tone="caution" icon="cloud-offline-outline" message={t('sync.safeHere')} />
           )}
-          <FailureNotice failure={retry.failure ?? askAndDiscard.failure ?? setback} />
-          {(refused.length > 0 || setback) && (
+          <FailureNotice failure={retry.failure ?? askAndDiscard.failure ?? heldBy} />
+          {(refused.length > 0 || heldBy) && (
             <ActionButton icon="refresh-outline" label={t('sync.sendAgain')} onPress={retry.run} />
           )}
           {refused.length > 1 && (

@@ -1,3 +1,4 @@
+import { DELETE_TIMEOUT_MS } from '@leafwall/core/records/syncLimits.js';
 import { useTranslation } from 'react-i18next';
 import ActionButton from '../../components/buttons/ActionButton';
 import Words from '../../components/content/Words';
@@ -6,7 +7,6 @@ import FailureNotice from '../../components/status/FailureNotice';
 import { useDeletionPreview } from '../../hooks/account/useDeletionPreview';
 import { useCallable } from '../../hooks/data/useCallable';
 import { useAction } from '../../hooks/useAction';
-import { DELETE_TIMEOUT_MS } from '../../sync/outbox/writeSender';
 import DeletionPreview from './DeletionPreview';
 
 export default function DeleteWorkspacePanel({ workspace, onClose }) {

@@ -1,20 +1,19 @@
+import { COUNTED_COLLECTIONS } from '@leafwall/core/records/kinds.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import ActionButton from '../../components/buttons/ActionButton';
-import FactRow from '../../components/content/FactRow';
+import RecordCounts from '../../components/content/RecordCounts';
 import Panel from '../../components/layout/Panel';
 import BusyState from '../../components/status/BusyState';
 import FailureNotice from '../../components/status/FailureNotice';
 import NoticeBox from '../../components/status/NoticeBox';
 import { useWorkspace } from '../../hooks/account/useWorkspace';
-import { useFormat } from '../../hooks/useFormat';
 
-const COUNTED = ['plots', 'scans', 'observations', 'operations', 'sprays', 'members'];
+const COUNTED = [...COUNTED_COLLECTIONS, 'sprays', 'members'];
 
 /** Counts what deleting `workspaces` erases, and offers to export each of them first. */
 export default function DeletionPreview({ preview, workspaces, onLeave }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const navigation = useNavigation();
   const { switchTo } = useWorkspace();
   const { value: counts, failure, retry } = preview;
@@ -33,15 +32,11 @@ export default function DeletionPreview({ preview, workspaces, onLeave }) {
   if (!counts) return <BusyState message={t('sharing.counting')} />;
   return (
     <>
-      <Panel>
-        {COUNTED.map((name) => (
-          <FactRow
-            key={name}
-            name={t(`sharing.count.${name}`)}
-            value={format.number(counts[name])}
-          />
-        ))}
-      </Panel>
+      {COUNTED.some((kind) => counts[kind] > 0) && (
+        <Panel>
+          <RecordCounts counts={Object.fromEntries(COUNTED.map((kind) => [kind, counts[kind]]))} />
+        </Panel>
+      )}
       {counts.sprays > 0 && <NoticeBox tone="caution" message={t('sharing.keepSprays')} />}
       {counts.plots > 0 &&
         workspaces.map(({ id, name }) => (

@@ -10,13 +10,13 @@ import {
   signInWithEmailAndPassword,
   signOut,
 } from 'firebase/auth';
-import { throwFailure } from './failures';
+import { answerTo } from './deadline';
 
 const toUser = ({ uid, email, emailVerified }) => ({ uid, email, emailVerified });
 
 export function createAccount(auth) {
   async function currentUser() {
-    await auth.authStateReady();
+    await answerTo(auth.authStateReady());
     return auth.currentUser;
   }
 
@@ -24,37 +24,37 @@ export function createAccount(auth) {
     watch: (onUser) => onAuthStateChanged(auth, (user) => onUser(user && toUser(user))),
     currentUserId: async () => (await currentUser())?.uid ?? null,
 
-    signIn: ({ email, password }) =>
-      signInWithEmailAndPassword(auth, email, password).catch(throwFailure),
+    signIn: ({ email, password }) => answerTo(signInWithEmailAndPassword(auth, email, password)),
     signUp: ({ email, password }) =>
-      createUserWithEmailAndPassword(auth, email, password).catch(throwFailure),
+      answerTo(createUserWithEmailAndPassword(auth, email, password)),
     signOut: () => signOut(auth),
 
     async resetPassword(email, language) {
       auth.languageCode = language;
-      await sendPasswordResetEmail(auth, email).catch((error) => {
+      const sending = sendPasswordResetEmail(auth, email).catch((error) => {
         // The answer must not tell who has an account.
-        if (error.code !== 'auth/user-not-found') throwFailure(error);
+        if (error.code !== 'auth/user-not-found') throw error;
       });
+      await answerTo(sending);
     },
 
     async sendVerification(language) {
       auth.languageCode = language;
-      await sendEmailVerification(await currentUser()).catch(throwFailure);
+      await answerTo(sendEmailVerification(await currentUser()));
     },
 
     async reload() {
       const user = await currentUser();
-      await reload(user).catch(throwFailure);
+      await answerTo(reload(user));
       return toUser(user);
     },
 
     async confirmPassword(password) {
       const user = await currentUser();
       const credential = EmailAuthProvider.credential(user.email, password);
-      await reauthenticateWithCredential(user, credential).catch(throwFailure);
+      await answerTo(reauthenticateWithCredential(user, credential));
     },
 
-    remove: async () => deleteUser(await currentUser()).catch(throwFailure),
+    remove: async () => answerTo(deleteUser(await currentUser())),
   };
 }

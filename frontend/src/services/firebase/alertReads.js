@@ -9,7 +9,7 @@ import {
   query,
   where,
 } from 'firebase/firestore';
-import { throwFailure } from './failures';
+import { answerTo } from './deadline';
 
 const toAlert = (snapshot) => ({
   ...snapshot.data(),
@@ -24,14 +24,14 @@ export function createAlertReads(db) {
     /** Those written `since` an instant or, without one, all. */
     async fetchAlerts(userId, since) {
       const filters = since ? [where('updatedAt', '>=', new Date(since))] : [];
-      const { docs } = await getDocsFromServer(alertsOf(userId, ...filters)).catch(throwFailure);
+      const { docs } = await answerTo(getDocsFromServer(alertsOf(userId, ...filters)));
       return docs.map(toAlert);
     },
 
     /** A count costs one read for each thousand alerts. */
     async countRiskAlerts(userId) {
       const riskAlerts = alertsOf(userId, where('kind', '==', 'risk'));
-      return (await getCountFromServer(riskAlerts).catch(throwFailure)).data().count;
+      return (await answerTo(getCountFromServer(riskAlerts))).data().count;
     },
 
     /** Hands over the `updatedAt` of the newest alert whenever one is written. Returns its stop. */

@@ -1,10 +1,17 @@
 import { httpsCallable } from 'firebase/functions';
-import { throwFailure } from './failures';
+import { answerTo } from './deadline';
+
+const USUAL_MS = 70 * 1000;
+/** A weak signal carries about 10 kB a second. */
+const CHARACTERS_PER_MS = 10;
+
+const timeFor = (data = {}) => USUAL_MS + JSON.stringify(data).length / CHARACTERS_PER_MS;
 
 export const createCallables = (functions) => ({
-  async call(name, data, { timeoutMs } = {}) {
+  async call(name, data, { timeoutMs = timeFor(data) } = {}) {
     const callable = httpsCallable(functions, name, { timeout: timeoutMs });
-    const reply = await callable(data).catch(throwFailure);
+    // The SDK's own time-out starts only once it has the user's token.
+    const reply = await answerTo(callable(data), timeoutMs);
     return reply.data;
   },
 });

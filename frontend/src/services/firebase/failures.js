@@ -41,7 +41,7 @@ export function toFailure(error) {
     return new Failure(details.reason, details.values);
   }
   const reason = REASON_BY_CODE[code];
-  return reason ? new Refusal(reason) : new TemporaryFailure(UNEXPECTED);
+  return reason ? new Refusal(reason) : new TemporaryFailure(UNEXPECTED, {}, { cause: error });
 }
 
 export function throwFailure(error) {

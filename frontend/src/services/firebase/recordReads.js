@@ -1,5 +1,6 @@
 import { collectionPath, recordPath, userPath } from '@leafwall/core/records/paths.js';
 import { fromStored } from '@leafwall/core/records/stored.js';
+import { RECORDS_PER_FETCH } from '@leafwall/core/records/syncLimits.js';
 import {
   collection as collectionAt,
   collectionGroup,
@@ -17,11 +18,14 @@ import {
   Timestamp,
   where,
 } from 'firebase/firestore';
-import { RECORDS_PER_FETCH } from '../../sync/mirror/backlog';
-import { throwFailure, toFailure } from './failures';
+import { answerTo } from './deadline';
+import { toFailure } from './failures';
+
+/** A full answer can be a megabyte, which takes long on a weak signal. */
+const FULL_FETCH_MS = 3 * 60 * 1000;
 
 const toRecord = (workspaceId, snapshot) =>
-  snapshot.exists() ? fromStored(workspaceId, snapshot.id, snapshot.data()) : null;
+  snapshot.exists() ? fromStored(workspaceId, snapshot) : null;
 const toRecords = (workspaceId, docs) => docs.map((each) => toRecord(workspaceId, each));
 
 /** The exact place of the last record of a full answer. Null if the answer had room for more. */
@@ -109,7 +113,7 @@ export function createRecordReads(db) {
       ),
 
     async fetchChanges(range) {
-      const snapshot = await getDocsFromServer(changesIn(range)).catch(throwFailure);
+      const snapshot = await answerTo(getDocsFromServer(changesIn(range)), FULL_FETCH_MS);
       return { records: toRecords(range.workspaceId, snapshot.docs), end: endOf(snapshot) };
     },
 
@@ -121,14 +125,8 @@ export function createRecordReads(db) {
       ),
 
     async fetchRecord(address) {
-      const snapshot = await getDocFromServer(recordAt(address)).catch(throwFailure);
+      const snapshot = await answerTo(getDocFromServer(recordAt(address)));
       return toRecord(address.workspaceId, snapshot);
-    },
-
-    async fetchRecords({ ids, ...source }) {
-      const chosen = query(recordsIn(source), where(documentId(), 'in', ids));
-      const { docs } = await getDocsFromServer(chosen).catch(throwFailure);
-      return toRecords(source.workspaceId, docs);
     },
 
     /** On a phone Firestore does not hear that the network is back, and waits up to a minute. */

@@ -1,10 +1,10 @@
-import { checkNotDoneMeanwhile } from '@leafwall/core/records/checkNotDoneMeanwhile.js';
 import { recordPath, userPath } from '@leafwall/core/records/paths.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { canEdit } from '@leafwall/core/records/roles.js';
 import { toStored } from '@leafwall/core/records/stored.js';
 import { doc, getDocFromServer, runTransaction, serverTimestamp } from 'firebase/firestore';
-import { DENIED, throwFailure } from './failures';
+import { answerTo } from './deadline';
+import { DENIED } from './failures';
 
 const stamped = (fields) => ({ ...toStored(fields), updatedAt: serverTimestamp() });
 const created = ({ fields, ownerId, queuedAt }) =>
@@ -18,20 +18,21 @@ const created = ({ fields, ownerId, queuedAt }) =>
 export function createRecordWrites(db) {
   const recordAt = ({ workspaceId, collection, id }) =>
     doc(db, recordPath(workspaceId, collection, id));
-  const transact = (work) => runTransaction(db, work, { maxAttempts: 1 }).catch(throwFailure);
+  const transact = (work) => answerTo(runTransaction(db, work, { maxAttempts: 1 }));
 
-  // The rules only ever say no, so the cause has to be looked up.
+  // A denial by the rules gives no reason, so the cause has to be looked up.
   async function causeOfDenial({ workspaceId, id, ownerId, plotId }) {
     const read = (collection, documentId) =>
-      getDocFromServer(doc(db, recordPath(workspaceId, collection, documentId)));
+      answerTo(getDocFromServer(doc(db, recordPath(workspaceId, collection, documentId))));
     try {
       const member = await read('members', ownerId);
       if (!member.exists()) return 'sync.notShared';
       if (!canEdit(member.get('role'))) return 'sync.viewOnly';
       const tombstones = await Promise.all([read('deletions', id), read('deletions', plotId)]);
       return tombstones.some((tombstone) => tombstone.exists()) ? 'sync.deleted' : DENIED;
-    } catch (error) {
-      return error.code === 'permission-denied' ? 'sync.notShared' : throwFailure(error);
+    } catch (failure) {
+      if (failure.reason === DENIED) return 'sync.notShared';
+      throw failure;
     }
   }
 
@@ -50,18 +51,11 @@ export function createRecordWrites(db) {
         if (!record.exists()) transaction.set(record.ref, created(write));
       }),
 
-    /** All or none, in one request. If one exists, the rules see an edit with no id and refuse. */
-    createAll: (writes) =>
-      transact(async (transaction) => {
-        writes.forEach((write) => transaction.set(recordAt(write), created(write)));
-      }),
-
     update: (write) =>
       changeRecord(write, (transaction, record) => {
         if (!record.exists()) throw new Refusal('sync.deleted');
         // A repeat would undo whatever a colleague has changed since the first try.
         if (record.get('lastOpId') === write.opId) return;
-        checkNotDoneMeanwhile(record.data(), write.fields);
         transaction.update(record.ref, stamped({ ...write.fields, lastOpId: write.opId }));
       }),
 

@@ -1,5 +1,4 @@
-/** The most records that one request asks for. It gets the newest first. */
-export const RECORDS_PER_FETCH = 500;
+import { RECORDS_PER_FETCH } from '@leafwall/core/records/syncLimits.js';
 
 /**
  * The backlog once an `answer` has come for the changes from `since` on. If the answer is all that

@@ -1,9 +1,9 @@
+import { RECORDS_PER_FETCH } from '@leafwall/core/records/syncLimits.js';
 import { renderHook } from '@testing-library/react-native';
 import { openSimulatedPhone, settle } from '../../../../tests/support/simulation/simulatedPhone';
 import { createSimulatedServer } from '../../../../tests/support/simulation/simulatedServer';
 import { useRecords } from '../../hooks/data/useRecords';
 import { StoresContext } from '../session/StoresContext';
-import { RECORDS_PER_FETCH } from './backlog';
 import { OVERLAP_MS } from './cursor';
 
 const SCANS = 2 * RECORDS_PER_FETCH + 1;

@@ -1,3 +1,4 @@
+import { upgraded } from '@leafwall/core/records/upgrade.js';
 import isEqual from 'react-fast-compare';
 import { oneAtATime } from '../../utils/oneAtATime';
 import { backlogAfter } from './backlog';
@@ -6,33 +7,36 @@ import { followChanges } from './followChanges';
 import { openPages } from './pages';
 
 // A scan's photo keys follow from its id, and would be nine tenths of its size.
-const slim = ({ mediaKeys, ...record }) => record;
+const withoutMediaKeys = ({ mediaKeys, ...record }) => record;
 
 /**
- * The phone's copy of one collection of one workspace. It tells `onChange` its `records` by id and
+ * The phone's copy of one collection of one workspace. It gives `onChange` its `records` by id and
  * its `status`: 'unfetched', 'partial' (it has a backlog), 'stored' (fetched in an earlier run) or
  * 'fresh'.
  */
 export async function openCollectionMirror({ services, keys, source, isDeleted, onChange }) {
-  const pages = await openPages(keys.within('pages'));
+  const pages = await openPages(keys.within('pages'), (record) =>
+    upgraded(source.collection, record),
+  );
   let [cursor, backlog] = await Promise.all([keys.read('cursor'), keys.read('backlog')]);
   let status = cursor ? 'stored' : 'unfetched';
   let byId = pages.byId();
   const inTurn = oneAtATime((step) => step());
 
-  const tell = (news) => onChange({ records: byId, status: backlog ? 'partial' : status }, news);
+  const publish = (changed) =>
+    onChange({ records: byId, status: backlog ? 'partial' : status }, changed);
   const range = () => ({ ...source, since: fetchSince(cursor) });
 
-  function isNews(record) {
+  function isNewer(record) {
     const known = pages.get(record.id);
     return !isDeleted(record) && !(known?.updatedAt > record.updatedAt) && !isEqual(known, record);
   }
 
-  async function keep(records) {
-    const news = records.map(slim).filter(isNews);
-    news.forEach(pages.put);
-    if (news.length > 0) byId = pages.byId();
-    await tell(news);
+  async function saveRecords(records) {
+    const changed = records.map(withoutMediaKeys).filter(isNewer);
+    changed.forEach(pages.put);
+    if (changed.length > 0) byId = pages.byId();
+    await publish(changed);
     await pages.save();
   }
 
@@ -41,7 +45,7 @@ export async function openCollectionMirror({ services, keys, source, isDeleted, 
     backlog = next;
   }
 
-  async function keepAnswer(records, answer) {
+  async function saveAnswer(records, answer) {
     const { since } = range();
     const toFetch = backlogAfter(backlog, since, answer);
     const addsBacklog = toFetch !== backlog;
@@ -49,35 +53,35 @@ export async function openCollectionMirror({ services, keys, source, isDeleted, 
     status = 'fresh';
 
     // A cursor saved ahead of its records would skip them for good.
-    await keep(records);
+    await saveRecords(records);
     // Nor may it pass a stretch that a burst has pushed out of the listener's sight.
     if (!addsBacklog && answer.end?.updatedAt >= (since ?? '')) return;
     cursor = advanceCursor(cursor, answer.records, services.clock.now());
     await keys.write('cursor', cursor);
   }
 
-  async function keepBacklog(asked, { records, end }) {
-    await keep(records);
+  async function saveBacklogAnswer(asked, { records, end }) {
+    await saveRecords(records);
     if (backlog === asked) await setBacklog(end && { ...asked, after: end });
-    await tell([]);
+    await publish([]);
   }
 
   async function dropDeleted() {
     const deleted = [...byId.values()].filter(isDeleted);
     deleted.forEach(({ id }) => pages.remove(id));
     if (deleted.length > 0) byId = pages.byId();
-    await keep([]);
+    await saveRecords([]);
   }
 
   /** `answer` is all that the server has sent since the last one, once that is complete. */
   const accept = (records, answer) =>
-    inTurn(() => (answer ? keepAnswer(records, answer) : keep(records)));
+    inTurn(() => (answer ? saveAnswer(records, answer) : saveRecords(records)));
 
   const fetchBacklog = oneAtATime(async () => {
     while (backlog && keys.isOpen()) {
       const asked = backlog;
       const answer = await services.records.fetchChanges({ ...source, ...asked });
-      await inTurn(() => keepBacklog(asked, answer));
+      await inTurn(() => saveBacklogAnswer(asked, answer));
     }
   });
 

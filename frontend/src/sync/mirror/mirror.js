@@ -19,7 +19,7 @@ export function createMirror({ services, keys, store, mediaFiles }) {
     });
   }
 
-  function of(workspaceId) {
+  function mirrorOf(workspaceId) {
     if (!mirrors.has(workspaceId)) {
       const ownKeys = keys.within(workspaceId);
       const mirror = createWorkspaceMirror({
@@ -37,6 +37,12 @@ export function createMirror({ services, keys, store, mediaFiles }) {
   const isMember = (workspaceId) =>
     store.getState().workspaces?.some(({ id }) => id === workspaceId);
 
+  function setFailure(workspaceId, failure) {
+    store.setState(({ mirrorFailures }) => ({
+      mirrorFailures: { ...mirrorFailures, [workspaceId]: failure },
+    }));
+  }
+
   function stop() {
     watched?.stop();
     watched = null;
@@ -44,37 +50,39 @@ export function createMirror({ services, keys, store, mediaFiles }) {
 
   function watchCurrent() {
     stop();
-    store.setState({ mirrorFailure: null });
     const workspaceId = selectWorkspace(store.getState())?.id;
     if (!workspaceId) return;
-    const onFailure = (mirrorFailure) => store.setState({ mirrorFailure });
-    watched = { workspaceId, stop: of(workspaceId).watch(onFailure) };
+    setFailure(workspaceId, null);
+    const onFailure = (failure) => setFailure(workspaceId, failure);
+    watched = { workspaceId, stop: mirrorOf(workspaceId).watch(onFailure) };
   }
 
-  const fetchOthers = oneAtATime(async () => {
+  const fetchOthers = oneAtATime(async ({ olderThanMs = REFETCH_AFTER_MS } = {}) => {
     for (const { id } of store.getState().workspaces ?? []) {
       const nowMs = Date.parse(services.clock.now());
-      const isRecent = nowMs - (fetchedAtMs.get(id) ?? 0) < REFETCH_AFTER_MS;
+      const isRecent = nowMs - (fetchedAtMs.get(id) ?? 0) < olderThanMs;
       if (!keys.isOpen() || !isMember(id) || id === watched?.workspaceId || isRecent) continue;
       try {
-        await of(id).fetchOnce();
+        await mirrorOf(id).fetchOnce();
         fetchedAtMs.set(id, nowMs);
-      } catch {
-        // Nobody is looking at it. It is fetched at the next chance, or when it is opened.
+        setFailure(id, null);
+      } catch (failure) {
+        // It is fetched again at the next chance, or when it is opened.
+        setFailure(id, failure);
       }
     }
   });
 
   async function forget(workspaceId) {
-    const wiping = of(workspaceId).wipe();
+    const wiping = mirrorOf(workspaceId).wipe();
     mirrors.delete(workspaceId);
     fetchedAtMs.delete(workspaceId);
     store.setState(({ copies: { [workspaceId]: forgotten, ...copies } }) => ({ copies }));
     await Promise.all([wiping, mediaFiles.forgetWorkspace(workspaceId)]);
   }
 
-  async function acceptAll({ workspaceId, collection }, records) {
-    if (isMember(workspaceId)) await of(workspaceId).accept(collection, records);
+  async function accept({ workspaceId, collection }, records) {
+    if (isMember(workspaceId)) await mirrorOf(workspaceId).accept(collection, records);
   }
 
   return {
@@ -82,9 +90,13 @@ export function createMirror({ services, keys, store, mediaFiles }) {
     fetchOthers,
     forget,
     stop,
-    watchRecord: ({ workspaceId, collection, id }) => of(workspaceId).watchRecord(collection, id),
-    acceptAll,
-    accept: (collection, record) =>
-      acceptAll({ workspaceId: record.workspaceId, collection }, [record]),
+    accept,
+    /** Reads a collection from the phone's storage into the store, unless that has been done. */
+    open: ({ workspaceId, collection }) =>
+      mirrorOf(workspaceId)
+        .open(collection)
+        .catch((failure) => setFailure(workspaceId, failure)),
+    watchRecord: ({ workspaceId, collection, id }) =>
+      mirrorOf(workspaceId).watchRecord(collection, id),
   };
 }

@@ -102,7 +102,7 @@ test('one plot’s change gives a new identity to that plot only', async () => {
 test('an older version of a record does not replace a newer one', async () => {
   const [older] = server.list('plots');
   server.put('plots', { id: 'hill', name: 'High hill' });
-  await phone.data().mirror.accept('plots', older);
+  await phone.data().mirror.accept({ workspaceId: 'home', collection: 'plots' }, [older]);
   expect(plotNames()).toContain('High hill');
 });
 
@@ -116,7 +116,7 @@ test('a late answer does not bring back a deleted record', async () => {
   const [spray] = server.list('operations');
   server.remove('operations', spray);
   await settle();
-  await phone.data().mirror.accept('operations', spray);
+  await phone.data().mirror.accept({ workspaceId: 'home', collection: 'operations' }, [spray]);
   expect(phone.list('operations')).toEqual([]);
 });
 

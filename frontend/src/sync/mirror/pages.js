@@ -5,13 +5,14 @@ const sizeOf = (record) => JSON.stringify(record).length;
 
 /**
  * One collection's records in storage, many to a value. Thousands open in a few reads, and a
- * change rewrites only its own page.
+ * change rewrites only its own page. Records are read through `upgrade`.
  */
-export async function openPages(keys) {
+export async function openPages(keys, upgrade = (record) => record) {
   const pages = (await keys.readAll()).sort((a, b) => a.number - b.number);
   const pageOf = new Map(
     pages.flatMap((page) => Object.keys(page.records).map((id) => [id, page])),
   );
+  const records = new Map(Array.from(pageOf, ([id, page]) => [id, upgrade(page.records[id])]));
   const unsaved = new Set();
 
   function addPage() {
@@ -26,6 +27,7 @@ export async function openPages(keys) {
     page.size -= sizeOf(page.records[id]);
     delete page.records[id];
     pageOf.delete(id);
+    records.delete(id);
     unsaved.add(page);
   }
 
@@ -38,14 +40,15 @@ export async function openPages(keys) {
     page.size += size;
     page.records[record.id] = record;
     pageOf.set(record.id, page);
+    records.set(record.id, record);
     unsaved.add(page);
   }
 
   return {
     put,
     remove,
-    get: (id) => pageOf.get(id)?.records[id],
-    byId: () => new Map(Array.from(pageOf, ([id, page]) => [id, page.records[id]])),
+    get: (id) => records.get(id),
+    byId: () => new Map(records),
 
     /** Pages that could not be written are tried again with the next save. */
     async save() {

@@ -1,9 +1,9 @@
+import { collectionsWhere } from '@leafwall/core/records/kinds.js';
 import { openCollectionMirror } from './collectionMirror';
 
-const HOME_COLLECTIONS = ['deletions', 'plots', 'summaries'];
-const OTHER_COLLECTIONS = ['operations', 'scans', 'observations', 'doses', 'maps'];
-/** One large document a plot, kept only for plots that have been opened. */
-const LIVE_COLLECTIONS = ['weather', 'risks'];
+const HOME_COLLECTIONS = ['deletions', ...collectionsWhere(({ copied }) => copied === 'first')];
+const OTHER_COLLECTIONS = collectionsWhere(({ copied }) => !copied);
+const LIVE_COLLECTIONS = collectionsWhere(({ copied }) => copied === 'whenOpened');
 
 /** The phone's copy of one workspace. `publish(name, fields)` updates a part for the screens. */
 export function createWorkspaceMirror({ services, keys, workspaceId, publish, onDeleted }) {
@@ -17,20 +17,20 @@ export function createWorkspaceMirror({ services, keys, workspaceId, publish, on
   async function load(collection) {
     const place = { services, keys: keys.within(collection), source: { workspaceId, collection } };
     if (collection === 'deletions') {
-      const onChange = (_table, tombstones) => tombstones.length > 0 && bury(tombstones);
+      const onChange = (_table, tombstones) => tombstones.length > 0 && applyDeletions(tombstones);
       return openCollectionMirror({ ...place, isDeleted: () => false, onChange });
     }
     const tombstones = await open('deletions');
-    const isBuried = (name, id) => tombstones.get(id)?.collection === name;
+    const hasTombstone = (name, id) => tombstones.get(id)?.collection === name;
     return openCollectionMirror({
       ...place,
-      isDeleted: ({ id, plotId }) => isBuried(collection, id) || isBuried('plots', plotId),
+      isDeleted: ({ id, plotId }) => hasTombstone(collection, id) || hasTombstone('plots', plotId),
       onChange: (table) => publish(collection, table),
     });
   }
 
   // A collection that is not open yet drops its deleted records as it opens.
-  async function bury(tombstones) {
+  async function applyDeletions(tombstones) {
     const collections = [...opened.keys()].filter((name) => name !== 'deletions');
     await Promise.all(collections.map(async (name) => (await open(name)).dropDeleted()));
     await keys.removeAll(
@@ -77,6 +77,7 @@ export function createWorkspaceMirror({ services, keys, workspaceId, publish, on
   }
 
   return {
+    open,
     watch,
     watchRecord,
     wipe: keys.wipe,

@@ -77,6 +77,7 @@ async function live(steps, server, phone) {
 test('random edits, lost replies, refusals and restarts lose nothing and double nothing', async () => {
   const property = fc.asyncProperty(anyDay, async (steps) => {
     const server = createSimulatedServer();
+    server.addPlot();
     const phone = await openSimulatedPhone(server);
     const saved = await live(steps, server, phone);
     const { writes, uploads } = phone.state();

@@ -15,13 +15,13 @@ function isAmong(chosen) {
 
 /**
  * Work that is saved on the phone first and sent later, in order. `pickNext(waiting)` chooses the
- * next entry for `send`, or several for `sendTogether`. An entry leaves once sent. After a TemporaryFailure it
- * is tried again; after any other failure it stays, with its `failure`, until retried or removed.
+ * groups of entries for the next `send(entries)`. A group leaves once sent. After a TemporaryFailure
+ * it is tried again; after any other failure it stays, with its `failure`, until retried or removed.
  */
-export function createQueue({ keys, delay, pickNext, send, sendTogether, onChange }) {
+export function createQueue({ keys, services: { delay }, pickNext, send, onChange }) {
   let entries = [];
   let lastPlace = 0;
-  let setback = null;
+  let heldBy = null;
   let waitMs = FIRST_WAIT_MS;
   let cancelWait = null;
   let nextRound = null;
@@ -29,7 +29,7 @@ export function createQueue({ keys, delay, pickNext, send, sendTogether, onChang
 
   function publish(next) {
     entries = next;
-    onChange(entries, setback);
+    onChange(entries, heldBy);
   }
 
   const save = (changed) => keys.writeAll(changed.map((entry) => [entry.place, entry]));
@@ -58,44 +58,46 @@ export function createQueue({ keys, delay, pickNext, send, sendTogether, onChang
     return serverErrors.get(place) < MOST_SERVER_ERRORS;
   }
 
-  async function sendOne(entry) {
+  async function sendGroup(group) {
     try {
-      await send(entry);
+      await send(group);
     } catch (failure) {
-      if (isWorthAnotherTry(entry, failure)) throw failure;
-      return change([entry], { failure: toStoredFailure(failure) });
+      if (isWorthAnotherTry(group[0], failure)) throw failure;
+      return change(group, { failure: toStoredFailure(failure) });
     }
-    return remove([entry]);
+    return remove(group);
   }
 
-  async function sendSeveral(batch) {
+  async function sendGroups(groups) {
+    if (groups.length === 1) return sendGroup(groups[0]);
     try {
-      await sendTogether(batch);
+      await send(groups.flat());
     } catch (failure) {
       if (failure.reason === UNREACHABLE) throw failure;
-      // One entry can spoil the batch, so each gets its own answer.
-      for (const entry of batch) await sendOne(entry);
-      return;
+      // One group can spoil the request. Halving finds it, and lets the others through.
+      const half = Math.ceil(groups.length / 2);
+      await sendGroups(groups.slice(0, half));
+      return sendGroups(groups.slice(half));
     }
-    await remove(batch);
+    return remove(groups.flat());
   }
 
-  function noteSetback(failure) {
-    if (failure === setback) return;
-    setback = failure;
+  function setHeldBy(failure) {
+    if (failure === heldBy) return;
+    heldBy = failure;
     publish(entries);
   }
 
-  /** Sends until nothing waits or a setback stops it. Never rejects. */
+  /** Sends until nothing waits or a temporary failure stops it. Never rejects. */
   const sendRound = oneAtATime(async () => {
     nextRound = null;
     cancelWait?.();
-    noteSetback(null);
+    setHeldBy(null);
     while (keys.isOpen()) {
-      const batch = pickNext(entries.filter(({ failure }) => !failure));
-      if (batch.length === 0) return;
+      const groups = pickNext(entries.filter(({ failure }) => !failure));
+      if (groups.length === 0) return;
       try {
-        await (batch.length === 1 ? sendOne(batch[0]) : sendSeveral(batch));
+        await sendGroups(groups);
       } catch (failure) {
         return backOff(failure);
       }
@@ -108,12 +110,12 @@ export function createQueue({ keys, delay, pickNext, send, sendTogether, onChang
 
   function backOff(failure) {
     if (!keys.isOpen()) return;
-    noteSetback(failure);
+    setHeldBy(failure);
     cancelWait = delay(waitMs, drain);
     waitMs = Math.min(2 * waitMs, LONGEST_WAIT_MS);
   }
 
-  /** For when the cause of a setback has probably passed. */
+  /** For when the cause of a failure has probably passed. */
   function sendNow() {
     waitMs = FIRST_WAIT_MS;
     return drain();

@@ -1,13 +1,14 @@
+import { groupsOf } from './groups';
 import { createQueue } from './queue';
 
 /** Sends the files of records that the server already holds, one file at a time. */
 export function createUploadQueue({ services, keys, store, confirmUser, mediaFiles }) {
-  const { media, callables, delay } = services;
+  const { media, callables } = services;
   const queue = createQueue({
     keys,
-    delay,
-    pickNext: (waiting) => waiting.filter(isFree).slice(0, 1),
-    send,
+    services,
+    pickNext: (waiting) => groupsOf(waiting.filter(isFree).slice(0, 1)),
+    send: ([upload]) => send(upload),
     onChange: (uploads, uploadsHeldBy) => store.setState({ uploads, uploadsHeldBy }),
   });
 
@@ -59,9 +60,13 @@ export function createUploadQueue({ services, keys, store, confirmUser, mediaFil
     sendNow: queue.sendNow,
     discard,
 
-    discardUnder: (deletedId) =>
+    discardUnder: (deletedIds) =>
       discard(
-        store.getState().uploads.filter(({ id, plotId }) => [id, plotId].includes(deletedId)),
+        store
+          .getState()
+          .uploads.filter(
+            ({ id, plotId }) => deletedIds.includes(id) || deletedIds.includes(plotId),
+          ),
       ),
 
     async takeOver({ upload, ...write }) {

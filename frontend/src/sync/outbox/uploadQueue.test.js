@@ -5,6 +5,7 @@ let server, phone;
 
 beforeEach(async () => {
   server = createSimulatedServer();
+  server.addPlot();
   phone = await openSimulatedPhone(server);
 });
 

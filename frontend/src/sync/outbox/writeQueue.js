@@ -1,28 +1,36 @@
+import { groupsOf, lengthOf } from './groups';
 import { createQueue } from './queue';
-import { createWriteSender, PLOTS_PER_REQUEST } from './writeSender';
+import { createWriteSender } from './writeSender';
 
-const NEW_PLOTS_AT_ONCE = 4 * PLOTS_PER_REQUEST;
-
-const isNewPlot = ({ kind, collection }) => kind === 'create' && collection === 'plots';
-
-/** One write at a time, except that the plots of an import depend on nothing and go together. */
-function pickNext(waiting) {
-  const front = waiting.slice(0, NEW_PLOTS_AT_ONCE);
-  const firstOther = front.findIndex(
-    (write) => !isNewPlot(write) || write.workspaceId !== front[0].workspaceId,
-  );
-  return firstOther === -1 ? front : front.slice(0, Math.max(1, firstOther));
-}
+/** Waiting groups share a request up to this length, which a weak signal can still carry. */
+const SHARED_REQUEST_LENGTH = 200000;
 
 export function createWriteQueue({ services, keys, store, confirmUser, mediaFiles, ...partners }) {
-  const sender = createWriteSender({ services, ...partners });
-  const asThisUser = (send) => (work) => confirmUser().then(() => send(work));
+  const { isDirect, send } = createWriteSender({ services, ...partners });
+
+  /** The first waiting group, and those right behind it that can go in the same request. */
+  function pickNext(waiting) {
+    const [first] = waiting;
+    const picked = [];
+    let length = 0;
+    for (const group of groupsOf(waiting)) {
+      length += lengthOf(group);
+      const canShare =
+        !isDirect(first) &&
+        !isDirect(group[0]) &&
+        group[0].workspaceId === first.workspaceId &&
+        length <= SHARED_REQUEST_LENGTH;
+      if (picked.length > 0 && !canShare) break;
+      picked.push(group);
+    }
+    return picked;
+  }
+
   const queue = createQueue({
     keys,
-    delay: services.delay,
+    services,
     pickNext,
-    send: asThisUser(sender.send),
-    sendTogether: asThisUser(sender.createPlots),
+    send: (writes) => confirmUser().then(() => send(writes)),
     onChange: (writes, writesHeldBy) => store.setState({ writes, writesHeldBy }),
   });
 

@@ -1,14 +1,21 @@
+import { RECORD_KINDS } from '@leafwall/core/records/kinds.js';
 import { TemporaryFailure } from '../../services/TemporaryFailure';
 
-/** Deleting a plot of thousands of records outlasts a callable's usual 70 seconds. */
-export const DELETE_TIMEOUT_MS = 9 * 60 * 1000;
-/** The rules may look up 20 documents a request: the membership, and one tombstone a plot. */
-export const PLOTS_PER_REQUEST = 19;
+const toRequest = ({ kind, collection, id, fields, opId, queuedAt }) => ({
+  kind,
+  collection,
+  id,
+  fields,
+  opId,
+  queuedAt,
+});
 
-const inGroups = (items, size) =>
-  Array.from({ length: Math.ceil(items.length / size) }, (_, group) =>
-    items.slice(group * size, (group + 1) * size),
-  );
+const toTombstone = ({ workspaceId, collection, id, plotId }) => ({
+  workspaceId,
+  collection,
+  id,
+  plotId,
+});
 
 /**
  * Sends queued writes, then puts their outcome in the mirror. The queue lets go of a write only
@@ -17,53 +24,53 @@ const inGroups = (items, size) =>
 export function createWriteSender({ services, userId, mirror, uploads, identity }) {
   const { records, callables } = services;
 
-  async function readBack(write) {
+  /** The rules let only its owner write a document. All else goes through the server's function. */
+  const isDirect = ({ kind, collection, ownerId, groupId }) =>
+    kind === 'profile' ||
+    (RECORD_KINDS[collection].writtenBy === 'owner' &&
+      ownerId === userId &&
+      kind !== 'remove' &&
+      !groupId);
+
+  async function sendProfile({ fields }) {
+    await records.updateProfile(userId, fields);
+    await identity.acceptProfileChange(fields);
+  }
+
+  async function sendDirectly(write) {
+    await records[write.kind](write);
     const record = await records.fetchRecord(write).catch((failure) => {
       if (failure instanceof TemporaryFailure) throw failure;
       // The write itself went through, even if access has ended since.
       return null;
     });
-    if (record) await mirror.accept(write.collection, record);
+    if (record) await mirror.accept(write, [record]);
+    if (write.upload) await uploads.takeOver(write);
   }
 
-  const senders = {
-    async create(write) {
-      await records.create(write);
-      await readBack(write);
-      if (write.upload) await uploads.takeOver(write);
-    },
+  async function sendThroughServer(writes) {
+    const [{ workspaceId }] = writes;
+    const request = { workspaceId, writes: writes.map(toRequest) };
+    const { records: saved } = await callables.call('saveRecords', request);
 
-    async update(write) {
-      const { workspaceId, collection, id, fields: changes, opId } = write;
-      // The rules let only its owner write a record. The server does it for other editors.
-      if (write.ownerId === userId) await records.update(write);
-      else await callables.call('updateRecord', { workspaceId, collection, id, changes, opId });
-      await readBack(write);
-    },
+    for (const collection of new Set(writes.map((write) => write.collection))) {
+      const isOfCollection = (record, index) => record && writes[index].collection === collection;
+      await mirror.accept({ workspaceId, collection }, saved.filter(isOfCollection));
+    }
+    const removed = writes.filter(({ kind }) => kind === 'remove');
+    if (removed.length === 0) return;
+    await mirror.accept({ workspaceId, collection: 'deletions' }, removed.map(toTombstone));
+    await uploads.discardUnder(removed.map(({ id }) => id));
+  }
 
-    async remove({ workspaceId, collection, id, plotId }) {
-      const address = { workspaceId, collection, id };
-      await callables.call('deleteRecord', address, { timeoutMs: DELETE_TIMEOUT_MS });
-      await mirror.accept('deletions', { ...address, plotId });
-      await uploads.discardUnder(id);
-    },
+  return {
+    isDirect,
 
-    async profile({ fields }) {
-      await records.updateProfile(userId, fields);
-      await identity.acceptProfileChange(fields);
+    /** Takes one direct write, or any number of the others from one workspace. */
+    send(writes) {
+      const [first] = writes;
+      if (first.kind === 'profile') return sendProfile(first);
+      return isDirect(first) ? sendDirectly(first) : sendThroughServer(writes);
     },
   };
-
-  async function createPlots(writes) {
-    const groups = inGroups(writes, PLOTS_PER_REQUEST);
-    await Promise.all(groups.map((group) => records.createAll(group)));
-
-    const source = { workspaceId: writes[0].workspaceId, collection: 'plots' };
-    const readGroup = (group) =>
-      records.fetchRecords({ ...source, ids: group.map(({ id }) => id) });
-    const plots = await Promise.all(groups.map(readGroup));
-    await mirror.acceptAll(source, plots.flat());
-  }
-
-  return { send: (write) => senders[write.kind](write), createPlots };
 }

@@ -49,9 +49,9 @@ export function createUserData(services, userId) {
 
   /** For when the signal is back, or the app has come to the front. */
   function resume() {
-    const { connected, reachable, mirrorFailure } = store.getState();
-    if (connected && !reachable) services.records.reconnect();
-    if (mirrorFailure) mirror.watchCurrent();
+    const state = store.getState();
+    if (state.connected && !state.reachable) services.records.reconnect();
+    if (state.mirrorFailures[selectWorkspaceId(state)]) mirror.watchCurrent();
     fetchOthers();
     sendAll();
   }

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 import { subscribeWithSelector } from 'zustand/middleware';
 
-/** What the screens know of one user's data. The services in offline/ write it. */
+/** What the screens know of one user's data. The mirror and the queues write it. */
 export const createUserStore = () =>
   createStore(
     subscribeWithSelector(() => ({
@@ -13,7 +13,7 @@ export const createUserStore = () =>
 
       // The server's records, by workspace and then by collection.
       copies: {},
-      mirrorFailure: null,
+      mirrorFailures: {},
 
       writes: [],
       writesHeldBy: null,

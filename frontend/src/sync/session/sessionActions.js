@@ -1,5 +1,5 @@
+import { DELETE_TIMEOUT_MS } from '@leafwall/core/records/syncLimits.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
-import { DELETE_TIMEOUT_MS } from '../outbox/writeSender';
 import { selectLanguage, selectUnsentCount } from '../selectors';
 
 export function createSessionActions({ services, session, follow }) {

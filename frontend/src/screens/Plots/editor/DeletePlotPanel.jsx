@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import ActionButton from '../../../components/buttons/ActionButton';
-import FactRow from '../../../components/content/FactRow';
+import RecordCounts from '../../../components/content/RecordCounts';
 import Words from '../../../components/content/Words';
 import SlideUpPanel from '../../../components/layout/SlideUpPanel';
 import FailureNotice from '../../../components/status/FailureNotice';
@@ -9,11 +9,9 @@ import NoticeBox from '../../../components/status/NoticeBox';
 import { useRecordWriter } from '../../../hooks/data/useRecordWriter';
 import { usePlotCounts } from '../../../hooks/plots/usePlotCounts';
 import { useAction } from '../../../hooks/useAction';
-import { useFormat } from '../../../hooks/useFormat';
 
 export default function DeletePlotPanel({ plot, sketch, onClose }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const navigation = useNavigation();
   const writer = useRecordWriter();
   const counts = usePlotCounts(plot.id);
@@ -53,9 +51,7 @@ export default function DeletePlotPanel({ plot, sketch, onClose }) {
       }
     >
       <Words>{t('plots.delete.message', { name: plot.name })}</Words>
-      {Object.entries(counts).map(([kind, count]) => (
-        <FactRow key={kind} name={t(`plots.delete.count.${kind}`)} value={format.number(count)} />
-      ))}
+      <RecordCounts counts={counts} />
       {counts.sprays !== 0 && <NoticeBox tone="caution" message={t('plots.delete.keepSprays')} />}
     </SlideUpPanel>
   );
