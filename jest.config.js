@@ -7,7 +7,7 @@ const project = (platform, testMatch) => ({
   setupFiles: ['<rootDir>/tests/support/phone/setup.js'],
   transform: { '\\.mjs$': 'babel-jest', '\\.pdf$': 'jest-expo/src/preset/assetFileTransformer.js' },
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@rnmapbox|@?firebase|p-map|p-timeout))',
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|@rnmapbox|@?firebase|p-map|p-timeout|d3-array|internmap))',
     '/plugin/',
     '/babel-preset/',
   ],
