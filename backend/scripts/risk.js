@@ -1,62 +1,70 @@
 import { readFile } from 'node:fs/promises';
-import { parseArgs } from 'node:util';
-import { CROPS, SPECIES_BY_CROP } from '@leafwall/core/records/enums.js';
-import { isTimeZone } from '@leafwall/core/time/days.js';
-import { splitIntoDays } from '@leafwall/core/time/hours.js';
+import { hasStartDate, modelsOf } from '@leafwall/core/advice/modelChoice.js';
+import { unknownRisk } from '@leafwall/core/advice/risk.js';
+import { hoursBetween, splitIntoDays } from '@leafwall/core/time/hours.js';
 import { createFormat } from '@leafwall/core/units/createFormat.js';
+import { boundsOfDay } from '@leafwall/core/weather/rainSeries.js';
 import { driverText } from '@leafwall/core/wording/driverText.js';
 import { decodeBuffer } from 'encoding-sniffer';
 import { assessRisk } from '../services/risk/assessRisk.js';
+import { MOST_MISSING_SHARE } from '../services/risk/missingHours.js';
 import { hourlySeries } from '../services/weather/hourlySeries.js';
 import { readStationCsv } from '../services/weather/readStationCsv.js';
 import { translatorFor } from '../services/wording.js';
-import { choice } from './choice.js';
-import { typedPath } from './walks/folders.js';
+import { readRiskOptions } from './riskOptions.js';
 
-const USAGE =
-  'Usage: npm run -s risk -- HOURS.csv --crop CROP [--species SPECIES] --time-zone ZONE';
+function notesOnModels(plot) {
+  const models = modelsOf(plot);
+  if (models.length === 0) return [`There is no risk model for ${plot.species}.`];
+  const optionFor = ({ id, needs }) =>
+    needs === 'bloom' ? '--bloom FROM/TO' : `--first-catch ${id}=DATE`;
+  return models
+    .filter((model) => !hasStartDate(plot, model))
+    .map((model) => `${model.id} is left out: it needs ${optionFor(model)}.`);
+}
 
-function readCommand() {
-  const text = { type: 'string' };
-  const { values, positionals } = parseArgs({
-    options: { crop: text, species: text, 'time-zone': text },
-    allowPositionals: true,
-  });
-  if (positionals.length !== 1) throw new Error(`Name one CSV file.\n${USAGE}`);
-  const crop = choice('crop', values.crop, CROPS);
-  const species = values.species && choice('species', values.species, SPECIES_BY_CROP[crop]);
-  const timeZone = values['time-zone'];
-  if (!timeZone || !isTimeZone(timeZone)) {
-    throw new Error('--time-zone must name a time zone, such as Europe/Zurich.');
-  }
-  return { file: typedPath(positionals[0]), plot: { crop, species, timeZone } };
+/** A file may begin or end within a day. What its hours show stands, but they cannot show a 0. */
+function withHoursCutOff(risk, cutOff) {
+  if (cutOff === 0 || risk.index === null) return risk;
+  if (risk.index === 0 && cutOff > 24 * MOST_MISSING_SHARE) return unknownRisk(risk.day);
+  return { ...risk, drivers: [...risk.drivers, { code: 'hoursMissing', hours: cutOff }] };
+}
+
+function hoursCutOffByDay(series, timeZone) {
+  const days = splitIntoDays(series, timeZone);
+  return new Map(
+    [days[0], days.at(-1)].map(({ day, hours }) => {
+      const { startsAt, endsAt } = boundsOfDay(day, timeZone);
+      return [day, hoursBetween(startsAt, endsAt) - hours.length];
+    }),
+  );
 }
 
 /** One row for each model and each day that the file has hours for, with its drivers in English. */
-async function rowsOf(models, hours, timeZone) {
+async function rowsOf(plot, hours) {
   const t = await translatorFor('en', ['infection']);
   const format = createFormat({ language: 'en', units: 'metric' });
-  const daysInFile = new Set(splitIntoDays(hours, timeZone).map(({ day }) => day));
-  return models.flatMap(({ id, days }) =>
+  const series = hourlySeries(hours);
+  const daysInFile = new Set(splitIntoDays(hours, plot.timeZone).map(({ day }) => day));
+  const cutOffOn = hoursCutOffByDay(series, plot.timeZone);
+  return assessRisk(plot, series).flatMap(({ id, days }) =>
     days
       .filter(({ day }) => daysInFile.has(day))
-      .map(({ day, index, drivers }) => ({
+      .map((risk) => withHoursCutOff(risk, cutOffOn.get(risk.day) ?? 0))
+      .map((risk) => ({
         model: id,
-        day,
-        index,
-        drivers: drivers.map((driver) => driverText(driver, t, format)),
+        ...risk,
+        drivers: risk.drivers.map((driver) => driverText(driver, t, format)),
       })),
   );
 }
 
 try {
-  const { file, plot } = readCommand();
+  const { file, plot } = readRiskOptions(process.argv.slice(2));
   const text = decodeBuffer(await readFile(file), { defaultEncoding: 'utf-8' });
   const { hours, notes } = readStationCsv(text, plot.timeZone);
-  const models = assessRisk(plot, hourlySeries(hours));
-  if (models.length === 0) notes.push(`There is no risk model for ${plot.species}.`);
-  notes.forEach((note) => console.error(note));
-  console.log(JSON.stringify(await rowsOf(models, hours, plot.timeZone), null, 2));
+  [...notes, ...notesOnModels(plot)].forEach((note) => console.error(note));
+  console.log(JSON.stringify(await rowsOf(plot, hours), null, 2));
 } catch (failure) {
   console.error(failure.message);
   process.exitCode = 2;

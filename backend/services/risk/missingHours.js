@@ -1,7 +1,7 @@
 import { riskLevel, unknownRisk } from '@leafwall/core/advice/risk.js';
 import { hasReadings } from '@leafwall/core/weather/forecast.js';
 
-const MOST_MISSING_SHARE = 0.25;
+export const MOST_MISSING_SHARE = 0.25;
 /** An hour that favours nearly every model. One that prefers the cold has its own `favourableC`. */
 const WORST_HOUR = { tempC: 23, leafWetMin: 60, rainMm: 3 };
 

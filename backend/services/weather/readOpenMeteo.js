@@ -1,44 +1,33 @@
-import { toMetric } from '@leafwall/core/units/quantities.js';
-import { isPlausible } from './readings.js';
+import { converterOf, isPlausible } from './readings.js';
 
-const asIs = (value) => value;
-const fromUs = (quantity) => (value) => toMetric(quantity, value, 'us');
-const SPEED_UNITS = {
-  'm/s': asIs,
-  'km/h': (speed) => speed / 3.6,
-  'mp/h': fromUs('wind'),
-  kn: (speed) => (speed * 1.852) / 3.6,
-};
 const VARIABLES = {
-  tempC: { name: 'temperature_2m', units: { '°C': asIs, '°F': fromUs('temperature') } },
-  rhPct: { name: 'relative_humidity_2m', units: { '%': asIs } },
-  rainMm: { name: 'precipitation', units: { mm: asIs, inch: fromUs('rain') } },
-  windMs: { name: 'wind_speed_10m', units: SPEED_UNITS },
-  gustMs: { name: 'wind_gusts_10m', units: SPEED_UNITS },
+  tempC: 'temperature_2m',
+  rhPct: 'relative_humidity_2m',
+  rainMm: 'precipitation',
+  windMs: 'wind_speed_10m',
+  gustMs: 'wind_gusts_10m',
 };
-/** Drops the binary noise of a conversion, which would put 46.4 °F just below 8 °C. */
-const KEPT_DECIMALS = 6;
 
 // Older servers write `windspeed_10m`. With several weather models each name ends in its
 // model's, and the first model is read.
 function keyOf(hourly, name) {
   const keys = Object.keys(hourly);
-  const temperature = VARIABLES.tempC.name;
+  const temperature = VARIABLES.tempC;
   const model = keys.find((key) => key.startsWith(temperature))?.slice(temperature.length) ?? '';
   return keys.find((key) => key.replaceAll('_', '') === `${name}${model}`.replaceAll('_', ''));
 }
 
 function columnOf({ hourly, hourly_units: units }, reading) {
-  const key = keyOf(hourly, VARIABLES[reading].name);
+  const key = keyOf(hourly, VARIABLES[reading]);
   if (!key) return [];
-  const convert = VARIABLES[reading].units[units[key]];
+  const convert = converterOf(reading, units[key]);
   if (!convert) throw new Error(`The forecast gives ${key} in an unknown unit, "${units[key]}".`);
   if (hourly[key]?.length !== hourly.time.length) {
     throw new Error(`The forecast does not give one ${key} for each hour.`);
   }
   return hourly[key].map((value) => {
     if (!Number.isFinite(value)) return null;
-    const metric = Number(convert(value).toFixed(KEPT_DECIMALS));
+    const metric = convert(value);
     return isPlausible(reading, metric) ? metric : null;
   });
 }

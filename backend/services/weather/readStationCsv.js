@@ -1,6 +1,7 @@
 import { HOUR_MS } from '@leafwall/core/time/hours.js';
 import { parse } from 'csv-parse/sync';
-import { isPlausible, READING_RANGES } from './readings.js';
+import { converterOf, isPlausible, READING_RANGES } from './readings.js';
+import { stationHours } from './stationHours.js';
 import { createTimeReader } from './stationTimes.js';
 
 const READINGS = ['tempC', 'rhPct', 'rainMm', 'windMs', 'leafWetMin'];
@@ -9,6 +10,7 @@ const OPTIONAL_COLUMNS = ['windMs', 'leafWetMin'];
 const BLANK = /^(|-+|n\/?a|#n\/a|nan|null|none)$/i;
 // No reading reaches 1,000, so a comma can only be a decimal mark.
 const DECIMAL = /^[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?$/i;
+const FIXED_ZONE = /(UTC|GMT)([+-]\d\d?(:\d\d)?)?/;
 /** A longer series has a mistyped year in it. */
 const MOST_YEARS = 50;
 
@@ -45,13 +47,24 @@ function rowsOf(text, notes) {
   });
 }
 
-function readingOf(row, name, notes) {
+/** Between the header and the readings a logger writes units, and maybe a row such as "Avg, Sum". */
+const isUnderHeader = (row) =>
+  !/^\d/.test(row.time) && !READINGS.some((name) => DECIMAL.test(row[name]));
+
+function converterIn(units, name) {
+  if (BLANK.test(units[name] ?? '')) return (value) => value;
+  const convert = converterOf(name, units[name]);
+  if (convert) return convert;
+  throw new Error(`Line ${units.line}: ${name} is in an unknown unit, "${units[name]}".`);
+}
+
+function readingOf(row, name, convert, notes) {
   const text = (row[name] ?? '').trim().replace('−', '-');
   if (BLANK.test(text)) return null;
   if (!DECIMAL.test(text)) {
     throw new Error(`Line ${row.line}: ${name} is "${text}". Give a number, or leave it blank.`);
   }
-  const value = Number(text.replace(',', '.'));
+  const value = convert(Number(text.replace(',', '.')));
   if (isPlausible(name, value)) return value;
   const range = READING_RANGES[name].join(' to ');
   notes.push(`Line ${row.line}: ${name} ${text} is outside ${range}, and is taken as missing.`);
@@ -83,18 +96,27 @@ function rowsByInstant(rows, timeZone, notes) {
 /** A station's CSV as `hours` in time order, with `notes` on what was left out or assumed. */
 export function readStationCsv(text, timeZone) {
   const notes = [];
-  const rows = rowsByInstant(rowsOf(text, notes), timeZone, notes);
-  if (rows.length === 0) throw new Error('The file has no hours under its header.');
+  const lines = rowsOf(text, notes);
+  const firstAt = lines.findIndex((row) => !isUnderHeader(row));
+  if (firstAt === -1) throw new Error('The file has no hours under its header.');
+  const units = firstAt > 0 ? lines[0] : {};
+  const converters = READINGS.map((name) => [name, converterIn(units, name)]);
+  const zoneOfTimes = units.time?.match(FIXED_ZONE)?.[0].replace('GMT', 'UTC') ?? timeZone;
 
-  const [[firstMs, first]] = rows;
-  const hours = rows.map(([timeMs, row]) => {
-    const elapsedHours = (timeMs - firstMs) / HOUR_MS;
-    const fault = (why) =>
-      new Error(`Line ${row.line}: ${row.time} is ${why} after ${first.time}.`);
-    if (!Number.isInteger(elapsedHours)) throw fault('not a whole number of hours');
-    if (elapsedHours > MOST_YEARS * 366 * 24) throw fault(`more than ${MOST_YEARS} years`);
-    const readings = READINGS.map((name) => [name, readingOf(row, name, notes)]);
-    return { time: new Date(timeMs).toISOString(), ...Object.fromEntries(readings) };
+  const timed = rowsByInstant(lines.slice(firstAt), zoneOfTimes, notes);
+  if (timed.length === 0) throw new Error(notes.at(-1));
+  const [[firstMs, first]] = timed;
+  const rows = timed.map(([timeMs, row]) => {
+    if ((timeMs - firstMs) / HOUR_MS > MOST_YEARS * 366 * 24) {
+      throw new Error(
+        `Line ${row.line}: ${row.time} is over ${MOST_YEARS} years after ${first.time}.`,
+      );
+    }
+    const readings = converters.map(([name, convert]) => [
+      name,
+      readingOf(row, name, convert, notes),
+    ]);
+    return { ...row, timeMs, ...Object.fromEntries(readings) };
   });
-  return { hours, notes };
+  return { hours: stationHours(rows, timeZone, notes), notes };
 }

@@ -24,6 +24,13 @@ test.each([
   ['dates as a spreadsheet saves them in Italy', [HEADER, '31/05/2024 14:00,12.5,80,0.2,,30']],
   ['dates as a spreadsheet saves them in the US', [HEADER, '5/31/2024 14:00,12.5,80,0.2,,30']],
   ['a time with an offset, and NA for blank', [HEADER, '2024-05-31T07:00-05:00,12.5,80,0.2,NA,30']],
+  ['a time with PM', [HEADER, '5/31/2024 2:00:00 PM,12.5,80,0.2,,30']],
+  ['a units row', [HEADER, 'yyyy-mm-dd hh:mm,°C,%,mm,m/s,min', ROW]],
+  [
+    "a logger's units and methods rows",
+    [HEADER, 'TS,Deg C,%,mm,m s-1,', ',Avg,Avg,Tot,Avg,Tot', ROW],
+  ],
+  ['a units row that says UTC', [HEADER, '[UTC],,,,,', '2024-05-31T12:00,12.5,80,0.2,,30']],
 ])('reads %s', (_, lines) => {
   expect(read(...lines).hours).toEqual([
     {
@@ -35,6 +42,18 @@ test.each([
       leafWetMin: 30,
     },
   ]);
+});
+
+test('US units in a units row are converted', () => {
+  expect(read(HEADER, ',°F,%,in,mph,min', '2024-05-31T14:00,77,80,0.1,10,').hours).toMatchObject([
+    { tempC: 25, rainMm: 2.54, windMs: 4.4704 },
+  ]);
+});
+
+test('12 AM is midnight and 12 PM is noon', () => {
+  expect(instantsOf('5/31/2024 12:00 AM', '5/31/2024 12 p. m.')).toEqual(
+    instantsOf('2024-05-31T00:00', '2024-05-31T12:00'),
+  );
 });
 
 test('rows are put in time order', () => {
@@ -76,7 +95,7 @@ test.each([
   ['a date that reads two ways', [HEADER, '01/02/2024 14:00,12,80,0,,'], 'Line 2: write the time'],
   ['a date that does not exist', [HEADER, '2024-02-30T14:00,12,80,0,,'], 'Line 2: write the time'],
   ['a repeated hour', [HEADER, ROW, ROW], 'already on line 2'],
-  ['ten-minute rows', [HEADER, ROW, '2024-05-31T14:10,12,80,0,,'], 'not a whole number of hours'],
+  ['an unknown unit', [HEADER, ',K,%,mm,,', ROW], 'Line 2: tempC is in an unknown unit, "K"'],
 ])('refuses %s and names the cause', (_, lines, cause) => {
   expect(() => read(...lines)).toThrow(cause);
 });

@@ -6,10 +6,17 @@ const WITH_DOTS = /^(?<day>\d\d?)\.(?<month>\d\d?)\.(?<year>\d{4})[T ]+(?<clock>
 const DAY_FIRST = /^(?<day>\d\d?)[-/](?<month>\d\d?)[-/](?<year>\d{4})[T ]+(?<clock>.+)$/;
 const MONTH_FIRST = /^(?<month>\d\d?)[-/](?<day>\d\d?)[-/](?<year>\d{4})[T ]+(?<clock>.+)$/;
 const CLOCK =
-  /^(?<hour>[01]?\d|2[0-4]):(?<minute>[0-5]\d)(:00(\.0+)?)? ?(?<offset>Z|UTC|[+-]\d\d(:?\d\d)?)?$/;
+  /^(?<hour>[01]?\d|2[0-4]):(?<minute>[0-5]\d)(:[0-5]\d(\.\d+)?)? ?(?<offset>Z|UTC|[+-]\d\d(:?\d\d)?)?$/;
+const TWELVE_HOUR_CLOCK = /^(0?[1-9]|1[0-2])(:[\d:]+)?\s?([ap])\.?\s?m\.?/i;
 const MINUTE_MS = 60 * 1000;
 
 const twoDigits = (digits) => digits.padStart(2, '0');
+
+const on24HourClock = (clock) =>
+  clock.replace(TWELVE_HOUR_CLOCK, (_, hour, minutes = ':00', half) => {
+    const isAfternoon = half.toLowerCase() === 'p';
+    return `${(hour % 12) + (isAfternoon ? 12 : 0)}${minutes}`;
+  });
 
 /** Day or month first is read only if a day after the 12th, somewhere in `times`, settles which. */
 function dateFormsOf(times) {
@@ -38,7 +45,7 @@ export function createTimeReader(times, timeZone) {
 
   return function readTime(text) {
     const date = forms.find((form) => form.test(text))?.exec(text).groups;
-    const clock = date && CLOCK.exec(date.clock)?.groups;
+    const clock = date && CLOCK.exec(on24HourClock(date.clock))?.groups;
     if (!clock) return null;
     const day = `${date.year}-${twoDigits(date.month)}-${twoDigits(date.day)}`;
     const { hour, minute, offset = '' } = clock;
