@@ -26,6 +26,9 @@ service cloud.firestore {
     function isDay(value) {
       return value.matches('\\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\\d|3[01])');
     }
+    function isOptionalDay(value) {
+      return value == null || isDay(value);
+    }
     function isBetween(value, min, max) {
       return value >= min && value <= max;
     }
@@ -126,6 +129,8 @@ service cloud.firestore {
           'risks',
           'scans',
           'summaries',
+          'trapCounts',
+          'traps',
           'weather'
         ];
       }
@@ -135,6 +140,7 @@ service cloud.firestore {
           return [
             'name', 'crop', 'species', 'variety', 'plantingYear', 'rowSpacingM', 'plantSpacingM',
             'rowOrientation', 'growthStage', 'form', 'tape', 'parcelRef',
+            'firstCatches', 'greenTipOn', 'bloomFrom', 'bloomTo', 'blightNearby', 'modelSwitches',
             'boundary', 'areaHa', 'timeZone'
           ];
         }
@@ -163,6 +169,33 @@ service cloud.firestore {
               && isDay(tape.measuredOn)
           );
         }
+        function areOptionalFirstCatches(days) {
+          return days == null || (
+            days.keys().hasOnly(['codlingMoth', 'orientalFruitMoth', 'peachTwigBorer', 'redScale'])
+              && isOptionalDay(days.get('codlingMoth', null))
+              && isOptionalDay(days.get('orientalFruitMoth', null))
+              && isOptionalDay(days.get('peachTwigBorer', null))
+              && isOptionalDay(days.get('redScale', null))
+          );
+        }
+        function areOptionalSwitches(switches) {
+          return switches == null || (
+            switches.values().hasOnly([null, true, false]) && switches.keys().hasOnly([
+              'downyMildew', 'powderyMildew', 'botrytis', 'blackRot', 'peacockSpot', 'oliveFly',
+              'appleScab', 'pearScab', 'peachLeafCurl', 'brownRot', 'fireBlight', 'codlingMoth',
+              'orientalFruitMoth', 'peachTwigBorer', 'alternariaBrownSpot', 'citrusBlackSpot',
+              'medfly', 'redScale', 'coffeeRust', 'blackSigatoka', 'mangoAnthracnose'
+            ])
+          );
+        }
+        function hasSeason(plot) {
+          return areOptionalFirstCatches(plot.get('firstCatches', null))
+            && isOptionalDay(plot.get('greenTipOn', null))
+            && isOptionalDay(plot.get('bloomFrom', null))
+            && isOptionalDay(plot.get('bloomTo', null))
+            && plot.get('blightNearby', null) in [null, 'none', 'lastYear', 'active']
+            && areOptionalSwitches(plot.get('modelSwitches', null));
+        }
         function isPlot(plot) {
           return isName(plot.name)
             && plot.species in speciesOf(plot.crop).concat([null])
@@ -175,6 +208,7 @@ service cloud.firestore {
             && plot.get('form', null) in [null, 'hedge', 'trees']
             && isOptionalTape(plot.get('tape', null))
             && isOptionalName(plot.get('parcelRef', null))
+            && hasSeason(plot)
             && isBoundary(plot.boundary)
             && isBetween(plot.areaHa, 0.0001, 10000)
             && plot.timeZone.matches('[\\w/:+-]{1,64}');
@@ -196,6 +230,19 @@ service cloud.firestore {
         allow create: if isNewScan(request.resource.data)
           && capturesOwn(id, ['status', 'photoCount', 'markerSideMm', 'focal35mm', 'label']);
         allow update: if editsOwn(['label']) && isOptionalName(request.resource.data.label);
+      }
+
+      match /trapCounts/{id} {
+        function isTrapCount(record) {
+          return isId(record.plotId)
+            && exists(pathOf('plots', record.plotId))
+            && isId(record.trapId)
+            && isDay(record.day)
+            && isWholeBetween(record.count, 0, 100000);
+        }
+
+        allow create: if createsOwn(id, ['plotId', 'trapId', 'day', 'count'])
+          && isTrapCount(request.resource.data);
       }
 
       match /observations/{id} {

@@ -3,6 +3,7 @@ import { observationSchema, scanSchema } from './schemas/captures.js';
 import { doseSchema } from './schemas/dose.js';
 import { operationSchema } from './schemas/operation.js';
 import { plotFieldsSchema } from './schemas/plot.js';
+import { trapCountSchema, trapSchema } from './schemas/trap.js';
 import { withMeasuredArea } from './withMeasuredArea.js';
 
 const fieldsOf = (schema, except = []) => Object.keys(schema.omit(['plotId', ...except]).fields);
@@ -56,6 +57,13 @@ export const RECORD_KINDS = {
     sendsUnchanged: true,
     permanent: true,
   },
+  traps: {
+    scope: 'plot',
+    writtenBy: 'editors',
+    schema: trapSchema,
+    editable: fieldsOf(trapSchema, ['pest']),
+  },
+  trapCounts: { scope: 'plot', writtenBy: 'owner', schema: trapCountSchema, editable: [] },
 
   summaries: { scope: 'plot', writtenBy: 'server', copied: 'first' },
   maps: { scope: 'plot', writtenBy: 'server' },

@@ -1,3 +1,4 @@
+import { FIRST_CATCH_PESTS, MODEL_IDS } from '@leafwall/core/advice/modelChoice.js';
 import { SPECIES_BY_CROP } from '@leafwall/core/records/enums.js';
 import { as, asServer, edit, inFarm, isAllowed, newRecord, stored } from './farm.mjs';
 
@@ -25,6 +26,26 @@ describe('a plot', () => {
     expect(await canCreate('plots', { boundary })).toBe(false);
   });
 
+  test('may have every start date and every switch at once', async () => {
+    const day = '2026-04-10';
+    const season = {
+      firstCatches: Object.fromEntries(FIRST_CATCH_PESTS.map((pest) => [pest, day])),
+      modelSwitches: Object.fromEntries(MODEL_IDS.map((id) => [id, false])),
+      greenTipOn: day,
+      bloomFrom: day,
+      bloomTo: day,
+      tape: { heightM: 4, widthM: 5, measuredOn: day },
+    };
+    expect(await canCreate('plots', season)).toBe(true);
+  });
+
+  test.each([{ firstCatches: { codlingMoth: 'May' } }, { modelSwitches: { botrytis: 'off' } }])(
+    'is rejected with %j',
+    async (fields) => {
+      expect(await canCreate('plots', fields)).toBe(false);
+    },
+  );
+
   test('is not revived by a replayed create', async () => {
     await asServer((db) => db.doc(inFarm('deletions', 'deleted')).set({ collection: 'plots' }));
     expect(await canCreate('plots', {}, 'deleted')).toBe(false);
@@ -35,7 +56,7 @@ describe('a plot', () => {
   });
 });
 
-test.each(['scans', 'observations'])(
+test.each(['scans', 'observations', 'trapCounts'])(
   '%s are rejected for a plot that does not exist',
   async (collection) => {
     expect(await canCreate(collection, { plotId: 'deleted' })).toBe(false);

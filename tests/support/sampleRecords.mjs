@@ -42,6 +42,8 @@ const SAMPLES = {
     tankL: 1000,
   },
   operations: { type: 'spray', status: 'planned', plannedFor: '2026-06-02' },
+  traps: { pest: 'lobesia', placedOn: '2026-04-01' },
+  trapCounts: { trapId: 'trap', day: '2026-04-08', count: 3 },
 };
 
 /** Every field that a phone writes for one of its collections, then `overrides`, unchecked. */

@@ -28,6 +28,7 @@ import {
   textUpTo,
   timeZone,
 } from './fields.js';
+import { seasonFields } from './season.js';
 
 const boundary = mixed()
   .required({ key: 'plots.boundary.missing' })
@@ -68,6 +69,7 @@ export const plotFieldsSchema = object({
   form: optional(choiceOf(PLOT_FORMS)),
   tape: optional(tapeSchema),
   parcelRef: optional(textUpTo(NAME_LENGTH)),
+  ...seasonFields,
   boundary,
   areaHa: numberIn(AREA_HA),
   timeZone: timeZone(),
