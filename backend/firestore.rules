@@ -119,6 +119,7 @@ service cloud.firestore {
 
       match /{collection}/{id} {
         allow read: if isMember() && collection in [
+          'copperBalances',
           'deletions',
           'doses',
           'maps',
@@ -126,6 +127,7 @@ service cloud.firestore {
           'observations',
           'operations',
           'plots',
+          'products',
           'risks',
           'scans',
           'summaries',

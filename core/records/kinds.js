@@ -1,8 +1,10 @@
 import { checkOperationChange } from './operationChange.js';
 import { observationSchema, scanSchema } from './schemas/captures.js';
+import { copperBalanceSchema } from './schemas/copperBalance.js';
 import { doseSchema } from './schemas/dose.js';
 import { operationSchema } from './schemas/operation.js';
 import { plotFieldsSchema } from './schemas/plot.js';
+import { productSchema } from './schemas/product.js';
 import { trapCountSchema, trapSchema } from './schemas/trap.js';
 import { withMeasuredArea } from './withMeasuredArea.js';
 
@@ -46,6 +48,18 @@ export const RECORD_KINDS = {
     schema: observationSchema,
     editable: fieldsOf(observationSchema, ['capturedAt', 'organ']),
     hasFiles: true,
+  },
+  products: {
+    scope: 'workspace',
+    writtenBy: 'editors',
+    schema: productSchema,
+    editable: fieldsOf(productSchema),
+  },
+  copperBalances: {
+    scope: 'plot',
+    writtenBy: 'editors',
+    schema: copperBalanceSchema,
+    editable: ['kgHa'],
   },
   doses: { scope: 'plot', writtenBy: 'editors', schema: doseSchema, editable: [] },
   operations: {

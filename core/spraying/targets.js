@@ -1,13 +1,16 @@
+import { modelsOf } from '../advice/modelChoice.js';
+import { CROPS } from '../records/enums.js';
 import { NAME_LENGTH } from '../records/limits.js';
 
-/** The targets that have a risk model, by its id. Any other target is the user's own text. */
-export const TARGETS_BY_CROP = {
-  vine: ['downyMildew', 'powderyMildew', 'botrytis', 'blackRot'],
-  olive: ['peacockSpot', 'oliveFly'],
-  fruit: ['appleScab', 'pearScab', 'peachLeafCurl', 'brownRot'],
-  citrus: ['alternariaBrownSpot', 'citrusBlackSpot', 'medfly'],
-  tropical: ['coffeeRust', 'blackSigatoka', 'mangoAnthracnose'],
-};
+const TRAPPED_WITH_NO_MODEL = { vine: ['lobesia'], olive: ['oliveMoth'], tropical: ['berryBorer'] };
+
+/** The ids of the targets that have a risk model or a trap. Any other is the user's own text. */
+export const TARGETS_BY_CROP = Object.fromEntries(
+  CROPS.map((crop) => [
+    crop,
+    [...modelsOf({ crop }).map(({ id }) => id), ...(TRAPPED_WITH_NO_MODEL[crop] ?? [])],
+  ]),
+);
 const KNOWN_TARGETS = Object.values(TARGETS_BY_CROP).flat();
 
 export const isKnownTarget = (target) => KNOWN_TARGETS.includes(target);
