@@ -8,6 +8,7 @@ import Words from '@leafwall/frontend/src/components/Words';
 import { palette } from '@leafwall/frontend/src/constants/colors';
 import { space } from '@leafwall/frontend/src/constants/metrics';
 import { FRAME_GAP_SECONDS } from '@leafwall/frontend/src/services/capture/frameTimes';
+import { sampleFilm } from './sampleFilm';
 
 const byFileName = (a, b) => a.fileName.localeCompare(b.fileName, 'en', { numeric: true });
 
@@ -45,7 +46,7 @@ export default function SampleViewfinder({ ref, samples, mode, lineUpWith, onRea
         frames.push(takeAndStep());
         await pause(FRAME_GAP_SECONDS * 1000);
       }
-      return { frames };
+      return sampleFilm(frames);
     },
     stopFilming() {
       filming.current = false;

@@ -1,6 +1,6 @@
 import { PHOTO_LONG_SIDE_PX } from '@leafwall/core/records/limits.js';
 import { pickFromLibrary } from '@leafwall/frontend/src/services/device/pickFromLibrary';
-import { readSampleFilm } from './readSampleFilm';
+import { readSampleFilm } from './sampleFilm';
 
 // In a browser, expo-image-manipulator takes seconds for each photo.
 async function shrink(photo) {
@@ -19,6 +19,6 @@ async function shrink(photo) {
 export const createBrowserPhotos = () => ({
   pick: pickFromLibrary,
   shrink,
-  readFilm: (film, read) => readSampleFilm(film, read, shrink),
+  readFilm: async ({ uri }, read) => readSampleFilm(await (await fetch(uri)).json(), read, shrink),
   discard() {},
 });

@@ -1,12 +1,13 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Linking } from 'react-native';
 import { sampleWalkPaths } from '../../dev/samples/sampleWalkPaths.mjs';
 import { createSampleCamera } from '../../dev/stand-ins/sampleCamera';
 import { createSamplePosition } from '../../dev/stand-ins/samplePosition';
+import { createNodePhotos } from '../support/phone/nodePhotos';
 import { openApp, server } from '../support/phone/phone';
 import { fill, openPlot, tap } from '../support/phone/user';
 
-const IN_THE_PLOT = [11.3312, 43.4712];
+const OFF_CENTRE = [11.3313, 43.4713];
 const TEN_KM_AWAY = [11.3312, 43.5612];
 
 const deniedCamera = () => createSampleCamera({ uris: sampleWalkPaths(), granted: false });
@@ -102,6 +103,24 @@ test('a half-captured scan survives the app being closed', async () => {
   expect(await screen.findByText('3 of 30')).toBeVisible();
 });
 
+test('a film survives the app being closed before its frames are taken', async () => {
+  const photos = createNodePhotos();
+  const readFilm = jest.spyOn(photos, 'readFilm').mockReturnValueOnce(new Promise(() => {}));
+  const camera = createSampleCamera({ uris: sampleWalkPaths().slice(0, 3) });
+  const { phone } = await openPhone({ camera, photos });
+  await goToCapture();
+  await tap('Open the camera');
+  await tap('Film');
+  await tap('Start filming');
+  await waitFor(() => expect(readFilm).toHaveBeenCalled());
+
+  await phone.restart({ offline: true });
+  await goToCapture();
+  await tap('Continue this scan');
+
+  expect(await screen.findByText('3 of 30')).toBeVisible();
+});
+
 test('a marker side typed before a restart goes with the next scan', async () => {
   const { account, phone } = await openPhone();
   await goToCapture();
@@ -118,14 +137,17 @@ test('a marker side typed before a restart goes with the next scan', async () =>
 });
 
 test('a scan finished 10 km away keeps the position of its walk', async () => {
-  const position = createSamplePosition({ point: IN_THE_PLOT });
+  const position = createSamplePosition({ point: OFF_CENTRE });
   const { account } = await openPhone({ position });
   await goToCapture();
   await takeByHand(30);
 
-  position.moveTo(TEN_KM_AWAY, 1);
+  await act(async () => position.moveTo(TEN_KM_AWAY, 1));
 
-  expect((await finishedScan(account)).location.coordinates).toEqual(IN_THE_PLOT);
+  expect(await finishedScan(account)).toMatchObject({
+    location: { coordinates: OFF_CENTRE },
+    locationSource: 'gps',
+  });
 });
 
 test('with location denied, a scan is flagged as placed at the centre of the plot', async () => {

@@ -1,6 +1,10 @@
 import { existsSync } from 'node:fs';
-import { copyFile, mkdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
+
+// The sample camera's film is a data: uri.
+const contentOf = async (uri) =>
+  uri.startsWith('data:') ? (await fetch(uri)).text() : readFile(uri);
 
 /**
  * The phone's `files` in a folder on disk, where a uri is a plain path. `shared` lists what went to
@@ -21,7 +25,7 @@ export function createNodeFiles(folder) {
     willPick: (uri) => picks.push(uri),
 
     sizeOf,
-    keep: async (sourceUri, path) => copyFile(sourceUri, await roomFor(path)),
+    keep: async (sourceUri, path) => writeFile(await roomFor(path), await contentOf(sourceUri)),
     uriOf: async (path) => join(folder, path),
     exists: async (path) => existsSync(join(folder, path)),
     remove: (path) => rm(join(folder, path), { recursive: true, force: true }),

@@ -1,4 +1,5 @@
-import { readSampleFilm } from '../../../dev/stand-ins/readSampleFilm';
+import { readFile } from 'node:fs/promises';
+import { readSampleFilm } from '../../../dev/stand-ins/sampleFilm';
 
 const shrink = async ({ uri, width, height }) => ({ uri, width, height });
 
@@ -10,7 +11,8 @@ export function createNodePhotos() {
     willPick: (path) => picks.push({ uri: path, width: 720, height: 960 }),
     pick: async () => picks.shift() ?? null,
     shrink,
-    readFilm: (film, read) => readSampleFilm(film, read, shrink),
+    readFilm: async ({ uri }, read) =>
+      readSampleFilm(JSON.parse(await readFile(uri)), read, shrink),
     discard() {},
   };
 }

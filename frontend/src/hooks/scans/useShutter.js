@@ -1,8 +1,8 @@
 import { useFocusEffect, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { SCAN_PHOTOS } from '@leafwall/core/records/limits.js';
-import { CAPTURE_METHODS } from '../../services/capture/captureMethods';
+import { CAPTURE_METHODS, readSavedFilm } from '../../services/capture/captureMethods';
 import { useAction } from '../useAction';
 import { useServices } from '../useServices';
 
@@ -14,19 +14,26 @@ export function useShutter(viewfinderRef, walk) {
   const wanted = useRef(false);
   const capturing = useRef(null);
 
-  const { run, busy, failure } = useAction((method) => {
+  const { run, busy, failure } = useAction((capture) => {
     wanted.current = true;
     setReading(false);
-    capturing.current = CAPTURE_METHODS[method]({
+    capturing.current = capture({
       viewfinder: viewfinderRef.current,
       photos,
       keep: walk.add,
+      savedFilm: walk.savedFilm,
       room: SCAN_PHOTOS.max - walk.photoCount,
       isWanted: () => wanted.current,
       onFilmed: () => setReading(true),
     });
     return capturing.current;
   });
+
+  // The app may have been closed before all the frames of a film were taken.
+  const resumeFilm = useEffectEvent(() => walk.draft?.film && run(readSavedFilm));
+  useEffect(() => {
+    resumeFilm();
+  }, []);
 
   /** Resolves once everything that the camera has taken is saved. */
   const stop = useCallback(async () => {
@@ -51,6 +58,7 @@ export function useShutter(viewfinderRef, walk) {
     navigation.dispatch(data.action);
   });
 
+  const start = (method) => run(CAPTURE_METHODS[method]);
   const busyPhase = reading ? 'reading' : 'capturing';
-  return { phase: busy ? busyPhase : 'idle', failure, start: run, stop };
+  return { phase: busy ? busyPhase : 'idle', failure, start, stop };
 }

@@ -1,12 +1,12 @@
 import { useEffect, useRef } from 'react';
 import { scanPhotoKeys } from '@leafwall/core/records/mediaKeys.js';
-import { placeOfWalk, startWalk, withPhoto } from '../../services/capture/walkDraft';
+import { placeOfWalk, startWalk, withFilm, withPhoto } from '../../services/capture/walkDraft';
 import { useRecordWriter } from '../data/useRecordWriter';
 import { usePlotPosition } from '../plots/usePlotPosition';
 import { useServices } from '../useServices';
 import { useWalkDraft } from './useWalkDraft';
 
-/** The plot's unfinished scan. Each photo is saved as it comes, so closing the app loses none. */
+/** The plot's unfinished scan. Each photo or film is saved as it comes, so closing the app loses none. */
 export function useWalk(plot) {
   const { clock, files, newId, photos } = useServices();
   const { loading, draft, save, clear, folder } = useWalkDraft(plot);
@@ -22,15 +22,33 @@ export function useWalk(plot) {
 
   const moment = () => ({ now: clock.now(), place: livePlace.current });
   const pathOf = (walk, number) => `${folder}/${walk.scanId}-${number}.jpg`;
+  const filmPath = `${folder}/film.mov`;
+  const currentWalk = () =>
+    savedWalk.current ?? draft ?? startWalk({ scanId: newId(), ...moment() });
 
-  async function add(photo) {
-    const before = savedWalk.current ?? draft ?? startWalk(photo, { scanId: newId(), ...moment() });
-    const walk = withPhoto(before, photo, moment());
-    await files.keep(photo.uri, pathOf(walk, walk.photoCount));
+  async function saveWalk(walk) {
     await save(walk);
     savedWalk.current = walk;
+  }
+
+  async function add(photo) {
+    const walk = withPhoto(currentWalk(), photo, moment());
+    await files.keep(photo.uri, pathOf(walk, walk.photoCount));
+    await saveWalk(walk);
     photos.discard(photo);
   }
+
+  const savedFilm = {
+    async save({ uri }) {
+      await files.keep(uri, filmPath);
+      await saveWalk(withFilm(currentWalk(), moment()));
+    },
+    open: async () => ({ ...currentWalk().film, uri: await files.uriOf(filmPath) }),
+    async remove() {
+      await saveWalk({ ...currentWalk(), film: null });
+      await files.remove(filmPath);
+    },
+  };
 
   async function discard() {
     savedWalk.current = null;
@@ -39,7 +57,7 @@ export function useWalk(plot) {
 
   /** Queues the walk as a scan, and returns its id. */
   async function finish(markerSideMm) {
-    const walk = savedWalk.current ?? draft;
+    const walk = currentWalk();
     const { scanId: id, capturedAt, photoCount, focal35mm } = walk;
     const scan = { plotId: plot.id, capturedAt, photoCount, focal35mm, markerSideMm };
     const keys = scanPhotoKeys({ ...scan, id, workspaceId: plot.workspaceId });
@@ -62,10 +80,11 @@ export function useWalk(plot) {
     loading,
     draft,
     photoCount: draft?.photoCount ?? 0,
-    lastPhotoPath: draft ? pathOf(draft, draft.photoCount) : null,
+    lastPhotoPath: draft?.photoCount > 0 ? pathOf(draft, draft.photoCount) : null,
     place: placeToSave,
     locating: locating && placeToSave === place,
     add,
+    savedFilm,
     discard,
     finish,
   };

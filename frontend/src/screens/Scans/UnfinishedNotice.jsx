@@ -9,7 +9,11 @@ export default function UnfinishedNotice({ draft, action }) {
   return (
     <NoticeBox
       title={t('scans.unfinished.title')}
-      message={t('scans.unfinished.saved', { count: draft.photoCount, when })}
+      message={
+        draft.film
+          ? t('scans.unfinished.film', { when })
+          : t('scans.unfinished.saved', { count: draft.photoCount, when })
+      }
       action={action}
     />
   );

@@ -1,3 +1,4 @@
+import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { pause } from '../../utils/delay';
 import { FRAME_GAP_SECONDS, frameTimes } from './frameTimes';
 
@@ -21,18 +22,31 @@ async function takeSeries(capture) {
   }
 }
 
-async function takeFilm({ viewfinder, photos, keep, room, onFilmed }) {
-  const film = await viewfinder.film({ maxSeconds: Math.ceil(room * FRAME_GAP_SECONDS) });
+/** Takes the frames of the walk's saved film, from where the last try stopped. */
+export async function readSavedFilm({ photos, keep, savedFilm, room, onFilmed }) {
   onFilmed();
-  try {
-    await photos.readFilm(film, async ({ durationSeconds, frameAt }) => {
-      for (const seconds of frameTimes(durationSeconds).slice(0, room)) {
-        await keep({ ...(await frameAt(seconds)), filmed: true });
-      }
-    });
-  } finally {
-    photos.discard(film);
-  }
+  const film = await savedFilm.open();
+  let anyFrameKept = film.readToSeconds > 0;
+  await photos.readFilm(film, async ({ durationSeconds, frameAt }) => {
+    const unread = frameTimes(durationSeconds).filter((seconds) => seconds > film.readToSeconds);
+    for (const seconds of unread.slice(0, room)) {
+      // A walk can spare a frame that cannot be decoded.
+      const frame = await frameAt(seconds).catch(() => null);
+      if (!frame) continue;
+      await keep({ ...frame, filmed: true, seconds });
+      anyFrameKept = true;
+    }
+  });
+  if (!anyFrameKept) throw new Refusal('scans.filmUnreadable');
+  await savedFilm.remove();
+}
+
+async function takeFilm(capture) {
+  const { viewfinder, photos, savedFilm, room } = capture;
+  const film = await viewfinder.film({ maxSeconds: Math.ceil(room * FRAME_GAP_SECONDS) });
+  await savedFilm.save(film);
+  photos.discard(film);
+  await readSavedFilm(capture);
 }
 
 /** The ways to photograph a walk. Each hands at most `room` small photos to `keep`, in order. */

@@ -1,13 +1,25 @@
-import { CAPTURE_METHODS, methodsFor, PHOTO_GAP_MS } from './captureMethods';
+import { CAPTURE_METHODS, methodsFor, PHOTO_GAP_MS, readSavedFilm } from './captureMethods';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-function setUp({ pictures = Infinity, filmSeconds = 1, ...overrides } = {}) {
+function setUp({
+  pictures = Infinity,
+  filmSeconds = 1,
+  brokenFrames = [],
+  readToSeconds = 0,
+  ...overrides
+} = {}) {
   const kept = [];
   const discarded = [];
   let taken = 0;
+  async function frameAt(seconds) {
+    if (brokenFrames.includes(seconds)) throw new Error('cannot decode');
+    return {};
+  }
+  const savedFilm = { save: jest.fn(), open: async () => ({ readToSeconds }), remove: jest.fn() };
   const capture = {
+    savedFilm,
     viewfinder: {
       takePhoto: async () => (taken < pictures ? { uri: `full-${++taken}`, focal35mm: 26 } : null),
       film: async () => ({ uri: 'film' }),
@@ -15,8 +27,7 @@ function setUp({ pictures = Infinity, filmSeconds = 1, ...overrides } = {}) {
     photos: {
       shrink: async ({ uri }) => ({ uri: uri.replace('full', 'small') }),
       discard: ({ uri }) => discarded.push(uri),
-      readFilm: (film, read) =>
-        read({ durationSeconds: filmSeconds, frameAt: async (seconds) => ({ seconds }) }),
+      readFilm: (film, read) => read({ durationSeconds: filmSeconds, frameAt }),
     },
     keep: async (photo) => kept.push(photo),
     room: 400,
@@ -24,7 +35,7 @@ function setUp({ pictures = Infinity, filmSeconds = 1, ...overrides } = {}) {
     onFilmed() {},
     ...overrides,
   };
-  return { capture, kept, discarded };
+  return { capture, kept, discarded, savedFilm };
 }
 
 async function runToEnd(method, options) {
@@ -75,8 +86,29 @@ test('a film gives no more frames than the scan has room for', async () => {
   expect((await runToEnd('film', { filmSeconds: 101, room: 400 })).kept).toHaveLength(400);
 });
 
-test('a film is freed once its frames are taken', async () => {
+test("the camera's own copy of a film is freed", async () => {
   expect((await runToEnd('film')).discarded).toEqual(['film']);
+});
+
+test('the saved film is removed once its frames are taken', async () => {
+  expect((await runToEnd('film')).savedFilm.remove).toHaveBeenCalled();
+});
+
+test('a frame that cannot be decoded is left out', async () => {
+  const { kept } = await runToEnd('film', { brokenFrames: [0.375] });
+  expect(kept.map(({ seconds }) => seconds)).toEqual([0.125, 0.625, 0.875]);
+});
+
+test('a film with no readable frame is refused and stays saved', async () => {
+  const { capture, savedFilm } = setUp({ filmSeconds: 0.25, brokenFrames: [0.125] });
+  await expect(readSavedFilm(capture)).rejects.toMatchObject({ reason: 'scans.filmUnreadable' });
+  expect(savedFilm.remove).not.toHaveBeenCalled();
+});
+
+test('a half-read film goes on after its last kept frame', async () => {
+  const { capture, kept } = setUp({ readToSeconds: 0.375 });
+  await readSavedFilm(capture);
+  expect(kept.map(({ seconds }) => seconds)).toEqual([0.625, 0.875]);
 });
 
 test('a walk begun with photos cannot go on as a film', () => {

@@ -9,25 +9,36 @@ const surerOf = (kept, offered) => (errorM(offered) < errorM(kept) ? offered : k
 const isUpright = ({ width, height }) => height >= width;
 
 /** A scan in the making. Its id is fixed from the start, so finishing twice makes one scan. */
-export const startWalk = (firstPhoto, { scanId, now, place }) => ({
+export const startWalk = ({ scanId, now, place }) => ({
   scanId,
   capturedAt: now,
   place,
   photoCount: 0,
-  filmed: firstPhoto.filmed,
-  upright: isUpright(firstPhoto),
-  focal35mm: firstPhoto.focal35mm ?? null,
 });
 
-export function withPhoto(walk, photo, { now, place }) {
-  if (isUpright(photo) !== walk.upright) throw new Refusal('scans.phoneTurned');
+const takenAt = (walk, { now, place }) => ({ lastPhotoAt: now, place: surerOf(walk.place, place) });
+
+export function withPhoto(walk, photo, moment) {
+  const upright = walk.upright ?? isUpright(photo);
+  if (isUpright(photo) !== upright) throw new Refusal('scans.phoneTurned');
   return {
     ...walk,
+    // A film's frames may be taken much later and somewhere else.
+    ...(photo.filmed ? { film: { readToSeconds: photo.seconds } } : takenAt(walk, moment)),
     photoCount: walk.photoCount + 1,
-    lastPhotoAt: now,
-    place: surerOf(walk.place, place),
+    filmed: photo.filmed,
+    upright,
+    focal35mm: walk.focal35mm ?? photo.focal35mm ?? null,
   };
 }
+
+/** A walk has a `film` from when filming ends until all its frames are taken. */
+export const withFilm = (walk, moment) => ({
+  ...walk,
+  ...takenAt(walk, moment),
+  filmed: true,
+  film: { readToSeconds: 0 },
+});
 
 /** Where the walk took place. Where the phone is now counts only just after the last photo. */
 export function placeOfWalk(walk, { now, place }) {

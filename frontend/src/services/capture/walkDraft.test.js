@@ -1,4 +1,4 @@
-import { placeOfWalk, startWalk, withPhoto } from './walkDraft';
+import { placeOfWalk, startWalk, withFilm, withPhoto } from './walkDraft';
 
 const UPRIGHT = { width: 1200, height: 1600, focal35mm: 26, filmed: false };
 
@@ -13,7 +13,7 @@ const CENTRE = { ...gps(11, null), locationSource: 'centroid' };
 const walkAt = (...moments) =>
   moments.reduce(
     (walk, moment) => withPhoto(walk, UPRIGHT, moment),
-    startWalk(UPRIGHT, { scanId: 'scan', ...moments[0] }),
+    startWalk({ scanId: 'scan', ...moments[0] }),
   );
 
 test('a walk is dated by its first photo', () => {
@@ -54,4 +54,10 @@ test('a first fix that comes just after the last photo is used', () => {
 test('a first fix that comes long after the walk leaves the flagged centre', () => {
   const walk = walkAt(at('08:00:00', CENTRE));
   expect(placeOfWalk(walk, at('08:30:00', gps(12, 5)))).toEqual(CENTRE);
+});
+
+test('frames taken from a film at home keep the position where it was filmed', () => {
+  const filmed = withFilm(walkAt(at('08:00:00', CENTRE)), at('08:00:10', gps(11.1, 20)));
+  const walk = withPhoto(filmed, { ...UPRIGHT, filmed: true }, at('19:00:00', gps(12, 3)));
+  expect(walk.place).toEqual(gps(11.1, 20));
 });
