@@ -41,7 +41,6 @@ export default function RiskAlertsSwitch() {
               trackColor={{ false: palette.outline, true: palette.action }}
               ios_backgroundColor={palette.outline}
               thumbColor={palette.surface}
-              activeThumbColor={palette.surface}
             />
           </View>
         }

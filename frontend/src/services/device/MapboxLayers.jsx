@@ -35,6 +35,9 @@ export default function MapboxLayers({ areas, lines, dots }) {
       </ShapeSource>
       <ShapeSource id="dots" shape={collection(dots.map(dotFeature))}>
         <CircleLayer id="dotDiscs" style={layers.dot} />
+      </ShapeSource>
+      {/* A source waits for its labels' letters, which need the network. So the dots have their own. */}
+      <ShapeSource id="labels" shape={collection(dots.map(dotFeature))}>
         <SymbolLayer id="dotLabels" style={layers.dotLabel} />
       </ShapeSource>
     </>

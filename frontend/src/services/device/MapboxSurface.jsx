@@ -5,7 +5,6 @@ import {
   PointAnnotation,
   setAccessToken,
   setTelemetryEnabled,
-  StyleURL,
 } from '@rnmapbox/maps';
 import { useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -14,6 +13,7 @@ import { fitMargin, footRoom } from '../../components/map/mapLook';
 import MapPin from '../../components/map/MapPin';
 import { space } from '../../constants/metrics';
 import { useFormat } from '../../hooks/useFormat';
+import MapboxImagery, { BLANK_STYLE } from './MapboxImagery';
 import MapboxLayers from './MapboxLayers';
 
 const FLIGHT_MS = 400;
@@ -61,7 +61,7 @@ function MapboxSurface({
     <MapView
       accessibilityLabel={label}
       style={styles.map}
-      styleURL={StyleURL.SatelliteStreet}
+      styleJSON={BLANK_STYLE}
       // Android cannot round the corners of a SurfaceView.
       surfaceView={false}
       scrollEnabled={interactive}
@@ -77,6 +77,7 @@ function MapboxSurface({
       onMapIdle={({ properties: { bounds } }) => onViewChange?.([...bounds.sw, ...bounds.ne])}
     >
       <Camera ref={camera} defaultSettings={opening} />
+      <MapboxImagery />
       <MapboxLayers areas={areas} lines={lines} dots={points.filter((dot) => !dot.onPress)} />
       {points
         .filter((pin) => pin.onPress)

@@ -33,6 +33,11 @@ test('telemetry is turned off', () => {
   expect(setTelemetryEnabled).toHaveBeenCalledWith(false);
 });
 
+test('the style names no source, so it loads with no network', () => {
+  openMap();
+  expect(JSON.parse(screen.UNSAFE_getByType(MapView).props.styleJSON).sources).toEqual({});
+});
+
 test('a view asked for before the map is laid out is the one that it opens on', () => {
   const ref = createRef();
   openMap({ ref });

@@ -59,6 +59,8 @@ export const files = {
     untilStalled((signal, onMoved) =>
       new File(uri).upload(url, {
         httpMethod: 'PUT',
+        // iOS may hold a background session's transfer until there is Wi-Fi and power.
+        sessionType: 'foreground',
         headers: { 'Content-Type': contentType },
         signal,
         onProgress({ bytesSent, totalBytes }) {

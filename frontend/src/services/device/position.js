@@ -7,6 +7,7 @@ import {
 
 /** expo-location has no time limit of its own, and indoors a fix may never come. */
 const FIX_TIMEOUT_MS = 15000;
+const ONE_FIX = { accuracy: Accuracy.Highest };
 const EVERY_STEP = {
   accuracy: Accuracy.BestForNavigation,
   timeInterval: 1000,
@@ -21,6 +22,10 @@ const toFix = ({ coords }) => ({
 // Location that is switched off or not allowed is an everyday state: there is simply no fix.
 const noFix = () => null;
 
+/** Android first offers Google's network location, and fails if that is declined. GPS still works. */
+const evenIfDeclined = (locate, options) =>
+  locate(options).catch(() => locate({ ...options, mayShowUserSettingsDialog: false }));
+
 export const position = {
   async requestAccess() {
     const { granted } = await requestForegroundPermissionsAsync();
@@ -28,13 +33,14 @@ export const position = {
   },
 
   current() {
-    const fix = getCurrentPositionAsync({ accuracy: Accuracy.Highest }).then(toFix, noFix);
+    const fix = evenIfDeclined(getCurrentPositionAsync, ONE_FIX).then(toFix, noFix);
     const timeout = new Promise((resolve) => setTimeout(resolve, FIX_TIMEOUT_MS, null));
     return Promise.race([fix, timeout]);
   },
 
   watch(onFix) {
-    const watching = watchPositionAsync(EVERY_STEP, (found) => onFix(toFix(found))).catch(noFix);
+    const follow = (options) => watchPositionAsync(options, (found) => onFix(toFix(found)));
+    const watching = evenIfDeclined(follow, EVERY_STEP).catch(noFix);
     return () => {
       watching.then((subscription) => subscription?.remove());
     };
