@@ -1,5 +1,6 @@
 const { version } = require('./package.json');
 const withLargeStorage = require('./plugins/withLargeStorage');
+const privacyManifests = require('./privacyManifest');
 const en = require('./src/i18n/en/permissions.json');
 const es = require('./src/i18n/es/permissions.json');
 const it = require('./src/i18n/it/permissions.json');
@@ -12,9 +13,11 @@ const icon = require.resolve('./assets/icon.png');
 const adaptiveIcon = require.resolve('./assets/adaptive-icon.png');
 const mark = require.resolve('./assets/mark.png');
 
-const cameraWithoutSound = {
+// Apple rejects a binary that links the microphone or motion API with no purpose text, even if the
+// app never calls it. expo-camera links the first and expo-location the second.
+const cameraTexts = {
   cameraPermission: en.NSCameraUsageDescription,
-  microphonePermission: false,
+  microphonePermission: en.NSMicrophoneUsageDescription,
 };
 
 module.exports = {
@@ -26,7 +29,7 @@ module.exports = {
   orientation: 'portrait',
   icon,
   locales: { en: { ios: en }, it: { ios: it }, es: { ios: es } },
-  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false } },
+  ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false }, privacyManifests },
   android: {
     package: APP_ID,
     adaptiveIcon: {
@@ -36,20 +39,19 @@ module.exports = {
     },
     // A restored backup would replay another phone's queue.
     allowBackup: false,
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   plugins: [
     '@react-native-community/datetimepicker',
     '@rnmapbox/maps',
     'expo-background-task',
-    [
-      'expo-camera',
-      { ...cameraWithoutSound, recordAudioAndroid: false, barcodeScannerEnabled: false },
-    ],
-    [
-      'expo-image-picker',
-      { ...cameraWithoutSound, photosPermission: en.NSPhotoLibraryUsageDescription },
-    ],
+    // Built with Xcode 27, an app without scenes crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    ['expo-camera', { ...cameraTexts, recordAudioAndroid: false, barcodeScannerEnabled: false }],
+    ['expo-image-picker', { ...cameraTexts, photosPermission: en.NSPhotoLibraryUsageDescription }],
     ['expo-localization', { supportedLocales: ['en', 'it', 'es'] }],
     [
       'expo-location',
@@ -57,7 +59,7 @@ module.exports = {
         locationWhenInUsePermission: en.NSLocationWhenInUseUsageDescription,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        motionUsagePermission: en.NSMotionUsageDescription,
       },
     ],
     ['expo-notifications', { icon: mark, color: FOREST }],

@@ -12,6 +12,7 @@ const settings = requiredSettings({
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
   EXPO_PUBLIC_FUNCTIONS_REGION: process.env.EXPO_PUBLIC_FUNCTIONS_REGION,
   EXPO_PUBLIC_MAPBOX_TOKEN: process.env.EXPO_PUBLIC_MAPBOX_TOKEN,
+  EXPO_PUBLIC_PRIVACY_POLICY_URL: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL,
 });
 
 const firebase = connectFirebase({
@@ -26,4 +27,5 @@ const firebase = connectFirebase({
 launch({
   ...createPhoneServices(firebase),
   MapSurface: createMapboxSurface(settings.EXPO_PUBLIC_MAPBOX_TOKEN),
+  privacyPolicyUrl: settings.EXPO_PUBLIC_PRIVACY_POLICY_URL,
 });

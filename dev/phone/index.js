@@ -8,6 +8,7 @@ import { connectEmulators } from '../stand-ins/connectEmulators';
 import FaultPanel from '../stand-ins/FaultPanel';
 import { createFaults, withFaults } from '../stand-ins/faults';
 import { mendEmulatorStream } from '../stand-ins/mendEmulatorStream';
+import { privacyPolicyUrl } from '../stand-ins/samplePrivacyPolicy';
 import SvgMap from '../stand-ins/SvgMap';
 
 // The emulators run on the computer that served this bundle.
@@ -19,6 +20,7 @@ const mapboxToken = process.env.EXPO_PUBLIC_MAPBOX_TOKEN;
 const services = {
   ...mendEmulatorStream(createPhoneServices(firebase)),
   MapSurface: mapboxToken ? createMapboxSurface(mapboxToken) : SvgMap,
+  privacyPolicyUrl,
 };
 
 launch(withFaults(services, faults), <FaultPanel faults={faults} />);

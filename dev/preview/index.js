@@ -17,6 +17,7 @@ import { createMemoryNotifier } from '../stand-ins/memoryNotifier';
 import { mendEmulatorStream } from '../stand-ins/mendEmulatorStream';
 import { createSampleCamera } from '../stand-ins/sampleCamera';
 import { createSamplePosition } from '../stand-ins/samplePosition';
+import { privacyPolicyUrl } from '../stand-ins/samplePrivacyPolicy';
 import { steadyNetwork } from '../stand-ins/steadyNetwork';
 import SvgMap from '../stand-ins/SvgMap';
 import { browserStorage } from './browserStorage';
@@ -38,6 +39,7 @@ const services = {
   notifier: createMemoryNotifier(),
   photos: createBrowserPhotos(),
   position: createSamplePosition(),
+  privacyPolicyUrl,
   storage: browserStorage,
   CloudSurface,
   MapSurface: SvgMap,

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { randomUUID } from 'node:crypto';
 import { openApp, server } from '../support/phone/phone';
 import { fill, tap } from '../support/phone/user';
@@ -48,4 +49,11 @@ test('a sign-up that was cut off is finished at the next start', async () => {
 test("the app opens in the phone's language", async () => {
   await openApp(null, { locale: { language: 'it', units: 'metric' } });
   expect(await screen.findByLabelText('Accedi')).toBeVisible();
+});
+
+test('sign-up links to the privacy policy', async () => {
+  await openApp(null, { privacyPolicyUrl: 'https://example.com/our-policy' });
+  await tap('New here? Create an account');
+  await tap('Privacy policy');
+  expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/our-policy');
 });

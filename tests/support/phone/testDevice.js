@@ -4,6 +4,7 @@ import { sampleWalkPaths } from '../../../dev/samples/sampleWalkPaths.mjs';
 import { createMemoryNotifier } from '../../../dev/stand-ins/memoryNotifier';
 import { createSampleCamera } from '../../../dev/stand-ins/sampleCamera';
 import { createSamplePosition } from '../../../dev/stand-ins/samplePosition';
+import { privacyPolicyUrl } from '../../../dev/stand-ins/samplePrivacyPolicy';
 import { steadyNetwork } from '../../../dev/stand-ins/steadyNetwork';
 import SvgMap from '../../../dev/stand-ins/SvgMap';
 import { createMemoryStorage } from './memoryStorage';
@@ -36,6 +37,7 @@ export const createTestDevice = (folder) => ({
   notifier: createMemoryNotifier(),
   photos: createNodePhotos(),
   position: createSamplePosition(),
+  privacyPolicyUrl,
   CloudSurface: () => <View />,
   MapSurface: SvgMap,
   WhenPicker: ({ label, onPick }) => <TextInput aria-label={label} onChangeText={onPick} />,

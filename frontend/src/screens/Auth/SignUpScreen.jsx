@@ -7,6 +7,7 @@ import PasswordField from '../../components/forms/PasswordField';
 import SubmitButton from '../../components/forms/SubmitButton';
 import ScrollPage from '../../components/layout/ScrollPage';
 import { useSession } from '../../hooks/account/useSession';
+import PrivacyPolicyLink from '../Settings/PrivacyPolicyLink';
 import AboutYouFields from './AboutYouFields';
 import { LEAST_PASSWORD_LENGTH, signUpSchema, withWorkspaceName } from './authForms';
 
@@ -31,6 +32,7 @@ export default function SignUpScreen() {
         <Words variant="caption" centred>
           {t('auth.whatIsStored')}
         </Words>
+        <PrivacyPolicyLink />
       </ScrollPage>
     </Form>
   );

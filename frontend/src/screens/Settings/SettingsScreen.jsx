@@ -9,6 +9,7 @@ import { useWorkspace } from '../../hooks/account/useWorkspace';
 import { useSyncState } from '../../hooks/data/useSyncState';
 import DeleteAccountPanel from './DeleteAccountPanel';
 import PreferencesPanel from './PreferencesPanel';
+import PrivacyPolicyLink from './PrivacyPolicyLink';
 import ProfileHeader from './ProfileHeader';
 import RiskAlertsSwitch from './RiskAlertsSwitch';
 import SignOutButton from './SignOutButton';
@@ -42,6 +43,7 @@ export default function SettingsScreen({ navigation }) {
           onPress={() => navigation.navigate('UnsentWork')}
         />
       </Panel>
+      <PrivacyPolicyLink />
       <SignOutButton />
       <ActionButton
         kind="destroy"

@@ -1,0 +1,1 @@
+export const privacyPolicyUrl = 'https://example.com/leafwall/privacy';
