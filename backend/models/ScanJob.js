@@ -19,19 +19,29 @@ const fromSnapshot = (job) => ({ id: job.id, ...job.data() });
  */
 export const ScanJob = {
   /** Moves the scan on to processing, unless another call has changed it since it was read. */
-  queue: (scan, now) =>
+  queue: (scan, markerSideMm, now) =>
     getFirestore().runTransaction(async (transaction) => {
       const { workspaceId, plotId, id: scanId } = scan;
       const current = await transaction.get(Scan.ref(workspaceId, scanId));
       if (current.get('status') !== scan.status) return;
       const job = jobs().doc();
       const deadline = after(now, LONGEST_WAIT_S);
-      transaction.create(job, { workspaceId, plotId, scanId, claimed: false, deadline });
+      // If measuring again fails, the earlier figures stand, unless they rest on a wrong marker size.
+      const keepsFigures = scan.status === 'ready' && markerSideMm === scan.markerSideMm;
+      transaction.create(job, {
+        workspaceId,
+        plotId,
+        scanId,
+        keepsFigures,
+        claimed: false,
+        deadline,
+      });
       transaction.update(
         current.ref,
         stamped({
           status: 'processing',
           jobId: job.id,
+          markerSideMm,
           mediaKeys: scanPhotoKeys(scan),
           stage: null,
           error: null,

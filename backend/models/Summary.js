@@ -10,7 +10,15 @@ const newestReadyScan = (workspaceId, plotId) =>
     .where('plotId', '==', plotId)
     .where('status', '==', 'ready')
     .orderBy('capturedAt', 'desc')
-    .select('capturedAt', 'heightM', 'thicknessM', 'leafAreaM2PerM')
+    .select(
+      'capturedAt',
+      'heightM',
+      'thicknessM',
+      'leafAreaM2PerM',
+      'gapShare',
+      'byForm',
+      'assumedPlantSpacingM',
+    )
     .limit(1);
 
 /** What a plot's card shows, under the plot's id, so that the list of plots reads no scans. */
@@ -24,7 +32,7 @@ export const Summary = {
       const [scan] = (await transaction.get(newestReadyScan(workspaceId, plotId))).docs;
       const latestScan = scan ? { id: scan.id, ...scan.data() } : null;
       transaction.set(summaries.ref(workspaceId, plotId), stamped({ plotId, latestScan }), {
-        merge: true,
+        mergeFields: ['plotId', 'latestScan', 'updatedAt'],
       });
     }),
 };

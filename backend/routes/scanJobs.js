@@ -29,7 +29,8 @@ function explain(error) {
 /** The job goes last, so that a function which dies on the way leaves the rest to the sweep. */
 async function finish(job, outcome, media) {
   const { workspaceId, plotId, scanId } = job;
-  await ScanJob.report(job, { ...outcome, stage: null });
+  const status = job.keepsFigures ? 'ready' : outcome.status;
+  await ScanJob.report(job, { ...outcome, status, stage: null });
   const [scan, plot] = await Promise.all([
     Scan.find(workspaceId, scanId),
     Plot.find(workspaceId, plotId),

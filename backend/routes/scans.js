@@ -1,24 +1,28 @@
+import { MARKER_SIDE_MM } from '@leafwall/core/records/limits.js';
 import { recordPrefix, scanPhotoKeys } from '@leafwall/core/records/mediaKeys.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { EDITING_ROLES } from '@leafwall/core/records/roles.js';
-import { id } from '@leafwall/core/records/schemas/fields.js';
+import { id, numberIn, optional } from '@leafwall/core/records/schemas/fields.js';
 import { object } from 'yup';
 import { Scan } from '../models/Scan.js';
 import { ScanJob } from '../models/ScanJob.js';
 
-/** Queues a scan that has this status and leaves any other alone, so a repeated call is harmless. */
-const queueScanIf = (status) => ({
+/** Queues a scan that has one of these statuses and leaves any other alone, so a repeated call is harmless. */
+const queueScanIf = (statuses, input) => ({
   roles: EDITING_ROLES,
-  input: object({ scanId: id() }),
-  async handle({ workspaceId, scanId }, { media, clock }) {
+  input: object({ scanId: id(), ...input }),
+  async handle({ workspaceId, scanId, markerSideMm }, { media, clock }) {
     const scan = await Scan.get(workspaceId, scanId);
-    if (scan.status !== status) return;
+    if (!statuses.includes(scan.status)) return;
     const uploaded = new Set(await media.list(recordPrefix('scans', scan)));
     const missing = scanPhotoKeys(scan).filter((key) => !uploaded.has(key)).length;
     if (missing > 0) throw new Refusal('scans.photosMissing', { missing, total: scan.photoCount });
-    await ScanJob.queue(scan, clock.now());
+    await ScanJob.queue(scan, markerSideMm ?? scan.markerSideMm, clock.now());
   },
 });
 
-export const startScan = queueScanIf('uploading');
-export const retryScan = queueScanIf('failed');
+export const startScan = queueScanIf(['uploading']);
+export const retryScan = queueScanIf(['failed']);
+export const remeasureScan = queueScanIf(['ready', 'failed'], {
+  markerSideMm: optional(numberIn(MARKER_SIDE_MM)),
+});

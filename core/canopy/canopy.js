@@ -19,6 +19,9 @@ export function deriveCanopy({ heightM, thicknessM, leafAreaM2PerM }, rowSpacing
   };
 }
 
+/** The first engine stored no version. */
+export const engineVersionOf = (scan) => scan.engineVersion ?? 1;
+
 /** A scan measures its row both as a hedge and as separate trees. The plot's form picks one. */
 function alongTheRow(scan, plot) {
   if (formOf(plot) === 'hedge') return scan.byForm.hedge;
@@ -37,10 +40,13 @@ const alongTheRowByFirstEngine = ({ thicknessM, leafAreaM2PerM, gapShare }, plot
 export const countsGapsAsCanopy = (scan, plot) =>
   (scan.byForm ? formOf(plot) : plot.form) !== 'trees';
 
-/** A ready scan's six measures, for the plot's present form and spacings. */
+/** A ready scan's measures for the plot's present form and spacings. Only separate trees have a crown width. */
 export function scanCanopy(scan, plot) {
   const row = scan.byForm ? alongTheRow(scan, plot) : alongTheRowByFirstEngine(scan, plot);
-  return deriveCanopy({ heightM: scan.heightM, ...row }, plot.rowSpacingM);
+  return {
+    ...deriveCanopy({ heightM: scan.heightM, ...row }, plot.rowSpacingM),
+    crownWidthM: countsGapsAsCanopy(scan, plot) ? null : scan.crownWidthM,
+  };
 }
 
 /** Every measure but LAI, from a height and a width taken by tape. */

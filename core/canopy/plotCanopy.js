@@ -1,4 +1,5 @@
 import { DECIDUOUS_CROPS } from '../records/enums.js';
+import { newestCaptureFirst } from '../records/newestCaptureFirst.js';
 import { dayOf, daysBetween } from '../time/days.js';
 import { canopyFault, scanCanopy, tapeCanopy } from './canopy.js';
 
@@ -6,6 +7,9 @@ import { canopyFault, scanCanopy, tapeCanopy } from './canopy.js';
 const FRESH_DAYS = { deciduous: 14, evergreen: 60 };
 
 const checked = (canopy, plot) => ({ ...canopy, fault: canopyFault(canopy, plot) });
+
+export const latestReadyScan = (scans) =>
+  scans.filter(({ status }) => status === 'ready').sort(newestCaptureFirst)[0];
 
 export const canopyFromScan = (plot, scan) => ({
   source: 'scan',

@@ -11,13 +11,22 @@ import { COPIED_SCANS, FARM_CENTRE, WALKED_SCAN } from './sampleFarm.mjs';
 
 const capture = { markerSideMm: MARKER_SIDE_MM.printed, focal35mm: null };
 
+const resizedRow = ({ thicknessM, leafAreaM2PerM }, size) => ({
+  thicknessM: thicknessM * size,
+  leafAreaM2PerM: leafAreaM2PerM * size ** 2,
+});
+
 /** The same stretch of row, `size` times as high and as thick. */
 const resized = (walk, size) => ({
   ...walk,
   heightM: walk.heightM * size,
-  thicknessM: walk.thicknessM * size,
+  ...resizedRow(walk, size),
   foliageBaseM: walk.foliageBaseM * size,
-  leafAreaM2PerM: walk.leafAreaM2PerM * size ** 2,
+  crownWidthM: walk.crownWidthM * size,
+  byForm: {
+    hedge: resizedRow(walk.byForm.hedge, size),
+    trees: resizedRow(walk.byForm.trees, size),
+  },
   cloud: {
     colors: walk.cloud.colors,
     positions: walk.cloud.positions.map((value, index) => (index % 3 === 0 ? value : value * size)),
@@ -26,8 +35,8 @@ const resized = (walk, size) => ({
 
 export async function seedScans(plots, { author, media }) {
   const photos = sampleWalkPaths();
-  const { crop } = plots[WALKED_SCAN.plotId];
-  const walk = await measureWalk({ photos, crop, ...capture });
+  const { crop, plantSpacingM } = plots[WALKED_SCAN.plotId];
+  const walk = await measureWalk({ photos, crop, plantSpacingM, ...capture });
   const samples = [{ ...WALKED_SCAN, size: 1 }, ...COPIED_SCANS];
 
   for (const [index, { plotId, at, daysAgo, size }] of samples.entries()) {

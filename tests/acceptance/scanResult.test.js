@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { encodeCloud } from '@leafwall/core/cloud/phoneCloud.js';
 import { recordPrefix } from '@leafwall/core/records/mediaKeys.js';
 import { openApp, server } from '../support/phone/phone';
-import { openPlot, tap } from '../support/phone/user';
+import { fill, openPlot, tap } from '../support/phone/user';
 
 const MEASURES = { heightM: 2, thicknessM: 0.8, leafAreaM2PerM: 5, gapShare: 0 };
 const PLACEMENT = { foliageBaseM: 0.6, stretchM: 6, points: 1, photosSkipped: 0 };
@@ -66,6 +66,46 @@ test('a row with many gaps warns that TRV counts them as canopy', async () => {
   await openReadyScan({ gapShare: 0.25 });
 
   expect(await screen.findByText(/Gaps make up 25% of this row/)).toBeVisible();
+});
+
+test('saying that they are separate trees takes the gaps out of TRV', async () => {
+  await openReadyScan({ gapShare: 0.25 });
+
+  await tap('These are separate trees');
+
+  expect(await screen.findByLabelText('TRV: 4,800 m³/ha')).toBeVisible();
+});
+
+test('a canopy thicker than the row spacing leads to no dose', async () => {
+  await openReadyScan({ thicknessM: 3 });
+
+  await screen.findByText(/the rows are only 2.50.m apart/);
+  expect(screen.queryByLabelText('Calculate the dose')).toBeNull();
+});
+
+test('a scan by the earlier method keeps its figures when measuring again fails', async () => {
+  await openReadyScan();
+
+  await tap('Measure again');
+
+  await screen.findByText(/because measuring again failed/);
+  expect(screen.getByLabelText('TRV: 6,400 m³/ha')).toBeVisible();
+});
+
+test('a row that cannot be scanned is measured by tape, with no signal', async () => {
+  const farm = await addScan({ status: 'failed', error: 'scans.stalled' });
+  const phone = await openScan(farm, 'Failed');
+  await phone.faults.set({ offline: true });
+
+  await tap('Measure by tape');
+  await fill('Height', '2');
+  await fill('Width', '0,8');
+  await tap('Save the measures');
+  await waitFor(() => expect(screen.queryByLabelText('Save the measures')).toBeNull());
+  await phone.restart({ offline: true });
+  await openPlot(farm.plot.name);
+
+  expect(await screen.findByLabelText('TRV: 6,400 m³/ha')).toBeVisible();
 });
 
 test('a cloud that has been seen opens again with no connection', async () => {

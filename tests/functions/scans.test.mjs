@@ -1,6 +1,7 @@
 import { Scan } from '@leafwall/backend/models/Scan.js';
 import { Summary } from '@leafwall/backend/models/Summary.js';
 import { User } from '@leafwall/backend/models/User.js';
+import { ENGINE_VERSION } from '@leafwall/core/cloud/engineVersion.js';
 import { scanPhotoKeys } from '@leafwall/core/records/mediaKeys.js';
 import { readFileSync } from 'node:fs';
 import { sampleWalkPaths } from '../../dev/samples/sampleWalkPaths.mjs';
@@ -69,6 +70,18 @@ describe('the sample walk, once started,', () => {
         expect.objectContaining({ kind: 'scanReady', scanId: scan.id }),
       );
     }));
+
+  test('says which engine measured it, from how many photos', () => {
+    expect(scan).toMatchObject({
+      engineVersion: ENGINE_VERSION,
+      fit: { photosGiven: scan.photoCount },
+    });
+  });
+
+  test('shrinks by a tenth when its marker is corrected from 180 to 162 mm', async () => {
+    await owner.call('remeasureScan', { scanId: scan.id, markerSideMm: 162 });
+    expect((await finished(scan)).heightM / scan.heightM).toBeCloseTo(0.9, 1);
+  });
 });
 
 test("a walk of under 30 photos fails with the engine's reason", async () => {
@@ -90,7 +103,29 @@ test('retryScan processes a failed scan again', async () => {
   expect((await finished(scan)).error).toBe('walk.tooFewPhotos');
 });
 
+describe('a ready scan whose photos cannot be measured again', () => {
+  const addReadyScan = () => addUploadedScan(owner, { plotId, status: 'ready', heightM: 2 });
+
+  test('keeps its figures, with the reason', async () => {
+    const scan = await addReadyScan();
+    await owner.call('remeasureScan', { scanId: scan.id });
+    expect(await finished(scan)).toMatchObject({
+      status: 'ready',
+      heightM: 2,
+      error: 'walk.tooFewPhotos',
+    });
+  });
+
+  test('fails if its marker size was corrected, since its figures are wrong', async () => {
+    const scan = await addReadyScan();
+    await owner.call('remeasureScan', { scanId: scan.id, markerSideMm: 171 });
+    expect(await finished(scan)).toMatchObject({ status: 'failed', markerSideMm: 171 });
+  });
+});
+
 test.each([
+  ['remeasureScan', 'uploading'],
+  ['remeasureScan', 'processing'],
   ['startScan', 'processing'],
   ['startScan', 'ready'],
   ['startScan', 'failed'],

@@ -1,3 +1,4 @@
+import { formOf } from '@leafwall/core/canopy/plotForm.js';
 import { scanPhotoKeys } from '@leafwall/core/records/mediaKeys.js';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
@@ -26,8 +27,17 @@ export async function measureStoredScan(scan, plot, { media, onStage }) {
   const folder = await mkdtemp(path.join(tmpdir(), 'leafwall-scan-'));
   try {
     const { markerSideMm, focal35mm } = scan;
+    const { crop, plantSpacingM } = plot;
     const photos = await downloadPhotos(scan, folder, media);
-    const walk = await measureWalk({ photos, crop: plot.crop, markerSideMm, focal35mm, onStage });
+    const walk = await measureWalk({
+      photos,
+      crop,
+      form: formOf(plot),
+      plantSpacingM,
+      markerSideMm,
+      focal35mm,
+      onStage,
+    });
     return await storeWalk(walk, scan, plot, media);
   } finally {
     await rm(folder, { recursive: true });

@@ -1,5 +1,5 @@
 import { todaysRisk } from '@leafwall/core/advice/todaysRisk.js';
-import { deriveCanopy } from '@leafwall/core/canopy/canopy.js';
+import { scanCanopy } from '@leafwall/core/canopy/canopy.js';
 import { sortedByName } from './ordering';
 
 const riskRank = ({ risk }) => risk?.index ?? -1;
@@ -12,7 +12,7 @@ export function plotRows(plots, summaries, now) {
       const summary = summaryOf.get(plot.id);
       return {
         plot,
-        lai: summary?.latestScan ? deriveCanopy(summary.latestScan, plot.rowSpacingM).lai : null,
+        lai: summary?.latestScan ? scanCanopy(summary.latestScan, plot).lai : null,
         risk: todaysRisk(summary, plot, now),
       };
     })

@@ -1,3 +1,4 @@
+import { countsGapsAsCanopy, engineVersionOf } from '@leafwall/core/canopy/canopy.js';
 import { verdictOf } from '@leafwall/core/diagnosis/verdict.js';
 import { centroid } from '@leafwall/core/geo/centroid.js';
 import { missingFromRecord } from '@leafwall/core/spraying/sprayRecord.js';
@@ -43,6 +44,8 @@ const candidateColumns = (rank) => ({
   [`probability_${rank}`]: (row) => rounded(row.candidates?.[rank - 1]?.probability, 4),
 });
 
+const onceReady = (valueOf) => (scan) => (scan.status === 'ready' ? valueOf(scan) : null);
+
 const scans = {
   ...plotColumns,
   ...captureTimeColumns,
@@ -58,6 +61,11 @@ const scans = {
   sample_data: (scan) => (scan.sample ? 'yes' : 'no'),
   ...placeColumns,
   ...idColumns('scan_id'),
+  label: (scan) => scan.label,
+  form: onceReady((scan) => (countsGapsAsCanopy(scan, scan.plot) ? 'hedge' : 'trees')),
+  gaps_pct: onceReady((scan) => rounded(100 * scan.gapShare, 1)),
+  crown_width_m: onceReady((scan) => rounded(scan.crownWidthM, 3)),
+  engine_version: onceReady(engineVersionOf),
 };
 
 const observations = {

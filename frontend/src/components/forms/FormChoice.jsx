@@ -3,11 +3,11 @@ import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import ChoiceGroup from '../inputs/ChoiceGroup';
 
-/** Hedge or separate trees. Until one is tapped, it follows the form's crop and plant spacing. */
-export default function FormChoice() {
+/** Hedge or separate trees. Until one is tapped, it follows the crop and spacing: as typed, or the `plot`'s. */
+export default function FormChoice({ plot }) {
   const { t } = useTranslation();
   const { values, setFieldValue } = useFormikContext();
-  const shown = formOf(values);
+  const shown = formOf({ ...plot, ...values });
   return (
     <ChoiceGroup
       label={t('canopy.form.label')}

@@ -63,7 +63,9 @@ export default function MeasureLines({ scan, outline, size }) {
         {t('scans.cloud.high', { length: format.measure('length', scan.heightM) })}
       </Tag>
       <Tag above at={middleOf(outline.thickness)} size={size}>
-        {t('scans.cloud.thick', { length: format.measure('length', scan.thicknessM) })}
+        {scan.crownWidthM
+          ? t('scans.cloud.wide', { length: format.measure('length', scan.crownWidthM) })
+          : t('scans.cloud.thick', { length: format.measure('length', scan.thicknessM) })}
       </Tag>
     </View>
   );

@@ -4,9 +4,9 @@ const EDGE_MARGIN_PX = 12;
 const STEPS_ALONG_ROW = 200;
 
 /** The measured foliage, as a box in the cloud's frame: centred on the walk and on the row. */
-export const canopyBox = ({ stretchM, thicknessM, foliageBaseM, heightM }) => ({
+export const canopyBox = ({ stretchM, thicknessM, crownWidthM, foliageBaseM, heightM }) => ({
   halfLengthM: stretchM / 2,
-  halfThicknessM: thicknessM / 2,
+  halfThicknessM: (crownWidthM ?? thicknessM) / 2,
   baseM: foliageBaseM,
   topM: foliageBaseM + heightM,
 });

@@ -7,7 +7,7 @@ import { useServices } from '../useServices';
 import { useWalkDraft } from './useWalkDraft';
 
 /** The plot's unfinished scan. Each photo or film is saved as it comes, so closing the app loses none. */
-export function useWalk(plot) {
+export function useWalk(plot, label) {
   const { clock, files, newId, photos } = useServices();
   const { loading, draft, save, clear, folder } = useWalkDraft(plot);
   const { place, locating } = usePlotPosition(plot);
@@ -27,7 +27,7 @@ export function useWalk(plot) {
     savedWalk.current ?? draft ?? startWalk({ scanId: newId(), ...moment() });
 
   async function saveWalk(walk) {
-    await save(walk);
+    await save({ ...walk, label });
     savedWalk.current = walk;
   }
 
@@ -59,7 +59,7 @@ export function useWalk(plot) {
   async function finish(markerSideMm) {
     const walk = currentWalk();
     const { scanId: id, capturedAt, photoCount, focal35mm } = walk;
-    const scan = { plotId: plot.id, capturedAt, photoCount, focal35mm, markerSideMm };
+    const scan = { plotId: plot.id, capturedAt, photoCount, focal35mm, markerSideMm, label };
     const keys = scanPhotoKeys({ ...scan, id, workspaceId: plot.workspaceId });
     const fileAt = async (key, index) => ({
       key,

@@ -13,12 +13,14 @@ function GuideThenCamera({ navigation }) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const plot = usePlot();
-  const walk = useWalk(plot);
+  const [label, setLabel] = useState(null);
+  const walk = useWalk(plot, label);
   const marker = useMarkerSide();
   const [walking, setWalking] = useState(false);
 
-  async function start({ markerSideMm }) {
-    await marker.remember(markerSideMm);
+  async function start(typed) {
+    await marker.remember(typed.markerSideMm);
+    setLabel(typed.label);
     setWalking(true);
   }
 

@@ -8,11 +8,12 @@ import Panel from '../../components/layout/Panel';
 import StatusPill from '../../components/status/StatusPill';
 import { palette } from '../../constants/colors';
 import { space } from '../../constants/metrics';
+import { useSyncState } from '../../hooks/data/useSyncState';
 import { useUpload } from '../../hooks/data/useUpload';
 import { useFailureText } from '../../hooks/useFailureText';
 import { useFormat } from '../../hooks/useFormat';
 import { failureOf } from '../../utils/failureOf';
-import { stageOf } from './scanState';
+import { isByEarlierMethod, stageOf } from './scanState';
 import UploadProgress from './UploadProgress';
 
 const PILLS = {
@@ -27,6 +28,7 @@ export default function ScanCard({ scan, plot, onPress }) {
   const format = useFormat();
   const textOf = useFailureText();
   const upload = useUpload(scan.id);
+  const { online } = useSyncState();
 
   const named = (name) =>
     `${t(`terms.measure.${name}`)} ${format.measure(CANOPY_QUANTITIES[name], scan[name])}`;
@@ -34,13 +36,17 @@ export default function ScanCard({ scan, plot, onPress }) {
   function summary() {
     if (scan.status === 'ready') return `${named('lai')} · ${named('trvM3Ha')}`;
     if (scan.status === 'failed') return textOf(failureOf(scan));
+    if (upload && !online) return t('scans.waitingForSignal');
     return upload?.failure ? textOf(upload.failure) : t(`scans.stage.${stageOf(scan)}`);
   }
 
   const date = format.dateTime(scan.capturedAt, plot.timeZone);
   const status = t(`terms.scanStatus.${scan.status}`);
   return (
-    <Touchable label={`${date}, ${status}, ${summary()}`} onPress={onPress}>
+    <Touchable
+      label={[date, scan.label, status, summary()].filter(Boolean).join(', ')}
+      onPress={onPress}
+    >
       <Panel style={styles.card}>
         <View style={styles.top}>
           <Words variant="heading" style={styles.date}>
@@ -50,7 +56,9 @@ export default function ScanCard({ scan, plot, onPress }) {
         </View>
         <View style={styles.row}>
           <View style={styles.summary}>
+            {scan.label && <Words variant="label">{scan.label}</Words>}
             <Words>{summary()}</Words>
+            {isByEarlierMethod(scan) && <Words variant="caption">{t('scans.earlier.title')}</Words>}
             {scan.sample && <Words variant="caption">{t('scans.sample.title')}</Words>}
           </View>
           <Icon name="chevron-forward" color={palette.outline} />

@@ -7,6 +7,7 @@ import { useRecord } from '../../hooks/data/useRecord';
 import { usePlot } from '../../hooks/plots/usePlot';
 import DeleteScanButton from './result/DeleteScanButton';
 import FailedScan from './result/FailedScan';
+import LabelButton from './result/LabelButton';
 import PendingScan from './result/PendingScan';
 import ReadyScan from './result/ReadyScan';
 
@@ -39,6 +40,7 @@ export default function ScanResultScreen({ route, navigation }) {
   const ScanView = VIEWS[scan.status];
   return (
     <ScanView key={scan.id} scan={scan} plot={plot}>
+      {canEdit && <LabelButton scan={scan} />}
       {canEdit && <DeleteScanButton scan={scan} />}
     </ScanView>
   );

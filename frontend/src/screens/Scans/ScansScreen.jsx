@@ -16,9 +16,11 @@ import { useShareMarker } from '../../hooks/scans/useShareMarker';
 import { useWalkDraft } from '../../hooks/scans/useWalkDraft';
 import ScanCard from './ScanCard';
 import SeasonChart from './SeasonChart';
+import TapeButton from './tape/TapeButton';
+import TapeCard from './tape/TapeCard';
 import UnfinishedNotice from './UnfinishedNotice';
 
-function NoScans({ canEdit, onScan }) {
+function NoScans({ plot, canEdit, onScan }) {
   const { t } = useTranslation();
   const shareMarker = useShareMarker();
   const blank = { icon: 'cube-outline', title: t('scans.list.emptyTitle') };
@@ -37,6 +39,7 @@ function NoScans({ canEdit, onScan }) {
         onPress={shareMarker.run}
       />
       <FailureNotice failure={shareMarker.failure} />
+      <TapeButton plot={plot} />
     </BlankState>
   );
 }
@@ -72,9 +75,11 @@ export default function ScansScreen({ navigation }) {
           <>
             {canEdit && shown && <WalkReminder plot={plot} onContinue={scanRow} />}
             <SeasonChart scans={scans} plot={plot} />
+            {plot.tape && <TapeCard plot={plot} />}
+            {scans.length > 0 && <TapeButton plot={plot} />}
           </>
         }
-        ListEmptyComponent={<NoScans canEdit={canEdit} onScan={scanRow} />}
+        ListEmptyComponent={<NoScans plot={plot} canEdit={canEdit} onScan={scanRow} />}
       />
       {canEdit && scans.length > 0 && <AddButton label={t('scans.list.add')} onPress={scanRow} />}
     </>

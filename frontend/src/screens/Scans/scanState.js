@@ -1,3 +1,5 @@
+import { engineVersionOf } from '@leafwall/core/canopy/canopy.js';
+import { ENGINE_VERSION } from '@leafwall/core/cloud/engineVersion.js';
 import { SCAN_STAGES } from '@leafwall/core/records/enums.js';
 
 export const PENDING_STAGES = ['uploading', ...SCAN_STAGES];
@@ -8,3 +10,6 @@ export const stageOf = ({ status, stage }) =>
 
 /** Whether the photos themselves are the cause, so that a new walk helps more than a retry. */
 export const needsNewWalk = ({ error }) => error.startsWith('walk.');
+
+export const isByEarlierMethod = (scan) =>
+  scan.status === 'ready' && engineVersionOf(scan) < ENGINE_VERSION;

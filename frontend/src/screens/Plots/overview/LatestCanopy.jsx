@@ -1,40 +1,62 @@
-import { deriveCanopy } from '@leafwall/core/canopy/canopy.js';
-import { dayOf } from '@leafwall/core/time/days.js';
+import { latestReadyScan, plotCanopy } from '@leafwall/core/canopy/plotCanopy.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import CanopyMeasures from '../../../components/content/CanopyMeasures';
 import Words from '../../../components/content/Words';
 import Panel from '../../../components/layout/Panel';
-import { useRecord } from '../../../hooks/data/useRecord';
+import FailureNotice from '../../../components/status/FailureNotice';
+import { useRecords } from '../../../hooks/data/useRecords';
 import { useFormat } from '../../../hooks/useFormat';
+import TapeButton from '../../Scans/tape/TapeButton';
+import TooThickNotice from '../../Scans/TooThickNotice';
+
+function Measured({ canopy, plot }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const day = useFormat().day(canopy.day);
+  const editPlot = () => navigation.navigate('PlotEditor', { plotId: plot.id });
+  return (
+    <>
+      {canopy.fault && <TooThickNotice canopy={canopy} plot={plot} onEditPlot={editPlot} />}
+      <CanopyMeasures scan={canopy} />
+      <Words variant="caption" centred>
+        {canopy.source === 'tape'
+          ? t('canopy.tape.measuredOn', { day })
+          : t('plots.overview.scannedOn', { day })}
+      </Words>
+    </>
+  );
+}
 
 export default function LatestCanopy({ plot }) {
   const { t } = useTranslation();
-  const format = useFormat();
   const navigation = useNavigation();
-  const { record: summary, loading } = useRecord('summaries', plot.id);
-  const scan = summary?.latestScan;
+  const { records, loading, failure } = useRecords('scans', plot.id);
+  const heading = { icon: 'cube-outline', title: t('plots.overview.canopy') };
 
-  if (!scan) {
+  if (loading || failure) {
     return (
-      <Panel icon="cube-outline" title={t('plots.overview.canopy')}>
-        <Words>{loading ? t('plots.overview.loadingCanopy') : t('plots.overview.noScan')}</Words>
+      <Panel {...heading}>
+        {loading && <Words>{t('plots.overview.loadingCanopy')}</Words>}
+        <FailureNotice failure={failure} />
       </Panel>
     );
   }
 
-  const canopy = deriveCanopy(scan, plot.rowSpacingM);
-  const openScan = () => navigation.navigate('ScanResult', { plotId: plot.id, scanId: scan.id });
+  const canopy = plotCanopy(plot, latestReadyScan(records));
+  const openScan = () =>
+    navigation.navigate('ScanResult', { plotId: plot.id, scanId: canopy.scanId });
   return (
     <Panel
-      icon="cube-outline"
-      title={t('plots.overview.canopy')}
-      link={{ label: t('plots.overview.openScan'), onPress: openScan }}
+      {...heading}
+      link={canopy?.scanId && { label: t('plots.overview.openScan'), onPress: openScan }}
     >
-      <CanopyMeasures scan={canopy} />
-      <Words variant="caption" centred>
-        {t('plots.overview.scannedOn', { day: format.day(dayOf(scan.capturedAt, plot.timeZone)) })}
-      </Words>
+      {canopy ? (
+        <Measured canopy={canopy} plot={plot} />
+      ) : (
+        <Words>{t('plots.overview.noScan')}</Words>
+      )}
+      {!canopy?.scanId && <TapeButton plot={plot} />}
     </Panel>
   );
 }

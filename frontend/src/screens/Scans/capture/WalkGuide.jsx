@@ -9,10 +9,11 @@ import PlaceNotice from '../../../components/map/PlaceNotice';
 import FailureNotice from '../../../components/status/FailureNotice';
 import { usePlot } from '../../../hooks/plots/usePlot';
 import { useShareMarker } from '../../../hooks/scans/useShareMarker';
+import LabelField from '../LabelField';
 import UnfinishedNotice from '../UnfinishedNotice';
 import WalkSteps from './WalkSteps';
 
-const markerSchema = scanSchema.pick(['markerSideMm']);
+const schema = scanSchema.pick(['markerSideMm', 'label']);
 
 /** What to do before the camera opens, and the way back into an unfinished walk. */
 export default function WalkGuide({ walk, markerSideMm, onStart, onDiscard }) {
@@ -21,7 +22,11 @@ export default function WalkGuide({ walk, markerSideMm, onStart, onDiscard }) {
   const shareMarker = useShareMarker();
 
   return (
-    <Form schema={markerSchema} initialValues={{ markerSideMm }} onSubmit={onStart}>
+    <Form
+      schema={schema}
+      initialValues={{ markerSideMm, label: walk.draft?.label }}
+      onSubmit={onStart}
+    >
       <ScrollPage>
         {walk.draft && (
           <>
@@ -33,7 +38,7 @@ export default function WalkGuide({ walk, markerSideMm, onStart, onDiscard }) {
           </>
         )}
         {!walk.locating && <PlaceNotice place={walk.place} plot={plot} />}
-        <WalkSteps />
+        <WalkSteps plot={plot} />
         <Panel
           icon="qr-code-outline"
           title={t('scans.marker.title')}
@@ -46,6 +51,9 @@ export default function WalkGuide({ walk, markerSideMm, onStart, onDiscard }) {
             label={t('scans.marker.side')}
             hint={t('scans.marker.sideHint')}
           />
+        </Panel>
+        <Panel>
+          <LabelField />
         </Panel>
         {!walk.draft && <SubmitButton label={t('scans.guide.start')} icon="camera-outline" />}
       </ScrollPage>

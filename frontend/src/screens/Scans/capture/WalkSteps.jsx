@@ -1,3 +1,4 @@
+import { formOf } from '@leafwall/core/canopy/plotForm.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Words from '../../../components/content/Words';
@@ -25,9 +26,13 @@ function StepNumber({ number, style }) {
   );
 }
 
-export default function WalkSteps() {
+export default function WalkSteps({ plot }) {
   const { t } = useTranslation();
   const distance = useFormat().measure('distance', WALK_M);
+  const textOf = (step) =>
+    step === 'walk' && formOf(plot) === 'trees'
+      ? t('scans.guide.walkPastTrees', { count: Math.ceil(WALK_M / plot.plantSpacingM) })
+      : t(`scans.guide.step.${step}`, { distance });
   return (
     <Panel>
       <View accessible role="img" aria-label={t('scans.guide.picture')} style={styles.picture}>
@@ -39,7 +44,7 @@ export default function WalkSteps() {
       {STEPS.map(({ name }, index) => (
         <View key={name} style={styles.step}>
           <StepNumber number={index + 1} />
-          <Words style={styles.words}>{t(`scans.guide.step.${name}`, { distance })}</Words>
+          <Words style={styles.words}>{textOf(name)}</Words>
         </View>
       ))}
     </Panel>

@@ -8,9 +8,11 @@ import { useCallable } from '../../../hooks/data/useCallable';
 import { useAction } from '../../../hooks/useAction';
 import { failureOf } from '../../../utils/failureOf';
 import { needsNewWalk } from '../scanState';
+import TapeButton from '../tape/TapeButton';
+import CorrectMarkerButton from './CorrectMarkerButton';
 import NewScanButton from './NewScanButton';
 
-export default function FailedScan({ scan, children }) {
+export default function FailedScan({ scan, plot, children }) {
   const { t } = useTranslation();
   const { canEdit } = useRole();
   const call = useCallable();
@@ -33,6 +35,8 @@ export default function FailedScan({ scan, children }) {
             onPress={retry.run}
           />
         )}
+        <TapeButton plot={plot} />
+        <CorrectMarkerButton scan={scan} />
         {children}
       </FailureState>
     </ScrollPage>

@@ -26,6 +26,11 @@ export default function PendingScan({ scan, plot, children }) {
   const upload = useUpload(scan.id);
   const notifications = useNotificationAccess();
   const uploading = scan.status === 'uploading';
+  const wait = waitOf(scan, upload, online);
+  const nameOf = (stage) =>
+    stage === 'uploading' && wait === 'connection'
+      ? t('scans.waitingForSignal')
+      : t(`scans.stage.${stage}`);
 
   return (
     <ScrollPage>
@@ -35,7 +40,7 @@ export default function PendingScan({ scan, plot, children }) {
       >
         {uploading && upload && <UploadProgress upload={upload} />}
         <StageTrail
-          stages={PENDING_STAGES.map((stage) => t(`scans.stage.${stage}`))}
+          stages={PENDING_STAGES.map(nameOf)}
           reached={PENDING_STAGES.indexOf(stageOf(scan))}
           waiting={!online || Boolean(upload?.failure)}
         />
@@ -46,7 +51,7 @@ export default function PendingScan({ scan, plot, children }) {
           action={{ label: t('common.retry'), onPress: upload.retry }}
         />
       ) : (
-        <NoticeBox message={t(`scans.waiting.${waitOf(scan, upload, online)}`)} />
+        <NoticeBox message={t(`scans.waiting.${wait}`)} />
       )}
       {notifications.access === 'undetermined' && (
         <ActionButton

@@ -1,36 +1,39 @@
+import { canopyFault, countsGapsAsCanopy } from '@leafwall/core/canopy/canopy.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ActionButton from '../../../components/buttons/ActionButton';
 import CanopyMeasures from '../../../components/content/CanopyMeasures';
+import FactRow from '../../../components/content/FactRow';
 import Words from '../../../components/content/Words';
 import Panel from '../../../components/layout/Panel';
 import ScrollPage from '../../../components/layout/ScrollPage';
-import PlaceNotice from '../../../components/map/PlaceNotice';
 import FailureNotice from '../../../components/status/FailureNotice';
-import NoticeBox from '../../../components/status/NoticeBox';
 import StatusPill from '../../../components/status/StatusPill';
 import { palette } from '../../../constants/colors';
 import { radius } from '../../../constants/metrics';
 import { useShareCloud } from '../../../hooks/scans/useShareCloud';
 import { useFormat } from '../../../hooks/useFormat';
+import TooThickNotice from '../TooThickNotice';
 import CloudStage from './CloudStage';
+import CorrectMarkerButton from './CorrectMarkerButton';
 import ScanFacts from './ScanFacts';
-
-/** From this share of gaps on, TRV overstates the foliage enough to matter to a dose. */
-const NOTABLE_GAP_SHARE = 0.1;
+import ScanNotices from './ScanNotices';
 
 export default function ReadyScan({ scan, plot, children }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const shareCloud = useShareCloud(scan, plot);
+  const isTooThick = canopyFault(scan, plot) !== null;
+  const editPlot = () => navigation.navigate('PlotEditor', { plotId: plot.id });
 
   return (
     <View style={styles.screen}>
       <CloudStage scan={scan} />
       <View style={styles.sheet}>
         <ScrollPage>
+          {isTooThick && <TooThickNotice canopy={scan} plot={plot} onEditPlot={editPlot} />}
           <Panel
             title={format.dateTime(scan.capturedAt, plot.timeZone)}
             badge={
@@ -41,24 +44,26 @@ export default function ReadyScan({ scan, plot, children }) {
               )
             }
           >
+            {scan.label && <Words>{scan.label}</Words>}
             <CanopyMeasures scan={scan} />
-            <Words variant="caption">{t('scans.result.meaning')}</Words>
+            {!countsGapsAsCanopy(scan, plot) && (
+              <>
+                <FactRow
+                  name={t('scans.result.crownWidth')}
+                  value={format.measure('length', scan.crownWidthM)}
+                />
+                <Words variant="caption">{t('scans.result.separateTrees')}</Words>
+              </>
+            )}
           </Panel>
-          {scan.gapShare >= NOTABLE_GAP_SHARE && (
-            <NoticeBox
-              tone="caution"
-              message={t('scans.result.manyGaps', {
-                share: format.measure('percent', 100 * scan.gapShare),
-              })}
+          <ScanNotices scan={scan} plot={plot} />
+          {!isTooThick && (
+            <ActionButton
+              label={t('scans.result.dose')}
+              icon="flask-outline"
+              onPress={() => navigation.navigate('Dose', { plotId: plot.id, scanId: scan.id })}
             />
           )}
-          {scan.sample && <NoticeBox message={t('scans.sample.note')} />}
-          <PlaceNotice place={scan} plot={plot} />
-          <ActionButton
-            label={t('scans.result.dose')}
-            icon="flask-outline"
-            onPress={() => navigation.navigate('Dose', { plotId: plot.id, scanId: scan.id })}
-          />
           <ScanFacts scan={scan} plot={plot} />
           <FailureNotice failure={shareCloud.failure} />
           <ActionButton
@@ -68,6 +73,7 @@ export default function ReadyScan({ scan, plot, children }) {
             busy={shareCloud.busy}
             onPress={shareCloud.run}
           />
+          <CorrectMarkerButton scan={scan} />
           {children}
         </ScrollPage>
       </View>
