@@ -1,7 +1,7 @@
-import Icon from '@leafwall/frontend/src/components/Icon';
-import IconButton from '@leafwall/frontend/src/components/IconButton';
+import Icon from '@leafwall/frontend/src/components/content/Icon';
+import IconButton from '@leafwall/frontend/src/components/buttons/IconButton';
 import { footRoom } from '@leafwall/frontend/src/components/map/mapLook';
-import Words from '@leafwall/frontend/src/components/Words';
+import Words from '@leafwall/frontend/src/components/content/Words';
 import { palette } from '@leafwall/frontend/src/constants/colors';
 import { floating, radius, space } from '@leafwall/frontend/src/constants/metrics';
 import { StyleSheet, View } from 'react-native';

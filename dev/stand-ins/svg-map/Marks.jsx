@@ -1,6 +1,6 @@
 import CornerHandle from '@leafwall/frontend/src/components/map/CornerHandle';
 import MapPin from '@leafwall/frontend/src/components/map/MapPin';
-import Words from '@leafwall/frontend/src/components/Words';
+import Words from '@leafwall/frontend/src/components/content/Words';
 import { palette } from '@leafwall/frontend/src/constants/colors';
 import { radius, space, TOUCH } from '@leafwall/frontend/src/constants/metrics';
 import { StyleSheet, View } from 'react-native';

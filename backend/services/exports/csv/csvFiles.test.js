@@ -33,6 +33,11 @@ test("a scan's canopy columns use the plot's present row spacing", async () => {
   ]);
 });
 
+test("a scan's row has its label and gaps", async () => {
+  const scans = [scanAt([5, 5], 6400, { label: 'Row 12', gapShare: 0.25 })];
+  expect(await rowsOf('scans', { scans })).toMatchObject([{ label: 'Row 12', gaps_pct: '25' }]);
+});
+
 test('a failed first scan leaves blanks and all columns', async () => {
   const failed = recordOf('scans', { status: 'failed', capturedAt: '2026-05-01T08:00:00.000Z' });
   expect(await rowsOf('scans', { scans: [scanAt([5, 5], 6400), failed] })).toMatchObject([
