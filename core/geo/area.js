@@ -1,4 +1,5 @@
 import geodesic from 'geographiclib-geodesic';
+import { weakMapMemoize } from 'reselect';
 
 export const M2_PER_HA = 10000;
 
@@ -10,7 +11,7 @@ function ringAreaM2(ring) {
 }
 
 /** The area of a GeoJSON Polygon, less its holes. */
-export function areaHa({ coordinates: [outer, ...holes] }) {
+export const areaHa = weakMapMemoize(({ coordinates: [outer, ...holes] }) => {
   const holesM2 = holes.reduce((sum, hole) => sum + ringAreaM2(hole), 0);
   return (ringAreaM2(outer) - holesM2) / M2_PER_HA;
-}
+});

@@ -2,7 +2,7 @@ import { AREA_HA, MAX_BOUNDARY_CORNERS } from '../records/limits.js';
 import { areaHa } from './area.js';
 import { boundsOf, inBounds, isOnEarth } from './bounds.js';
 import { contains, surrounds } from './contains.js';
-import { cornersOf, isClosedRing, meetingEdges, polygonOf, sameCorner } from './edges.js';
+import { cornersOf, halfway, isClosedRing, meetingEdges, polygonOf, sameCorner } from './edges.js';
 
 const isCorner = (corner) =>
   Array.isArray(corner) && Number.isFinite(corner[0]) && Number.isFinite(corner[1]);
@@ -12,8 +12,6 @@ export const areRings = (rings) =>
 
 const hasThreeDistinctCorners = ([first, second, ...others]) =>
   others.some((corner) => !sameCorner(corner, first) && !sameCorner(corner, second));
-
-const halfway = (from, to) => [(from[0] + to[0]) / 2, (from[1] + to[1]) / 2];
 
 // Rings may touch each other at a point, as they do in land registers. Where none cross, a ring
 // can change sides only at such a point, so its first edge and the touching ones tell where it is.

@@ -1,3 +1,5 @@
+import { inBounds } from './bounds.js';
+
 export const sameCorner = (a, b) => a[0] === b[0] && a[1] === b[1];
 
 /** A ring's corners, without its closing point or any corner that repeats the one before. */
@@ -8,6 +10,8 @@ export function cornersOf(ring) {
   return corners.length > 1 && isClosedRing(corners) ? corners.slice(0, -1) : corners;
 }
 
+export const halfway = (from, to) => [(from[0] + to[0]) / 2, (from[1] + to[1]) / 2];
+
 export const isClosedRing = (ring) => sameCorner(ring[0], ring.at(-1));
 
 export const ringOf = (corners) => [...corners, ...corners.slice(0, 1)];
@@ -17,9 +21,14 @@ export const polygonOf = (corners, holes = []) => ({
   coordinates: [ringOf(corners), ...holes],
 });
 
+const offsetFrom = ({ from, to }, [x, y]) =>
+  (to[0] - from[0]) * (y - from[1]) - (to[1] - from[1]) * (x - from[0]);
+
 /** Which side of an edge a point is on: 1, -1, or 0 when in line with it. */
-const sideOf = ({ from, to }, [x, y]) =>
-  Math.sign((to[0] - from[0]) * (y - from[1]) - (to[1] - from[1]) * (x - from[0]));
+const sideOf = (edge, point) => Math.sign(offsetFrom(edge, point));
+
+const isInBox = ({ west, south, east, north }, point) =>
+  inBounds([west, south, east, north], point);
 
 // For edges whose boxes overlap. Running along each other counts as crossing.
 function howEdgesMeet(a, b) {
@@ -68,4 +77,22 @@ export function* meetingEdges(rings) {
       if (how) yield { edges: [a, b], how };
     }
   }
+}
+
+/** Where two edges meet. For edges that run along each other, an end of the stretch they share. */
+export function meetingPoint([a, b]) {
+  const [before, after] = [a.from, a.to].map((corner) => offsetFrom(b, corner));
+  if (before === after) return [b.from, b.to].find((corner) => isInBox(a, corner)) ?? a.from;
+  if (after === 0) return a.to;
+  const share = before / (before - after);
+  return [0, 1].map((axis) => a.from[axis] + share * (a.to[axis] - a.from[axis]));
+}
+
+/** Up to `most` of the places where a ring of corners crosses or touches itself. */
+export function crossingsOf(corners, most) {
+  const places = [];
+  for (const { edges } of meetingEdges([cornersOf(corners)])) {
+    if (places.push(meetingPoint(edges)) === most) break;
+  }
+  return places;
 }

@@ -20,3 +20,17 @@ export function localPlane([originLng, originLat]) {
 }
 
 export const distanceM = (from, to) => Math.hypot(...localPlane(from).toMetres(to));
+
+export const lengthM = (line) =>
+  line.slice(1).reduce((sum, point, previous) => sum + distanceM(line[previous], point), 0);
+
+/** By the shoelace formula. Quick, for comparing one ring with another. */
+export function roughAreaM2(corners) {
+  if (corners.length < 3) return 0;
+  const points = corners.map(localPlane(corners[0]).toMetres);
+  const twiceArea = points.reduce((sum, [east, north], index) => {
+    const [nextEast, nextNorth] = points[(index + 1) % points.length];
+    return sum + east * nextNorth - nextEast * north;
+  }, 0);
+  return Math.abs(twiceArea) / 2;
+}

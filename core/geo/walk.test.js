@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
-import { at, metres, placed } from '../../tests/support/fieldShapes.mjs';
+import { at, metres, placed, roundField } from '../../tests/support/fieldShapes.mjs';
 import { areaHa } from './area.js';
 import { boundaryFault } from './boundaryFault.js';
 import { polygonOf } from './edges.js';
-import { isNewStep, stretchesOf, walkedCorners } from './walk.js';
+import { isNewStep, shortOfStartM, stretchesOf, walkedCorners } from './walk.js';
 
 const STEPS_A_SIDE = 25;
 const ROUND_A_HECTARE = '0,0 100,0 100,100 0,100 0,0';
@@ -50,7 +50,23 @@ test('a figure of eight is left crossing, since half of it would be a wrong area
   expect(boundaryFault(boundaryOf(stepsAlong('0,0 100,100 100,0 0,90 0,0')))).toBe('crossesItself');
 });
 
-test('a walk with 3 m of wander that passes its start is still a valid hectare', () => {
+test.each([
+  ['an L', '0,0 100,0 100,50 50,50 50,100 0,100 0,0', 0.75],
+  ['a terrace 4 m wide', '0,0 200,0 200,4 0,4 0,0', 0.08],
+])('%s keeps its area', (_, waypoints, hectares) => {
+  expect(areaHa(boundaryOf(stepsAlong(waypoints))) / hectares).toBeCloseTo(1, 2);
+});
+
+test('a round plot keeps its area within 1%', () => {
+  const boundary = boundaryOf(roundField(Array(100).fill(50)));
+  expect(Math.abs(areaHa(boundary) / (Math.PI / 4) - 1)).toBeLessThan(0.01);
+});
+
+test('a walk that stops halfway is short of its start', () => {
+  expect(shortOfStartM(placed(metres('0,0 150,0 150,100')))).toBeCloseTo(180, 0);
+});
+
+describe('a walk with 3 m of wander that passes its start', () => {
   const lap = stepsAlong(ROUND_A_HECTARE);
   const steps = [...lap, ...lap.slice(0, 8)];
   const wanderM = fc.noBias(fc.integer({ min: -300, max: 300 })).map((cm) => cm / 100);
@@ -58,13 +74,27 @@ test('a walk with 3 m of wander that passes its start is still a valid hectare',
     minLength: steps.length,
     maxLength: steps.length,
   });
-
-  const property = fc.property(wanders, (offsets) => {
-    const boundary = boundaryOf(
-      steps.map(([east, north], index) => [east + offsets[index][0], north + offsets[index][1]]),
+  const boundaries = fc
+    .sample(wanders, { seed: 1, numRuns: 100 })
+    .map((offsets) =>
+      boundaryOf(
+        steps.map(([east, north], index) => [east + offsets[index][0], north + offsets[index][1]]),
+      ),
     );
-    expect(boundaryFault(boundary)).toBeNull();
-    expect(Math.abs(areaHa(boundary) - 1)).toBeLessThan(0.03);
+
+  test('is a valid boundary', () => {
+    expect(boundaries.filter(boundaryFault)).toEqual([]);
   });
-  fc.assert(property, { seed: 1, endOnFailure: true });
+
+  test('is a hectare within 3%', () => {
+    expect(Math.max(...boundaries.map((boundary) => Math.abs(areaHa(boundary) - 1)))).toBeLessThan(
+      0.03,
+    );
+  });
+
+  test('has at most twice the corners of the square', () => {
+    expect(
+      Math.max(...boundaries.map(({ coordinates }) => coordinates[0].length - 1)),
+    ).toBeLessThanOrEqual(8);
+  });
 });

@@ -21,9 +21,9 @@ test('an editor gets the fields of a file', async () => {
 });
 
 test('a damaged file is refused with the name of its format', async () => {
-  await expect(owner.call('readBoundaries', upload('{"type":'))).rejects.toMatchObject({
+  await expect(owner.call('readBoundaries', upload('{"features":'))).rejects.toMatchObject({
     reason: 'imports.brokenFile',
-    values: { format: 'GeoJSON' },
+    values: { format: 'JSON' },
   });
 });
 

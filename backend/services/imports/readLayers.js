@@ -1,38 +1,33 @@
 import { Refusal } from '@leafwall/core/records/Refusal.js';
-import { decodeBuffer } from 'encoding-sniffer';
-import { readGeoJson } from './readGeoJson.js';
-import { readKml } from './readKml.js';
-import { isShapefile, readShapefile } from './readShapefile.js';
+import { checkBulk } from './bulk.js';
+import { formatOf, isBlank } from './formats.js';
+import { isShapefile } from './shapefileParts.js';
 import { isZip, unpack } from './unpack.js';
 
-function readText(bytes) {
-  const text = decodeBuffer(bytes, { defaultEncoding: 'utf-8' }).trim();
-  if (text === '') throw new Refusal('imports.emptyFile');
-  if (/^[{[]/.test(text)) return readGeoJson(text);
-  if (/<(kml:)?kml[\s>]/.test(text)) return readKml(text);
-  throw new Refusal('imports.unknownFormat');
+const SHAPEFILE_PART = /\.(dbf|prj|cpg)$/i;
+
+function looseFile(path, bytes) {
+  if (isBlank(bytes)) throw new Refusal('imports.emptyFile');
+  if (isShapefile(bytes) || SHAPEFILE_PART.test(path)) throw new Refusal('imports.looseShapefile');
+  return { path, bytes };
 }
 
-async function readArchive(bytes) {
-  const files = unpack(bytes);
-  const layers = [];
-  for (const file of files) {
-    const { path } = file;
-    if (/\.shp$/i.test(path)) layers.push({ path, ...(await readShapefile(file, files)) });
-    if (/\.(kml|geojson|json)$/i.test(path)) layers.push({ path, ...readText(file.bytes) });
-  }
-  if (layers.length === 0) throw new Refusal('imports.nothingInArchive');
-  return layers;
-}
-
-/**
- * A file's layers, each { path, crs, features }, where a null `crs` means none is stated.
- * The content decides the format: files that reach a phone by mail or chat often lose their ending.
- */
+/** The layers of a file or of a zip's files, each { path, features, count }, in WGS 84. */
 export async function readLayers(fileName, bytes) {
-  if (isZip(bytes)) return readArchive(bytes);
-  if (isShapefile(bytes) || /\.(dbf|prj|cpg)$/i.test(fileName)) {
-    throw new Refusal('imports.looseShapefile');
+  const files = isZip(bytes) ? unpack(bytes) : [looseFile(fileName, bytes)];
+  const sources = files
+    .filter(({ path }) => !SHAPEFILE_PART.test(path))
+    .map((file) => ({ ...file, format: formatOf(file.bytes) }))
+    .filter(({ format }) => format);
+  if (sources.length === 0) {
+    throw new Refusal(isZip(bytes) ? 'imports.nothingInArchive' : 'imports.unknownFormat');
   }
-  return [{ path: fileName, ...readText(bytes) }];
+  checkBulk(sources);
+
+  const layers = [];
+  for (const source of sources) {
+    const read = await source.format.read(source, files);
+    layers.push(...read.map((layer) => ({ path: source.path, ...layer })));
+  }
+  return layers;
 }

@@ -1,60 +1,45 @@
-import { areaHa } from '@leafwall/core/geo/area.js';
-import { areRings } from '@leafwall/core/geo/boundaryFault.js';
-import { cornersOf, isClosedRing, polygonOf, ringOf } from '@leafwall/core/geo/edges.js';
+import { distanceM, lengthM } from '@leafwall/core/geo/localPlane.js';
+import { shortOfStartM } from '@leafwall/core/geo/walk.js';
 
-/** A hundred-millionth of a degree is about a millimetre. */
-const STEPS_PER_DEGREE = 1e8;
+/** So that a short path does not pass for a walk that came back to its start. */
+const WIDEST_GAP_SHARE = 0.1;
 
-const listOf = (value) => (Array.isArray(value) ? value : []);
+// CAD programs and GPS loggers export a boundary as a line that ends about where it began.
+const isLoop = (line) =>
+  line.length > 3 &&
+  shortOfStartM(line) === null &&
+  distanceM(line[0], line.at(-1)) <= WIDEST_GAP_SHARE * lengthM(line);
 
-// CAD programs and GPS loggers export a boundary as a line that ends where it began.
-const isLoop = (line) => areRings([line]) && line.length > 3 && isClosedRing(line);
+/** A walk that was paused comes in several lines, which go round the field together. */
+function loopsAmong(lines) {
+  const loops = lines.some(isLoop) ? lines : [lines.flat()];
+  return loops.filter(isLoop).map((loop) => [loop]);
+}
 
 /** The rings of each polygon in a GeoJSON geometry. */
-export function polygonsIn(geometry) {
-  const coordinates = listOf(geometry?.coordinates);
-  switch (geometry?.type) {
+export function polygonsIn({ type, coordinates, geometries }) {
+  switch (type) {
     case 'Polygon':
       return coordinates.length > 0 ? [coordinates] : [];
     case 'MultiPolygon':
-      return coordinates;
+      return coordinates.filter((rings) => rings.length > 0);
     case 'LineString':
-      return isLoop(coordinates) ? [[coordinates]] : [];
+      return loopsAmong([coordinates]);
+    case 'MultiLineString':
+      return loopsAmong(coordinates);
     case 'GeometryCollection':
-      return listOf(geometry.geometries).flatMap(polygonsIn);
+      return geometries.flatMap(polygonsIn);
     default:
       return [];
   }
 }
 
-// ArcGIS writes a hole that touches the edge as a loop of the outer ring itself.
-function loopsOf(corners) {
-  const loops = [];
-  const path = [];
-  const placeInPath = new Map();
-  for (const corner of corners) {
-    if (placeInPath.has(corner.join())) {
-      const loop = path.splice(placeInPath.get(corner.join()));
-      loop.forEach((passed) => placeInPath.delete(passed.join()));
-      loops.push(loop);
-    }
-    placeInPath.set(corner.join(), path.length);
-    path.push(corner);
-  }
-  return [...loops, path];
+function cornerOf({ coordinates, geometries }) {
+  if (geometries) return geometries.map(cornerOf).find(Boolean);
+  let corner = coordinates;
+  while (Array.isArray(corner[0])) [corner] = corner;
+  return corner.length > 0 ? corner : undefined;
 }
 
-function outerRingAndItsLoops(corners) {
-  const size = (loop) => areaHa(polygonOf(loop));
-  const loops = loopsOf(corners).filter((loop) => loop.length >= 3);
-  return loops.length > 0 ? loops.sort((a, b) => size(b) - size(a)) : [corners];
-}
-
-const rounded = (degrees) => Math.round(degrees * STEPS_PER_DEGREE) / STEPS_PER_DEGREE;
-const flatCorners = (ring) => cornersOf(ring.map(([lng, lat]) => [rounded(lng), rounded(lat)]));
-
-/** A Polygon whose rings are closed, and have no heights, repeated corners or spikes. */
-export function toBoundary(rings) {
-  const [outer = [], ...holes] = rings.map(flatCorners);
-  return { type: 'Polygon', coordinates: [...outerRingAndItsLoops(outer), ...holes].map(ringOf) };
-}
+export const firstCorner = (features) =>
+  cornerOf({ geometries: features.map(({ geometry }) => geometry) });

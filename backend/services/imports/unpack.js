@@ -1,8 +1,8 @@
-import { BYTES_PER_MB, IMPORT_LIMITS } from '@leafwall/core/geo/importLimits.js';
+import { BYTES_PER_MB, IMPORT_LIMITS } from '@leafwall/core/imports/importLimits.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { unzipSync } from 'fflate';
 
-const MAP_FILE = /\.(shp|dbf|prj|cpg|kml|geojson|json)$/i;
+const MAP_FILE = /\.(shp|dbf|prj|cpg|kml|geojson|json|gpkg|gml|gpx|xml)$/i;
 /** The Finder zips a hidden twin of each file, with the same ending and none of its content. */
 const FINDER_TWIN = /(^|\/)\._/;
 

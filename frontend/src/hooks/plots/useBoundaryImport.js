@@ -1,4 +1,4 @@
-import { checkFileSize } from '@leafwall/core/geo/importLimits.js';
+import { checkFileSize } from '@leafwall/core/imports/importLimits.js';
 import { useState } from 'react';
 import { useCallable } from '../data/useCallable';
 import { useAction } from '../useAction';

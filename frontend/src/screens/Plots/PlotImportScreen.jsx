@@ -1,4 +1,4 @@
-import { IMPORT_LIMITS } from '@leafwall/core/geo/importLimits.js';
+import { IMPORT_LIMITS } from '@leafwall/core/imports/importLimits.js';
 import { useTranslation } from 'react-i18next';
 import Words from '../../components/content/Words';
 import ScrollPage from '../../components/layout/ScrollPage';

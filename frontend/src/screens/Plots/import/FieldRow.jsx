@@ -28,7 +28,9 @@ function FieldRow({ field, ticked, onTick }) {
       <TickRow
         leading={<PlotOutline boundary={field.boundary} size={48} />}
         title={field.name}
-        subtitle={[format.measure('area', field.areaHa), ...field.details].join(' · ')}
+        subtitle={[format.measure('area', field.areaHa), ...field.details.filter(Boolean)].join(
+          ' · ',
+        )}
         ticked={ticked}
         onChange={(wanted) => onTick([field], wanted)}
       />

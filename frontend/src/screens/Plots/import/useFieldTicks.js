@@ -1,4 +1,4 @@
-import { withTwinNames } from '@leafwall/core/geo/twins.js';
+import { withTwinNames } from '@leafwall/core/imports/twins.js';
 import { useCallback, useMemo, useState } from 'react';
 
 export const isNewField = (field) => !field.fault && !field.twinName;

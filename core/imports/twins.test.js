@@ -1,5 +1,5 @@
 import { field, metres, square } from '../../tests/support/fieldShapes.mjs';
-import { areaHa } from './area.js';
+import { areaHa } from '../geo/area.js';
 import { withTwinNames } from './twins.js';
 
 const named = (name, corners) => ({

@@ -1,6 +1,6 @@
-import { M2_PER_HA } from './area.js';
-import { centroid } from './centroid.js';
-import { distanceM } from './localPlane.js';
+import { M2_PER_HA } from '../geo/area.js';
+import { centroid } from '../geo/centroid.js';
+import { distanceM } from '../geo/localPlane.js';
 
 // Loose enough to know a field from another format or with a corner moved since, and tight
 // enough to tell apart two narrow strips that lie side by side.
