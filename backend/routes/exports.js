@@ -7,6 +7,8 @@ import { Operation } from '../models/Operation.js';
 import { Plot } from '../models/Plot.js';
 import { Risk } from '../models/Risk.js';
 import { Scan } from '../models/Scan.js';
+import { Trap } from '../models/Trap.js';
+import { TrapCount } from '../models/TrapCount.js';
 import { User } from '../models/User.js';
 import { Workspace } from '../models/Workspace.js';
 import { handOver } from '../services/exports/handOver.js';
@@ -18,6 +20,8 @@ const MODELS = {
   operations: Operation,
   maps: MapProduct,
   risks: Risk,
+  traps: Trap,
+  trapCounts: TrapCount,
 };
 
 const COLLECTIONS_BY_CONTENT = {
@@ -30,6 +34,7 @@ const COLLECTIONS_BY_CONTENT = {
   doses: ['doses'],
   operations: ['operations'],
   sprays: ['operations'],
+  trapCounts: ['traps', 'trapCounts'],
 };
 
 /** The plots and the collections that the chosen contents are made from, by name. */

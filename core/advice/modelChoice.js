@@ -84,6 +84,12 @@ export function inThisSeason(plot, today) {
   };
 }
 
+/** The models that are on, but do not run until the grower gives a date of this season. */
+export function modelsLackingDates(storedPlot, today) {
+  const plot = inThisSeason(storedPlot, today);
+  return modelsOf(plot).filter((model) => isModelOn(plot, model.id) && !hasStartDate(plot, model));
+}
+
 /**
  * A plot's start dates and switches as one string. A stored risk with another is computed again,
  * but stays on show until then: a trap count made offline must not hide the diseases.

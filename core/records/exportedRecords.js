@@ -19,6 +19,11 @@ export const DATED_CONTENTS = {
     dayOf: operationDay,
     isIn: (work, period) => isDoneSpray(work) && workIsIn(work, period),
   },
+  trapCounts: {
+    collection: 'trapCounts',
+    dayOf: ({ day }) => day,
+    isIn: ({ day }, { from, to }) => day >= from && day <= to,
+  },
 };
 
 function periodOf(range, timeZone) {

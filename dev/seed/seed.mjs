@@ -15,6 +15,7 @@ import { createLocalMedia } from '../stand-ins/localMedia.mjs';
 import { FARM_CENTRE, MAP, OPERATIONS, PLOTS } from './sampleFarm.mjs';
 import { seedMembers } from './seedMembers.mjs';
 import { seedScans } from './seedScans.mjs';
+import { seedTraps } from './seedTraps.mjs';
 
 // Every id is fixed, so a seed that was interrupted can simply run again.
 const WORKSPACE_ID = 'sample-farm';
@@ -57,6 +58,7 @@ if (!(await seeded.get()).exists) {
   const author = { ownerId: await seedMembers(WORKSPACE_ID, createdAt), createdAt };
   const plots = await seedPlots(author);
   await seedOperations(plots, author);
+  await seedTraps(plots, author);
   const media = createLocalMedia({ url: urlOf('media') });
   await seedScans(plots, { author, media });
   await buildMap.handle(

@@ -3,6 +3,8 @@ import { outdatedBy, scansOfMap, warningsNow } from '@leafwall/core/maps/mapBasi
 import { DATED_CONTENTS, exportedRecords } from '@leafwall/core/records/exportedRecords.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { layerOf, MAP_LAYERS } from '@leafwall/core/records/schemas/map.js';
+import { trapChecks } from '@leafwall/core/traps/trapChecks.js';
+import { group } from 'd3-array';
 import { drawCells, drawMap } from '../maps/drawMap.js';
 
 function drawnMap(layer, { plots: [plot], maps, scans }, { draw, now }) {
@@ -23,7 +25,16 @@ const byPlotThenTime = (a, b) =>
   compare(a.day, b.day) ||
   compare(timeOf(a), timeOf(b));
 
-function datedRecords(content, records, range) {
+/** A week's catches draw on earlier counts, so they are worked out before the range is applied. */
+function withTrapChecks(records) {
+  const countsByTrap = group(records.trapCounts, ({ trapId }) => trapId);
+  const checksOf = (trap) =>
+    trapChecks(trap, countsByTrap.get(trap.id) ?? []).map((check) => ({ ...check, trap }));
+  return { ...records, trapCounts: records.traps.flatMap(checksOf) };
+}
+
+function datedRecords(content, stored, range) {
+  const records = content === 'trapCounts' ? withTrapChecks(stored) : stored;
   return exportedRecords(content, records, range)
     .map(({ record, plot }) => ({
       ...(content === 'scans' ? measuredScans([record], plot)[0] : record),

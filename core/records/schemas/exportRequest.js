@@ -5,7 +5,7 @@ import { MAP_LAYERS } from './map.js';
 
 export const CONTENTS_BY_FORMAT = {
   pdf: [...MAP_LAYERS, 'scans', 'risk', 'observations', 'doses', 'operations'],
-  csv: ['scans', 'observations', 'operations', 'sprays'],
+  csv: ['scans', 'observations', 'operations', 'sprays', 'trapCounts'],
   tiff: MAP_LAYERS,
   shp: [...MAP_LAYERS, 'scans'],
   isoxml: ['prescription'],

@@ -133,4 +133,17 @@ const sprays = {
   ...idColumns('operation_id'),
 };
 
-export const COLUMNS = { scans, observations, operations, sprays };
+const trapCounts = {
+  ...plotColumns,
+  pest: ({ trap }) => trap.pest,
+  trap: ({ trap }) => trap.name,
+  date: (row) => row.day,
+  caught: (row) => row.count,
+  caught_in_last_7_days: (row) => row.weekly,
+  weekly_threshold: ({ trap }) => trap.threshold,
+  threshold_reached: ({ trap, atThreshold }) => trap.threshold && (atThreshold ? 'yes' : 'no'),
+  trap_id: (row) => row.trapId,
+  ...idColumns('count_id'),
+};
+
+export const COLUMNS = { scans, observations, operations, sprays, trapCounts };

@@ -8,7 +8,8 @@ export function useExportableRecords() {
   const doses = useRecords('doses');
   const operations = useRecords('operations');
   const maps = useRecords('maps');
-  const collections = [plots, scans, observations, doses, operations, maps];
+  const trapCounts = useRecords('trapCounts');
+  const collections = [plots, scans, observations, doses, operations, maps, trapCounts];
   const failed = collections.find(({ failure }) => failure);
   return {
     records: {
@@ -18,6 +19,7 @@ export function useExportableRecords() {
       doses: doses.records,
       operations: operations.records,
       maps: maps.records,
+      trapCounts: trapCounts.records,
     },
     loading: collections.some(({ loading }) => loading),
     failure: failed?.failure,

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, Switch, View } from 'react-native';
-import LinkRow from '../../components/content/LinkRow';
+import { Linking } from 'react-native';
+import SwitchRow from '../../components/inputs/SwitchRow';
 import FailureNotice from '../../components/status/FailureNotice';
 import NoticeBox from '../../components/status/NoticeBox';
-import { palette } from '../../constants/colors';
 import { useProfile } from '../../hooks/account/useProfile';
 import { useNotificationAccess } from '../../hooks/device/useNotificationAccess';
 import { useAction } from '../../hooks/useAction';
@@ -26,24 +25,12 @@ export default function RiskAlertsSwitch() {
 
   return (
     <>
-      <LinkRow
-        role="switch"
-        aria-checked={riskAlerts}
+      <SwitchRow
+        on={riskAlerts}
         icon="notifications-outline"
         title={t('settings.riskAlerts')}
         subtitle={t('settings.riskAlertsHint')}
-        onPress={toggle.run}
-        trailing={
-          // The whole row is the control, and the switch only shows its state.
-          <View aria-hidden style={styles.inert}>
-            <Switch
-              value={riskAlerts}
-              trackColor={{ false: palette.outline, true: palette.action }}
-              ios_backgroundColor={palette.outline}
-              thumbColor={palette.surface}
-            />
-          </View>
-        }
+        onChange={toggle.run}
       />
       <FailureNotice failure={toggle.failure} />
       {riskAlerts && remedy && (
@@ -57,7 +44,3 @@ export default function RiskAlertsSwitch() {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  inert: { pointerEvents: 'none' },
-});
