@@ -1,90 +1,64 @@
+import { functionServing } from '@leafwall/core/records/callables.js';
 import { region as inRegion } from 'firebase-functions/v1';
 import { onDocumentCreated, onDocumentUpdated } from 'firebase-functions/v2/firestore';
 import { onCall } from 'firebase-functions/v2/https';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
+import { CALLS } from './calls.js';
 import { guarded } from './middleware/guarded.js';
 import { SCAN_TIMEOUT_S } from './models/ScanJob.js';
-import * as accounts from './routes/accounts.js';
-import * as diagnoses from './routes/diagnoses.js';
-import * as exportFiles from './routes/exports.js';
-import * as forecasts from './routes/forecasts.js';
-import * as imports from './routes/imports.js';
-import * as maps from './routes/maps.js';
-import * as media from './routes/media.js';
-import * as members from './routes/members.js';
-import * as purges from './routes/purges.js';
-import * as records from './routes/records.js';
-import * as scanJobs from './routes/scanJobs.js';
-import * as scans from './routes/scans.js';
-import * as workspaces from './routes/workspaces.js';
+import { eraseAccount, shareDisplayName } from './routes/accounts.js';
+import { refreshAlertedForecasts } from './routes/forecasts.js';
+import { completePurges } from './routes/purges.js';
+import { failStalledScans, processScanJob } from './routes/scanJobs.js';
 
-const LIGHT = { memory: '512MiB', timeoutSeconds: 60, concurrency: 80 };
-const BULK = { memory: '512MiB', timeoutSeconds: 540, concurrency: 20 };
-const DIAGNOSIS = { memory: '1GiB', timeoutSeconds: 60, concurrency: 4 };
-const MAP = { memory: '1GiB', timeoutSeconds: 120, concurrency: 4 };
-const EXPORT = { memory: '2GiB', timeoutSeconds: 300, concurrency: 4 };
-const IMPORT = { memory: '2GiB', timeoutSeconds: 120, concurrency: 1 };
+// With every instance running, the functions must stay under a new project's quota of 20 vCPU.
+const size = (memory, timeoutSeconds, others) => ({
+  memory,
+  timeoutSeconds,
+  cpu: 1,
+  concurrency: 1,
+  maxInstances: 1,
+  ...others,
+});
+const API = size('1GiB', 540, { concurrency: 80, maxInstances: 2 });
+const DIAGNOSIS = size('1GiB', 60, { concurrency: 4, maxInstances: 2 });
+const FILES = size('4GiB', 300, { concurrency: 2, maxInstances: 2 });
 // A function's disk is its memory: this holds the engine and up to 400 downloaded photos.
-const SCAN = { memory: '8GiB', cpu: 4, timeoutSeconds: SCAN_TIMEOUT_S, concurrency: 1 };
-const SCHEDULED = { memory: '1GiB', timeoutSeconds: 1800, concurrency: 1 };
-// Only first-generation functions hear of a deleted login. They take one event at a time.
-const LOGIN_DELETED = { memory: '512MB', timeoutSeconds: 540, failurePolicy: true };
+const SCAN = size('8GiB', SCAN_TIMEOUT_S, { cpu: 4, maxInstances: 2 });
+const TRIGGER = size('512MiB', 60, { concurrency: 80 });
+const SCHEDULED = size('1GiB', 1800);
+// Only first-generation functions hear of a deleted login. They have a quota of their own.
+const LOGIN_DELETED = { memory: '512MB', timeoutSeconds: 540, maxInstances: 2 };
 
-/** Every Cloud Function, with its trigger and limits. `adapters` is `{ media, fetchForecast, clock }`. */
+/** Every Cloud Function, with its trigger and size. `adapters` is `{ media, fetchForecast, clock }`. */
 export function createFunctions(adapters, { region, secrets = [] }) {
-  const callable = (route, size, rateLimit) =>
-    onCall({ region, secrets, ...size }, guarded(route, adapters, rateLimit));
+  function callable(functionName, limits) {
+    const calls = Object.entries(CALLS).filter(([name]) => functionServing(name) === functionName);
+    return onCall({ region, secrets, ...limits }, guarded(new Map(calls), adapters));
+  }
   const scheduled = (schedule, work) =>
-    onSchedule({ region, secrets, schedule, ...SCHEDULED }, () => work(adapters));
-  const watching = (document, size) => ({ region, secrets, document, retry: true, ...size });
-  const hourly = (callsPerHour, name) => ({ callsPerHour, name });
+    onSchedule({ region, secrets, schedule, ...SCHEDULED }, work);
+  const watching = (document, limits) => ({ region, secrets, document, retry: true, ...limits });
 
   return {
-    setUpAccount: callable(accounts.setUpAccount, LIGHT),
-    previewDeletion: callable(accounts.previewDeletion, LIGHT),
-    deleteAccount: callable(accounts.deleteAccount, BULK),
-    eraseDeletedLogin: inRegion(region)
-      .runWith({ secrets, ...LOGIN_DELETED })
-      .auth.user()
-      .onDelete(({ uid }) => accounts.eraseAccount(uid, adapters)),
-    shareDisplayName: onDocumentUpdated(watching('users/{userId}', LIGHT), ({ params }) =>
-      accounts.shareDisplayName(params.userId),
-    ),
+    api: callable('api', API),
+    diagnosis: callable('diagnosis', DIAGNOSIS),
+    files: callable('files', FILES),
 
-    createWorkspace: callable(workspaces.createWorkspace, LIGHT, hourly(200, 'workspaces')),
-    renameWorkspace: callable(workspaces.renameWorkspace, LIGHT),
-    leaveWorkspace: callable(workspaces.leaveWorkspace, LIGHT),
-    deleteWorkspace: callable(workspaces.deleteWorkspace, BULK),
-    inviteMember: callable(members.inviteMember, LIGHT, hourly(200, 'invitations')),
-    changeRole: callable(members.changeRole, LIGHT),
-    revokeMember: callable(members.revokeMember, LIGHT),
-
-    saveRecords: callable(records.saveRecords, BULK),
-    completePurges: scheduled('every 15 minutes', purges.completePurges),
-
-    signUpload: callable(media.signUpload, LIGHT),
-    signDownload: callable(media.signDownload, LIGHT),
-    removeMedia: callable(media.removeMedia, LIGHT),
-
-    startScan: callable(scans.startScan, LIGHT, hourly(300, 'scans')),
-    retryScan: callable(scans.retryScan, LIGHT, hourly(300, 'scans')),
     processScan: onDocumentCreated(watching('scanJobs/{jobId}', SCAN), ({ params }) =>
-      scanJobs.processScanJob(params.jobId, adapters),
+      processScanJob(params.jobId, adapters),
     ),
-    failStalledScans: scheduled('every 5 minutes', scanJobs.failStalledScans),
-
-    identifyPhoto: callable(diagnoses.identifyPhoto, DIAGNOSIS, hourly(600, 'identifications')),
-    diagnoseObservation: callable(
-      diagnoses.diagnoseObservation,
-      DIAGNOSIS,
-      hourly(600, 'diagnoses'),
+    shareDisplayName: onDocumentUpdated(watching('users/{userId}', TRIGGER), ({ params }) =>
+      shareDisplayName(params.userId),
     ),
+    eraseDeletedLogin: inRegion(region)
+      .runWith({ secrets, failurePolicy: true, ...LOGIN_DELETED })
+      .auth.user()
+      .onDelete(({ uid }) => eraseAccount(uid, adapters)),
 
-    refreshForecast: callable(forecasts.refreshForecast, LIGHT),
-    refreshAlertedForecasts: scheduled('every 3 hours', forecasts.refreshAlertedForecasts),
-
-    buildMap: callable(maps.buildMap, MAP, hourly(600, 'maps')),
-    exportFile: callable(exportFiles.exportFile, EXPORT, hourly(600, 'exports')),
-    readBoundaries: callable(imports.readBoundaries, IMPORT, hourly(200, 'imports')),
+    refreshAlertedForecasts: scheduled('every 3 hours', () => refreshAlertedForecasts(adapters)),
+    finishInterruptedWork: scheduled('every 5 minutes', async () => {
+      await Promise.all([failStalledScans(adapters), completePurges(adapters)]);
+    }),
   };
 }

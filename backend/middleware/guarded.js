@@ -23,16 +23,20 @@ const toHttpsError = ({ reason, values }) =>
   new HttpsError(ERROR_CODES[reason] ?? 'failed-precondition', reason, { reason, values });
 
 /**
- * Turns a route, `{ roles, input, handle }`, into a callable's handler. Its checks run in this
- * order: signed in, role in the workspace, input, rate limit.
+ * Turns routes by name, each `{ roles, input, rateLimit, handle }`, into the handler of a callable
+ * that takes `{ name, data }`. Its checks run in this order: signed in, role in the workspace,
+ * input, rate limit.
  */
-export function guarded({ roles, input = object(), handle }, adapters, rateLimit) {
-  async function respond({ auth, data }) {
+export function guarded(routes, adapters) {
+  async function respond({ auth, data: call }) {
     if (!auth) throw new Refusal('access.signedOut');
+    if (!routes.has(call?.name)) throw new Refusal('access.invalid', { field: 'name' });
+    const { roles, input = object(), rateLimit, handle } = routes.get(call.name);
+    const data = call.data ?? {};
     const { uid: userId, token } = auth;
     const scope = roles ? await validated(inWorkspace, data) : {};
     const role = roles ? await checkRole(scope.workspaceId, userId, roles) : null;
-    const fields = await validated(input, data ?? {});
+    const fields = await validated(input, data);
     if (rateLimit) await checkRate(userId, rateLimit, adapters.clock.now());
     return handle({ ...fields, ...scope }, { ...adapters, userId, token, role });
   }

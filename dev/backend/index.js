@@ -22,33 +22,4 @@ const fetchForecast = FORECAST_URL
 /** Stands in for the link in the verification mail, which the emulator does not send. */
 export const verifyNewAccount = beforeUserCreated({ region }, () => ({ emailVerified: true }));
 
-export const {
-  setUpAccount,
-  previewDeletion,
-  deleteAccount,
-  eraseDeletedLogin,
-  shareDisplayName,
-  createWorkspace,
-  renameWorkspace,
-  leaveWorkspace,
-  deleteWorkspace,
-  inviteMember,
-  changeRole,
-  revokeMember,
-  saveRecords,
-  completePurges,
-  signUpload,
-  signDownload,
-  removeMedia,
-  startScan,
-  retryScan,
-  processScan,
-  failStalledScans,
-  identifyPhoto,
-  diagnoseObservation,
-  refreshForecast,
-  refreshAlertedForecasts,
-  buildMap,
-  exportFile,
-  readBoundaries,
-} = createFunctions({ media, fetchForecast, clock }, { region });
+export const leafwall = createFunctions({ media, fetchForecast, clock }, { region });

@@ -1,5 +1,6 @@
 // Importing this points the process and its children at the emulators, and keeps the Firebase, AWS
 // and Expo tools from calling outside hosts.
+import { deployedName } from '@leafwall/core/records/callables.js';
 import { readFileSync } from 'node:fs';
 
 export const { projectId, region, host, ports } = JSON.parse(
@@ -7,7 +8,8 @@ export const { projectId, region, host, ports } = JSON.parse(
 );
 
 export const urlOf = (server) => `http://${host}:${ports[server]}`;
-export const functionUrl = (name) => `${urlOf('functions')}/${projectId}/${region}/${name}`;
+export const functionUrl = (name) =>
+  `${urlOf('functions')}/${projectId}/${region}/${deployedName(name)}`;
 export const PREVIEW_URL = `http://localhost:${ports.preview}`;
 
 Object.assign(process.env, {

@@ -2,8 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { functionUrl } from './environment.mjs';
 
 const MINUTES_BETWEEN_RUNS = {
-  failStalledScans: 5,
-  completePurges: 15,
+  finishInterruptedWork: 5,
   refreshAlertedForecasts: 180,
 };
 

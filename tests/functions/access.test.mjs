@@ -1,4 +1,6 @@
+import { CALLS } from '@leafwall/backend/calls.js';
 import { createFunctions } from '@leafwall/backend/createFunctions.js';
+import { functionServing } from '@leafwall/core/records/callables.js';
 import { outcomeOf } from '../support/server/outcomes.mjs';
 import { callFunction, clock, joinAs, media, newAccount } from '../support/server/server.mjs';
 
@@ -10,6 +12,7 @@ const FOR_EDITORS = [
   'removeMedia',
   'startScan',
   'retryScan',
+  'remeasureScan',
   'identifyPhoto',
   'diagnoseObservation',
   'buildMap',
@@ -30,9 +33,9 @@ const functionsAt = (now) =>
 
 /** Runs a callable in this process, which can set its clock and needs no cold start. */
 function run(name, { uid, workspaceId }, { data, token, now = clock.now() } = {}) {
-  const request = { auth: uid && { uid, token }, data: { workspaceId, ...data } };
+  const request = { auth: uid && { uid, token }, data: { name, data: { workspaceId, ...data } } };
   return functionsAt(now)
-    [name].run(request)
+    [functionServing(name)].run(request)
     .then(
       () => 'accepted',
       (error) => `${error.code} ${error.details?.reason ?? error}`,
@@ -51,10 +54,11 @@ beforeAll(async () => {
 });
 
 test('these tests know every callable', () => {
-  const callables = Object.entries(functionsAt(clock.now()))
-    .filter(([, { __endpoint }]) => __endpoint.callableTrigger)
-    .map(([name]) => name);
-  expect(callables.sort()).toEqual([...CALLABLES].sort());
+  expect(Object.keys(CALLS).sort()).toEqual([...CALLABLES].sort());
+});
+
+test('a call that does not exist is refused', async () => {
+  expect(await run('makeCoffee', owner)).toBe('invalid-argument access.invalid');
 });
 
 test.each(CALLABLES)('%s refuses someone who is signed out', async (name) => {

@@ -23,7 +23,7 @@ async function start(entry, env = SETTINGS) {
   const script = `
     import { register } from 'node:module';
     register(${urlOf('tests/support/server/logImports.mjs')});
-    console.log(Object.keys(await import(${urlOf(entry)})).join());`;
+    console.log(Object.keys((await import(${urlOf(entry)})).leafwall).sort().join());`;
   const { stdout } = await promisify(execFile)(
     process.execPath,
     ['--input-type=module', '--eval', script],
@@ -42,9 +42,9 @@ test('the production entry exports every function', () => {
   expect(production.names).toEqual(NAMES);
 });
 
-test('the development entry exports the same, and the one that verifies accounts', async () => {
+test('the development entry exports the same', async () => {
   const { names } = await start('dev/backend/index.js');
-  expect(names).toEqual([...NAMES, 'verifyNewAccount'].sort());
+  expect(names).toEqual(NAMES);
 });
 
 test('starting a function loads no scan, model, map, report or S3 code', () => {
@@ -58,12 +58,24 @@ test('a missing setting stops start-up and is named', async () => {
   await expect(starting).rejects.toThrow('Missing settings: S3_BUCKET');
 });
 
-test.each(NAMES)('%s states its region, memory, time-out and concurrency', (name) => {
+test.each(NAMES)('%s states its region, memory, time-out and limits', (name) => {
   const endpoint = functions[name].__endpoint;
   expect(endpoint).toMatchObject({
     region: ['europe-west8'],
     availableMemoryMb: expect.any(Number),
     timeoutSeconds: expect.any(Number),
+    maxInstances: expect.any(Number),
     ...(endpoint.platform === 'gcfv2' && { concurrency: expect.any(Number) }),
   });
+});
+
+test.each([
+  ['cpu', 20],
+  ['availableMemoryMb', 40 * 1024],
+])('every instance together takes less %s than a new project’s quota', (resource, quota) => {
+  const total = Object.values(functions)
+    .map(({ __endpoint }) => __endpoint)
+    .filter(({ platform }) => platform === 'gcfv2')
+    .reduce((sum, endpoint) => sum + endpoint[resource] * endpoint.maxInstances, 0);
+  expect(total).toBeLessThan(quota);
 });

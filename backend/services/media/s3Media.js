@@ -1,4 +1,18 @@
+import { createHash } from 'node:crypto';
 import { SIGNED_URL_LIFETIME_S } from './signedUrls.js';
+
+/** The SDK sends a CRC32 with a delete of several files. Many stores take only the older MD5. */
+const md5ForDeletes =
+  (next, { commandName }) =>
+  (args) => {
+    if (commandName === 'DeleteObjectsCommand') {
+      const { headers, body } = args.request;
+      delete headers['x-amz-checksum-crc32'];
+      delete headers['x-amz-sdk-checksum-algorithm'];
+      headers['content-md5'] = createHash('md5').update(body).digest('base64');
+    }
+    return next(args);
+  };
 
 async function connect({ endpoint, region, accessKeyId, readSecretAccessKey }) {
   const [{ S3, GetObjectCommand, PutObjectCommand, paginateListObjectsV2 }, { getSignedUrl }] =
@@ -11,6 +25,7 @@ async function connect({ endpoint, region, accessKeyId, readSecretAccessKey }) {
     // Otherwise an upload URL carries the checksum of an empty body, and the store refuses the file.
     requestChecksumCalculation: 'WHEN_REQUIRED',
   });
+  client.middlewareStack.add(md5ForDeletes, { step: 'build', priority: 'low' });
   return {
     client,
     pages: (request) => paginateListObjectsV2({ client }, request),

@@ -1,4 +1,5 @@
 import { Member } from '@leafwall/backend/models/Member.js';
+import { functionServing } from '@leafwall/core/records/callables.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { getAuth } from 'firebase-admin/auth';
 import { randomUUID } from 'node:crypto';
@@ -29,7 +30,11 @@ async function post(url, body, headers) {
 /** Calls a function on the emulator. A refusal is thrown as the Refusal that the route threw. */
 export async function callFunction(name, data, idToken) {
   const headers = idToken && { authorization: `Bearer ${idToken}` };
-  const { result, error } = await post(functionUrl(name), { data }, headers);
+  const { result, error } = await post(
+    functionUrl(functionServing(name)),
+    { data: { name, data } },
+    headers,
+  );
   if (error?.details) throw new Refusal(error.details.reason, error.details.values);
   if (error) throw new Error(`${name} failed: ${error.status}`);
   return result;

@@ -1,3 +1,4 @@
+import { deployedName, functionServing } from '@leafwall/core/records/callables.js';
 import { httpsCallable } from 'firebase/functions';
 import { answerTo } from './deadline';
 
@@ -9,9 +10,10 @@ const timeFor = (data = {}) => USUAL_MS + JSON.stringify(data).length / CHARACTE
 
 export const createCallables = (functions) => ({
   async call(name, data, { timeoutMs = timeFor(data) } = {}) {
-    const callable = httpsCallable(functions, name, { timeout: timeoutMs });
+    const functionName = deployedName(functionServing(name));
+    const callable = httpsCallable(functions, functionName, { timeout: timeoutMs });
     // The SDK's own time-out starts only once it has the user's token.
-    const reply = await answerTo(callable(data), timeoutMs);
+    const reply = await answerTo(callable({ name, data }), timeoutMs);
     return reply.data;
   },
 });
