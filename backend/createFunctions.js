@@ -8,6 +8,7 @@ import { guarded } from './middleware/guarded.js';
 import { SCAN_TIMEOUT_S } from './models/ScanJob.js';
 import { eraseAccount, shareDisplayName } from './routes/accounts.js';
 import { refreshAlertedForecasts } from './routes/forecasts.js';
+import { keepPlotOfDoneWork } from './routes/operations.js';
 import { completePurges } from './routes/purges.js';
 import { failStalledScans, processScanJob } from './routes/scanJobs.js';
 
@@ -50,6 +51,10 @@ export function createFunctions(adapters, { region, secrets = [] }) {
     ),
     shareDisplayName: onDocumentUpdated(watching('users/{userId}', TRIGGER), ({ params }) =>
       shareDisplayName(params.userId),
+    ),
+    keepPlotOfDoneWork: onDocumentUpdated(
+      watching('workspaces/{workspaceId}/plots/{plotId}', TRIGGER),
+      ({ data }) => keepPlotOfDoneWork(data),
     ),
     eraseDeletedLogin: inRegion(region)
       .runWith({ secrets, failurePolicy: true, ...LOGIN_DELETED })

@@ -122,6 +122,7 @@ service cloud.firestore {
           'copperBalances',
           'deletions',
           'doses',
+          'holders',
           'maps',
           'members',
           'observations',

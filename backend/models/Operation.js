@@ -1,3 +1,28 @@
-import { workspaceCollection } from './workspaceCollection.js';
+import { getFirestore } from 'firebase-admin/firestore';
+import { fromSnapshot, stamped, workspaceCollection } from './workspaceCollection.js';
 
-export const Operation = workspaceCollection('operations');
+const operations = workspaceCollection('operations');
+
+export const Operation = {
+  ...operations,
+
+  async listDone(workspaceId, { from, to }) {
+    const inRange = operations
+      .query(workspaceId)
+      .where('doneOn', '>=', from)
+      .where('doneOn', '<=', to);
+    return (await inRange.get()).docs.map(fromSnapshot);
+  },
+
+  /** Sets `plotWhenDone` on the plot's done work that has none. */
+  fillPlotWhenDone: (plot, plotWhenDone) =>
+    getFirestore().runTransaction(async (transaction) => {
+      const ofPlot = operations.query(plot.workspaceId).where('plotId', '==', plot.id);
+      const done = await transaction.get(
+        ofPlot.where('status', '==', 'done').select('plotWhenDone'),
+      );
+      done.docs
+        .filter((operation) => !operation.get('plotWhenDone'))
+        .forEach(({ ref }) => transaction.update(ref, stamped({ plotWhenDone })));
+    }),
+};

@@ -1,6 +1,8 @@
+import { closedRange } from '@leafwall/core/records/exportedRecords.js';
 import { MEMBER_ROLES } from '@leafwall/core/records/roles.js';
 import { exportRequestSchema } from '@leafwall/core/records/schemas/exportRequest.js';
 import { Dose } from '../models/Dose.js';
+import { Holder } from '../models/Holder.js';
 import { MapProduct } from '../models/MapProduct.js';
 import { Observation } from '../models/Observation.js';
 import { Operation } from '../models/Operation.js';
@@ -18,6 +20,7 @@ const MODELS = {
   observations: Observation,
   doses: Dose,
   operations: Operation,
+  holders: Holder,
   maps: MapProduct,
   risks: Risk,
   traps: Trap,
@@ -33,17 +36,28 @@ const COLLECTIONS_BY_CONTENT = {
   observations: ['observations'],
   doses: ['doses'],
   operations: ['operations'],
-  sprays: ['operations'],
+  sprays: ['operations', 'holders'],
   trapCounts: ['traps', 'trapCounts'],
 };
 
+function readCollection(name, request) {
+  const { workspaceId, plotId, contents } = request;
+  if (plotId && name !== 'holders') return MODELS[name].listForPlot(workspaceId, plotId);
+  // One year's register should not cost the reading of ten.
+  const isRegister = name === 'operations' && !contents.includes('operations');
+  return isRegister
+    ? Operation.listDone(workspaceId, closedRange(request))
+    : MODELS[name].list(workspaceId);
+}
+
 /** The plots and the collections that the chosen contents are made from, by name. */
-async function readRecords({ workspaceId, plotId, contents }) {
+async function readRecords(request) {
+  const { workspaceId, plotId, contents } = request;
   const plots = plotId ? [await Plot.get(workspaceId, plotId)] : await Plot.list(workspaceId);
-  const list = (model) =>
-    plotId ? model.listForPlot(workspaceId, plotId) : model.list(workspaceId);
   const names = new Set(contents.flatMap((content) => COLLECTIONS_BY_CONTENT[content]));
-  const lists = await Promise.all([...names].map(async (name) => [name, await list(MODELS[name])]));
+  const lists = await Promise.all(
+    [...names].map(async (name) => [name, await readCollection(name, request)]),
+  );
   return { plots, ...Object.fromEntries(lists) };
 }
 

@@ -26,9 +26,14 @@ export const DATED_CONTENTS = {
   },
 };
 
+/** A range of days with its open ends filled in. */
+export const closedRange = ({ from, to }) => ({
+  from: from ?? '1900-01-01',
+  to: to ?? '2999-12-31',
+});
+
 function periodOf(range, timeZone) {
-  const from = range.from ?? '1900-01-01';
-  const to = range.to ?? '2999-12-31';
+  const { from, to } = closedRange(range);
   return {
     from,
     to,

@@ -2,6 +2,7 @@ import { checkOperationChange } from './operationChange.js';
 import { observationSchema, scanSchema } from './schemas/captures.js';
 import { copperBalanceSchema } from './schemas/copperBalance.js';
 import { doseSchema } from './schemas/dose.js';
+import { holderSchema } from './schemas/holder.js';
 import { operationSchema } from './schemas/operation.js';
 import { plotFieldsSchema } from './schemas/plot.js';
 import { productSchema } from './schemas/product.js';
@@ -70,6 +71,12 @@ export const RECORD_KINDS = {
     checkChange: checkOperationChange,
     sendsUnchanged: true,
     permanent: true,
+  },
+  holders: {
+    scope: 'workspace',
+    writtenBy: 'editors',
+    schema: holderSchema,
+    editable: fieldsOf(holderSchema),
   },
   traps: {
     scope: 'plot',

@@ -1,4 +1,5 @@
-import { dayOf, daysBetween, instantOf } from '../time/days.js';
+import { PRE_HARVEST_DAYS } from '../records/limits.js';
+import { addDays, dayOf, daysBetween, instantOf } from '../time/days.js';
 import { operationDay, preHarvestEnd, reentryEnd } from './intervals.js';
 
 /** Few labels ask for a longer pre-harvest interval. */
@@ -39,9 +40,11 @@ function entryClash(spray, work, { timeZone, now }) {
 export function clashesOf(operation, operations, { timeZone, now }) {
   const upToDate = asOf(dayOf(now, timeZone));
   const own = upToDate(operation);
+  const longAgo = addDays(operationDay(own), -PRE_HARVEST_DAYS.max - 1);
   const pairs = operations
     .filter((other) => other.id !== own.id && ![own.status, other.status].includes('cancelled'))
     .map(upToDate)
+    .filter((other) => operationDay(other) >= longAgo)
     .flatMap((other) => [
       { spray: own, work: other },
       { spray: other, work: own },

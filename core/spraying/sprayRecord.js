@@ -1,3 +1,4 @@
+import { weakMapMemoize } from 'reselect';
 import { centroid } from '../geo/centroid.js';
 import { SPECIES_BY_CROP } from '../records/enums.js';
 
@@ -56,6 +57,8 @@ export function fittedToPlot({ treatedAreaHa, eppoCode }, plot) {
   };
 }
 
+const centreOf = weakMapMemoize(centroid);
+
 /** What done work keeps of its plot, as its `plotWhenDone`. */
 export const plotSnapshot = (plot) => ({
   crop: plot.crop,
@@ -63,5 +66,15 @@ export const plotSnapshot = (plot) => ({
   variety: plot.variety,
   parcelRef: plot.parcelRef ?? null,
   areaHa: plot.areaHa,
-  centre: centroid(plot.boundary),
+  centre: centreOf(plot.boundary),
 });
+
+/** The plot as it was when the work was done. A parcel reference entered later still names that land. */
+export function plotOfWork({ status, plotWhenDone }, plot) {
+  const then = (status === 'done' && plotWhenDone) || plotSnapshot(plot);
+  return { ...plot, ...then, parcelRef: then.parcelRef ?? plot.parcelRef };
+}
+
+/** The litres or kilograms of one product that went on the treated area, or null if unknown. */
+export const totalAmount = ({ dosePerHa }, { treatedAreaHa }) =>
+  dosePerHa && treatedAreaHa ? dosePerHa * treatedAreaHa : null;

@@ -43,6 +43,7 @@ const SAMPLES = {
     productPerHa: 1.28,
     tankL: 1000,
   },
+  holders: { name: 'Rossi Brothers' },
   operations: { type: 'spray', status: 'planned', plannedFor: '2026-06-02' },
   traps: { pest: 'lobesia', placedOn: '2026-04-01' },
   trapCounts: { trapId: 'trap', day: '2026-04-08', count: 3 },

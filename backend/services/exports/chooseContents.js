@@ -3,8 +3,9 @@ import { outdatedBy, scansOfMap, warningsNow } from '@leafwall/core/maps/mapBasi
 import { DATED_CONTENTS, exportedRecords } from '@leafwall/core/records/exportedRecords.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { layerOf, MAP_LAYERS } from '@leafwall/core/records/schemas/map.js';
+import { eppoCodeOf, plotOfWork } from '@leafwall/core/spraying/sprayRecord.js';
 import { trapChecks } from '@leafwall/core/traps/trapChecks.js';
-import { group } from 'd3-array';
+import { ascending, group } from 'd3-array';
 import { drawCells, drawMap } from '../maps/drawMap.js';
 
 function drawnMap(layer, { plots: [plot], maps, scans }, { draw, now }) {
@@ -20,10 +21,17 @@ const { compare } = new Intl.Collator('en', { numeric: true });
 const timeOf = (record) => record.capturedAt ?? `${record.startTime ?? ''} ${record.createdAt}`;
 
 const byPlotThenTime = (a, b) =>
-  compare(a.plot.name, b.plot.name) ||
-  compare(a.plot.id, b.plot.id) ||
-  compare(a.day, b.day) ||
-  compare(timeOf(a), timeOf(b));
+  a.plotId === b.plotId
+    ? ascending(a.day, b.day) || ascending(timeOf(a), timeOf(b))
+    : compare(a.plot.name, b.plot.name) || compare(a.plotId, b.plotId);
+
+function withPlot(content, record, plot) {
+  if (content === 'scans') return { ...measuredScans([record], plot)[0], plot };
+  if (content === 'operations') return { ...record, plot: plotOfWork(record, plot) };
+  if (content !== 'sprays') return { ...record, plot };
+  const plotThen = plotOfWork(record, plot);
+  return { ...record, plot: plotThen, eppoCode: record.eppoCode ?? eppoCodeOf(plotThen) };
+}
 
 /** A week's catches draw on earlier counts, so they are worked out before the range is applied. */
 function withTrapChecks(records) {
@@ -37,8 +45,7 @@ function datedRecords(content, stored, range) {
   const records = content === 'trapCounts' ? withTrapChecks(stored) : stored;
   return exportedRecords(content, records, range)
     .map(({ record, plot }) => ({
-      ...(content === 'scans' ? measuredScans([record], plot)[0] : record),
-      plot,
+      ...withPlot(content, record, plot),
       day: DATED_CONTENTS[content].dayOf(record, plot),
     }))
     .sort(byPlotThenTime);

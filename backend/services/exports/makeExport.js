@@ -1,3 +1,4 @@
+import { holderOf } from '@leafwall/core/records/schemas/holder.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { dayOf } from '@leafwall/core/time/days.js';
 import { zipSync } from 'fflate';
@@ -7,6 +8,7 @@ import { chooseContents } from './chooseContents.js';
 const FORMATS = {
   csv: { mimeType: 'text/csv', load: () => import('./csv/csvFiles.js') },
   pdf: { mimeType: 'application/pdf', load: () => import('./report/reportFile.js') },
+  register: { mimeType: 'application/pdf', load: () => import('./register/registerFile.js') },
   tiff: { mimeType: 'image/tiff', load: () => import('./geoTiffFiles.js') },
   shp: { load: () => import('./shapefiles.js') },
   isoxml: { load: () => import('./taskDataFiles.js') },
@@ -25,13 +27,14 @@ function stemOf(name) {
 export async function makeExport(request, records, { media, now }) {
   const { mimeType, load } = FORMATS[request.format];
   const { workspace, author, risks } = records;
+  const holder = holderOf(records.holders ?? [], workspace);
   const plot = request.plotId ? records.plots[0] : null;
   const today = dayOf(now, records.plots[0]?.timeZone ?? 'UTC');
   const stem = `${stemOf((plot ?? workspace).name)}_${today}`;
 
   const contents = chooseContents(request, records, now);
   const { writeFiles } = await load();
-  const job = { ...contents, risks, request, plot, workspace, author, stem, today, media };
+  const job = { ...contents, risks, request, plot, workspace, holder, author, stem, today, media };
   const files = await writeFiles(job);
 
   const [first, ...others] = Object.keys(files);

@@ -9,13 +9,19 @@ export const CONTENTS_BY_FORMAT = {
   tiff: MAP_LAYERS,
   shp: [...MAP_LAYERS, 'scans'],
   isoxml: ['prescription'],
+  // The spray register as a PDF.
+  register: ['sprays'],
 };
-export const EXPORT_FORMATS = Object.keys(CONTENTS_BY_FORMAT);
+/** What the Export screen offers. The register has a screen of its own. */
+export const EXPORT_FORMATS = ['pdf', 'csv', 'tiff', 'shp', 'isoxml'];
+const WHOLE_WORKSPACE_FORMATS = ['csv', 'register'];
 
 export const exportRequestSchema = object({
-  format: choiceOf(EXPORT_FORMATS),
-  // Without a plot, a CSV covers the whole workspace.
-  plotId: id().when('format', { is: 'csv', then: optional }),
+  format: choiceOf(Object.keys(CONTENTS_BY_FORMAT)),
+  plotId: id().when('format', {
+    is: (format) => WHOLE_WORKSPACE_FORMATS.includes(format),
+    then: optional,
+  }),
   contents: array()
     .required()
     .min(1, REQUIRED)

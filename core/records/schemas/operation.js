@@ -1,12 +1,5 @@
-import { array, mixed, object } from 'yup';
-import {
-  CROPS,
-  OPERATION_STATUSES,
-  OPERATION_TYPES,
-  PRODUCT_UNITS,
-  SPECIES,
-  SPRAYERS,
-} from '../enums.js';
+import { array, boolean, mixed, object } from 'yup';
+import { CROPS, OPERATION_STATUSES, OPERATION_TYPES, SPECIES, SPRAYERS } from '../enums.js';
 import * as limits from '../limits.js';
 import {
   choiceOf,
@@ -15,7 +8,6 @@ import {
   instant,
   integerIn,
   INVALID,
-  notAboveLabel,
   numberIn,
   optional,
   point,
@@ -25,16 +17,6 @@ import {
 import { mixProductSchema } from './mixProduct.js';
 
 const shortText = () => optional(textUpTo(limits.NAME_LENGTH));
-
-export const productSchema = object({
-  name: shortText(),
-  authorisationNumber: shortText(),
-  unit: optional(choiceOf(PRODUCT_UNITS)),
-  labelDosePerHa: optional(numberIn(limits.LABEL_DOSE_PER_HA)),
-  dosePerHa: notAboveLabel(optional(numberIn(limits.APPLIED_DOSE_PER_HA))),
-  reentryHours: optional(numberIn(limits.REENTRY_HOURS)),
-  preHarvestDays: optional(integerIn(limits.PRE_HARVEST_DAYS)),
-});
 
 // Required of done work, and null for any other.
 const onceDone = (field) =>
@@ -83,6 +65,7 @@ export const operationSchema = object({
   target: shortText(),
   products: array(mixProductSchema).max(limits.MAX_PRODUCTS_IN_MIX).required().default([]),
   waterLHa: optional(numberIn(limits.APPLIED_WATER_L_HA)),
+  waterSetByUser: boolean().required().default(false),
   tankL: optional(numberIn(limits.TANK_L)),
   treatedAreaHa: optional(numberIn(limits.AREA_HA)),
   startTime: optional(timeOfDay()),

@@ -4,6 +4,7 @@ import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import FarmScreen from '../screens/Farm/FarmScreen';
+import WorkScreen from '../screens/Operations/WorkScreen';
 import PlotsScreen from '../screens/Plots/PlotsScreen';
 import CrashGuard from './CrashGuard';
 import HomeTabBar from './HomeTabBar';
@@ -39,6 +40,7 @@ export default function HomeTabs({ navigation, route }) {
       screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="Plots" component={PlotsScreen} options={{ icon: 'map' }} />
+      <Tabs.Screen name="Work" component={WorkScreen} options={{ icon: 'clipboard' }} />
       <Tabs.Screen name="Farm" component={FarmScreen} options={{ icon: 'business' }} />
     </Tabs.Navigator>
   );

@@ -6,6 +6,7 @@ import DiagnosisScreen from '../screens/Diagnosis/DiagnosisScreen';
 import ObservationScreen from '../screens/Diagnosis/ObservationScreen';
 import DoseScreen from '../screens/Dose/DoseScreen';
 import ExportScreen from '../screens/Export/ExportScreen';
+import RegisterScreen from '../screens/Operations/RegisterScreen';
 import PlotEditorScreen from '../screens/Plots/PlotEditorScreen';
 import PlotImportScreen from '../screens/Plots/PlotImportScreen';
 import ScanCaptureScreen from '../screens/Scans/ScanCaptureScreen';
@@ -36,6 +37,7 @@ export const ROUTES = {
     Diagnosis: DiagnosisScreen, // { plotId }
     Observation: ObservationScreen, // { plotId, observationId }
     Dose: DoseScreen, // { plotId, scanId?, target?, plannedFor?, startTime? }
+    Register: RegisterScreen,
     Export: ExportScreen, // { plotId?, everything? }
     Sharing: SharingScreen, // { tab? }
     Settings: SettingsScreen,

@@ -1,7 +1,7 @@
 import { makeExport } from '@leafwall/backend/services/exports/makeExport.js';
 import { makeMap } from '@leafwall/backend/services/maps/makeMap.js';
 import { exportRequestSchema } from '@leafwall/core/records/schemas/exportRequest.js';
-import { productSchema } from '@leafwall/core/records/schemas/operation.js';
+import { mixProductSchema } from '@leafwall/core/records/schemas/mixProduct.js';
 import { fiveScans, NOW, plotOf } from '../mappedPlots.mjs';
 import { sampleFields } from '../sampleRecords.mjs';
 
@@ -10,7 +10,8 @@ export const AWKWARD_NAME = 'Côte "A", nord';
 export const recordOf = (collection, fields) =>
   sampleFields(collection, { id: collection, plotId: 'plot', createdAt: NOW, ...fields });
 
-export const productOf = (name, dosePerHa, unit) => productSchema.cast({ name, dosePerHa, unit });
+export const productOf = (name, dosePerHa, unit) =>
+  mixProductSchema.cast({ name, dosePerHa, unit });
 
 /** Runs an export with no database. `recipes` are the maps that were built beforehand. */
 export function exportOf(format, contents, farm = {}) {

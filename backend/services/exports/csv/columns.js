@@ -1,7 +1,6 @@
 import { countsGapsAsCanopy, engineVersionOf } from '@leafwall/core/canopy/canopy.js';
 import { verdictOf } from '@leafwall/core/diagnosis/verdict.js';
-import { centroid } from '@leafwall/core/geo/centroid.js';
-import { missingFromRecord } from '@leafwall/core/spraying/sprayRecord.js';
+import { missingFromRecord, totalAmount } from '@leafwall/core/spraying/sprayRecord.js';
 import { roundDown } from '@leafwall/core/units/roundDown.js';
 import { DateTime } from 'luxon';
 import { DOSE_DIGITS } from '../exportedRates.js';
@@ -82,6 +81,11 @@ const observations = {
   ...idColumns('observation_id'),
 };
 
+const correctionColumns = {
+  corrected_at_utc: (row) => row.corrections.at(-1)?.at,
+  corrected_by: (row) => row.corrections.at(-1)?.userName,
+};
+
 const operations = {
   ...plotColumns,
   type: (row) => row.type,
@@ -94,6 +98,8 @@ const operations = {
   operator: (row) => row.operator,
   notes: (row) => row.notes,
   ...idColumns('operation_id'),
+  batch_id: (row) => row.batchId,
+  ...correctionColumns,
 };
 
 const HEADER_OF_FIELD = {
@@ -104,8 +110,10 @@ const HEADER_OF_FIELD = {
   eppoCode: 'crop_eppo_code',
 };
 
-const missingHeaders = (row) =>
-  missingFromRecord({ ...row, products: [row.product] }).map((field) => HEADER_OF_FIELD[field]);
+const missingHeaders = ({ type, treatedAreaHa, eppoCode, product }) =>
+  missingFromRecord({ type, treatedAreaHa, eppoCode, products: [product] }).map(
+    (field) => HEADER_OF_FIELD[field],
+  );
 
 const sprays = {
   ...plotColumns,
@@ -123,14 +131,25 @@ const sprays = {
   water_l_per_ha: (row) => rounded(row.waterLHa, 1),
   treated_area_ha: (row) => rounded(row.treatedAreaHa, 4),
   plot_area_ha: ({ plot }) => rounded(plot.areaHa, 4),
-  plot_latitude_deg: ({ plot }) => latitudeOf(centroid(plot.boundary)),
-  plot_longitude_deg: ({ plot }) => longitudeOf(centroid(plot.boundary)),
+  plot_latitude_deg: ({ plot }) => latitudeOf(plot.centre),
+  plot_longitude_deg: ({ plot }) => longitudeOf(plot.centre),
   reentry_hours: ({ product }) => product.reentryHours,
   pre_harvest_days: ({ product }) => product.preHarvestDays,
   operator: (row) => row.operator,
   notes: (row) => row.notes,
   missing_fields: (row) => missingHeaders(row).join(' '),
   ...idColumns('operation_id'),
+  holder: ({ holder }) => holder.name,
+  holder_number: ({ holder }) => holder.number,
+  parcel_reference: ({ plot }) => plot.parcelRef,
+  product_target: (row) => row.productTarget,
+  active_substance: ({ product }) => product.activeSubstance,
+  total_l_or_kg: (row) => dose(totalAmount(row.product, row)),
+  total_unit: ({ product }) => product.unit,
+  sprayer: ({ sprayer }) => sprayer?.name,
+  sprayer_type: ({ sprayer }) => sprayer?.type,
+  sprayer_registration: ({ sprayer }) => sprayer?.registration,
+  ...correctionColumns,
 };
 
 const trapCounts = {

@@ -1,12 +1,18 @@
-import { eppoCodeOf } from '@leafwall/core/spraying/sprayRecord.js';
+import { targetText } from '@leafwall/core/spraying/targets.js';
 import { stringify } from 'csv-stringify/sync';
+import { weakMapMemoize } from 'reselect';
+import { translatorFor } from '../../wording.js';
 import { COLUMNS } from './columns.js';
 
 /** One row a product. A spray logged without any still gets its row. */
-function registerRows(spray) {
-  const eppoCode = spray.eppoCode ?? eppoCodeOf(spray.plot);
+function registerRows(spray, holder, targetName) {
   const products = spray.products.length > 0 ? spray.products : [{}];
-  return products.map((product) => ({ ...spray, eppoCode, product }));
+  return products.map((product) => ({
+    ...spray,
+    holder,
+    product,
+    productTarget: targetName(product.target ?? spray.target),
+  }));
 }
 
 function writeTable(columns, rows, decimalComma) {
@@ -24,9 +30,14 @@ function writeTable(columns, rows, decimalComma) {
   return Buffer.from(text);
 }
 
-export function writeFiles({ lists, request, stem }) {
+export async function writeFiles({ lists, request, holder, stem }) {
+  const t = await translatorFor(request.language, ['infection']);
+  const targetName = weakMapMemoize((target) => targetText(t, target));
   const files = Object.entries(lists).map(([content, records]) => {
-    const rows = content === 'sprays' ? records.flatMap(registerRows) : records;
+    const rows =
+      content === 'sprays'
+        ? records.flatMap((spray) => registerRows(spray, holder, targetName))
+        : records;
     return [`${stem}_${content}.csv`, writeTable(COLUMNS[content], rows, request.decimalComma)];
   });
   return Object.fromEntries(files);

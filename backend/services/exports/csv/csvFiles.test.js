@@ -1,3 +1,4 @@
+import { plotSnapshot } from '@leafwall/core/spraying/sprayRecord.js';
 import { parse } from 'csv-parse/sync';
 import {
   AWKWARD_NAME,
@@ -112,6 +113,38 @@ describe('the spray register', () => {
     expect(await rowsOf('sprays', { operations: [doneSpray({ treatedAreaHa: 1 })] })).toMatchObject(
       [{ product: '', missing_fields: 'product authorisation_number dose_l_or_kg_per_ha' }],
     );
+  });
+
+  test('gives each product its own target and its total amount', async () => {
+    const products = [
+      { ...productOf('Copper', 1.5, 'kg'), target: 'downyMildew' },
+      productOf('Oil', 2, 'L'),
+    ];
+    const operations = [doneSpray({ products, target: 'Mites', treatedAreaHa: 1.26 })];
+    expect(await rowsOf('sprays', { operations })).toMatchObject([
+      { product_target: 'Downy mildew', total_l_or_kg: '1.89', total_unit: 'kg' },
+      { product_target: 'Mites', total_l_or_kg: '2.52', total_unit: 'L' },
+    ]);
+  });
+
+  test('names the holder, the parcel and the sprayer', async () => {
+    const plot = plotOf([square(100)], { parcelRef: 'F12-345' });
+    const operations = [doneSpray({ sprayer: { name: 'Old tower', registration: 'R-77' } })];
+    expect(await rowsOf('sprays', { plot, operations })).toMatchObject([
+      {
+        holder: 'Home farm',
+        parcel_reference: 'F12-345',
+        sprayer: 'Old tower',
+        sprayer_registration: 'R-77',
+      },
+    ]);
+  });
+
+  test('gives the crop, variety and area of the day of the spray', async () => {
+    const plotWhenDone = plotSnapshot({ ...plotOf(), crop: 'olive', variety: 'Picual', areaHa: 3 });
+    expect(await rowsOf('sprays', { operations: [doneSpray({ plotWhenDone })] })).toMatchObject([
+      { crop: 'olive', variety: 'Picual', plot_area_ha: '3', crop_eppo_code: 'OLVEU' },
+    ]);
   });
 
   test('never rounds a dose up', async () => {

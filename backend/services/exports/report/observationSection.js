@@ -3,7 +3,7 @@ import pMap from 'p-map';
 import { openPhoto } from '../../openPhoto.js';
 import { caption, dataTable, factTable, hasLongNote, note, stackOf } from './blocks.js';
 import { COLOURS, TONES } from './look.js';
-import { positionText } from './plotSection.js';
+import { positionText } from './texts.js';
 
 const PHOTO = { width: 120, height: 90 };
 /** About 220 dots an inch. */

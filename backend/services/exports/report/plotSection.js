@@ -3,16 +3,11 @@ import { box, factTable, headed } from './blocks.js';
 import { typed } from './fonts.js';
 import { COLOURS, COLUMN_GAP } from './look.js';
 import { mapPicture } from './mapPicture.js';
+import { periodText, positionText } from './texts.js';
 
 /** Fixed, so that a long word wraps. */
 const VALUE_WIDTH = 135;
 const PICTURE = { width: 230, height: 150 };
-
-function periodText({ from, to }, t, format) {
-  const days = { from: format.day(from), to: format.day(to) };
-  if (from) return t(to ? 'report.period.between' : 'report.period.since', days);
-  return t(to ? 'report.period.until' : 'report.period.all', days);
-}
 
 export function titleSection({ plot, workspace, author, request, today, t, format }) {
   const line = (text) => ({ text: typed(text), color: COLOURS.paper, margin: [0, 2, 0, 0] });
@@ -23,11 +18,6 @@ export function titleSection({ plot, workspace, author, request, today, t, forma
     line(t('report.preparedBy', { name: author.displayName, day: format.day(today) })),
   ];
   return box([{ stack }], COLOURS.forest, 16);
-}
-
-export function positionText({ coordinates: [lng, lat] }) {
-  // Points and signs in every language, so that it can be typed into any map.
-  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }
 
 export function plotSection({ plot, t, format }) {

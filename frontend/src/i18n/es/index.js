@@ -19,6 +19,7 @@ import operations from './operations.json';
 import plots from './plots.json';
 import products from './products.json';
 import records from './records.json';
+import register from './register.json';
 import risk from './risk.json';
 import scans from './scans.json';
 import settings from './settings.json';
@@ -46,6 +47,7 @@ export const es = {
   plots,
   products,
   records,
+  register,
   risk,
   scans,
   settings,

@@ -7,9 +7,9 @@ import SubmitButton from '../../components/forms/SubmitButton';
 import WhenField from '../../components/forms/WhenField';
 import Panel from '../../components/layout/Panel';
 import ScrollPage from '../../components/layout/ScrollPage';
-import NoticeBox from '../../components/status/NoticeBox';
 import { useSyncState } from '../../hooks/data/useSyncState';
 import { useNow } from '../../hooks/useNow';
+import ConnectionNotice from './ConnectionNotice';
 import ContentsPanel from './ContentsPanel';
 import { offeredContents } from './exportContents';
 import FormatPanel from './FormatPanel';
@@ -18,7 +18,7 @@ import PlotChoice from './PlotChoice';
 export default function ExportForm({ records }) {
   const { t } = useTranslation();
   const { values, errors } = useFormikContext();
-  const { online, unsentCount } = useSyncState();
+  const { online } = useSyncState();
   const today = dayOf(useNow(), records.plots[0].timeZone);
 
   const offers = useMemo(() => offeredContents(values, records), [values, records]);
@@ -50,8 +50,7 @@ export default function ExportForm({ records }) {
         </Panel>
       )}
       <ContentsPanel offers={offers} />
-      {!online && <NoticeBox tone="caution" message={t('exports.offline')} />}
-      {online && unsentCount > 0 && <NoticeBox tone="caution" message={t('exports.unsent')} />}
+      <ConnectionNotice />
       <Words variant="label" centred aria-live="polite">
         {summary.join(' · ') || t('exports.refusal.nothingToExport')}
       </Words>

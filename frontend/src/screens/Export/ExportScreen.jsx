@@ -8,7 +8,7 @@ import { useExport } from '../../hooks/exports/useExport';
 import { useExportableRecords } from '../../hooks/exports/useExportableRecords';
 import { usePlot } from '../../hooks/plots/usePlot';
 import { useFormat } from '../../hooks/useFormat';
-import { EVERY_TABLE, formatChoice, offeredContents } from './exportContents';
+import { EVERY_TABLE, formatChoice, offeredContents, usesDecimalComma } from './exportContents';
 import ExportForm from './ExportForm';
 
 const formSchema = exportRequestSchema.omit(['language', 'units']);
@@ -42,7 +42,7 @@ export default function ExportScreen({ route }) {
     plotId: plot?.id ?? null,
     from: null,
     to: null,
-    decimalComma: format.plain(0.5).includes(','),
+    decimalComma: usesDecimalComma(format),
   };
   return (
     <Form schema={formSchema} initialValues={initialValues} onSubmit={submit}>

@@ -12,6 +12,8 @@ export const formatChoice = (format) => ({
 /** What to keep before a deletion: every table, the spray register among them. */
 export const EVERY_TABLE = { format: 'csv', contents: CONTENTS_BY_FORMAT.csv };
 
+export const usesDecimalComma = (format) => format.plain(0.5).includes(',');
+
 function mapState(layer, plot, { maps, scans }) {
   const map = maps.find((stored) => stored.plotId === plot?.id && layerOf(stored) === layer);
   if (!map) return { obstacle: 'notBuilt' };

@@ -1,5 +1,7 @@
+import { targetText } from '@leafwall/core/spraying/targets.js';
 import { productText } from '@leafwall/core/units/product.js';
 import { coordinatesText } from '../../utils/coordinatesText';
+import { sprayerText } from '../Operations/sprayerText';
 
 /** For each field that a user types or chooses, in the order shown: its label's key and its text. */
 function shownFields(fields, { t, format }) {
@@ -40,7 +42,7 @@ function shownFields(fields, { t, format }) {
       dosePerHa: dose,
       reentryHours: (count) => t('operations.hours', { count }),
       preHarvestDays: (count) => t('operations.days', { count }),
-      target: String,
+      target: (target) => targetText(t, target),
       waterLHa: measure('waterRate'),
       tankL: measure('water'),
       treatedAreaHa: measure('area'),
@@ -49,7 +51,9 @@ function shownFields(fields, { t, format }) {
       bbchStage: String,
       eppoCode: String,
       operator: String,
+      sprayer: (sprayer) => sprayerText(sprayer, t),
     }),
+    ...labelled((field) => `register.field.${field}`, { number: String, address: String }),
   ];
 }
 

@@ -1,0 +1,25 @@
+import { SPRAYERS } from '@leafwall/core/records/enums.js';
+import { useFormikContext } from 'formik';
+import { useTranslation } from 'react-i18next';
+import ChoiceGroup from '../../../components/inputs/ChoiceGroup';
+import { sprayerText } from '../sprayerText';
+
+const UNNAMED = SPRAYERS.map((type) => ({ id: null, name: null, type, registration: null }));
+const keyOf = (sprayer) => sprayer.id ?? sprayer.type;
+
+export default function SprayerChoice() {
+  const { t } = useTranslation();
+  const { values, initialValues, setFieldValue } = useFormikContext();
+  const sprayers = [...UNNAMED, initialValues.sprayer].filter(Boolean);
+  const byKey = new Map(sprayers.map((sprayer) => [keyOf(sprayer), sprayer]));
+  return (
+    <ChoiceGroup
+      label={t('operations.field.sprayer')}
+      options={[...byKey.keys()]}
+      labelOf={(key) => sprayerText(byKey.get(key), t)}
+      value={values.sprayer && keyOf(values.sprayer)}
+      onChange={(key) => setFieldValue('sprayer', byKey.get(key) ?? null)}
+      clearable
+    />
+  );
+}

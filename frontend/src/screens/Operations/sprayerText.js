@@ -1,0 +1,1 @@
+export const sprayerText = ({ name, type }, t) => name ?? t(`terms.sprayer.${type}`);
