@@ -5,7 +5,7 @@ import { hoursBetween } from '../time/hours.js';
 /** Wet spells and the powdery mildew index build up before today. */
 export const PAST_DAYS = 14;
 export const SHOWN_PAST_DAYS = 7;
-const SHOWN_DAYS = 7;
+export const SHOWN_DAYS = 7;
 /** The last hours shown look ahead for rain. */
 export const FETCHED_DAYS = SHOWN_DAYS + 1;
 
@@ -49,7 +49,11 @@ export const hasReadings = (hour, names) => names.every((name) => Number.isFinit
 export const isComplete = (hour) => hasReadings(hour, ['tempC', 'rhPct', 'rainMm', 'windMs']);
 
 /** One reading of each hour that has it. */
-export const readingsOf = (hours, name) => hours.map((hour) => hour[name]).filter(Number.isFinite);
+export function readingsOf(hours, name) {
+  const readings = [];
+  for (const { [name]: reading } of hours) if (Number.isFinite(reading)) readings.push(reading);
+  return readings;
+}
 
 export const totalOf = (hours, name) =>
   readingsOf(hours, name).reduce((total, reading) => total + reading, 0);

@@ -17,14 +17,12 @@ const HOURLY_ENGINES = {
   blossom: fireBlightRisk,
 };
 
-function hourlyRisk(model, hours, plot) {
-  const riskFrom = (someHours) => {
-    const days = splitIntoDays(someHours, plot.timeZone);
-    return HOURLY_ENGINES[model.kind](model, { hours: someHours, days }, plot);
-  };
-  const risk = riskFrom(hours);
-  if (!hasGaps(hours)) return risk;
-  const worstCase = riskFrom(worstCaseHours(model, hours));
+function hourlyRisk(model, weather, plot) {
+  const engine = HOURLY_ENGINES[model.kind];
+  const risk = engine(model, weather, plot);
+  if (!weather.hasGaps) return risk;
+  const hours = worstCaseHours(model, weather.hours);
+  const worstCase = engine(model, { hours, days: splitIntoDays(hours, plot.timeZone) }, plot);
   return { ...risk, days: unknownWhereInDoubt(risk.days, worstCase.days) };
 }
 
@@ -35,10 +33,12 @@ export const seasonWeather = (hours, timeZone, earlierDays = []) =>
 /** Runs each model of the plot that is on and has its start date, over consecutive hours. */
 export function assessRisk(plot, hours, daysFrom = seasonWeather(hours, plot.timeZone)) {
   const leafless = plot.growthStage === 'dormant' && DECIDUOUS_CROPS.includes(plot.crop);
+  const days = splitIntoDays(hours, plot.timeZone);
+  const weather = { hours, days, daysFrom, hasGaps: hasGaps(hours) };
   const riskOf = (model) =>
     model.kind === 'degreeDays'
-      ? degreeDayRisk(model, { days: splitIntoDays(hours, plot.timeZone), daysFrom }, plot)
-      : hourlyRisk(model, hours, plot);
+      ? degreeDayRisk(model, weather, plot)
+      : hourlyRisk(model, weather, plot);
 
   return modelsOf(plot)
     .filter((choice) => isModelOn(plot, choice.id) && hasStartDate(plot, choice))

@@ -1,23 +1,10 @@
 import { inThisSeason, seasonBasis } from '@leafwall/core/advice/modelChoice.js';
 import { riskBasis, riskOnDays } from '@leafwall/core/advice/risk.js';
 import { riskSummary } from '@leafwall/core/advice/riskSummary.js';
-import { addDays } from '@leafwall/core/time/days.js';
-import { SHOWN_PAST_DAYS } from '@leafwall/core/weather/forecast.js';
-import { boundsOfDay } from '@leafwall/core/weather/rainSeries.js';
-import { range } from 'd3-array';
 import { alertDays } from './alertDays.js';
 import { assessRisk, seasonWeather } from './assessRisk.js';
 import { seasonProgress } from './seasonProgress.js';
-import { weekAhead } from './weekAhead.js';
-
-function withPastWeek(week, timeZone) {
-  const pastDays = range(-SHOWN_PAST_DAYS, 0).map((back) => addDays(week[0].day, back));
-  return {
-    days: [...pastDays, ...week.map(({ day }) => day)],
-    startsAt: boundsOfDay(pastDays[0], timeZone).startsAt,
-    endsAt: week.at(-1).endsAt,
-  };
-}
+import { bothWeeks, weekAhead } from './weekAhead.js';
 
 const within = ({ days, startsAt, endsAt }, model) => ({
   ...model,
@@ -38,7 +25,7 @@ export function weekOutlook(storedPlot, weather, now) {
   const hours = weather.hours.slice(0, -1);
   const daysFrom = seasonWeather(hours, plot.timeZone, weather.days);
   const assessed = assessRisk(plot, hours, daysFrom);
-  const shown = withPastWeek(week, plot.timeZone);
+  const shown = bothWeeks(today, plot.timeZone);
   const models = assessed.map((model) => within(shown, model));
   return {
     risks: {

@@ -1,4 +1,5 @@
 import { HIGH_RISK, unknownRisk } from '@leafwall/core/advice/risk.js';
+import { splitIntoDays } from '@leafwall/core/time/hours.js';
 import { meanOf, totalOf } from '@leafwall/core/weather/forecast.js';
 import { missingHours } from './missingHours.js';
 import { ROUNDING_ERROR } from './riskIndex.js';
@@ -29,12 +30,14 @@ function primaryInfectionDrivers({ primaryInfection: rule }, hours, hoursBefore 
 }
 
 /** A day's index is the highest that any wet spell reaches during it. */
-export function wetPeriodRisk(model, { days, hours: allHours }) {
+export function wetPeriodRisk(model, { days, hours: allHours }, { timeZone }) {
   const spells = wetSpells(model, allHours);
-  const stepAt = new Map(spells.flat().map((step) => [step.time, step]));
+  const stepsOn = new Map(
+    splitIntoDays(spells.flat(), timeZone).map(({ day, hours }) => [day, hours]),
+  );
 
   function riskOn({ day, hours }, position) {
-    const steps = hours.map(({ time }) => stepAt.get(time)).filter(Boolean);
+    const steps = stepsOn.get(day) ?? [];
     const index = Math.max(0, ...steps.map((step) => step.index));
     const missing = missingHours(hours, ['tempC', 'leafWetMin']);
     // Missing hours can hide an infection, but cannot undo one.

@@ -1,5 +1,5 @@
 import { HIGH_RISK } from '@leafwall/core/advice/risk.js';
-import { addHours } from '@leafwall/core/time/days.js';
+import { HOUR_MS } from '@leafwall/core/time/hours.js';
 import { isWet } from '@leafwall/core/weather/forecast.js';
 import { riskIndex, ROUNDING_ERROR } from './riskIndex.js';
 import { wetHoursNeeded } from './wetHoursNeeded.js';
@@ -48,5 +48,5 @@ export const infectionsIn = (spells, infects) =>
     .map((spell) => ({
       startsAt: spell[0].time,
       metAt: spell.find(infects).time,
-      endsAt: addHours(spell.at(-1).time, 1),
+      endsAt: new Date(Date.parse(spell.at(-1).time) + HOUR_MS).toISOString(),
     }));

@@ -7,17 +7,32 @@ import { estimateLeafWetMin } from './leafWetness.js';
  * `lastTime`, null for each missing reading, and leaf wetness estimated where it was not measured.
  */
 export function hourlySeries(hours, lastTime = hours.at(-1).time) {
-  const given = new Map(hours.map((hour) => [Date.parse(hour.time), hour]));
-  const lastMs = Date.parse(lastTime);
   const series = [];
-  let wasWet = false;
-  for (let timeMs = Date.parse(hours[0].time); timeMs <= lastMs; timeMs += HOUR_MS) {
-    const known = given.get(timeMs) ?? { time: new Date(timeMs).toISOString() };
-    const { time, tempC = null, rhPct = null, rainMm = null, windMs = null } = known;
-    const { gustMs = null, night = null } = known;
-    const leafWetMin = known.leafWetMin ?? estimateLeafWetMin({ tempC, rhPct, rainMm }, wasWet);
-    series.push({ time, tempC, rhPct, rainMm, windMs, gustMs, leafWetMin, night });
-    wasWet = isWet(series.at(-1));
+  let nextMs = Date.parse(hours[0].time);
+
+  function add({
+    time,
+    tempC = null,
+    rhPct = null,
+    rainMm = null,
+    windMs = null,
+    gustMs = null,
+    leafWetMin,
+    night = null,
+  }) {
+    const wasWet = series.length > 0 && isWet(series.at(-1));
+    const hour = { time, tempC, rhPct, rainMm, windMs, gustMs, leafWetMin, night };
+    hour.leafWetMin ??= estimateLeafWetMin(hour, wasWet);
+    series.push(hour);
+    nextMs += HOUR_MS;
   }
+  const addBlank = () => add({ time: new Date(nextMs).toISOString() });
+
+  for (const hour of hours.filter(({ time }) => time <= lastTime)) {
+    const timeMs = Date.parse(hour.time);
+    while (nextMs < timeMs) addBlank();
+    if (nextMs === timeMs) add(hour);
+  }
+  while (nextMs <= Date.parse(lastTime)) addBlank();
   return series;
 }
