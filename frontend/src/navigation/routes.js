@@ -11,9 +11,11 @@ import PlotEditorScreen from '../screens/Plots/PlotEditorScreen';
 import PlotImportScreen from '../screens/Plots/PlotImportScreen';
 import ScanCaptureScreen from '../screens/Scans/ScanCaptureScreen';
 import ScanResultScreen from '../screens/Scans/ScanResultScreen';
+import SeasonScreen from '../screens/Season/SeasonScreen';
 import SettingsScreen from '../screens/Settings/SettingsScreen';
 import UnsentWorkScreen from '../screens/Settings/UnsentWorkScreen';
 import SharingScreen from '../screens/Sharing/SharingScreen';
+import TrapsScreen from '../screens/Traps/TrapsScreen';
 import HomeTabs from './HomeTabs';
 import PlotTabs from './PlotTabs';
 
@@ -38,6 +40,8 @@ export const ROUTES = {
     Observation: ObservationScreen, // { plotId, observationId }
     Dose: DoseScreen, // { plotId, scanId?, target?, plannedFor?, startTime? }
     Register: RegisterScreen,
+    Traps: TrapsScreen, // { plotId }
+    Season: SeasonScreen, // { plotId }
     Export: ExportScreen, // { plotId?, everything? }
     Sharing: SharingScreen, // { tab? }
     Settings: SettingsScreen,

@@ -22,9 +22,11 @@ import records from './records.json';
 import register from './register.json';
 import risk from './risk.json';
 import scans from './scans.json';
+import season from './season.json';
 import settings from './settings.json';
 import sharing from './sharing.json';
 import sync from './sync.json';
+import traps from './traps.json';
 import weather from './weather.json';
 
 export const es = {
@@ -50,10 +52,12 @@ export const es = {
   register,
   risk,
   scans,
+  season,
   settings,
   sharing,
   sync,
   terms,
+  traps,
   walk,
   weather,
 };

@@ -8,6 +8,7 @@ import { usePlot } from '../../hooks/plots/usePlot';
 import { useFormat } from '../../hooks/useFormat';
 import ObservationsPanel from '../Diagnosis/ObservationsPanel';
 import IntervalNotices from '../Operations/IntervalNotices';
+import SeasonLinks from '../Season/SeasonLinks';
 import AdvicePanel from '../Weather/advice/AdvicePanel';
 import LatestCanopy from './overview/LatestCanopy';
 import PlotFacts from './overview/PlotFacts';
@@ -47,6 +48,7 @@ export default function OverviewScreen({ navigation }) {
       />
       <Shortcuts plotId={plot.id} />
       <AdvicePanel />
+      <SeasonLinks />
       <LatestCanopy plot={plot} />
       <PlotFacts plot={plot} />
       <ObservationsPanel />
