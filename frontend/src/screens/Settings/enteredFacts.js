@@ -54,6 +54,11 @@ function shownFields(fields, { t, format }) {
       sprayer: (sprayer) => sprayerText(sprayer, t),
     }),
     ...labelled((field) => `register.field.${field}`, { number: String, address: String }),
+    ...labelled((field) => `traps.field.${field}`, {
+      pest: (pest) => t(`infection.model.${pest}`),
+      placedOn: format.day,
+      ...(fields.trapId && { day: format.day, count: format.number }),
+    }),
   ];
 }
 
