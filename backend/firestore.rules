@@ -123,6 +123,7 @@ service cloud.firestore {
           'deletions',
           'doses',
           'holders',
+          'gaugeReadings',
           'maps',
           'members',
           'observations',

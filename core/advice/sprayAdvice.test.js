@@ -1,68 +1,92 @@
-import { fair, hoursFrom } from '../../tests/support/weatherHours.mjs';
-import { addHours } from '../time/days.js';
+import {
+  at,
+  infectionAt,
+  modelWith,
+  NOW,
+  riskAt,
+  sprayAt,
+  vineyard,
+} from '../../tests/support/advisedPlots.mjs';
 import { sprayAdvice } from './sprayAdvice.js';
 
-const START = '2026-06-01T00:00:00.000Z';
-const RATINGS = { G: 'green', a: 'amber', '.': 'red' };
+function adviceFor(models, { weather, now = NOW, ...records } = {}) {
+  const risk = riskAt(now, models, weather);
+  return sprayAdvice({
+    plot: vineyard(),
+    risk,
+    now,
+    operations: [],
+    gaugeReadings: [],
+    ...records,
+  });
+}
 
-const at = (hour) => addHours(START, hour);
-const between = (from, until) => ({ startsAt: at(from), endsAt: at(until) });
-const infects = (id, from, until) => ({
-  id,
-  infections: [{ ...between(from, until), metAt: at(until - 1) }],
-});
+const mildewAt = (...hours) => modelWith({ infections: hours.map(infectionAt) });
+const powdery = (...indexes) => modelWith({ id: 'powderyMildew', kind: 'pressure', indexes });
 
-/** Each letter of `strip` is an hour. */
-const adviceFor = (strip, models, overrides) =>
-  sprayAdvice({
-    ratedHours: hoursFrom(
-      START,
-      ...[...strip].map((letter) => fair(1, { rating: RATINGS[letter] })),
-    ),
-    models,
-    fetchedAt: START,
-    now: START,
-    weekEndsAt: at(168),
-    ...overrides,
+describe('with an infection in two days', () => {
+  const dueBy = (records) => adviceFor([mildewAt(56)], records).due?.by ?? null;
+
+  test('a plot that was never sprayed must be by then', () => {
+    expect(dueBy()).toBe(at(56));
   });
 
-test('recommends the last green window before the infection', () => {
-  expect(adviceFor('GGG.GG....GG', [infects('scab', 8, 10)]).window).toMatchObject(between(4, 6));
-});
-
-test('one green hour is no window, even beside amber ones', () => {
-  expect(adviceFor('GG.aGa....', [infects('scab', 8, 10)]).window).toMatchObject(between(0, 2));
-});
-
-test('a window ends when the leaves get wet', () => {
-  expect(adviceFor('GGGGGGGG', [infects('scab', 3, 8)]).window).toMatchObject(between(0, 3));
-});
-
-test('a window after the infection is not offered', () => {
-  expect(adviceFor('......GGGG', [infects('scab', 2, 5)]).window).toBeNull();
-});
-
-test('hours that have begun do not count towards a window', () => {
-  expect(adviceFor('GG......', [infects('scab', 5, 8)], { now: at(0.5) }).window).toBeNull();
-});
-
-test('with no infection ahead the first window is offered', () => {
-  expect(adviceFor('.GG.GGG', [])).toMatchObject({ next: null, window: between(1, 3) });
-});
-
-test('the next infection names every disease of its wet spell, the quickest first', () => {
-  const models = [infects('rot', 4, 9), infects('mildew', 4, 7), infects('later', 20, 30)];
-  expect(adviceFor('GG', models).next).toEqual({ startsAt: at(4), models: ['mildew', 'rot'] });
-});
-
-test('an infection whose wetting has begun is under way, and not the next one', () => {
-  const advice = adviceFor('......', [infects('scab', 1, 6)], { now: at(2) });
-  expect(advice).toMatchObject({ underWay: { models: ['scab'] }, next: null });
-});
-
-test('a forecast over a day old recommends no window', () => {
-  expect(adviceFor('GGG', [], { fetchedAt: at(-24.1) })).toMatchObject({
-    tooOld: true,
-    window: null,
+  test('a plot sprayed six days ago must be too', () => {
+    expect(dueBy({ operations: [sprayAt(-138)] })).toBe(at(56));
   });
+
+  test('a plot sprayed today need not', () => {
+    expect(dueBy({ operations: [sprayAt(6)] })).toBeNull();
+  });
+
+  test("a gauge's rain that the forecast missed calls for a new spray", () => {
+    const gaugeReadings = [{ day: '2026-06-14', rainMm: 22, readAt: NOW }];
+    expect(dueBy({ operations: [sprayAt(-40)], gaugeReadings })).toBe(at(56));
+  });
+
+  test('a spray that the first drops will finish off is renewed', () => {
+    const weather = { '-10': { rainMm: 19 }, 56: { rainMm: 2 } };
+    expect(dueBy({ operations: [sprayAt(-40)], weather })).toBe(at(56));
+  });
+
+  test('a whole spray is not renewed for a downpour that would remove a new one too', () => {
+    expect(dueBy({ operations: [sprayAt(6)], weather: { 56: { rainMm: 30 } } })).toBeNull();
+  });
+});
+
+test('one spray answers the diseases that fall due together, and no later one', () => {
+  const other = (id, hour) => modelWith({ id, infections: [infectionAt(hour)] });
+  const { due } = adviceFor([other('botrytis', 22), mildewAt(20), other('blackRot', 140)]);
+  expect(due.reasons.map(({ model }) => model)).toEqual(['downyMildew', 'botrytis']);
+});
+
+describe('high powdery mildew pressure', () => {
+  test('with no cover is due now', () => {
+    expect(adviceFor([powdery(80)]).due.by).toBe(NOW);
+  });
+
+  test('on a later day is due when that day begins', () => {
+    expect(adviceFor([powdery(20, 40, 60)]).due.by).toBe(at(48));
+  });
+
+  test('under cover is due when the cover ends', () => {
+    const operations = [sprayAt(-138, { target: 'powderyMildew' })];
+    expect(adviceFor([powdery(80, 80, 80)], { operations }).due.by).toBe(at(30));
+  });
+});
+
+test.each([
+  ['last night with no cover is missed', -6, [], 1],
+  ['under way with no cover is missed', 7, [], 1],
+  ['last night under cover is not', -6, [sprayAt(-40)], 0],
+  ['that has been sprayed against since is not', -6, [sprayAt(6)], 0],
+  ['followed only by an insecticide is missed', -6, [sprayAt(6, { target: 'Mites' })], 1],
+  ['of six days ago is past acting on', -140, [], 0],
+])('an infection %s', (_, hour, operations, count) => {
+  expect(adviceFor([mildewAt(hour)], { operations }).missed).toHaveLength(count);
+});
+
+test('the dry days of an old forecast are no proof of cover', () => {
+  const { coverOf } = adviceFor([mildewAt()], { operations: [sprayAt(6)], now: at(96) });
+  expect(coverOf('downyMildew').state).toBe('unknown');
 });

@@ -1,19 +1,33 @@
-import { riskBasis } from './risk.js';
+import { riskLevel } from './risk.js';
 
-const heldDays = (summary, plot) =>
-  summary?.risk && summary.risk.basis === riskBasis(plot) ? summary.risk.days : [];
+const LEVELS = ['low', 'moderate', 'high'];
 
-/**
- * Today's highest `{ index, model }` from a plot's summary. Null, and never "low", when today is
- * outside the forecast or the plot has changed since the risk was computed.
- */
-export function todaysRisk(summary, plot, now) {
-  const today = heldDays(summary, plot).find(({ endsAt }) => now < endsAt);
-  return today?.model ? today : null;
+const rankOf = (index) => LEVELS.indexOf(riskLevel(index ?? 0));
+
+function highestOn(models, ahead) {
+  const known = models
+    .map(({ id, indexes }) => ({ model: id, index: indexes[ahead] }))
+    .filter(({ index }) => Number.isFinite(index));
+  return known.sort((a, b) => b.index - a.index)[0] ?? null;
 }
 
-/** Whether the summary's risk was computed today, for the plot as it now is. */
-export function wasAssessedToday(summary, plot, now) {
-  const [firstDay] = heldDays(summary, plot);
-  return Boolean(firstDay) && now < firstDay.endsAt;
+/**
+ * Today's highest `{ index, model }` of a held risk. Null unless it is high or certain: an old
+ * forecast, or a model with no index, could hide a higher one.
+ */
+export function todaysRisk(risk) {
+  if (!risk) return null;
+  const highest = highestOn(risk.models, 0);
+  const isCertain = risk.trusted && risk.models.every(({ indexes }) => indexes[0] !== null);
+  return isCertain || riskLevel(highest?.index) === 'high' ? highest : null;
+}
+
+/** The `{ index, model }` that turns high tomorrow or passes today's highest level, or null. */
+export function tomorrowsRise(risk) {
+  if (!risk) return null;
+  const rising = risk.models.filter(({ indexes }) => rankOf(indexes[1]) > rankOf(indexes[0]));
+  const rise = highestOn(rising, 1);
+  if (!rise) return null;
+  const passesToday = rankOf(rise.index) > rankOf(highestOn(risk.models, 0)?.index);
+  return passesToday || riskLevel(rise.index) === 'high' ? rise : null;
 }

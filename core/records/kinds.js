@@ -3,6 +3,7 @@ import { observationSchema, scanSchema } from './schemas/captures.js';
 import { copperBalanceSchema } from './schemas/copperBalance.js';
 import { doseSchema } from './schemas/dose.js';
 import { holderSchema } from './schemas/holder.js';
+import { gaugeReadingSchema } from './schemas/gaugeReading.js';
 import { operationSchema } from './schemas/operation.js';
 import { plotFieldsSchema } from './schemas/plot.js';
 import { productSchema } from './schemas/product.js';
@@ -85,6 +86,7 @@ export const RECORD_KINDS = {
     editable: fieldsOf(trapSchema, ['pest']),
   },
   trapCounts: { scope: 'plot', writtenBy: 'owner', schema: trapCountSchema, editable: [] },
+  gaugeReadings: { scope: 'plot', writtenBy: 'editors', schema: gaugeReadingSchema, editable: [] },
 
   summaries: { scope: 'plot', writtenBy: 'server', copied: 'first' },
   maps: { scope: 'plot', writtenBy: 'server' },

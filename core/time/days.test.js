@@ -1,3 +1,4 @@
+import { DateTime } from 'luxon';
 import { addDays, dayOf, daysBetween, instantOf, isDay } from './days.js';
 
 test("an instant's day is the one on the plot's clock", () => {
@@ -18,4 +19,19 @@ test('a time of day follows summer time', () => {
 
 test.each(['2027-02-30', '15/01/2027', '2027-01-15T00:00'])('%s is not a day', (text) => {
   expect(isDay(text)).toBe(false);
+});
+
+test.each([
+  ['Europe/Rome', '2027-03-28'],
+  ['Europe/Rome', '2027-10-31'],
+  ['America/Santiago', '2027-04-04'],
+  ['America/Santiago', '2027-09-05'],
+  ['Asia/Kathmandu', '2027-06-01'],
+])("in %s, times around %s are the time zone library's", (zone, middle) => {
+  const moments = [-1, 0, 1].flatMap((days) =>
+    ['00:00', '02:30', '12:00', '23:59', '24:00'].map((time) => [addDays(middle, days), time]),
+  );
+  expect(moments.map(([day, time]) => instantOf(day, time, zone))).toEqual(
+    moments.map(([day, time]) => DateTime.fromISO(`${day}T${time}`, { zone }).toUTC().toISO()),
+  );
 });

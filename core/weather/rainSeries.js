@@ -1,5 +1,5 @@
 import { instantOf } from '../time/days.js';
-import { HOUR_MS, hoursBetween } from '../time/hours.js';
+import { HOUR_MS } from '../time/hours.js';
 import { remembered } from '../time/remembered.js';
 
 // A rain series is `{ from, hourCount, positions, mm }`: consecutive hours from the instant `from`,
@@ -15,10 +15,13 @@ const timeAt = ({ from }, position) =>
   new Date(Date.parse(from) + position * HOUR_MS).toISOString();
 
 /** The positions of the hours that touch a stretch of time: `first` is in it, and `end` is not. */
-const positionsOf = (series, from, until) => ({
-  first: Math.floor(hoursBetween(series.from, from)),
-  end: Math.ceil(hoursBetween(series.from, until)),
-});
+function positionsOf(series, from, until) {
+  const startMs = Date.parse(series.from);
+  return {
+    first: Math.floor((Date.parse(from) - startMs) / HOUR_MS),
+    end: Math.ceil((Date.parse(until) - startMs) / HOUR_MS),
+  };
+}
 
 function listedHours({ positions, mm }, { first, end }) {
   const listed = [];

@@ -1,4 +1,5 @@
-import { hasPassed, HOUR_MS } from '../time/hours.js';
+import { addHours } from '../time/days.js';
+import { HOUR_MS, hoursBetween } from '../time/hours.js';
 import { rateHours } from './sprayWindow.js';
 
 /** The notes of a green hour that a sprayer should hear before setting out. */
@@ -11,10 +12,11 @@ const stripOf = (hours, holds) => hours.map((hour) => (holds(hour) ? '1' : '0'))
  * a strip with a 1 or a 0 for each hour.
  */
 export function packSprayHours(hours, now, until) {
-  const passed = hours.filter((hour) => hasPassed(hour, now)).length;
+  const anHourAgo = addHours(now, -1);
+  const passed = hours.filter(({ time }) => time <= anHourAgo).length;
   // An hour's notes depend on the hour before it.
   const coming = rateHours(hours.slice(Math.max(0, passed - 1))).filter(
-    (hour) => !hasPassed(hour, now) && hour.time < until,
+    ({ time }) => time > anHourAgo && time < until,
   );
   const noted = (caution) => (hour) => hour.notes.some(({ code }) => code === caution);
   return {
@@ -25,13 +27,35 @@ export function packSprayHours(hours, now, until) {
   };
 }
 
-/** The green ones of packed hours, each as `{ startMs, night, cautions }`. */
-export function greenHours(packed) {
-  const fromMs = Date.parse(packed.from);
-  return [...packed.green].flatMap((green, position) => {
-    if (green === '0') return [];
-    const holds = (fact) => packed[fact][position] === '1';
-    const startMs = fromMs + position * HOUR_MS;
-    return [{ startMs, night: holds('night'), cautions: CAUTIONS.filter(holds) }];
-  });
+/** For each hour of the first plot's strips, on how many of the plots a fact holds. */
+function countPlots(packedOfPlots, fact) {
+  const [first] = packedOfPlots;
+  const counts = Array(first.green.length).fill(0);
+  for (const { from, [fact]: strip } of packedOfPlots) {
+    const shift = from === first.from ? 0 : Math.round(hoursBetween(first.from, from));
+    for (let at = strip.indexOf('1'); at !== -1; at = strip.indexOf('1', at + 1)) {
+      if (at + shift >= 0 && at + shift < counts.length) counts[at + shift] += 1;
+    }
+  }
+  return counts;
+}
+
+/**
+ * The hours that are green in the packed hours of every one of some plots. Each is
+ * `{ startMs, night, day, cautions }`, with what holds on any of the plots.
+ */
+export function greenHours(packedOfPlots) {
+  const fromMs = Date.parse(packedOfPlots[0].from);
+  const all = packedOfPlots.length;
+  const counts = Object.fromEntries(
+    ['green', 'night', ...CAUTIONS].map((fact) => [fact, countPlots(packedOfPlots, fact)]),
+  );
+  return [...counts.green.keys()]
+    .filter((position) => counts.green[position] === all)
+    .map((position) => ({
+      startMs: fromMs + position * HOUR_MS,
+      night: counts.night[position] > 0,
+      day: counts.night[position] < all,
+      cautions: CAUTIONS.filter((caution) => counts[caution][position] > 0),
+    }));
 }

@@ -27,6 +27,12 @@ function temperatureReason({ tempC }) {
 const humidityReason = ({ rhPct }) =>
   rhPct !== null && rhPct < LEAST_RH_PCT ? { code: 'dryAir', rhPct, minPct: LEAST_RH_PCT } : null;
 
+export const REASON_BY_READING = {
+  tempC: temperatureReason,
+  rhPct: humidityReason,
+  windMs: windReason,
+};
+
 function rainReason(hour, hoursAfter) {
   if (hour.rainMm > 0) return { code: 'rain', rainMm: hour.rainMm };
   const rainMm = totalOf(hoursAfter, 'rainMm');
@@ -50,8 +56,10 @@ function rate(hour, hoursAfter) {
 
 /** Gives each of consecutive hours its spraying `rating`, the `reasons` for it, and `notes`. */
 export const rateHours = (hours) =>
-  hours.map((hour, position) => ({
-    ...hour,
-    ...rate(hour, hours.slice(position + 1, position + 1 + DRY_HOURS_AFTER)),
-    notes: sprayNotes(hours, position),
-  }));
+  hours.map((hour, position) => {
+    const { rating, reasons } = rate(
+      hour,
+      hours.slice(position + 1, position + 1 + DRY_HOURS_AFTER),
+    );
+    return { rating, reasons, notes: sprayNotes(hours, position), ...hour };
+  });

@@ -33,7 +33,10 @@ const services = {
   media: createSignedUrlStore({ callables: server.callables, files }),
   backgroundTask: { define() {} },
   camera: createSampleCamera({ uris: sampleWalkUris(), closeUpUri: Asset.fromModule(closeUp).uri }),
-  dialogs: { confirm: async ({ title, message }) => window.confirm(`${title}\n\n${message}`) },
+  dialogs: {
+    confirm: async ({ title, message }) => window.confirm(`${title}\n\n${message}`),
+    shareText: async (message) => window.alert(message),
+  },
   files,
   network: steadyNetwork,
   notifier: createMemoryNotifier(),

@@ -45,6 +45,7 @@ const SAMPLES = {
   },
   holders: { name: 'Rossi Brothers' },
   operations: { type: 'spray', status: 'planned', plannedFor: '2026-06-02' },
+  gaugeReadings: { day: '2026-06-01', rainMm: 12, readAt: '2026-06-02T06:00:00.000Z' },
   traps: { pest: 'lobesia', placedOn: '2026-04-01' },
   trapCounts: { trapId: 'trap', day: '2026-04-08', count: 3 },
 };

@@ -26,10 +26,10 @@ async function readTheWeek({ t, format, tap, see, text, shot }) {
   await tap(t('common.close'));
 }
 
-async function followTheAdvice({ t, tap, see, text, named, back, shot }) {
-  await see(t('weather.advice.lastWindow'));
-  await shot('advice', text(t('weather.advice.title')));
-  await tap(t('weather.advice.plan'));
+async function followTheAdvice({ t, tap, see, named, back, shot }) {
+  await see(t('today.window.best'));
+  await shot('advice');
+  await tap(t('today.plan', { count: 1 }));
   assert.equal(await named(t('dose.target')).inputValue(), t('infection.model.downyMildew'));
   await back();
 }
@@ -37,7 +37,7 @@ async function followTheAdvice({ t, tap, see, text, named, back, shot }) {
 export async function visit(visitor) {
   const { page, t, signIn, openPlot, see, back, shot, setOffline } = visitor;
   const grower = await newAccount();
-  const vineyard = await addPlot(grower, { name: 'Vineyard', growthStage: 'bloom' });
+  const vineyard = await addPlot(grower, { name: 'Vineyard' });
   const doneAt = addHours(clock.now(), -8 * 24);
   const doneOn = dayOf(doneAt, vineyard.timeZone);
   await addRecord(grower, 'operations', { plotId: vineyard.id, status: 'done', doneAt, doneOn });

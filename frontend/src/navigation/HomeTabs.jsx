@@ -6,6 +6,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 import FarmScreen from '../screens/Farm/FarmScreen';
 import WorkScreen from '../screens/Operations/WorkScreen';
 import PlotsScreen from '../screens/Plots/PlotsScreen';
+import TodayScreen from '../screens/Today/TodayScreen';
 import CrashGuard from './CrashGuard';
 import HomeTabBar from './HomeTabBar';
 import SettingsButton from './SettingsButton';
@@ -40,6 +41,7 @@ export default function HomeTabs({ navigation, route }) {
       screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="Plots" component={PlotsScreen} options={{ icon: 'map' }} />
+      <Tabs.Screen name="Today" component={TodayScreen} options={{ icon: 'sunny' }} />
       <Tabs.Screen name="Work" component={WorkScreen} options={{ icon: 'clipboard' }} />
       <Tabs.Screen name="Farm" component={FarmScreen} options={{ icon: 'business' }} />
     </Tabs.Navigator>

@@ -9,7 +9,9 @@ const atRisk = (name, index) => ({
   plotId: name,
   risk: {
     basis: riskBasis(plot(name)),
-    days: [{ endsAt: '2026-06-01T22:00:00.000Z', model: 'downyMildew', index }],
+    fetchedAt: NOW,
+    days: [{ endsAt: '2026-06-01T22:00:00.000Z' }],
+    models: [{ id: 'downyMildew', indexes: [index] }],
   },
 });
 const orderOf = (names, summaries) =>
@@ -34,4 +36,14 @@ test('the LAI follows the present row spacing', () => {
 
 test('a plot with no scan has no LAI', () => {
   expect(plotRows([plot('A')], [], NOW)[0].lai).toBeNull();
+});
+
+test('a running entry ban is on the row', () => {
+  const done = { status: 'done', doneOn: '2026-06-01', doneAt: NOW };
+  const spray = sampleFields('operations', {
+    plotId: 'A',
+    ...done,
+    products: [{ reentryHours: 24 }],
+  });
+  expect(plotRows([plot('A')], [], NOW, [spray])[0].noEntryUntil).toBe('2026-06-02T08:00:00.000Z');
 });

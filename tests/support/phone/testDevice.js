@@ -16,6 +16,8 @@ function createDialogs() {
   const dialogs = {
     asked: [],
     answer: true,
+    sharedTexts: [],
+    shareText: async (message) => dialogs.sharedTexts.push(message),
     async confirm(question) {
       dialogs.asked.push(question);
       return dialogs.answer;

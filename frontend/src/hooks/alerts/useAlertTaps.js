@@ -35,6 +35,7 @@ export function useAlertTaps(navigation) {
 
     if (scanId) navigation.dispatch(StackActions.push('ScanResult', { plotId, scanId }));
     else if (plotId) navigation.navigate('PlotDetail', { plotId, screen: 'Risk' });
+    else navigation.navigate('Home', { screen: 'Today' });
   });
 
   const hasWorkspace = workspace !== null;

@@ -6,7 +6,11 @@ import { useNow } from '../useNow';
 export function usePlotList() {
   const { records: plots, ...state } = useRecords('plots');
   const { records: summaries } = useRecords('summaries');
+  const { records: operations } = useRecords('operations');
   const now = useNow();
-  const rows = useMemo(() => plotRows(plots, summaries, now), [plots, summaries, now]);
+  const rows = useMemo(
+    () => plotRows(plots, summaries, now, operations),
+    [plots, summaries, now, operations],
+  );
   return { rows, ...state };
 }

@@ -1,4 +1,4 @@
-import { riskBasis } from '@leafwall/core/advice/risk.js';
+import { isRiskOf, riskBasis } from '@leafwall/core/advice/risk.js';
 import { forecastPlace, isFresh } from '@leafwall/core/weather/forecast.js';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useMemo } from 'react';
@@ -46,6 +46,6 @@ export function useForecast(plot) {
 
   // The server can only work on a plot, or an edit, that has reached it.
   const canRefresh = online && focused && !loading && !plot.unsent;
-  const refresh = useRefresh(plot.id, canRefresh && !(fresh && risks));
+  const refresh = useRefresh(plot.id, canRefresh && !(fresh && isRiskOf(plot, risks)));
   return { weather, risks, now, online, loading, fresh, ...refresh };
 }

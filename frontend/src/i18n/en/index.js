@@ -26,6 +26,7 @@ import season from './season.json';
 import settings from './settings.json';
 import sharing from './sharing.json';
 import sync from './sync.json';
+import today from './today.json';
 import traps from './traps.json';
 import weather from './weather.json';
 
@@ -57,6 +58,7 @@ export const en = {
   sharing,
   sync,
   terms,
+  today,
   traps,
   walk,
   weather,

@@ -41,13 +41,13 @@ export default function OverviewScreen({ navigation }) {
   return (
     <ScrollPage>
       <IntervalNotices />
+      <AdvicePanel />
+      <Shortcuts plotId={plot.id} />
       <PlotMap
         boundary={plot.boundary}
         points={newestPlaced(observations).map(toPin)}
         height={200}
       />
-      <Shortcuts plotId={plot.id} />
-      <AdvicePanel />
       <SeasonLinks />
       <LatestCanopy plot={plot} />
       <PlotFacts plot={plot} />

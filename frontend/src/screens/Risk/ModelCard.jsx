@@ -1,18 +1,37 @@
+import { riskOnDays } from '@leafwall/core/advice/risk.js';
 import { useTranslation } from 'react-i18next';
 import Touchable from '../../components/buttons/Touchable';
 import Icon from '../../components/content/Icon';
 import Panel from '../../components/layout/Panel';
+import NoticeBox from '../../components/status/NoticeBox';
 import StatusPill from '../../components/status/StatusPill';
 import { palette } from '../../constants/colors';
 import { useFormat } from '../../hooks/useFormat';
+import { COVER_LOOKS, coverText, missedInfectionText } from './coverText';
 import RiskBars from './RiskBars';
+import Timeline from './Timeline';
 
-export default function ModelCard({ model: { id, days, experimental, outOfSeason }, onPress }) {
+function noticesOf({ cover, infections }, wording) {
+  const missed = infections
+    .filter((infection) => infection.startsAt <= wording.now && infection.cover !== 'covered')
+    .slice(-1);
+  return [
+    ...missed.map((infection) => ({
+      tone: infection.cover === 'uncovered' ? 'danger' : 'caution',
+      message: missedInfectionText(infection, wording),
+    })),
+    { ...COVER_LOOKS[cover.state], message: coverText(cover, wording) },
+  ];
+}
+
+/** A model's week of indexes and, once `disease` gives its cover, its timeline. */
+export default function ModelCard({ model, disease, week, timeline, facts, onPress }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const name = t(`infection.model.${id}`);
+  const { plot, risk, now } = facts;
+  const name = t(`infection.model.${model.id}`);
 
-  if (outOfSeason) {
+  if (model.outOfSeason) {
     return (
       <Panel title={name}>
         <StatusPill tone="neutral" icon="moon-outline" label={t('risk.outOfSeason')} />
@@ -20,17 +39,25 @@ export default function ModelCard({ model: { id, days, experimental, outOfSeason
     );
   }
 
-  const spokenDays = days.map(
-    ({ day, index }) => `${format.day(day, 'weekday')} ${index ?? t('risk.noData')}`,
-  );
-  const label = [name, experimental && t('risk.experimental'), ...spokenDays].filter(Boolean);
+  const days = riskOnDays(model, week);
+  const notices = disease ? noticesOf(disease, { t, format, timeZone: plot.timeZone, now }) : [];
+  const spoken = [
+    name,
+    model.experimental && t('risk.experimental'),
+    ...days.map(({ day, index }) => `${format.day(day, 'weekday')} ${index ?? t('risk.noData')}`),
+    ...notices.map(({ message }) => message),
+  ];
   return (
-    <Touchable label={label.join(', ')} onPress={onPress}>
+    <Touchable label={spoken.filter(Boolean).join(', ')} onPress={onPress}>
       <Panel title={name} badge={<Icon name="chevron-forward" color={palette.outline} />}>
-        {experimental && (
+        {model.experimental && (
           <StatusPill tone="caution" icon="flask-outline" label={t('risk.experimental')} />
         )}
-        <RiskBars days={days} />
+        <RiskBars days={days} trusted={risk.trusted} />
+        {notices.map((notice) => (
+          <NoticeBox key={notice.message} {...notice} />
+        ))}
+        {disease && <Timeline disease={disease} riskDays={model.days} days={timeline} now={now} />}
       </Panel>
     </Touchable>
   );

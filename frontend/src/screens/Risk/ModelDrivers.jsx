@@ -10,7 +10,12 @@ import { useFormat } from '../../hooks/useFormat';
 import RiskBadge from './RiskBadge';
 
 /** Why a model gives each day its index, and where the model comes from. */
-export default function ModelDrivers({ model: { id, kind, days, source, experimental }, onClose }) {
+export default function ModelDrivers({
+  model: { id, kind, source, experimental },
+  days,
+  trusted,
+  onClose,
+}) {
   const { t } = useTranslation();
   const format = useFormat();
   return (
@@ -29,7 +34,7 @@ export default function ModelDrivers({ model: { id, kind, days, source, experime
         <View key={risk.day} style={styles.day}>
           <View style={styles.top}>
             <Words variant="heading">{format.day(risk.day, 'withWeekday')}</Words>
-            <RiskBadge risk={risk} />
+            <RiskBadge risk={risk} trusted={trusted} />
           </View>
           {risk.drivers.map((driver) => (
             <Words key={driver.code}>{driverText(driver, t, format)}</Words>

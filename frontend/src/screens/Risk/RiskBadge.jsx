@@ -4,11 +4,14 @@ import StatusPill from '../../components/status/StatusPill';
 import { riskTone } from './riskTone';
 
 /** An unknown risk has no badge, so that it is never taken for a low one. */
-export default function RiskBadge({ risk }) {
+export default function RiskBadge({ risk, trusted }) {
   const { t } = useTranslation();
   if (!risk || risk.index === null) return null;
   const { index } = risk;
   return (
-    <StatusPill tone={riskTone(index)} label={t(`risk.badge.${riskLevel(index)}`, { index })} />
+    <StatusPill
+      tone={riskTone(index, trusted)}
+      label={t(`risk.badge.${riskLevel(index)}`, { index })}
+    />
   );
 }

@@ -14,7 +14,7 @@ const BAR_SHARE = 0.6;
 /** Seven columns have to fit across a small phone. */
 const MOST_TEXT_GROWTH = 1.3;
 
-function DayBar({ index, position, count }) {
+function DayBar({ index, trusted, position, count }) {
   const percent = (columns) => `${(100 * columns) / count}%`;
   const column = { x: percent(position + (1 - BAR_SHARE) / 2), width: percent(BAR_SHARE), rx: 4 };
   const height = Math.max(LEAST_HEIGHT, (HEIGHT * index) / MAX_RISK);
@@ -22,7 +22,12 @@ function DayBar({ index, position, count }) {
     <>
       <Rect {...column} height={HEIGHT} fill={palette.rule} />
       {index !== null && (
-        <Rect {...column} y={HEIGHT - height} height={height} fill={tones[riskTone(index)].mark} />
+        <Rect
+          {...column}
+          y={HEIGHT - height}
+          height={height}
+          fill={tones[riskTone(index, trusted)].mark}
+        />
       )}
     </>
   );
@@ -33,21 +38,27 @@ const ColumnText = (props) => (
 );
 
 /** One bar a day, with its index above and a dashed line where risk turns high. */
-export default function RiskBars({ days }) {
+export default function RiskBars({ days, trusted }) {
   const format = useFormat();
   const lineY = HEIGHT * (1 - HIGH_RISK / MAX_RISK);
   return (
     <View style={styles.chart}>
       <View style={styles.row}>
         {days.map(({ day, index }) => (
-          <ColumnText key={day} variant="label" color={tones[riskTone(index)].text}>
+          <ColumnText key={day} variant="label" color={tones[riskTone(index, trusted)].text}>
             {format.number(index)}
           </ColumnText>
         ))}
       </View>
       <Svg width="100%" height={HEIGHT}>
         {days.map(({ day, index }, position) => (
-          <DayBar key={day} index={index} position={position} count={days.length} />
+          <DayBar
+            key={day}
+            index={index}
+            trusted={trusted}
+            position={position}
+            count={days.length}
+          />
         ))}
         <Line
           x1="0"

@@ -1,6 +1,7 @@
+import { isModelOn } from '@leafwall/core/advice/modelChoice.js';
 import { HIGH_RISK, highestRisk, riskOnDays } from '@leafwall/core/advice/risk.js';
-import { shownDays } from '@leafwall/core/weather/forecast.js';
-import { useState } from 'react';
+import { timelineDays } from '@leafwall/core/advice/timeline.js';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Words from '../../components/content/Words';
 import ScrollPage from '../../components/layout/ScrollPage';
@@ -8,22 +9,31 @@ import BlankState from '../../components/status/BlankState';
 import NoticeBox from '../../components/status/NoticeBox';
 import { usePlot } from '../../hooks/plots/usePlot';
 import { useForecast } from '../../hooks/weather/useForecast';
+import { usePlotAdvice } from '../../hooks/weather/usePlotAdvice';
+import SeasonLinks from '../Season/SeasonLinks';
 import ForecastAge from '../Weather/ForecastAge';
 import ForecastOrigin from '../Weather/ForecastOrigin';
+import RainPanel from '../Weather/gauge/RainPanel';
 import NoForecast from '../Weather/NoForecast';
 import ModelCard from './ModelCard';
 import ModelDrivers from './ModelDrivers';
+import TimelineLegend from './TimelineLegend';
 import WorstRisk from './WorstRisk';
 
-function RiskWeek({ forecast, timeZone }) {
+function gapIn(risk, advice) {
+  if (!risk.trusted) return 'old';
+  return advice.complete ? null : 'incomplete';
+}
+
+function RiskWeek({ forecast, plot }) {
   const { t } = useTranslation();
   const [openId, setOpenId] = useState(null);
-  const week = shownDays(forecast.now, timeZone);
+  const { advice, facts, spraysKnown } = usePlotAdvice(plot, forecast);
+  const { risk, today } = facts;
+  const week = risk.days.map(({ day }) => day);
+  const timeline = timelineDays(advice.rain, today, plot.timeZone);
   const models = forecast.risks.models
-    .map((model) => ({
-      ...model,
-      days: riskOnDays(model, week),
-    }))
+    .filter(({ id }) => isModelOn(plot, id))
     .sort((a, b) => a.outOfSeason - b.outOfSeason);
   const worst = highestRisk(models, week);
   const openModel = models.find(({ id }) => id === openId);
@@ -44,13 +54,31 @@ function RiskWeek({ forecast, timeZone }) {
       {models.some(({ outOfSeason }) => outOfSeason) && (
         <NoticeBox title={t('risk.state.dormant.title')} message={t('risk.state.dormant.detail')} />
       )}
-      {worst && <WorstRisk risk={worst} />}
+      {worst && <WorstRisk risk={worst} today={today} gap={gapIn(risk, advice)} />}
       <ForecastOrigin weather={forecast.weather} />
-      {models.map((model) => (
-        <ModelCard key={model.id} model={model} onPress={() => setOpenId(model.id)} />
+      {models.map((model, position) => (
+        <Fragment key={model.id}>
+          <ModelCard
+            model={model}
+            disease={spraysKnown && advice.diseases.find(({ id }) => id === model.id)}
+            week={week}
+            timeline={timeline}
+            facts={facts}
+            onPress={() => setOpenId(model.id)}
+          />
+          {position === 0 && !model.outOfSeason && <TimelineLegend />}
+        </Fragment>
       ))}
       <Words variant="caption">{t('risk.footnote', { high: HIGH_RISK })}</Words>
-      {openModel && <ModelDrivers model={openModel} onClose={() => setOpenId(null)} />}
+      <RainPanel timeline={timeline} facts={facts} />
+      {openModel && (
+        <ModelDrivers
+          model={openModel}
+          days={riskOnDays(openModel, week)}
+          trusted={risk.trusted}
+          onClose={() => setOpenId(null)}
+        />
+      )}
     </>
   );
 }
@@ -61,10 +89,11 @@ export default function RiskScreen() {
   return (
     <ScrollPage>
       {forecast.weather && forecast.risks ? (
-        <RiskWeek forecast={forecast} timeZone={plot.timeZone} />
+        <RiskWeek forecast={forecast} plot={plot} />
       ) : (
         <NoForecast forecast={forecast} />
       )}
+      <SeasonLinks />
     </ScrollPage>
   );
 }

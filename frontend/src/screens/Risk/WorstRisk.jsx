@@ -7,10 +7,17 @@ import { radius, space } from '../../constants/metrics';
 import { useFormat } from '../../hooks/useFormat';
 import { riskTone } from './riskTone';
 
-export default function WorstRisk({ risk: { model, day, index } }) {
+function verdictKey({ model, day, index }, { today, gap }) {
+  if (index < HIGH_RISK) return gap ? `risk.noneHighBut.${gap}` : 'risk.noneHigh';
+  return day === today ? `risk.whenHigh.${model.kind}` : `risk.whenExpected.${model.kind}`;
+}
+
+/** The week's highest index. A `gap` says why a higher one cannot be ruled out. */
+export default function WorstRisk({ risk, today, gap }) {
+  const { model, day, index } = risk;
   const { t } = useTranslation();
   const format = useFormat();
-  const { tint, text } = tones[riskTone(index)];
+  const { tint, text } = tones[riskTone(index, !gap)];
   return (
     <View accessible style={[styles.card, { backgroundColor: tint }]}>
       {index > 0 && (
@@ -31,9 +38,7 @@ export default function WorstRisk({ risk: { model, day, index } }) {
           </Words>
         </View>
       )}
-      <Words color={text}>
-        {index >= HIGH_RISK ? t(`risk.whenHigh.${model.kind}`) : t('risk.noneHigh')}
-      </Words>
+      <Words color={text}>{t(verdictKey(risk, { today, gap }))}</Words>
     </View>
   );
 }

@@ -2,14 +2,7 @@ import { hoursBetween } from '@leafwall/core/time/hours.js';
 import { useTranslation } from 'react-i18next';
 import NoticeBox from '../../components/status/NoticeBox';
 import { useFailureText } from '../../hooks/useFailureText';
-
-const COUNT_DAYS_FROM_HOURS = 48;
-
-function ageText(hours, t) {
-  if (hours < 1) return t('weather.age.minutes', { count: Math.max(1, Math.floor(hours * 60)) });
-  if (hours < COUNT_DAYS_FROM_HOURS) return t('weather.age.hours', { count: Math.floor(hours) });
-  return t('weather.age.days', { count: Math.floor(hours / 24) });
-}
+import { ageText } from './ageText';
 
 /** Says how old the forecast on show is, whenever it is out of date or cannot be renewed. */
 export default function ForecastAge({ forecast }) {

@@ -16,16 +16,17 @@ function Entry({ label, color, barShare }) {
   );
 }
 
-export default function StripLegend() {
+export default function StripLegend({ trusted }) {
   const { t } = useTranslation();
+  const shown = [trusted ? 'green' : 'unsure', 'amber', 'red'];
   return (
     <View style={styles.legend}>
-      {Object.entries(RATINGS).map(([rating, { tone, barShare }]) => (
+      {shown.map((rating) => (
         <Entry
           key={rating}
           label={t(`weather.rating.${rating}`)}
-          color={tones[tone].mark}
-          barShare={barShare}
+          color={tones[RATINGS[rating].tone].mark}
+          barShare={RATINGS[rating].barShare}
         />
       ))}
       <Entry label={t('weather.night')} color={palette.edge} barShare={1} />

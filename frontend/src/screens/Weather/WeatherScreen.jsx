@@ -1,3 +1,4 @@
+import { isTrusted } from '@leafwall/core/advice/heldRisk.js';
 import { hasPassed, splitIntoDays } from '@leafwall/core/time/hours.js';
 import { shownDays } from '@leafwall/core/weather/forecast.js';
 import { rateHours } from '@leafwall/core/weather/sprayWindow.js';
@@ -15,6 +16,7 @@ import ForecastAge from './ForecastAge';
 import ForecastOrigin from './ForecastOrigin';
 import NoForecast from './NoForecast';
 import NowBanner from './NowBanner';
+import { distrusted } from './ratings';
 import SprayCautions from './SprayCautions';
 import StripLegend from './StripLegend';
 
@@ -24,10 +26,12 @@ function Week({ weather, now, timeZone }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [chosenDay, setChosenDay] = useState(null);
+  const trusted = isTrusted(weather, now);
   const hoursOn = useMemo(() => {
-    const days = splitIntoDays(rateHours(weather.hours), timeZone);
+    const rated = rateHours(weather.hours);
+    const days = splitIntoDays(trusted ? rated : rated.map(distrusted), timeZone);
     return new Map(days.map(({ day, hours }) => [day, hours]));
-  }, [weather.hours, timeZone]);
+  }, [weather.hours, trusted, timeZone]);
 
   const week = shownDays(now, timeZone);
   const presentHour = hoursOn.get(week[0])?.find((hour) => !hasPassed(hour, now));
@@ -42,7 +46,7 @@ function Week({ weather, now, timeZone }) {
       {presentHour && <NowBanner hour={presentHour} />}
       <ForecastOrigin weather={weather} />
       <Panel icon="time-outline" title={t('weather.windows')}>
-        <StripLegend />
+        <StripLegend trusted={trusted} />
         <SprayCautions />
         {week.map((day) => (
           <DayRow key={day} {...dayProps(day)} onPress={() => setChosenDay(day)} />

@@ -1,6 +1,7 @@
 import { MISSING } from '@leafwall/core/units/createFormat.js';
 import { isWet, readingsOf, totalOf } from '@leafwall/core/weather/forecast.js';
 import { rainDigits, rainText } from '@leafwall/core/wording/driverText.js';
+import { SHOWN_AS, shownReading } from '@leafwall/core/weather/shownReading.js';
 
 export const READING_ICONS = {
   tempC: 'thermometer-outline',
@@ -17,12 +18,18 @@ export function hourReadings(hour, format) {
     unit: format.unit(quantity),
     text: format.measure(quantity, value, digits),
   });
+  const limited = (name) =>
+    measured(
+      SHOWN_AS[name].quantity,
+      shownReading(name, hour[name], format.units),
+      SHOWN_AS[name].digits,
+    );
   const minutes = format.number(hour.leafWetMin);
   return {
-    tempC: measured('temperature', hour.tempC),
-    rhPct: measured('percent', hour.rhPct),
+    tempC: limited('tempC'),
+    rhPct: limited('rhPct'),
     rainMm: measured('rain', hour.rainMm, rainDigits(hour.rainMm, format)),
-    windMs: measured('wind', hour.windMs),
+    windMs: limited('windMs'),
     leafWetMin: { figure: minutes, unit: 'min', text: `${minutes} min` },
   };
 }

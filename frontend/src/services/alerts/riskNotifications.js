@@ -15,7 +15,7 @@ function warningText({ model, kind, firstDay, lastDay, isNew }, { t, format }) {
     model: t(`infection.model.${model}`),
     dates: firstDay === lastDay ? first : `${first} – ${last}`,
   };
-  if (kind === 'insect') return t('alerts.insect', values);
+  if (kind === 'insect' || kind === 'degreeDays') return t('alerts.insect', values);
   return isNew ? t('alerts.newRisk', values) : t('alerts.continuingRisk', values);
 }
 

@@ -1,4 +1,4 @@
-import { Alert } from 'react-native';
+import { Alert, Share } from 'react-native';
 
 export const dialogs = {
   confirm: ({ title, message, confirmLabel, cancelLabel }) =>
@@ -13,4 +13,6 @@ export const dialogs = {
         { cancelable: true, onDismiss: () => resolve(false) },
       );
     }),
+
+  shareText: (message) => Share.share({ message }),
 };

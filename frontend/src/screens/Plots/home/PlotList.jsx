@@ -21,9 +21,7 @@ export default function PlotList({ rows, heading, underAddButton, onOpen }) {
       keyboardDismissMode="on-drag"
       data={search(rows, query)}
       keyExtractor={({ plot }) => plot.id}
-      renderItem={({ item: { plot, lai, risk } }) => (
-        <PlotCard plot={plot} lai={lai} risk={risk} onOpen={onOpen} />
-      )}
+      renderItem={({ item }) => <PlotCard row={item} onOpen={onOpen} />}
       ListHeaderComponent={
         <>
           {heading}

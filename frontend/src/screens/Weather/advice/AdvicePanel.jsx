@@ -1,73 +1,97 @@
-import { sprayAdvice } from '@leafwall/core/advice/sprayAdvice.js';
-import { sinceLastSpray } from '@leafwall/core/spraying/sinceLastSpray.js';
-import { instantOf } from '@leafwall/core/time/days.js';
-import { shownDays } from '@leafwall/core/weather/forecast.js';
-import { rateHours } from '@leafwall/core/weather/sprayWindow.js';
-import { rainText } from '@leafwall/core/wording/driverText.js';
-import { useMemo } from 'react';
+import { isInBloom } from '@leafwall/core/advice/modelChoice.js';
+import {
+  isClear,
+  protectionNeeds,
+  SPRAY_NEEDS,
+  unknownNeed,
+} from '@leafwall/core/advice/plotNeeds.js';
+import { windowFor } from '@leafwall/core/advice/windowFor.js';
+import { trapsToCheck } from '@leafwall/core/traps/trapsToCheck.js';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import ActionButton from '../../../components/buttons/ActionButton';
+import Words from '../../../components/content/Words';
 import Panel from '../../../components/layout/Panel';
+import { useRole } from '../../../hooks/account/useRole';
+import { useRecords } from '../../../hooks/data/useRecords';
 import { usePlot } from '../../../hooks/plots/usePlot';
-import { useOperations } from '../../../hooks/spraying/useOperations';
-import { useFormat } from '../../../hooks/useFormat';
 import { useForecast } from '../../../hooks/weather/useForecast';
+import { usePlotAdvice } from '../../../hooks/weather/usePlotAdvice';
+import HarvestAheadNotice from '../../Operations/HarvestAheadNotice';
+import NeedHeading from '../../Today/NeedHeading';
+import { sprayPlan } from '../../Today/sprayPlan';
+import WindowBox from '../../Today/WindowBox';
 import ForecastAge from '../ForecastAge';
 import ForecastOrigin from '../ForecastOrigin';
 import NoForecast from '../NoForecast';
-import SprayCautions from '../SprayCautions';
 import AdviceLine from './AdviceLine';
-import RiskLines from './RiskLines';
-import WindowAdvice from './WindowAdvice';
+import CoverLines from './CoverLines';
 
-function LastSprayLine({ since }) {
+function NothingDue({ advice }) {
   const { t } = useTranslation();
-  const format = useFormat();
-  const line = (title, detail) => (
-    <AdviceLine icon="rainy-outline" tone="info" title={title} detail={detail} />
+  const state = isClear(advice) ? 'clear' : 'notDue';
+  return (
+    <AdviceLine
+      icon="shield-checkmark-outline"
+      tone={state === 'clear' ? 'good' : 'info'}
+      title={t(`risk.state.${state}.title`)}
+      detail={t(`risk.state.${state}.detail`)}
+    />
   );
-  if (!since) return line(t('weather.advice.noSpray'), t('weather.advice.noSprayHint'));
+}
 
-  const { days, atLeast } = since;
-  const rain = rainText(since.rainMm, format);
-  return line(
-    days === 0 ? t('weather.advice.sprayedToday') : t('weather.advice.sprayedAgo', { count: days }),
-    atLeast ? t('weather.advice.rainAtLeast', { rain }) : t('weather.advice.rainSince', { rain }),
+/** The window for `need` or, without one, the next good window, and the way to plan a spray in it. */
+function WindowAndPlan({ need, facts: { plot, risk, now, today } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { canEdit } = useRole();
+  const offer = windowFor({ need, rows: [{ plot, risk, inBloom: isInBloom(plot, today) }], now });
+  const plan = sprayPlan(need, offer.window, plot.timeZone);
+  return (
+    <>
+      <WindowBox offer={offer} timeZone={plot.timeZone} now={now} />
+      {plan.plannedFor && <HarvestAheadNotice day={plan.plannedFor} />}
+      {canEdit && !need?.plannedFor && (
+        <ActionButton
+          kind={need ? 'solid' : 'tinted'}
+          icon="flask-outline"
+          label={t('today.plan', { count: 1 })}
+          onPress={() => navigation.navigate('Dose', { plotId: plot.id, ...plan })}
+        />
+      )}
+    </>
   );
 }
 
 function Advice({ forecast }) {
+  const { t } = useTranslation();
   const plot = usePlot();
-  const { operations, planned, loading, failure } = useOperations(plot);
-  const { weather, risks, now } = forecast;
-  const ratedHours = useMemo(() => rateHours(weather.hours), [weather.hours]);
-  const week = shownDays(now, plot.timeZone);
-  const advice = sprayAdvice({
-    ratedHours,
-    models: risks.models,
-    fetchedAt: weather.fetchedAt,
-    now,
-    weekEndsAt: instantOf(week.at(-1), '24:00', plot.timeZone),
-  });
+  const { advice, facts, spraysKnown } = usePlotAdvice(plot, forecast);
+  const { records: traps } = useRecords('traps', plot.id);
+  const { records: counts } = useRecords('trapCounts', plot.id);
+  const needs = spraysKnown
+    ? protectionNeeds(advice, { ...facts, trapChecks: trapsToCheck(traps, counts, facts.today) })
+    : [unknownNeed('notOnPhone')];
 
   return (
     <>
       <ForecastAge forecast={forecast} />
-      <WindowAdvice advice={advice} planned={planned} />
-      <RiskLines advice={advice} models={risks.models} week={week} />
-      {!loading && !failure && (
-        <LastSprayLine since={sinceLastSpray(operations, weather.hours, now, plot.timeZone)} />
-      )}
-      <SprayCautions />
-      <ForecastOrigin weather={weather} />
+      {needs.map((need) => (
+        <NeedHeading key={need.type} need={need} timeZone={plot.timeZone} now={facts.now} />
+      ))}
+      {needs.length === 0 && <NothingDue advice={advice} />}
+      <WindowAndPlan need={needs.find(({ type }) => SPRAY_NEEDS.includes(type))} facts={facts} />
+      {spraysKnown && <CoverLines diseases={advice.diseases} timeZone={plot.timeZone} />}
+      <Words variant="caption">{t('weather.labelPrevails')}</Words>
+      <ForecastOrigin weather={forecast.weather} />
     </>
   );
 }
 
 export default function AdvicePanel() {
-  const { t } = useTranslation();
   const forecast = useForecast(usePlot());
   return (
-    <Panel icon="partly-sunny-outline" title={t('weather.advice.title')}>
+    <Panel>
       {forecast.weather && forecast.risks ? (
         <Advice forecast={forecast} />
       ) : (

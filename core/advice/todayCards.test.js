@@ -1,0 +1,91 @@
+import {
+  at,
+  infectionAt,
+  modelWith,
+  NOW,
+  sprayAt,
+  storedRisk,
+  vineyard,
+} from '../../tests/support/advisedPlots.mjs';
+import { todayCards } from './todayCards.js';
+
+const QUIET = [modelWith({})];
+const mildewAt = (hour) => [modelWith({ infections: [infectionAt(hour)] })];
+
+/** `modelsByPlot` gives each plot's id and its models, or null if it has no forecast. */
+const farmWith = (modelsByPlot, records) => ({
+  workspace: { id: 'farm' },
+  complete: true,
+  plots: Object.keys(modelsByPlot).map((id) => vineyard({ id })),
+  summaries: Object.entries(modelsByPlot).map(([plotId, models]) => ({
+    plotId,
+    risk: models && storedRisk(models),
+  })),
+  operations: [],
+  gaugeReadings: [],
+  traps: [],
+  trapCounts: [],
+  ...records,
+});
+
+const plotsByCard = (...farms) =>
+  todayCards(farms, NOW).map(({ rows }) => rows.map(({ plot }) => plot.id));
+const needsOf = (models, records, now = NOW) =>
+  todayCards([farmWith({ hill: models }, records)], now).map(({ need }) => need);
+const plannedFor = (day, product) => sprayAt(0, product, { status: 'planned', plannedFor: day });
+
+test('plots due on one day share a card, and the earlier card comes first', () => {
+  const farm = farmWith({ late: mildewAt(80), hill: mildewAt(30), vale: mildewAt(34) });
+  expect(plotsByCard(farm)).toEqual([['hill', 'vale'], ['late']]);
+});
+
+test('a shared card is due when its first plot is', () => {
+  const [card] = todayCards([farmWith({ hill: mildewAt(34), vale: mildewAt(30) })], NOW);
+  expect(card.need.due.by).toBe(at(30));
+});
+
+test('workspaces have their own cards, in order of need and not of workspace', () => {
+  const other = farmWith({ vale: mildewAt(30) }, { workspace: { id: 'other' } });
+  expect(plotsByCard(farmWith({ hill: mildewAt(34) }), other)).toEqual([['vale'], ['hill']]);
+});
+
+test('a plot is on a card for each of its needs, the most urgent first', () => {
+  const models = [
+    modelWith({ infections: [infectionAt(-6), infectionAt(50)] }),
+    modelWith({ id: 'oliveFly', kind: 'insect', indexes: [70] }),
+  ];
+  const operations = [plannedFor('2026-06-10'), sprayAt(5, { target: 'Mites', reentryHours: 24 })];
+  expect(needsOf(models, { operations }).map(({ type }) => type)).toEqual([
+    'spray',
+    'missed',
+    'noEntry',
+    'traps',
+    'overdue',
+  ]);
+});
+
+test('a quiet plot has nothing due', () => {
+  expect(needsOf(QUIET)).toMatchObject([{ type: 'nothing' }]);
+});
+
+test.each([
+  ['no forecast', null, {}, NOW, 'noForecast'],
+  ['an old forecast', QUIET, {}, at(40), 'old'],
+  ['a blank day', [modelWith({ indexes: [0, 0, null] })], {}, NOW, 'incomplete'],
+  ['sprays that are not on the phone', QUIET, { complete: false }, NOW, 'notOnPhone'],
+])('a plot with %s is unknown, never "nothing due"', (_, models, records, now, why) => {
+  expect(needsOf(models, records, now)).toMatchObject([{ type: 'unknown', why }]);
+});
+
+test("yesterday's spray with no re-entry interval is not an all-clear", () => {
+  const operations = [sprayAt(-10, { reentryHours: null })];
+  expect(needsOf(QUIET, { operations })).toMatchObject([{ type: 'entryUnknown' }]);
+});
+
+test.each([
+  ['in time is named', plannedFor('2026-06-16'), '2026-06-16'],
+  ['for after the infection is not', plannedFor('2026-06-19'), null],
+  ['against something else is not', plannedFor('2026-06-16', { target: 'Mites' }), null],
+])('a spray planned %s', (_, plan, day) => {
+  expect(needsOf(mildewAt(50), { operations: [plan] })[0].plannedFor).toBe(day);
+});

@@ -1,0 +1,94 @@
+import { targetText } from '@leafwall/core/spraying/targets.js';
+import { hoursBetween } from '@leafwall/core/time/hours.js';
+
+export const NEED_LOOKS = {
+  spray: { icon: 'flask-outline', tone: 'danger' },
+  missed: { icon: 'warning-outline', tone: 'danger' },
+  overThreshold: { icon: 'bug-outline', tone: 'danger' },
+  noEntry: { icon: 'hand-left-outline', tone: 'danger' },
+  entryUnknown: { icon: 'hand-left-outline', tone: 'caution' },
+  traps: { icon: 'bug-outline', tone: 'caution' },
+  overdue: { icon: 'calendar-outline', tone: 'caution' },
+  unknown: { icon: 'help-circle-outline', tone: 'neutral' },
+  unwatched: { icon: 'shield-outline', tone: 'neutral' },
+  nothing: { icon: 'checkmark-circle-outline', tone: 'good' },
+};
+
+/** One line for each distinct sentence, after the names of the models that share it. */
+export function linesByModel(items, sentenceOf, t) {
+  const namesBySentence = new Map();
+  for (const item of items) {
+    const sentence = sentenceOf(item);
+    const names = namesBySentence.get(sentence) ?? [];
+    namesBySentence.set(sentence, [...names, t(`infection.model.${item.model}`)]);
+  }
+  return [...namesBySentence].map(([sentence, names]) => ({ names: names.join(', '), sentence }));
+}
+
+const joined = (lines) => lines.map(({ names, sentence }) => `${names}: ${sentence}`);
+
+function sprayText({ due: { by, reasons } }, { t, now, when }) {
+  function reasonText({ kind, at }) {
+    if (at <= now) return t('today.reason.pressureNow');
+    const cause = kind === 'pressure' ? 'pressure' : 'infection';
+    return at === by
+      ? t(`today.reason.${cause}`)
+      : t(`today.reasonFrom.${cause}`, { when: when(at) });
+  }
+  return {
+    title: by <= now ? t('today.need.sprayNow') : t('today.need.sprayBy', { when: when(by) }),
+    lines: joined(linesByModel(reasons, reasonText, t)),
+  };
+}
+
+function missedText({ infections, sure }, { t, now }) {
+  function sinceText({ startsAt, endsAt }) {
+    const hours = Math.floor(hoursBetween(startsAt, now));
+    return endsAt > now
+      ? t('today.reason.underWay', { hours })
+      : t('today.reason.began', { hours });
+  }
+  return {
+    title: sure ? t('today.need.missed') : t('today.need.maybeMissed'),
+    lines: [...joined(linesByModel(infections, sinceText, t)), t('today.curative')],
+  };
+}
+
+const pestNames = ({ targets }, t) => [targets.map((pest) => targetText(t, pest)).join(', ')];
+
+const WRITERS = {
+  spray: sprayText,
+  missed: missedText,
+  overThreshold: (need, { t }) => ({
+    title: t('today.need.overThreshold'),
+    lines: pestNames(need, t),
+  }),
+  traps: (need, { t }) => ({ title: t('today.need.traps'), lines: pestNames(need, t) }),
+  noEntry: ({ until }, { t, when }) => ({
+    title: t('today.need.noEntry', { when: when(until) }),
+    lines: [],
+  }),
+  entryUnknown: ({ day }, { t, format }) => ({
+    title: t('today.need.entryUnknown'),
+    lines: [t('today.entryUnknown', { day: format.day(day, 'short') })],
+  }),
+  overdue: ({ day, kinds }, { t, format }) => ({
+    title: t('today.need.overdue', { day: format.day(day, 'withWeekday') }),
+    lines: [kinds.map((kind) => t(`terms.operationType.${kind}`)).join(', ')],
+  }),
+  unknown: ({ why }, { t }) => ({
+    title: t(`today.unknown.${why}.title`),
+    lines: [t(`today.unknown.${why}.detail`)],
+  }),
+  unwatched: ({ why }, { t }) => ({
+    title: t(`today.unwatched.${why}`),
+    lines: [t(`risk.state.${why}.detail`)],
+  }),
+  nothing: (need, { t }) => ({ title: t('today.need.nothing'), lines: [] }),
+};
+
+/** A need as a `title` and some `lines`, for a card, a plot's Overview and a shared message. */
+export function needText(need, { t, format, timeZone, now }) {
+  const when = (instant) => format.dateTime(instant, timeZone, 'withWeekday');
+  return WRITERS[need.type](need, { t, format, now, when });
+}

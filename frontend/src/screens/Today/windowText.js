@@ -1,0 +1,19 @@
+import { dayOf } from '@leafwall/core/time/days.js';
+import { boundsOfDay } from '@leafwall/core/weather/rainSeries.js';
+
+/** A window's `day` and `hours`. An end on another day has its date, and midnight is 24:00. */
+export function windowSpan({ startsAt, endsAt }, { t, format, timeZone, now }) {
+  const day = dayOf(startsAt, timeZone);
+  const midnight = boundsOfDay(day, timeZone).endsAt;
+  const start = startsAt <= now ? t('weather.now') : format.time(startsAt, timeZone);
+  const sameDayEnd = endsAt === midnight ? '24:00' : format.time(endsAt, timeZone);
+  const end = endsAt > midnight ? format.dateTime(endsAt, timeZone, 'withWeekday') : sameDayEnd;
+  return { day: format.day(day, 'withWeekday'), hours: `${start} – ${end}` };
+}
+
+export const windowCautions = ({ window, inBloom, jobHours }, { t, format }) =>
+  [
+    window.tooShort && t('today.window.tooShort', { hours: format.number(Math.ceil(jobHours)) }),
+    inBloom && t('today.window.bees'),
+    ...window.cautions.map((caution) => t(`today.window.caution.${caution}`)),
+  ].filter(Boolean);
