@@ -24,6 +24,7 @@ const EPPO_CODES = {
   mango: 'MNGIN',
   coconut: 'CCNNU',
   guava: 'PSIGU',
+  papaya: 'CIAPA',
 };
 
 /** Null for a fruit or tropical plot whose species is not set. */

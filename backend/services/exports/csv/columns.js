@@ -75,6 +75,7 @@ const observations = {
   ...candidateColumns(1),
   ...candidateColumns(2),
   ...candidateColumns(3),
+  confirmed_candidate: (row) => row.confirmedDisease,
   own_diagnosis: (row) => row.ownDiagnosis,
   notes: (row) => row.notes,
   ...placeColumns,

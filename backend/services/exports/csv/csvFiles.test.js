@@ -93,6 +93,13 @@ test('an observation under 30% is marked uncertain', async () => {
   ]);
 });
 
+test('an observation gives the candidate that was confirmed in the field', async () => {
+  const observations = [recordOf('observations', { confirmedDisease: 'grape__esca' })];
+  expect(await rowsOf('observations', { observations })).toMatchObject([
+    { confirmed_candidate: 'grape__esca' },
+  ]);
+});
+
 describe('the spray register', () => {
   test('has one row for each product of a mix', async () => {
     const products = [productOf('Copper', 1.28, 'kg'), productOf('Wetter', 0.05, 'L')];

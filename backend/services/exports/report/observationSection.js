@@ -28,10 +28,13 @@ function findingCell(observation, { plot, t, format }) {
   const { capturedAt, organ, location, locationSource, ownDiagnosis, notes } = observation;
   const when = format.dateTime(capturedAt, plot.timeZone);
   const located = locationSource !== 'centroid';
+  const confirmed =
+    observation.confirmedDisease && t(`diseases.${observation.confirmedDisease}.name`);
+  const diagnosis = [confirmed, ownDiagnosis].filter(Boolean).join('; ');
   return stackOf(
     { text: `${when} · ${t(`terms.organ.${organ}`)}`, bold: true },
     caption(located ? positionText(location) : t('report.observations.noPosition'), [0, 1, 0, 4]),
-    ownDiagnosis && t('report.observations.ownDiagnosis', { ownDiagnosis }),
+    diagnosis && t('report.observations.ownDiagnosis', { ownDiagnosis: diagnosis }),
     notes && note(notes),
   );
 }
