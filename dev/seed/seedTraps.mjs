@@ -19,8 +19,9 @@ const TRAPS = [
   { plotId: 'meleto', pest: 'codlingMoth', caught: [0, 0, 1, 0, 2, 4, 8], daysAgo: 1 },
 ];
 
+/** Hangs the traps of those sample `plots` that are given, by id. */
 export async function seedTraps(plots, author) {
-  for (const { caught, daysAgo, ...fields } of TRAPS) {
+  for (const { caught, daysAgo, ...fields } of TRAPS.filter(({ plotId }) => plots[plotId])) {
     const { plotId, pest } = fields;
     const plot = plots[plotId];
     const today = dayOf(author.createdAt, plot.timeZone);

@@ -1,11 +1,13 @@
 import path from 'node:path';
+import { addPlot, clock, newAccount } from '../../../tests/support/server/server.mjs';
 import { LOGINS } from '../../seed/logins.mjs';
 import { PLOTS } from '../../seed/sampleFarm.mjs';
+import { seedTraps } from '../../seed/seedTraps.mjs';
 
-const ORCHARD = PLOTS.find(({ species }) => species === 'apple').name;
+const ORCHARD = { id: 'meleto', name: 'Meleto', crop: 'fruit', species: 'apple' };
 const startingWith = (words) => new RegExp(`^${words}`);
 
-async function countOffline({ t, tap, see, shot, setOffline, download, folder, text }) {
+async function countOffline({ t, tap, fill, see, shot, setOffline, download, folder, text }) {
   await see(t('traps.state.overThreshold'));
   await shot('list');
 
@@ -22,6 +24,11 @@ async function countOffline({ t, tap, see, shot, setOffline, download, folder, t
   await tap(`${t('traps.allCounts')}: ${t('infection.model.codlingMoth')}`);
   await shot('history');
   await tap(t('common.close'));
+  await tap(`${t('common.edit')}: ${t('infection.model.codlingMoth')}`);
+  await fill(t('traps.weeklyThreshold'), '9,5');
+  await shot('edit');
+  await tap(t('common.save'));
+  await see(t('traps.state.underThreshold'));
 
   await setOffline(false);
   const file = await download(t('traps.export'));
@@ -45,19 +52,25 @@ async function enterDates({ t, format, page, tap, see, shot, text }) {
   await enterToday(t('season.ascospores.title'), t('season.stage.greenTip'), 'green-tip');
   await see(t('season.ascospores.meaning'));
   await shot('season-dated', text(t('season.bloom.withFireBlight')));
+  await tap(startingWith(t('season.models')));
   await tap(t('infection.model.orientalFruitMoth'));
-  await shot('switches', text(t('season.models')));
+  await shot('switches');
+  await tap(t('common.close'));
 }
 
-/** The seeded orchard's traps, its season's dates and switches, and what a viewer sees of them. */
+/** An orchard's traps, its season's dates and switches, and what a viewer sees of them. */
 export async function visit(visitor) {
-  const { t, page, signIn, open, openPlot, tap, back, shot, text } = visitor;
+  const { t, signIn, openPlot, tap, back, shot, text } = visitor;
   const [traps, season] = ['Traps', 'Season'].map((route) =>
     startingWith(`${t(`navigation.title.${route}`)}, `),
   );
 
-  await signIn();
-  await openPlot(ORCHARD);
+  const account = await newAccount();
+  const author = { ownerId: account.uid, createdAt: clock.now() };
+  await seedTraps({ [ORCHARD.id]: await addPlot(account, ORCHARD) }, author);
+
+  await signIn(account);
+  await openPlot(ORCHARD.name);
   await shot('links', visitor.named(traps));
   await tap(traps);
   await countOffline(visitor);
@@ -68,10 +81,11 @@ export async function visit(visitor) {
   await tap(t('navigation.tab.Risk'));
   await shot('fire-blight', text(new RegExp(`^${t('infection.model.fireBlight')}$`)));
 
-  await page.evaluate(() => localStorage.clear());
-  await open();
+  await back();
+  await tap(t('navigation.title.Settings'));
+  await tap(t('settings.signOut'));
   await signIn(LOGINS.viewer);
-  await openPlot(ORCHARD);
+  await openPlot(PLOTS[0].name);
   await tap(traps);
   await shot('viewer');
 }

@@ -15,7 +15,7 @@ function Maturity({ season }) {
   if (maturePct === null) {
     return (
       <>
-        <StatusPill tone="neutral" label={t('season.unknown')} />
+        <StatusPill tone="neutral" label={t(season ? 'season.unknown' : 'season.notWorkedOut')} />
         {season && <Words>{t('season.ascospores.lacksWeather')}</Words>}
       </>
     );

@@ -9,7 +9,7 @@ import { useFormat } from '../../hooks/useFormat';
 import SeasonCard from './SeasonCard';
 import StartDatePanel from './StartDatePanel';
 
-function Outlook({ model, today }) {
+function Outlook({ model, today, trusted }) {
   const { t } = useTranslation();
   const format = useFormat();
   const coming = model?.days.filter(({ day }) => day >= today) ?? [];
@@ -18,9 +18,11 @@ function Outlook({ model, today }) {
   const on = ({ day }) => ({ day: format.day(day, 'withWeekday') });
 
   function answer() {
-    if (model?.outOfSeason) return { tone: 'neutral', label: t('risk.outOfSeason') };
+    if (!model) return { tone: 'neutral', label: t('season.notWorkedOut') };
+    if (model.outOfSeason) return { tone: 'neutral', label: t('risk.outOfSeason') };
     if (!lastKnown) return { tone: 'neutral', label: t('season.unknown') };
-    if (!firstHigh) return { tone: 'good', label: t('season.noTreatment', on(lastKnown)) };
+    if (!firstHigh)
+      return { tone: trusted ? 'good' : 'neutral', label: t('season.noTreatment', on(lastKnown)) };
     if (firstHigh.day === today) return { tone: 'danger', label: t('season.treatNow') };
     return { tone: 'caution', label: t('season.treatFrom', on(firstHigh)) };
   }
@@ -35,7 +37,7 @@ function Outlook({ model, today }) {
   );
 }
 
-export default function InsectCard({ pest, plot, today, risks }) {
+export default function InsectCard({ pest, plot, today, risks, trusted }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -66,7 +68,11 @@ export default function InsectCard({ pest, plot, today, risks }) {
     >
       {firstCatch ? (
         <>
-          <Outlook model={risks?.models.find(({ id }) => id === pest)} today={today} />
+          <Outlook
+            model={risks?.models.find(({ id }) => id === pest)}
+            today={today}
+            trusted={trusted}
+          />
           <FactRow name={t('season.firstCatch')} value={format.day(firstCatch)} />
         </>
       ) : (

@@ -1,47 +1,69 @@
 import { isModelOn, modelsOf } from '@leafwall/core/advice/modelChoice.js';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import FactRow from '../../components/content/FactRow';
+import LinkRow from '../../components/content/LinkRow';
 import Words from '../../components/content/Words';
 import SwitchRow from '../../components/inputs/SwitchRow';
 import Panel from '../../components/layout/Panel';
+import SlideUpPanel from '../../components/layout/SlideUpPanel';
 import FailureNotice from '../../components/status/FailureNotice';
 import { useRole } from '../../hooks/account/useRole';
 import { useRecordWriter } from '../../hooks/data/useRecordWriter';
 import { usePlot } from '../../hooks/plots/usePlot';
 import { useAction } from '../../hooks/useAction';
 
-export default function ModelSwitches() {
+function ModelSwitch({ model: { id, startsOff } }) {
   const { t } = useTranslation();
   const plot = usePlot();
   const { canEdit } = useRole();
   const writer = useRecordWriter();
-  const switching = useAction((id, on) =>
-    writer.update('plots', plot.id, { modelSwitches: { ...plot.modelSwitches, [id]: on } }),
+  const switching = useAction((wanted) =>
+    writer.update('plots', plot.id, { modelSwitches: { ...plot.modelSwitches, [id]: wanted } }),
   );
-  const models = modelsOf(plot);
-  if (models.length === 0) return null;
+  const name = t(`infection.model.${id}`);
+  const on = isModelOn(plot, id);
 
-  function rowOf({ id, startsOff }) {
-    const name = t(`infection.model.${id}`);
-    const on = isModelOn(plot, id);
-    if (!canEdit)
-      return <FactRow key={id} name={name} value={t(on ? 'season.on' : 'season.off')} />;
-    return (
+  if (!canEdit) return <FactRow name={name} value={t(on ? 'season.on' : 'season.off')} />;
+  return (
+    <>
       <SwitchRow
-        key={id}
         title={name}
         subtitle={startsOff && t(`season.appliesTo.${id}`)}
         on={on}
-        onChange={(wanted) => switching.run(id, wanted)}
+        onChange={switching.run}
       />
-    );
-  }
+      <FailureNotice failure={switching.failure} />
+    </>
+  );
+}
+
+export default function ModelSwitches() {
+  const { t } = useTranslation();
+  const plot = usePlot();
+  const [open, setOpen] = useState(false);
+  const models = modelsOf(plot);
+  const on = models.filter(({ id }) => isModelOn(plot, id)).length;
+  if (models.length === 0) return null;
 
   return (
-    <Panel icon="options-outline" title={t('season.models')}>
-      <Words variant="caption">{t('season.modelsHint')}</Words>
-      {models.map(rowOf)}
-      <FailureNotice failure={switching.failure} />
-    </Panel>
+    <>
+      <Panel>
+        <LinkRow
+          icon="options-outline"
+          title={t('season.models')}
+          subtitle={t('season.modelsOn', { on, all: models.length })}
+          onPress={() => setOpen(true)}
+        />
+      </Panel>
+      {open && (
+        <SlideUpPanel title={t('season.models')} onClose={() => setOpen(false)}>
+          <Words variant="caption">{t('season.modelsHint')}</Words>
+          {models.map((model) => (
+            <ModelSwitch key={model.id} model={model} />
+          ))}
+        </SlideUpPanel>
+      )}
+    </>
   );
 }

@@ -1,3 +1,4 @@
+import { isTrusted } from '@leafwall/core/advice/heldRisk.js';
 import { inThisSeason, isModelOn, modelsOf } from '@leafwall/core/advice/modelChoice.js';
 import { isRiskOf } from '@leafwall/core/advice/risk.js';
 import { dayOf } from '@leafwall/core/time/days.js';
@@ -28,6 +29,7 @@ export default function SeasonScreen() {
   const plot = inThisSeason(storedPlot, today);
   // Figures from before a date was changed would stand beside the new date as if they were its own.
   const risks = isRiskOf(storedPlot, forecast.risks) ? forecast.risks : null;
+  const trusted = risks !== null && isTrusted(risks, forecast.now);
   const models = modelsOf(plot).filter(({ id }) => isModelOn(plot, id));
   const has = (modelId) => models.some(({ id }) => id === modelId);
   const season = { plot, today, risks };
@@ -40,14 +42,14 @@ export default function SeasonScreen() {
       ) : (
         <NotComputed forecast={forecast} />
       )}
+      <ModelSwitches />
       {models
         .filter(({ needs }) => needs === 'firstCatch')
         .map(({ id }) => (
-          <InsectCard key={id} pest={id} {...season} />
+          <InsectCard key={id} pest={id} trusted={trusted} {...season} />
         ))}
       <BloomCard withFireBlight={has('fireBlight')} {...season} />
       {has('appleScab') && <AscosporeCard {...season} />}
-      <ModelSwitches />
       {forecast.weather && <ForecastOrigin weather={forecast.weather} />}
     </ScrollPage>
   );
