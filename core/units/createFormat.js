@@ -12,6 +12,8 @@ const DATE_STYLES = {
   weekday: { weekday: 'short' },
 };
 const TYPED_DIGITS = 6;
+/** A terrace of 45 m² reads 0.0045 ha, as in a land register. */
+const SMALL_AREA = { below: 0.1, digits: 4 };
 
 /** Turns stored metric values into text in one language and unit system. Unknown is a dash. */
 export function createFormat({ language, units }) {
@@ -40,8 +42,12 @@ export function createFormat({ language, units }) {
 
   const unit = (quantity) => QUANTITIES[quantity][units].symbol;
 
-  const figure = (quantity, value, digits = QUANTITIES[quantity][units].digits) =>
-    Number.isFinite(value) ? number(fromMetric(quantity, value, units), digits) : MISSING;
+  function figure(quantity, value, digits = QUANTITIES[quantity][units].digits) {
+    if (!Number.isFinite(value)) return MISSING;
+    const shown = fromMetric(quantity, value, units);
+    const isSmallArea = quantity === 'area' && shown < SMALL_AREA.below;
+    return number(shown, isSmallArea ? Math.max(digits, SMALL_AREA.digits) : digits, digits);
+  }
 
   function measure(quantity, value, digits) {
     if (!Number.isFinite(value)) return MISSING;

@@ -18,6 +18,14 @@ test.each([
   expect(us.measure(quantity, value)).toBe(text);
 });
 
+test.each([
+  [0.0045, '0.0045 ha'],
+  [0.04, '0.04 ha'],
+  [0.1234, '0.12 ha'],
+])('an area of %d ha reads %s', (areaHa, text) => {
+  expect(metric.measure('area', areaHa).replace(/\s/, ' ')).toBe(text);
+});
+
 test('Italian writes a decimal comma', () => {
   expect(createFormat({ language: 'it', units: 'metric' }).measure('length', 2.5)).toBe('2,50 m');
 });

@@ -14,6 +14,9 @@ const savedPlots = () => server.collection('plots').list(account.workspaceId);
 const expectSaved = (fields) =>
   waitFor(async () => expect(await savedPlots()).toMatchObject([fields]));
 
+const draftsOn = async ({ services }) =>
+  (await services.storage.getAllKeys()).filter((key) => key.includes('drafts'));
+
 async function startPlot(device) {
   const phone = await openApp(account, device);
   await tap('Add your first plot');
@@ -63,7 +66,7 @@ test('a drawn plot is saved with its area and its own time zone', async () => {
 test('Undo takes back a corner that made the boundary cross itself', async () => {
   await startPlot();
   await draw('48,48 312,48 48,312 312,312');
-  await screen.findByText('The boundary crosses itself.');
+  await screen.findByText('The boundary crosses itself at the red dot.');
   await tap('Undo');
   expect(screen.getByText(/^3\.1\d.ha$/)).toBeOnTheScreen();
 });
@@ -71,6 +74,7 @@ test('Undo takes back a corner that made the boundary cross itself', async () =>
 describe('editing a plot', () => {
   const boundary = field(square(100), square(20, [40, 40]));
   let plot;
+  let phone;
 
   beforeEach(async () => {
     plot = await server.addPlot(account, {
@@ -79,7 +83,7 @@ describe('editing a plot', () => {
       boundary,
       areaHa: 0.96,
     });
-    await openApp(account);
+    phone = await openApp(account);
     await openPlot(plot.name);
     await tap('Edit plot');
   });
@@ -94,6 +98,27 @@ describe('editing a plot', () => {
       areaHa: expect.closeTo(1.01, 2),
       boundary: { coordinates: [expect.anything(), boundary.coordinates[1]] },
     });
+  });
+
+  async function moveCorner() {
+    await tap('Adjust');
+    dragBy(await screen.findByLabelText('Corner 2'), 26.4, 0);
+  }
+
+  test('a correction that is undone and confirmed leaves no draft', async () => {
+    await moveCorner();
+    await tap('Undo');
+    await tap('Confirm');
+    expect(await draftsOn(phone)).toEqual([]);
+  });
+
+  test('saving asks before it drops a correction that was not confirmed', async () => {
+    await moveCorner();
+    await tap('Close');
+    phone.services.dialogs.answer = false;
+    await tap('Save plot');
+    await waitFor(() => expect(phone.services.dialogs.asked).toHaveLength(1));
+    expect(await draftsOn(phone)).toHaveLength(1);
   });
 
   test('changing the crop drops the species of the old one', async () => {
@@ -134,6 +159,15 @@ describe('walking a boundary', () => {
   test('shows a stretch that was not recorded', async () => {
     walk(await startWalk(), '0,0 20,0 90,0');
     expect(screen.getByText(/A stretch was not recorded/)).toBeOnTheScreen();
+  });
+
+  test('asks before it closes a walk that ends far from its start', async () => {
+    const phone = await startWalk();
+    walk(phone, '0,0 150,0 150,100');
+    await tap('Confirm');
+    expect(phone.services.dialogs.asked).toMatchObject([
+      { message: expect.stringMatching(/ends 180.m from/) },
+    ]);
   });
 
   test('goes on from where it was when the app was closed', async () => {

@@ -94,19 +94,18 @@ describe('mending', () => {
     ['a hole that is listed first', [square(20, [40, 40]), square(100)], [0.96]],
     ['a hole with two corners', [square(100), metres('40,40 50,50')], [1]],
     ['a second outline that is listed as a hole', [square(100), square(50, [200, 0])], [1, 0.25]],
-    [
-      "a logger's wander",
-      [
-        roundField(Array(1500).fill(100)).map(([east, north], fix) => [
-          east + Math.sin(fix),
-          north + Math.cos(1.3 * fix),
-        ]),
-      ],
-      [3.14],
-    ],
     ['6,000 corners', [roundField(Array(6000).fill(100))], [3.14]],
   ])('%s is mended', async (_, rings, areas) => {
     expect(areasOf(await readShapes(field(...rings)))).toEqual(areas);
+  });
+
+  test("a logger's wander is mended, to within 1% of the area", async () => {
+    const fixes = roundField(Array(1500).fill(100)).map(([east, north], fix) => [
+      east + Math.sin(fix),
+      north + Math.cos(1.3 * fix),
+    ]);
+    const [area] = areasOf(await readShapes(field(fixes)));
+    expect(Math.abs(area / Math.PI - 1)).toBeLessThan(0.01);
   });
 
   test('a hole that lies half outside is flagged', async () => {

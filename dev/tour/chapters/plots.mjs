@@ -27,7 +27,7 @@ async function drawPlot(visitor) {
   await see(t('plots.boundary.drawHint.tap'));
   for (const [x, y] of metres('60,160 230,130 250,340 80,400 280,230'))
     await map.click({ position: { x, y } });
-  await see(t('plots.fault.crossesItself'));
+  await see(t('plots.boundary.crossing'));
   await shot('draw-crossed');
   await tap(t('plots.boundary.undo'));
 

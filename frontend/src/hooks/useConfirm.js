@@ -15,10 +15,10 @@ export function useConfirm() {
 export function useConfirmDiscard() {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  return () =>
+  return (message = t('forms.discardMessage')) =>
     confirm({
       title: t('forms.discardTitle'),
-      message: t('forms.discardMessage'),
+      message,
       confirmLabel: t('forms.discard'),
       cancelLabel: t('forms.keepEditing'),
     });

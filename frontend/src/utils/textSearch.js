@@ -11,12 +11,21 @@ export const fold = (text) =>
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[ßøłđıæœ’]/g, (letter) => PLAIN_FORMS[letter]);
 
+const NUMBERS = /^\d+([/:-]\d+)*$/;
+
+/** "17" and "12/45" are matched whole, so that parcel 17 is not lost among 117 and 170. */
+function matcherOf(word) {
+  if (!NUMBERS.test(word)) return (text) => text.includes(word);
+  const whole = new RegExp(`(^|\\D)0*${word}(\\D|$)`);
+  return (text) => whole.test(text);
+}
+
 function matching(items, query, foldedTextOf) {
-  const words = fold(query).split(/\s+/).filter(Boolean);
-  if (words.length === 0) return items;
+  const matchers = fold(query).split(/\s+/).filter(Boolean).map(matcherOf);
+  if (matchers.length === 0) return items;
   return items.filter((item) => {
     const text = foldedTextOf(item);
-    return words.every((word) => text.includes(word));
+    return matchers.every((matches) => matches(text));
   });
 }
 

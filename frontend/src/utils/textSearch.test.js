@@ -16,3 +16,11 @@ test.each([
 test('a blank query finds everything', () => {
   expect(find('  ')).toEqual(NAMES);
 });
+
+test.each([
+  ['17', ['Parcel 17', '4/017']],
+  ['12/45', ['12/45/3']],
+])('matches the number %s whole', (query, found) => {
+  const parcels = ['Parcel 17', 'Parcel 117', 'Parcel 170', '4/017', '12/45/3', '112/45/3'];
+  expect(search(parcels, query, (name) => name)).toEqual(found);
+});

@@ -9,7 +9,7 @@ const TIMEOUT_MS = 5 * 60 * 1000;
 
 /** Lets the user pick a boundary file, and holds the fields that the server found in it. */
 export function useBoundaryImport() {
-  const { files } = useServices();
+  const { files, newId } = useServices();
   const call = useCallable();
   const [file, setFile] = useState(null);
   const [reading, setReading] = useState(false);
@@ -23,11 +23,11 @@ export function useBoundaryImport() {
     try {
       const request = { fileName: picked.name, base64: await files.readBase64(picked.uri) };
       const found = await call('readBoundaries', request, { timeoutMs: TIMEOUT_MS });
-      setFile({ name: picked.name, ...found });
+      setFile({ id: newId(), name: picked.name, ...found });
     } finally {
       setReading(false);
     }
   });
 
-  return { file, reading, failure, choose };
+  return { file, reading, failure, choose, close: () => setFile(null) };
 }

@@ -1,6 +1,4 @@
-import { boundaryFields } from '@leafwall/core/geo/boundaryFields.js';
-import { plotFieldsSchema } from '@leafwall/core/records/schemas/plot.js';
-import { useLayoutEffect, useState } from 'react';
+import { useLayoutEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ActionButton from '../../components/buttons/ActionButton';
 import Form from '../../components/forms/Form';
@@ -15,20 +13,19 @@ import { useWorkspace } from '../../hooks/account/useWorkspace';
 import { useDraft } from '../../hooks/data/useDraft';
 import { useRecordWriter } from '../../hooks/data/useRecordWriter';
 import { usePlot } from '../../hooks/plots/usePlot';
-import { changedFields } from '../../utils/changedFields';
-import { phoneTimeZone } from '../../utils/phoneTimeZone';
+import { useConfirm } from '../../hooks/useConfirm';
+import { useNow } from '../../hooks/useNow';
 import BoundaryPanel from './editor/BoundaryPanel';
 import CropFields from './editor/CropFields';
 import DeletePlotPanel from './editor/DeletePlotPanel';
+import {
+  changesOf,
+  formValuesOf,
+  isUnfinished,
+  plotFieldsOf,
+  plotFormSchema,
+} from './editor/editorValues';
 import PlantingPanel from './editor/PlantingPanel';
-
-const schema = plotFieldsSchema.omit(['areaHa', 'timeZone']);
-
-const formValuesOf = (plot) =>
-  Object.fromEntries(Object.keys(schema.fields).map((field) => [field, plot?.[field] ?? null]));
-
-const withDerivedFields = (values) =>
-  values.boundary ? { ...values, ...boundaryFields(values.boundary, phoneTimeZone()) } : values;
 
 export default function PlotEditorScreen({ navigation }) {
   const { t } = useTranslation();
@@ -36,6 +33,9 @@ export default function PlotEditorScreen({ navigation }) {
   const { workspace } = useWorkspace();
   const { canEdit } = useRole();
   const writer = useRecordWriter();
+  const confirm = useConfirm();
+  const thisYear = new Date(useNow()).getFullYear();
+  const schema = useMemo(() => plotFormSchema(thisYear), [thisYear]);
   const sketch = useDraft(`boundary-${plot?.id ?? workspace?.id}`);
   const [opened] = useState(() => formValuesOf(plot));
   const [deleting, setDeleting] = useState(false);
@@ -43,17 +43,25 @@ export default function PlotEditorScreen({ navigation }) {
   const title = plot ? t('navigation.editPlot') : t('plots.editor.newTitle');
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
-  async function create(values) {
-    const plotId = await writer.create('plots', withDerivedFields(values));
-    await sketch.clear();
-    navigation.replace('PlotDetail', { plotId });
-  }
+  const agreesToDropSketch = () =>
+    confirm({
+      title: t('plots.editor.dropSketch.title'),
+      message: t('plots.editor.dropSketch.message'),
+      confirmLabel: t('plots.editor.dropSketch.confirm'),
+      cancelLabel: t('forms.keepEditing'),
+    });
 
-  async function update(values) {
-    const changes = changedFields(opened, values);
-    await writer.update('plots', plot.id, withDerivedFields(changes));
-    if (changes.boundary) await sketch.clear();
-    navigation.goBack();
+  async function save(values) {
+    if (isUnfinished(sketch.draft, values) && !(await agreesToDropSketch())) return;
+    if (plot) {
+      await writer.update('plots', plot.id, changesOf(opened, values));
+      await sketch.clear();
+      navigation.goBack();
+    } else {
+      const plotId = await writer.create('plots', plotFieldsOf(values));
+      await sketch.clear();
+      navigation.replace('PlotDetail', { plotId });
+    }
   }
 
   // A role can be taken away while the form is open.
@@ -67,12 +75,25 @@ export default function PlotEditorScreen({ navigation }) {
     );
   }
   return (
-    <Form schema={schema} initialValues={opened} onSubmit={plot ? update : create}>
-      {!deleting && <LeaveGuard />}
+    <Form schema={schema} initialValues={opened} onSubmit={save}>
+      {!deleting && (
+        <LeaveGuard
+          message={sketch.draft ? t('plots.editor.discardBoundary') : undefined}
+          onDiscard={sketch.clear}
+        />
+      )}
       <ScrollPage>
         <Panel>
           <FormField name="name" label={t('plots.field.name')} autoCapitalize="words" />
           <CropFields />
+          <FormField
+            name="parcelRef"
+            label={t('plots.field.parcelRef')}
+            hint={t('plots.editor.parcelRefHint')}
+            placeholder={t('plots.editor.optional')}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
         </Panel>
         <PlantingPanel />
         <BoundaryPanel sketch={sketch} />

@@ -9,15 +9,18 @@ import NoticeBox from '../../components/status/NoticeBox';
 import { useRecords } from '../../hooks/data/useRecords';
 import { useSyncState } from '../../hooks/data/useSyncState';
 import { useBoundaryImport } from '../../hooks/plots/useBoundaryImport';
+import { useLastImport } from '../../hooks/plots/useLastImport';
 import { useFormat } from '../../hooks/useFormat';
 import FieldChooser from './import/FieldChooser';
+import LastImport from './import/LastImport';
 
 export default function PlotImportScreen({ navigation }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { online } = useSyncState();
   const { records: plots, loading } = useRecords('plots');
-  const { file, reading, failure, choose } = useBoundaryImport();
+  const { file, reading, failure, choose, close } = useBoundaryImport();
+  const lastImport = useLastImport();
 
   // Until the plots are known, a field that is already one of them would pass for new.
   if (reading || (file && loading)) return <BusyState message={t('imports.reading')} />;
@@ -26,8 +29,9 @@ export default function PlotImportScreen({ navigation }) {
       <FieldChooser
         file={file}
         plots={plots}
+        onAdd={(newPlots) => lastImport.add(file, newPlots)}
         onChooseAnother={choose}
-        onDone={() => navigation.popToTop()}
+        onDone={close}
       />
     );
   }
@@ -35,6 +39,7 @@ export default function PlotImportScreen({ navigation }) {
     <ScrollPage>
       <FailureNotice failure={failure} />
       {!online && <NoticeBox tone="caution" message={t('imports.offline')} />}
+      <LastImport lastImport={lastImport} onShowPlots={() => navigation.popToTop()} />
       <BlankState
         icon="download-outline"
         title={t('imports.introTitle')}

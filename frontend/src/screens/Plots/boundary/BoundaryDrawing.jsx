@@ -14,13 +14,12 @@ import { usePlot } from '../../../hooks/plots/usePlot';
 import { useFailureText } from '../../../hooks/useFailureText';
 import { useServices } from '../../../hooks/useServices';
 import BoundaryModal from './BoundaryModal';
-import { userDot, viewOfCorners, viewOfFix } from './sketchLook';
+import { handlesIn } from './handlesIn';
+import { crossingDots, userDot, viewOfCorners, viewOfFix } from './sketchLook';
 import SketchPanel from './SketchPanel';
 import { useCornerEditing } from './useCornerEditing';
 import { useLocateMe } from './useLocateMe';
 
-/** More handles than this overlap on a phone, and each is a native view. */
-const MOST_HANDLES = 60;
 /** From higher up, a tap is a slip made while looking for the farm. */
 const WIDEST_DRAWING_VIEW_M = 50000;
 
@@ -57,10 +56,7 @@ export default function BoundaryDrawing({ start, holes, onChange, onConfirm, onC
     },
   });
 
-  const handles = corners
-    .map((coordinates, index) => ({ coordinates, index }))
-    .filter(({ coordinates }) => inBounds(view, coordinates));
-  const crowded = handles.length > MOST_HANDLES;
+  const { handles, crowded } = handlesIn(view, corners);
   const tooFar = distanceM(view.slice(0, 2), view.slice(2)) > WIDEST_DRAWING_VIEW_M;
   const isInView = ({ boundary }) =>
     boundary.coordinates[0].some((corner) => inBounds(view, corner));
@@ -96,8 +92,8 @@ export default function BoundaryDrawing({ start, holes, onChange, onConfirm, onC
             ...drawn.map((boundary) => boundaryFill(boundary)),
           ]}
           lines={drawn.flatMap((boundary) => boundaryLines(boundary))}
-          points={userDot(locate.fix)}
-          handles={crowded ? [] : handles.map(toHandle)}
+          points={[...userDot(locate.fix), ...crossingDots(corners)]}
+          handles={handles.map(toHandle)}
           onPress={tooFar ? undefined : edit.add}
           onViewChange={setView}
         />

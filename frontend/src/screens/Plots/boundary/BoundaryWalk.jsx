@@ -1,4 +1,4 @@
-import { isGoodFix } from '@leafwall/core/geo/walk.js';
+import { isGoodFix, shortOfStartM } from '@leafwall/core/geo/walk.js';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
@@ -7,6 +7,7 @@ import ScrollPage from '../../../components/layout/ScrollPage';
 import BlankState from '../../../components/status/BlankState';
 import NoticeBox from '../../../components/status/NoticeBox';
 import StatusPill from '../../../components/status/StatusPill';
+import { useConfirm } from '../../../hooks/useConfirm';
 import { useFormat } from '../../../hooks/useFormat';
 import BoundaryModal from './BoundaryModal';
 import SketchPanel from './SketchPanel';
@@ -50,6 +51,8 @@ function hintFor({ fix, locating }, recording) {
 
 export default function BoundaryWalk({ start, holes, onChange, onConfirm, onClose }) {
   const { t } = useTranslation();
+  const format = useFormat();
+  const confirm = useConfirm();
   const { gps, track, stretches, corners, recording, toggle, undo } = useBoundaryWalk(
     start.corners,
     onChange,
@@ -57,6 +60,19 @@ export default function BoundaryWalk({ start, holes, onChange, onConfirm, onClos
   // There is no background location, so a locked screen would leave a gap in the walk.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const startLabel = track.length > 0 ? t('plots.walk.resume') : t('plots.walk.start');
+
+  async function finish(walked) {
+    const leftM = shortOfStartM(track);
+    const agreed =
+      leftM === null ||
+      (await confirm({
+        title: t('plots.walk.short.title'),
+        message: t('plots.walk.short.message', { distance: format.measure('distance', leftM) }),
+        confirmLabel: t('plots.walk.short.confirm'),
+        cancelLabel: t('plots.walk.short.cancel'),
+      }));
+    if (agreed) onConfirm(walked);
+  }
 
   return (
     <BoundaryModal title={t('plots.walk.title')} onClose={onClose}>
@@ -76,7 +92,7 @@ export default function BoundaryWalk({ start, holes, onChange, onConfirm, onClos
               </View>
             }
             onUndo={undo}
-            onConfirm={onConfirm}
+            onConfirm={finish}
           >
             {stretches.length > 1 && (
               <NoticeBox

@@ -17,6 +17,7 @@ export default function SketchPanel({ corners, holes, hint, extra, onUndo, onCon
   const boundary = polygonOf(corners, holes);
   const fault = boundaryFault(boundary);
   const showsFault = fault !== null && corners.length >= 3;
+  const faultKey = fault === 'crossesItself' ? 'plots.boundary.crossing' : `plots.fault.${fault}`;
 
   return (
     <ScrollView
@@ -36,7 +37,7 @@ export default function SketchPanel({ corners, holes, hint, extra, onUndo, onCon
         color={showsFault ? tones.danger.text : undefined}
         style={styles.hint}
       >
-        {showsFault ? t(`plots.fault.${fault}`, { corners: MAX_BOUNDARY_CORNERS }) : hint}
+        {showsFault ? t(faultKey, { corners: MAX_BOUNDARY_CORNERS }) : hint}
       </Words>
       {children}
       <View style={styles.buttons}>

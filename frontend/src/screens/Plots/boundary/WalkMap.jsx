@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { boundaryFill } from '../../../components/map/mapLook';
 import { palette, tones } from '../../../constants/colors';
 import { useServices } from '../../../hooks/useServices';
-import { userDot, viewOfCorners } from './sketchLook';
+import { crossingDots, userDot, viewOfCorners } from './sketchLook';
 
 function walkLines(track, stretches) {
   const walked = stretches.map((coordinates) => ({ coordinates, color: palette.lime }));
@@ -40,7 +40,7 @@ export default function WalkMap({ track, stretches, corners, fix }) {
       interactive
       areas={corners.length >= 3 ? [boundaryFill(polygonOf(corners))] : []}
       lines={walkLines(track, stretches)}
-      points={userDot(fix)}
+      points={[...userDot(fix), ...crossingDots(corners)]}
     />
   );
 }

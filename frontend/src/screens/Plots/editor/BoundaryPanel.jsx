@@ -1,7 +1,8 @@
 import { areaHa } from '@leafwall/core/geo/area.js';
-import { cornersOf, polygonOf } from '@leafwall/core/geo/edges.js';
+import { boundaryFault } from '@leafwall/core/geo/boundaryFault.js';
+import { polygonOf } from '@leafwall/core/geo/edges.js';
 import { useFormikContext } from 'formik';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ActionButton from '../../../components/buttons/ActionButton';
 import TextLink from '../../../components/buttons/TextLink';
@@ -14,31 +15,34 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useFormField } from '../../../hooks/useFormField';
 import BoundaryDrawing from '../boundary/BoundaryDrawing';
 import BoundaryWalk from '../boundary/BoundaryWalk';
+import { isOutlineOf, isUnfinished, outlineOf, withBoundary } from './editorValues';
+import TimeZoneField from './TimeZoneField';
 import UnfinishedBoundary from './UnfinishedBoundary';
 
 const TOOLS = { draw: BoundaryDrawing, walk: BoundaryWalk };
 
-/** `sketch` is the draft that holds { tool, corners } from the first corner until the plot is saved. */
+/** `sketch` is the draft that holds { tool, corners } from the first corner until the form is saved or discarded. */
 export default function BoundaryPanel({ sketch }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { errors, setFieldTouched } = useFormikContext();
+  const { values, initialValues, setValues, setFieldTouched } = useFormikContext();
   const { value: boundary, setValue, error } = useFormField('boundary');
   const [opened, setOpened] = useState(null);
-  const [sketchIsInForm, setSketchIsInForm] = useState(false);
-  const [outerRing = [], ...holes] = boundary?.coordinates ?? [];
+  const holes = boundary?.coordinates.slice(1) ?? [];
+  const isValid = useMemo(() => boundaryFault(boundary) === null, [boundary]);
   const Tool = TOOLS[opened?.tool];
 
-  function keep(corners) {
-    setSketchIsInForm(false);
-    if (corners.length === 0) sketch.clear();
-    else sketch.save({ ...opened, corners });
+  function keep(draft) {
+    const isNothingNew =
+      draft.corners.length === 0 || isOutlineOf(initialValues.boundary, draft.corners);
+    if (isNothingNew) sketch.clear();
+    else sketch.save(draft);
   }
 
   function confirm(corners) {
     setFieldTouched('boundary', true, false);
-    setValue(polygonOf(corners, holes));
-    setSketchIsInForm(true);
+    setValues(withBoundary(values, polygonOf(corners, holes)));
+    keep({ tool: 'draw', corners, reshaping: true });
     setOpened(null);
   }
 
@@ -46,17 +50,12 @@ export default function BoundaryPanel({ sketch }) {
     <Panel
       icon="map-outline"
       title={t('plots.boundary.title')}
-      badge={
-        boundary &&
-        !errors.boundary && (
-          <StatusPill tone="good" label={format.measure('area', areaHa(boundary))} />
-        )
-      }
+      badge={isValid && <StatusPill tone="good" label={format.measure('area', areaHa(boundary))} />}
     >
       <FieldFrame error={error} hint={!boundary && !sketch.draft && t('plots.boundary.hint')}>
         {boundary && <PlotMap boundary={boundary} height={180} />}
       </FieldFrame>
-      {sketch.draft && !sketchIsInForm ? (
+      {isUnfinished(sketch.draft, values) ? (
         <UnfinishedBoundary onContinue={() => setOpened(sketch.draft)} onDiscard={sketch.clear} />
       ) : (
         <SideBySide>
@@ -67,7 +66,7 @@ export default function BoundaryPanel({ sketch }) {
             onPress={() =>
               setOpened({
                 tool: 'draw',
-                corners: cornersOf(outerRing),
+                corners: outlineOf(boundary),
                 reshaping: Boolean(boundary),
               })
             }
@@ -83,14 +82,15 @@ export default function BoundaryPanel({ sketch }) {
       {holes.length > 0 && (
         <TextLink
           label={t('plots.boundary.fillHoles', { count: holes.length })}
-          onPress={() => setValue(polygonOf(cornersOf(outerRing)))}
+          onPress={() => setValue(polygonOf(outlineOf(boundary)))}
         />
       )}
+      {isValid && <TimeZoneField boundary={boundary} />}
       {Tool && (
         <Tool
           start={opened}
           holes={holes}
-          onChange={keep}
+          onChange={(corners) => keep({ ...opened, corners })}
           onConfirm={confirm}
           onClose={() => setOpened(null)}
         />

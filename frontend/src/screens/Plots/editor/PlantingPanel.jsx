@@ -1,6 +1,7 @@
 import { GROWTH_STAGES, ROW_ORIENTATIONS } from '@leafwall/core/records/enums.js';
 import { useTranslation } from 'react-i18next';
 import ChoiceField from '../../../components/forms/ChoiceField';
+import FormChoice from '../../../components/forms/FormChoice';
 import FormField from '../../../components/forms/FormField';
 import NumberField from '../../../components/forms/NumberField';
 import Panel from '../../../components/layout/Panel';
@@ -17,6 +18,7 @@ export default function PlantingPanel() {
     <Panel icon="grid-outline" title={t('plots.editor.planting')}>
       <SpacingFields />
       {plot && <PlannedSprayNotice plot={plot} />}
+      <FormChoice />
       <SideBySide>
         <FormField
           name="variety"

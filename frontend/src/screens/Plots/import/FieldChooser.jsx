@@ -1,84 +1,80 @@
 import { boundaryFields } from '@leafwall/core/geo/boundaryFields.js';
+import { cropGroups } from '@leafwall/core/imports/cropGroups.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import ActionButton from '../../../components/buttons/ActionButton';
 import TextLink from '../../../components/buttons/TextLink';
 import Words from '../../../components/content/Words';
 import SearchBox from '../../../components/inputs/SearchBox';
 import ListPage from '../../../components/layout/ListPage';
-import Panel from '../../../components/layout/Panel';
-import NoticeBox from '../../../components/status/NoticeBox';
-import { palette } from '../../../constants/colors';
 import { space } from '../../../constants/metrics';
-import { useRecordWriter } from '../../../hooks/data/useRecordWriter';
-import { phoneTimeZone } from '../../../utils/phoneTimeZone';
-import { search } from '../../../utils/textSearch';
+import { searchBy } from '../../../utils/textSearch';
+import ChooserFooter from './ChooserFooter';
+import ColumnPicker from './ColumnPicker';
 import FieldRow from './FieldRow';
+import FileSummary from './FileSummary';
 import PlantingSheet from './PlantingSheet';
 import { isNewField, useFieldTicks } from './useFieldTicks';
 
-/** What a letter becomes when its file is not in the encoding that it claims. */
-const UNREADABLE_LETTER = '\uFFFD';
+const searchFields = searchBy(({ name, parcelRef, details }) =>
+  [name, parcelRef, ...details].join(' '),
+);
 
-const textOf = ({ name, details }) => [name, ...details].join(' ');
-
-function FileSummary({ file, fields, onChooseAnother }) {
+export default function FieldChooser({ file, plots, onAdd, onChooseAnother, onDone }) {
   const { t } = useTranslation();
-  const twins = fields.filter((field) => field.twinName).length;
-  return (
-    <Panel
-      icon="document-outline"
-      title={t('imports.found', { count: fields.length })}
-      link={{ label: t('imports.another'), onPress: onChooseAnother }}
-    >
-      <Words variant="caption">{file.name}</Words>
-      {twins > 0 && <Words>{t('imports.twins', { count: twins })}</Words>}
-      {file.skipped > 0 && <Words>{t('imports.skipped', { count: file.skipped })}</Words>}
-      {fields.some(({ name }) => name.includes(UNREADABLE_LETTER)) && (
-        <NoticeBox tone="caution" message={t('imports.unreadableLetters')} />
-      )}
-    </Panel>
+  const [picks, setPicks] = useState(file.picks);
+  const { fields, addedCount, isTicked, tick, markAdded } = useFieldTicks(
+    file.fields,
+    picks,
+    plots,
   );
-}
-
-export default function FieldChooser({ file, plots, onChooseAnother, onDone }) {
-  const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  const writer = useRecordWriter();
-  const { fields, isTicked, tick } = useFieldTicks(file.fields, plots);
   const [query, setQuery] = useState('');
-  const [describing, setDescribing] = useState(false);
-  const [addedCount, setAddedCount] = useState(0);
-  const shown = search(fields, query, textOf);
-  // A field that the search hides is never added, or olives would be saved as vines unseen.
-  const chosen = shown.filter(isTicked);
+  const [pickingColumns, setPickingColumns] = useState(false);
+  const [describing, setDescribing] = useState(null);
+  const shown = searchFields(fields, query);
+  const shownSet = new Set(shown);
+  const hidden = fields.filter((field) => isTicked(field) && !shownSet.has(field));
 
-  async function add(planting) {
-    const phoneZone = phoneTimeZone();
-    const toPlot = ({ name, boundary }) => ({
-      ...planting,
-      name,
-      ...boundaryFields(boundary, phoneZone),
-    });
-    await writer.createMany('plots', chosen.map(toPlot));
-    tick(chosen, false);
+  async function add({ timeZone, ...planting }) {
+    const chosen = describing.fields;
+    await onAdd(
+      chosen.map(({ name, parcelRef, variety, boundary }) => ({
+        ...planting,
+        name,
+        parcelRef,
+        variety,
+        ...boundaryFields(boundary, timeZone),
+      })),
+    );
+    markAdded(chosen);
     setQuery('');
-    setAddedCount(addedCount + chosen.length);
-    // A file of several crops is imported a crop at a time, so the list stays while new fields remain.
-    if (chosen.filter(isNewField).length === fields.filter(isNewField).length) onDone();
+    // A file of several crops is imported a crop at a time, so the list stays while fields remain.
+    const wanted = fields.filter((field) => isNewField(field) || isTicked(field));
+    if (wanted.length === chosen.length) onDone();
   }
 
   return (
     <>
       <ListPage
         data={shown}
-        renderItem={({ item }) => <FieldRow field={item} ticked={isTicked(item)} onTick={tick} />}
+        renderItem={({ item }) => (
+          <FieldRow
+            field={item}
+            columns={file.columns}
+            picks={picks}
+            ticked={isTicked(item)}
+            onTick={tick}
+          />
+        )}
         ListEmptyComponent={<Words centred>{t('imports.noMatch')}</Words>}
         ListHeaderComponent={
           <>
-            <FileSummary file={file} fields={fields} onChooseAnother={onChooseAnother} />
+            <FileSummary
+              file={file}
+              fields={fields}
+              onChooseAnother={onChooseAnother}
+              onPickColumns={() => setPickingColumns(true)}
+            />
             <SearchBox label={t('imports.search')} query={query} onChange={setQuery} />
             <View style={styles.links}>
               <TextLink
@@ -90,26 +86,29 @@ export default function FieldChooser({ file, plots, onChooseAnother, onDone }) {
           </>
         }
       />
-      <View style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}>
-        {addedCount > 0 && (
-          <NoticeBox
-            tone="good"
-            message={t('imports.added', { count: addedCount })}
-            action={{ label: t('navigation.backToPlots'), onPress: onDone }}
-          />
-        )}
-        <ActionButton
-          label={
-            chosen.length > 0
-              ? t('imports.continue', { count: chosen.length })
-              : t('imports.noneTicked')
-          }
-          disabled={chosen.length === 0}
-          onPress={() => setDescribing(true)}
+      <ChooserFooter
+        groups={cropGroups([...shown.filter(isTicked), ...hidden], picks)}
+        addedCount={addedCount}
+        hiddenCount={hidden.length}
+        onUntickHidden={() => tick(hidden, false)}
+        onContinue={setDescribing}
+        onDone={onDone}
+      />
+      {pickingColumns && (
+        <ColumnPicker
+          file={file}
+          picks={picks}
+          onChange={setPicks}
+          onClose={() => setPickingColumns(false)}
         />
-      </View>
+      )}
       {describing && (
-        <PlantingSheet count={chosen.length} onSubmit={add} onClose={() => setDescribing(false)} />
+        <PlantingSheet
+          group={describing}
+          onSubmit={add}
+          onSkip={() => tick(describing.fields, false)}
+          onClose={() => setDescribing(null)}
+        />
       )}
     </>
   );
@@ -121,13 +120,5 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     marginVertical: -space.sm,
-  },
-  footer: {
-    gap: space.sm,
-    paddingTop: space.md,
-    paddingHorizontal: space.lg,
-    borderTopWidth: 1,
-    borderTopColor: palette.edge,
-    backgroundColor: palette.surface,
   },
 });

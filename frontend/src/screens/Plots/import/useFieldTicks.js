@@ -1,33 +1,49 @@
+import { labelFields } from '@leafwall/core/imports/labelFields.js';
 import { withTwinNames } from '@leafwall/core/imports/twins.js';
 import { useCallback, useMemo, useState } from 'react';
 
 export const isNewField = (field) => !field.fault && !field.twinName;
 
-/** A file's fields (unusable, then new, then known), and which are ticked: at first, the new. */
-export function useFieldTicks(found, plots) {
-  const fields = useMemo(() => {
-    const numbered = found.map((field, index) => ({ ...field, key: String(index) }));
+const keysOf = (fields) => fields.map(({ key }) => key);
+
+/**
+ * A file's fields that are not yet added (unusable, then new, then known), labelled by `picks`,
+ * and which are ticked: at first, the new.
+ */
+export function useFieldTicks(found, picks, plots) {
+  const [earlierPlots] = useState(plots);
+  const all = useMemo(() => {
+    const keyed = labelFields(found, picks).map((field, index) => ({
+      ...field,
+      key: String(index),
+    }));
     const usable = withTwinNames(
-      numbered.filter((field) => !field.fault),
-      plots,
+      keyed.filter((field) => !field.fault),
+      earlierPlots,
     );
     return [
-      ...numbered.filter((field) => field.fault),
+      ...keyed.filter((field) => field.fault),
       ...usable.filter(isNewField),
       ...usable.filter((field) => field.twinName),
     ];
-  }, [found, plots]);
+  }, [found, picks, earlierPlots]);
 
-  const [keys, setKeys] = useState(() => new Set(fields.filter(isNewField).map(({ key }) => key)));
-  const isTicked = ({ key }) => keys.has(key);
+  const [addedKeys, setAddedKeys] = useState(() => new Set());
+  const [tickedKeys, setTickedKeys] = useState(() => new Set(keysOf(all.filter(isNewField))));
 
   const tick = useCallback((some, wanted) => {
-    setKeys((before) => {
+    setTickedKeys((before) => {
       const after = new Set(before);
       some.forEach(({ key }) => (wanted ? after.add(key) : after.delete(key)));
       return after;
     });
   }, []);
 
-  return { fields, isTicked, tick };
+  return {
+    fields: all.filter(({ key }) => !addedKeys.has(key)),
+    addedCount: addedKeys.size,
+    isTicked: ({ key }) => tickedKeys.has(key),
+    tick,
+    markAdded: (some) => setAddedKeys(new Set([...addedKeys, ...keysOf(some)])),
+  };
 }

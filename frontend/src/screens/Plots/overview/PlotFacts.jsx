@@ -1,3 +1,4 @@
+import { formOf } from '@leafwall/core/canopy/plotForm.js';
 import { M2_PER_HA } from '@leafwall/core/geo/area.js';
 import { useTranslation } from 'react-i18next';
 import FactRow from '../../../components/content/FactRow';
@@ -13,6 +14,8 @@ export default function PlotFacts({ plot }) {
 
   return (
     <Panel icon="information-circle-outline" title={t('plots.overview.facts')}>
+      <FactRow name={t('plots.field.name')} value={plot.name} />
+      <FactRow name={t('plots.field.parcelRef')} value={plot.parcelRef} />
       <FactRow name={t('plots.field.crop')} value={cropText(plot, t)} />
       <FactRow name={t('plots.field.variety')} value={plot.variety} />
       <FactRow name={t('plots.field.area')} value={format.measure('area', plot.areaHa)} />
@@ -24,6 +27,7 @@ export default function PlotFacts({ plot }) {
         name={t('plots.field.plantSpacing')}
         value={format.measure('length', plot.plantSpacingM)}
       />
+      <FactRow name={t('canopy.form.label')} value={t(`canopy.form.name.${formOf(plot)}`)} />
       <FactRow name={t('plots.field.plants')} value={format.number(plants)} />
       <FactRow
         name={t('plots.field.rowOrientation')}

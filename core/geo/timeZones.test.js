@@ -1,10 +1,9 @@
 import { fieldAt, square } from '../../tests/support/fieldShapes.mjs';
-import { boundaryFields } from './boundaryFields.js';
+import { timeZoneOf, timeZonesNear } from './timeZones.js';
 
 vi.mock('../time/days.js', () => ({ isTimeZone: (name) => name !== 'Europe/Kyiv' }));
 
-const zoneAt = (origin, phoneZone) =>
-  boundaryFields(fieldAt(origin, square(100)), phoneZone).timeZone;
+const zoneAt = (origin) => timeZoneOf(fieldAt(origin, square(100)));
 
 test.each([
   ['Chianti', 'Europe/Rome', [11.33, 43.47]],
@@ -16,15 +15,11 @@ test.each([
   expect(zoneAt(origin)).toBe(zone);
 });
 
-test.each(['Europe/Lisbon', 'Europe/Madrid'])(
-  'on the bank of the Minho, a phone in %s decides',
-  (phoneZone) => {
-    expect(zoneAt([-8.48, 42.075], phoneZone)).toBe(phoneZone);
-  },
-);
-
-test('a phone far away does not decide', () => {
-  expect(zoneAt([11.33, 43.47], 'America/Santiago')).toBe('Europe/Rome');
+test('on the bank of the Minho, both countries are offered', () => {
+  expect(timeZonesNear(fieldAt([-8.48, 42.075], square(100))).sort()).toEqual([
+    'Europe/Lisbon',
+    'Europe/Madrid',
+  ]);
 });
 
 test('a zone that the phone does not know gives way to solar time', () => {
