@@ -11,21 +11,26 @@ const HOLD_MS = 1000;
 
 /**
  * Shows its children or, once they are `removed`, a `message` with Undo. It keeps their height for a
- * moment, so that the second half of a double tap does not land on the next item.
+ * moment, so that the second half of a double tap does not land on the next item. `atFoot` is for
+ * a card that is removed from its foot: Undo appears there, and the height stays.
  */
-export default function UndoSlot({ removed, message, onUndo, children }) {
+export default function UndoSlot({ removed, message, onUndo, atFoot, children }) {
   const { t } = useTranslation();
   const [height, setHeight] = useState(0);
   useAnnouncement(removed && message);
 
   useEffect(() => {
-    if (!removed) return;
+    if (!removed || atFoot) return;
     const timer = setTimeout(() => setHeight(0), HOLD_MS);
     return () => clearTimeout(timer);
-  }, [removed]);
+  }, [removed, atFoot]);
 
   return removed ? (
-    <View key="removed" aria-live="polite" style={[styles.slot, { minHeight: height }]}>
+    <View
+      key="removed"
+      aria-live="polite"
+      style={[styles.slot, atFoot && styles.atFoot, { minHeight: height }]}
+    >
       <Words>{message}</Words>
       <TextLink label={t('common.undo')} onPress={onUndo} />
     </View>
@@ -44,4 +49,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: tones.neutral.tint,
   },
+  atFoot: { justifyContent: 'flex-end' },
 });

@@ -12,6 +12,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { mixText } from '../mixText';
 import PlotTicks from './PlotTicks';
 import PlotUpdateTick from './PlotUpdateTick';
+import SharedMixFields from './SharedMixFields';
 import SprayerChoice from './SprayerChoice';
 import SprayFields from './SprayFields';
 import WhenFields from './WhenFields';
@@ -55,6 +56,9 @@ export default function OperationFields({ task, operations, plots, notices }) {
       )}
       {plots.length > 1 && <PlotTicks plots={plots} />}
       <WhenFields plan={task === 'finish' ? saved : null} timeZone={plots[0].timeZone} />
+      {others.length === 0 && <SprayFields plot={plots.length === 1 ? plots[0] : null} />}
+      <SharedMixFields />
+      {/* Under the products, so that a notice which an edit brings up moves no field. */}
       {notices}
       {isSpray && (
         <>
@@ -65,7 +69,6 @@ export default function OperationFields({ task, operations, plots, notices }) {
           <SprayerChoice />
         </>
       )}
-      {others.length === 0 && <SprayFields plot={plots.length === 1 ? plots[0] : null} />}
       <FormField name="notes" label={t('operations.notes')} multiline />
       {task === 'correct' && others.length === 0 && <PlotUpdateTick plot={plots[0]} />}
       {task === 'correct' && <FormField name="reason" label={t('operations.reason')} multiline />}

@@ -4,6 +4,7 @@ import { dayOf } from '@leafwall/core/time/days.js';
 import { array } from 'yup';
 import { mixProductsField } from '../../../components/products/mixProductForm';
 import { hasBegun, hasEnded, STORED_FIELDS } from './operationForm';
+import { sharedMixField } from './sharedMix';
 
 /** An area is shown to two decimals, and may be typed back as shown. */
 const AREA_ROUNDING_HA = 0.005;
@@ -31,6 +32,7 @@ export function operationFormSchema({ timeZone, areaHa }, now) {
   return operationSchema.pick(STORED_FIELDS).shape({
     plotIds: array(id()).min(1, { key: 'operations.tickAPlot' }),
     products: mixProductsField,
+    sharedMix: sharedMixField,
     day: checked(day(), 'operations.doneAhead', ifDone(isNotAhead)),
     startTime: checked(startTime, 'operations.begunAhead', ifDone(hasBegun)),
     endTime: checked(

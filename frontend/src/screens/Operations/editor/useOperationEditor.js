@@ -16,6 +16,7 @@ import {
   toOperationForm,
 } from './operationForm';
 import { operationFormSchema } from './operationFormSchema';
+import { toSharedMix, withSharedChanges } from './sharedMix';
 
 const WHEN = ['day', 'startTime', 'endTime'];
 /** Several operations take these from the form only if the user changed them. */
@@ -44,6 +45,7 @@ export function useOperationEditor({ task, operations, plots }) {
     ...formOf(plots[0]),
     // Several plots keep their own area and, once saved, their own mix.
     ...(plots.length > 1 && { treatedAreaHa: null, products: [] }),
+    sharedMix: operations.length > 1 ? toSharedMix(operations[0].products) : [],
     plotIds: task === 'add' && plots.length > 1 ? [] : plots.map(({ id }) => id),
     reason: null,
   }));
@@ -52,7 +54,9 @@ export function useOperationEditor({ task, operations, plots }) {
     if (plots.length === 1) return values;
     if (task === 'add') return { ...values, ...sprayDefaults(plot) };
     const changed = changedFields(initialValues, pick(values, SHARED_IF_CHANGED));
-    return { ...formOf(plot), ...pick(values, WHEN), ...changed };
+    const form = formOf(plot);
+    const products = withSharedChanges(form.products, initialValues.sharedMix, values.sharedMix);
+    return { ...form, ...pick(values, WHEN), ...changed, products };
   }
 
   const draftsOf = (values) =>
