@@ -11,7 +11,10 @@ export const Operation = {
       .query(workspaceId)
       .where('doneOn', '>=', from)
       .where('doneOn', '<=', to);
-    return (await inRange.get()).docs.map(fromSnapshot);
+    // As a stream, since a snapshot takes several times the memory of its record.
+    const done = [];
+    for await (const snapshot of inRange.stream()) done.push(fromSnapshot(snapshot));
+    return done;
   },
 
   /** Sets `plotWhenDone` on the plot's done work that has none. */

@@ -25,12 +25,12 @@ const byPlotThenTime = (a, b) =>
     ? ascending(a.day, b.day) || ascending(timeOf(a), timeOf(b))
     : compare(a.plot.name, b.plot.name) || compare(a.plotId, b.plotId);
 
-function withPlot(content, record, plot) {
+/** What a record gains from its plot. Work takes the plot as it was when it was done. */
+function fromPlot(content, record, plot) {
   if (content === 'scans') return { ...measuredScans([record], plot)[0], plot };
-  if (content === 'operations') return { ...record, plot: plotOfWork(record, plot) };
-  if (content !== 'sprays') return { ...record, plot };
+  if (DATED_CONTENTS[content].collection !== 'operations') return { plot };
   const plotThen = plotOfWork(record, plot);
-  return { ...record, plot: plotThen, eppoCode: record.eppoCode ?? eppoCodeOf(plotThen) };
+  return { plot: plotThen, eppoCode: record.eppoCode ?? eppoCodeOf(plotThen) };
 }
 
 /** A week's catches draw on earlier counts, so they are worked out before the range is applied. */
@@ -45,7 +45,8 @@ function datedRecords(content, stored, range) {
   const records = content === 'trapCounts' ? withTrapChecks(stored) : stored;
   return exportedRecords(content, records, range)
     .map(({ record, plot }) => ({
-      ...withPlot(content, record, plot),
+      ...record,
+      ...fromPlot(content, record, plot),
       day: DATED_CONTENTS[content].dayOf(record, plot),
     }))
     .sort(byPlotThenTime);

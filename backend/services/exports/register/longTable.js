@@ -1,9 +1,9 @@
 import { PDFDocument, PDFName } from '@cantoo/pdf-lib';
-import { deflateSync } from 'node:zlib';
+import { constants, deflateSync } from 'node:zlib';
 import { COLOURS } from '../report/look.js';
 import { createTypesetter, fillWith } from './typesetter.js';
 
-// A PDF table of thousands of pages, which pdfmake would take minutes and gigabytes to lay out.
+// A PDF table of thousands of pages, far more than pdfmake can lay out in time.
 // Sizes are in points. A row is `{ cells, ground? }`, and a cell is `{ left, lines }`.
 
 export const TABLE_WIDTH = 736;
@@ -26,7 +26,8 @@ export async function createLongTable({ width, height }) {
   const pdf = await PDFDocument.create();
   const { fonts, linesOf } = await createTypesetter(pdf);
   const sideMargin = Math.round((width - TABLE_WIDTH) / 2);
-  const pages = [[]];
+  const finishedPages = [];
+  let operators = [];
   let top = Math.round(height - MARGIN.top);
   let headings = [];
 
@@ -37,7 +38,6 @@ export async function createLongTable({ width, height }) {
 
   function draw(row) {
     const bottom = top - heightOf(row);
-    const operators = pages.at(-1);
     if (row.ground) operators.push(band(row.ground, bottom, top - bottom));
     operators.push(band(COLOURS.edge, bottom, 0.5), 'BT');
     for (const { left, lines } of row.cells) {
@@ -50,8 +50,13 @@ export async function createLongTable({ width, height }) {
     top = bottom;
   }
 
+  function finishPage() {
+    finishedPages.push(deflateSync(operators.join('\n'), { level: constants.Z_BEST_SPEED }));
+    operators = [];
+  }
+
   function turnPage() {
-    pages.push([pages.pop().join('\n')], []);
+    finishPage();
     top = Math.round(height - MARGIN.top);
     headings.forEach(draw);
   }
@@ -73,28 +78,34 @@ export async function createLongTable({ width, height }) {
     rows.forEach(addRow);
   }
 
-  function addPage(operators, footer, pageNumber) {
+  function prependPage(content, footer, pageNumber) {
     const numberLeft = TABLE_WIDTH - PAGE_NUMBER_WIDTH;
     const foot = [
       placed(linesOf(footer, 'muted', numberLeft)[0], 0, FOOTER_BASELINE),
       placed(linesOf(pageNumber, 'muted', TABLE_WIDTH)[0], numberLeft, FOOTER_BASELINE),
     ];
-    const content = deflateSync([...operators, 'BT', ...foot, 'ET'].join('\n'));
-    const { node } = pdf.addPage([width, height]);
-    const stream = pdf.context.stream(content, { Filter: 'FlateDecode' });
-    node.addContentStream(pdf.context.register(stream));
+    const { node } = pdf.insertPage(0, [width, height]);
+    const streams = [
+      pdf.context.stream(content, { Filter: 'FlateDecode' }),
+      pdf.context.stream(`\nBT ${foot.join(' ')} ET`),
+    ];
+    streams.forEach((stream) => node.addContentStream(pdf.context.register(stream)));
     Object.entries(fonts).forEach(([name, { ref }]) =>
       node.setFontDictionary(PDFName.of(name), ref),
     );
   }
 
   async function toBytes({ title, author, language, footer, pageNumber }) {
-    pages.forEach((page, index) => addPage(page, footer, pageNumber(index + 1, pages.length)));
+    finishPage();
+    // Last page first: to append one, pdf-lib walks through all that come before it.
+    for (let page = finishedPages.length; page > 0; page -= 1) {
+      prependPage(finishedPages[page - 1], footer, pageNumber(page, finishedPages.length));
+    }
     pdf.setTitle(title);
     pdf.setAuthor(author);
     pdf.setCreator('Leafwall');
     pdf.setLanguage(language);
-    return Buffer.from(await pdf.save({ objectsPerTick: Infinity }));
+    return Buffer.from(await pdf.save({ objectsPerTick: Infinity, useObjectStreams: false }));
   }
 
   return { linesOf, addRow, addSection, toBytes };

@@ -36,6 +36,8 @@ const UNDER_PRODUCTS = {
   width: COLUMNS.stage.left - COLUMNS.product.left,
 };
 
+// Translating is slow, and most values repeat.
+const remembered = (textOf) => weakMapMemoize(textOf, { maxSize: 5000 });
 const joined = (parts) => parts.filter(Boolean).join(' · ');
 const afterBlankLines = (count, lines) => (count === 0 ? lines : [...Array(count), ...lines]);
 
@@ -46,11 +48,9 @@ export function createRegisterRows({ linesOf, t, format }) {
     lines: [...linesOf(text ?? MISSING, style, width), ...linesOf(smallPrint, 'muted', width)],
   });
 
-  // Translating and formatting are slow, and most values repeat.
-  const dayText = weakMapMemoize((day) => format.day(day));
-  const measure = weakMapMemoize((quantity, value) => format.measure(quantity, value));
-  const word = weakMapMemoize((key, value) => t(key, { value }));
-  const targetName = weakMapMemoize((target) => targetText(t, target));
+  const dayText = remembered((day) => format.day(day));
+  const word = remembered((key, value) => t(key, { value }));
+  const targetName = remembered((target) => targetText(t, target));
   const interval = (key, value) => (Number.isFinite(value) ? word(key, value) : MISSING);
 
   function productCells(product, spray) {
@@ -87,8 +87,8 @@ export function createRegisterRows({ linesOf, t, format }) {
     const sprayerType = sprayer && word(`terms.sprayer.${sprayer.type}`);
     const cells = [
       cell(COLUMNS.date, dayText(spray.doneOn), timesOf(spray), 'bold'),
-      cell(COLUMNS.treatedArea, measure('area', spray.treatedAreaHa)),
-      cell(COLUMNS.water, measure('waterRate', spray.waterLHa)),
+      cell(COLUMNS.treatedArea, format.measure('area', spray.treatedAreaHa)),
+      cell(COLUMNS.water, format.measure('waterRate', spray.waterLHa)),
       cell(COLUMNS.stage, spray.bbchStage?.toString()),
       cell(COLUMNS.operator, spray.operator),
       cell(COLUMNS.sprayer, sprayer?.name ?? sprayerType, sprayer?.registration),
@@ -111,7 +111,7 @@ export function createRegisterRows({ linesOf, t, format }) {
       word('report.register.parcel', plot.parcelRef ?? MISSING),
       `${crop} (EPPO ${eppoCode ?? MISSING})`,
       plot.variety,
-      measure('area', plot.areaHa),
+      format.measure('area', plot.areaHa),
       positionText(plot.centre),
     ]);
     const titles = Object.entries(COLUMNS).map(([name, column]) =>

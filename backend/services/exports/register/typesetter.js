@@ -10,6 +10,8 @@ const FONT_FILES = {
   Emoji: FONTS.Emoji.normal,
 };
 
+const REMEMBERED_TEXTS = 50000;
+
 const STYLES = {
   plain: { font: 'Plain', size: 7.5, colour: COLOURS.ink },
   bold: { font: 'Bold', size: 7.5, colour: COLOURS.ink },
@@ -19,10 +21,10 @@ const STYLES = {
 };
 
 /** A colour such as `#012B13` as the PDF operator that fills with it. */
-export function fillWith(colour) {
+export const fillWith = weakMapMemoize((colour) => {
   const channels = [...Buffer.from(colour.slice(1), 'hex')].map((byte) => (byte / 255).toFixed(2));
   return `${channels.join(' ')} rg`;
-}
+});
 
 /** Breaks at spaces, and inside a word that is wider than a line. */
 function breakIntoLines(letters, width) {
@@ -70,12 +72,15 @@ export async function createTypesetter(pdf) {
     };
   });
 
-  const typeset = weakMapMemoize((style, width, text) => {
-    const characters = [...text.normalize().replace(/\s+/g, ' ')];
-    const letters = characters.map((character) => letterOf(style, character));
-    const fill = fillWith(style.colour);
-    return breakIntoLines(letters, width).map((line) => operatorsOf(line, style, fill));
-  });
+  const typeset = weakMapMemoize(
+    (style, width, text) => {
+      const characters = [...text.normalize().replace(/\s+/g, ' ')];
+      const letters = characters.map((character) => letterOf(style, character));
+      const fill = fillWith(style.colour);
+      return breakIntoLines(letters, width).map((line) => operatorsOf(line, style, fill));
+    },
+    { maxSize: REMEMBERED_TEXTS },
+  );
 
   return {
     fonts,

@@ -5,11 +5,12 @@ const NAMED_PLOTS = 3;
 
 /** The first few names, and how many more there are. */
 export function plotNames(plots, t) {
+  const named = plots.length > NAMED_PLOTS + 1 ? NAMED_PLOTS : plots.length;
   const names = sortedByName(plots)
-    .slice(0, NAMED_PLOTS)
+    .slice(0, named)
     .map(({ name }) => name)
     .join(', ');
-  const count = plots.length - NAMED_PLOTS;
+  const count = plots.length - named;
   return count > 0 ? t('operations.andMore', { names, more: count }) : names;
 }
 
