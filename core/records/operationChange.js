@@ -35,14 +35,19 @@ export const asConfirmed = (plan, entered) => ({
 export function asCorrection(seen, changes, { userId, userName, now, reason = null }) {
   const status = changes.status ?? seen.status;
   const entry = { at: now, userId, userName, reason, status, before: {} };
-  return { ...changes, corrections: [...seen.corrections, entry] };
+  return { ...changes, confirmedBy: seen.confirmedBy, corrections: [...seen.corrections, entry] };
 }
 
-function checkCorrection(record, { corrections, ...changes }, userId) {
+const historyOf = (corrections) =>
+  corrections.map((entry) => `${entry?.at} ${entry?.userId}`).join();
+
+function checkCorrection(record, { confirmedBy, corrections, ...changes }, userId) {
   if (!corrections) throw new Refusal('sync.doneMeanwhile');
-  const followsLatest =
-    Array.isArray(corrections) && corrections.length === record.corrections.length + 1;
-  if (!followsLatest) throw new Refusal('operations.correctedMeanwhile');
+  const sawThisRecord =
+    [confirmedBy, userId].includes(record.confirmedBy) &&
+    Array.isArray(corrections) &&
+    historyOf(corrections.slice(0, -1)) === historyOf(record.corrections);
+  if (!sawThisRecord) throw new Refusal('operations.correctedMeanwhile');
 
   // Only the new entry is taken from the phone, so that nobody can rewrite the history.
   const entry = {
@@ -51,12 +56,16 @@ function checkCorrection(record, { corrections, ...changes }, userId) {
     status: changes.status ?? record.status,
     before: pick(record, Object.keys(changes)),
   };
-  return { ...changes, corrections: [...record.corrections, entry] };
+  return {
+    ...changes,
+    confirmedBy: record.confirmedBy,
+    corrections: [...record.corrections, entry],
+  };
 }
 
-const withPlot = (fields, plot) =>
+const stampedIfDone = (fields, { userId, plot }) =>
   fields.status === 'done'
-    ? { ...fields, plotWhenDone: fields.plotWhenDone ?? plotSnapshot(plot) }
+    ? { ...fields, confirmedBy: userId, plotWhenDone: fields.plotWhenDone ?? plotSnapshot(plot) }
     : fields;
 
 /**
@@ -64,14 +73,14 @@ const withPlot = (fields, plot) =>
  * stands now, or null for a new one. Done work takes only a correction by someone who has seen it
  * as it stands, so an edit that was begun on the plan is refused.
  */
-export function checkOperationChange(record, changes, { userId, plot }) {
-  if (!record) return withPlot({ ...changes, corrections: [] }, plot);
-  if (record.status === 'done') return checkCorrection(record, changes, userId);
+export function checkOperationChange(record, changes, context) {
+  if (!record) return stampedIfDone({ ...changes, corrections: [] }, context);
+  if (record.status === 'done') return checkCorrection(record, changes, context.userId);
   if ('corrections' in changes) throw new Refusal('operations.correctedMeanwhile');
 
   const unconfirmed = CONFIRMED_FIELDS.find((field) => !(field in changes));
   if (changes.status === 'done' && unconfirmed) {
     throw new Refusal('access.invalid', { field: unconfirmed });
   }
-  return withPlot(changes, plot);
+  return stampedIfDone(changes, context);
 }

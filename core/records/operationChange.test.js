@@ -10,6 +10,7 @@ const plan = plannedWork('spray', '2026-09-01', { products: [A] });
 const done = doneSpray([A, B]);
 const when = { doneOn: done.doneOn, doneAt: done.doneAt };
 const ada = { userId: 'ada', userName: 'Ada', now: NOW };
+const bob = { ...ada, userId: 'bob' };
 
 const after = (record, changes) => ({
   ...record,
@@ -68,12 +69,12 @@ describe('a correction', () => {
   });
 
   test("is recorded under the caller's id, whichever it names", () => {
-    const forged = asCorrection(done, { notes: 'East' }, { ...ada, userId: 'bob' });
+    const forged = asCorrection(done, { notes: 'East' }, bob);
     expect(after(done, forged).corrections[0].userId).toBe('ada');
   });
 
   test('cannot rewrite an earlier one', () => {
-    const rewritten = { ...corrected, corrections: [{ userId: 'bob' }] };
+    const rewritten = { ...corrected, corrections: [{ ...corrected.corrections[0], before: {} }] };
     const changes = asCorrection(rewritten, { notes: 'East' }, ada);
     expect(after(corrected, changes).corrections[0]).toEqual(corrected.corrections[0]);
   });
@@ -81,6 +82,20 @@ describe('a correction', () => {
   test('is refused after one that its author has not seen', () => {
     const changes = asCorrection(done, { products: [B] }, ada);
     expect(() => after(corrected, changes)).toThrow('operations.correctedMeanwhile');
+  });
+
+  test("is refused when it follows the author's own refused correction", () => {
+    const onBobsPhone = { ...done, ...asCorrection(done, { notes: 'East' }, bob) };
+    const changes = asCorrection(onBobsPhone, { products: [B] }, bob);
+    expect(() => after(corrected, changes)).toThrow('operations.correctedMeanwhile');
+  });
+
+  test("is refused when someone else's confirmation arrived before the author's", () => {
+    const onAdasPhone = after(plan, asConfirmed(plan, when));
+    const changes = asCorrection(onAdasPhone, { products: [B] }, ada);
+    expect(() => after({ ...done, confirmedBy: 'bob' }, changes)).toThrow(
+      'operations.correctedMeanwhile',
+    );
   });
 
   test('is refused when the spray has been cancelled since', () => {

@@ -13,6 +13,7 @@ export const doneSpray = (products, fields) => ({
   startTime: null,
   endTime: null,
   products,
+  confirmedBy: null,
   corrections: [],
   ...fields,
 });

@@ -75,6 +75,7 @@ export const operationSchema = object({
   operator: shortText(),
   batchId: optional(id()),
   sprayer: optional(sprayerCopy),
+  confirmedBy: optional(id()),
   plotWhenDone: optional(plotCopy),
   corrections: array(correctionSchema).required().default([]),
 });

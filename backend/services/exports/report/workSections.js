@@ -1,3 +1,4 @@
+import { targetText } from '@leafwall/core/spraying/targets.js';
 import { MISSING } from '@leafwall/core/units/createFormat.js';
 import { productText } from '@leafwall/core/units/product.js';
 import { caption, dataTable, figureColumn, hasLongNote, note, stackOf } from './blocks.js';
@@ -40,6 +41,7 @@ function productLines(product, { t, format }) {
   return [
     { text: [{ text: typed(name ?? t('report.product')), bold: true }, `  ${dose}`] },
     smallPrint([
+      targetText(t, product.target),
       authorisationNumber && t('report.operations.authorisation', { authorisationNumber }),
       reentryHours !== null &&
         t('report.operations.reentry', { hours: format.plain(reentryHours) }),
