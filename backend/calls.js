@@ -8,6 +8,7 @@ import * as media from './routes/media.js';
 import * as members from './routes/members.js';
 import * as records from './routes/records.js';
 import * as scans from './routes/scans.js';
+import * as tankSheets from './routes/tankSheets.js';
 import * as workspaces from './routes/workspaces.js';
 
 /** Calls whose limits have the same `name` count towards it together. */
@@ -44,5 +45,6 @@ export const CALLS = {
 
   buildMap: hourly(600, 'maps', maps.buildMap),
   exportFile: hourly(600, 'exports', exportFiles.exportFile),
+  exportTankSheet: hourly(600, 'exports', tankSheets.exportTankSheet),
   readBoundaries: hourly(200, 'imports', imports.readBoundaries),
 };

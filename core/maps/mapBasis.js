@@ -1,6 +1,7 @@
 import crc32 from 'crc-32';
 import { readyScans } from '../canopy/canopy.js';
-import { trvSources } from '../canopy/trvSources.js';
+import { canopyAge, latestReadyScan } from '../canopy/plotCanopy.js';
+import { dayOf } from '../time/days.js';
 import { chooseMapScans } from './mapScans.js';
 
 const checksumOf = (boundary) => crc32.str(JSON.stringify(boundary.coordinates));
@@ -30,7 +31,8 @@ export function scansOfMap({ basis }, plot, scans) {
 export function warningsNow({ basis, kind, variable, warnings }, plot, scans, now) {
   const usedIds = new Set(basis.scanIds);
   const hasNewScans = chooseMapScans(scans, plot, variable).some((scan) => !usedIds.has(scan.id));
-  const { stale } = trvSources({ scans, plot, scanId: basis.scanIds[0], now });
+  const newest = latestReadyScan(scans.filter((scan) => usedIds.has(scan.id)));
+  const { stale } = canopyAge(dayOf(newest.capturedAt, plot.timeZone), plot, now);
   const added = [hasNewScans && 'newScans', stale && kind === 'prescription' && 'oldScans'];
   return [...added.filter(Boolean), ...warnings];
 }

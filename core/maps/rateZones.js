@@ -1,4 +1,4 @@
-import { calculateDose } from '../spraying/dose.js';
+import { workOutMix } from '../spraying/workOutMix.js';
 
 const RATE_ZONES = ['low', 'medium', 'high'];
 const SHARE_OF_BASE = { low: 0.7, medium: 1, high: 1.3 };
@@ -21,12 +21,19 @@ export function zoneIndexOf(value, [lowerSplit, upperSplit]) {
   return value > upperSplit ? 2 : 1;
 }
 
+/** The product and water for the plot's mean canopy. */
+export function baseRates({ trvM3Ha, sprayerType, labelDosePerHa }) {
+  const labels = [{ basis: 'area', dose: labelDosePerHa }];
+  const { waterLHa, products } = workOutMix({ canopy: { trvM3Ha }, sprayerType, labels });
+  return { waterLHa, productPerHa: products[0].perHa };
+}
+
 /**
  * Each zone's product and water. A sprayer varies the litres of one mix, so the water is capped
  * with the product: 130% of the water would apply more than the label allows.
  */
 export function zoneRates({ trvM3Ha, sprayerType, labelDosePerHa }) {
-  const base = calculateDose({ trvM3Ha, sprayerType, labelDosePerHa });
+  const base = baseRates({ trvM3Ha, sprayerType, labelDosePerHa });
   return RATE_ZONES.map((zone) => {
     const wantedPerHa = base.productPerHa * SHARE_OF_BASE[zone];
     const productPerHa = Math.min(wantedPerHa, labelDosePerHa);

@@ -3,6 +3,7 @@ const HEAVY_CALLS = {
   diagnoseObservation: 'diagnosis',
   buildMap: 'files',
   exportFile: 'files',
+  exportTankSheet: 'files',
   readBoundaries: 'files',
 };
 

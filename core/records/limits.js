@@ -20,8 +20,6 @@ export const TRV_M3_HA = { min: 50, max: 100000 };
 export const TANK_L = { min: 5, max: 10000 };
 /** Litres or kilograms a hectare. The least is one millilitre or gram. */
 export const LABEL_DOSE_PER_HA = { min: 0.001, max: 100 };
-/** The least label dose, scaled to the least canopy. */
-export const APPLIED_DOSE_PER_HA = { min: 0.000001, max: LABEL_DOSE_PER_HA.max };
 export const APPLIED_WATER_L_HA = { min: 1, max: 10000 };
 
 export const MAX_PRODUCTS_IN_MIX = 5;

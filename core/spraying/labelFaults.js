@@ -1,4 +1,4 @@
-import { diluteWaterLHa } from './workOutMix.js';
+import { diluteWaterLHa, LOW_LABEL_SHARE } from './workOutMix.js';
 
 /** A value that differs from a limit by floating-point error alone is on the limit. */
 const TOLERANCE = 1 + 1e-9;
@@ -44,3 +44,9 @@ export function labelFaults(entry, waterLHa) {
 
 export const isOutsideWaterRange = ({ minWaterLHa, maxWaterLHa }, waterLHa) =>
   exceeds(minWaterLHa, waterLHa) || exceeds(waterLHa, maxWaterLHa);
+
+/** A dose per area that may be too low, on a label whose minimum is not known. */
+export const isUnderHalf = ({ basis, minDose, maxPerHa, labelDosePerHa, dosePerHa }) =>
+  (basis ?? 'area') === 'area' &&
+  !minDose &&
+  exceeds(Math.min(LOW_LABEL_SHARE * labelDosePerHa, maxPerHa ?? Infinity), dosePerHa);

@@ -7,7 +7,7 @@ const FORMULA_WATER_L_HA = { min: 100, max: 1500 };
 const REFERENCE_TRV_M3_HA = 10000;
 const REFERENCE_LWA_M2 = 10000;
 /** Under this share of the label, a dose may fail to protect and may breed resistance. */
-const LOW_LABEL_SHARE = 0.5;
+export const LOW_LABEL_SHARE = 0.5;
 
 const clamp = (value, { min, max }) => Math.min(Math.max(value, min), max);
 

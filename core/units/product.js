@@ -3,12 +3,6 @@ import { AMOUNTS, LABEL_UNITS } from './labelUnits.js';
 import { HA_PER_AC, L_PER_US_GAL } from './quantities.js';
 import { roundDown, ROUNDING_SLACK } from './roundDown.js';
 
-/** The units in which a dose can be typed. */
-export const DOSE_UNITS = {
-  metric: ['L', 'mL', 'kg', 'g'],
-  us: ['gal', 'qt', 'pt', 'floz', 'lb', 'oz'],
-};
-
 /** The large and the small unit in which an amount is shown. */
 const SHOWN_UNITS = {
   metric: { L: ['L', 'mL'], kg: ['kg', 'g'] },
@@ -32,8 +26,6 @@ const FIGURES_UNDER_ONE = 3;
 /** With a third decimal, "1.333 g" could be weighed out as 1333 g. Nobody mistakes 1.333 kg so. */
 const MOST_DECIMALS = { g: 2, mL: 2 };
 
-export const productUnitOf = (doseUnit) => AMOUNTS[doseUnit].productUnit;
-
 /** The symbol of a dose unit on a basis, and its size in stored units. */
 function doseUnitOn(basis, doseUnit, units) {
   const { suffix, size } = BASES[basis][units];
@@ -41,16 +33,9 @@ function doseUnitOn(basis, doseUnit, units) {
 }
 
 /** The large unit from one of it upwards, otherwise the small one. */
-export function fittingDoseUnit(value, productUnit, basis, units) {
+function fittingDoseUnit(value, productUnit, basis, units) {
   const [large, small] = SHOWN_UNITS[units][productUnit];
   return value * ROUNDING_SLACK >= doseUnitOn(basis, large, units).size ? large : small;
-}
-
-/** The unit of a field, once `doseUnit` is chosen. Labels give a strength in the small unit. */
-export function typedDoseUnit(basis, doseUnit, units) {
-  if (!doseUnit) return { symbol: '', size: 1 };
-  const [, small] = SHOWN_UNITS[units][productUnitOf(doseUnit)];
-  return doseUnitOn(basis, basis === 'perMix' ? small : doseUnit, units);
 }
 
 // Cutting the figure, never rounding it up, means that nothing shown exceeds the label.
@@ -84,8 +69,8 @@ export const pouredText = (format, value, productUnit) =>
   joined(figureOf(format, value, { productUnit, basis: 'amount', figures: WEIGHED_FIGURES }));
 
 /** A dose, or the range from `minDose` up to it, in the unit that its label prints. */
-export function labelDoseText(format, { minDose, labelDose, labelUnit }) {
-  if (!labelDose || !labelUnit) return MISSING;
+export function labelDoseText(format, { minDose, labelDose, labelUnit, labelDosePerHa, unit }) {
+  if (!labelDose || !labelUnit) return productText(format, labelDosePerHa, unit, 'perArea');
   const { symbol, size } = LABEL_UNITS[labelUnit];
   const figures = [minDose, labelDose].filter(Boolean).map((dose) => format.plain(dose / size));
   return `${[...new Set(figures)].join('–')} ${symbol}`;

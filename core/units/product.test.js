@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { createFormat, MISSING } from './createFormat.js';
-import { fittingDoseUnit, productFigure, productText, typedDoseUnit } from './product.js';
+import { LABEL_UNITS } from './labelUnits.js';
+import { labelDoseText, labelUnitOf, productFigure, productText } from './product.js';
 
 const metric = createFormat({ language: 'en', units: 'metric' });
 const us = createFormat({ language: 'en', units: 'us' });
@@ -24,7 +25,7 @@ test.each([
 });
 
 test('a dose typed in US units reads back as typed', () => {
-  const stored = 3 * typedDoseUnit('perArea', 'lb', 'us').size;
+  const stored = 3 * LABEL_UNITS['lb/ac'].size;
   expect(productText(us, stored, 'kg', 'perArea')).toBe('3 lb/ac');
 });
 
@@ -36,8 +37,7 @@ test('a shown dose is never above the real one, and at most 0.1% below', () => {
   const anyDose = fc.double({ min: 0.1, max: 100, noNaN: true });
   fc.assert(
     fc.property(anyDose, fc.constantFrom(metric, us), (dose, format) => {
-      const doseUnit = fittingDoseUnit(dose, 'kg', 'perArea', format.units);
-      const { size } = typedDoseUnit('perArea', doseUnit, format.units);
+      const { size } = LABEL_UNITS[labelUnitOf({ unit: 'kg', dosePerHa: dose }, format.units)];
       const shownShare = (productFigure(format, dose, 'kg', 'perArea').figure * size) / dose;
       expect(shownShare).toBeGreaterThan(0.999);
       expect(shownShare).toBeLessThan(1 + 1e-9);
@@ -52,4 +52,16 @@ test('a few grams never get the three decimals that read as thousands', () => {
 
 test('a tiny amount never reads as none', () => {
   expect(productText(us, 0.00002, 'kg')).toBe('0.000705 oz');
+});
+
+test("a label's range reads in the unit that it prints, whatever the user's units", () => {
+  expect(labelDoseText(us, { minDose: 1, labelDose: 1.5, labelUnit: 'g/ha' })).toBe(
+    '1000–1500 g/ha',
+  );
+});
+
+test('the label dose of an entry of format 1 reads in a unit that fits it', () => {
+  expect(
+    labelDoseText(metric, { unit: 'kg', labelDosePerHa: 0.5, labelDose: null, labelUnit: null }),
+  ).toBe('500 g/ha');
 });

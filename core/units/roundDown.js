@@ -6,3 +6,9 @@ export function roundDown(value, digits) {
   const scale = 10 ** digits;
   return Math.floor(value * scale * ROUNDING_SLACK) / scale;
 }
+
+/** Water is rounded the other way, so that no mix is stronger than worked out. */
+export function roundUp(value, digits) {
+  const scale = 10 ** digits;
+  return Math.ceil((value * scale) / ROUNDING_SLACK) / scale;
+}

@@ -1,5 +1,6 @@
 import { Operation } from '@leafwall/backend/models/Operation.js';
 import { Plot } from '@leafwall/backend/models/Plot.js';
+import { workspaceCollection } from '@leafwall/backend/models/workspaceCollection.js';
 import { buildMap } from '@leafwall/backend/routes/maps.js';
 import { boundaryFields } from '@leafwall/core/geo/boundaryFields.js';
 import { localPlane } from '@leafwall/core/geo/localPlane.js';
@@ -13,6 +14,7 @@ import { connectAdmin } from '../stack/connectAdmin.mjs';
 import { projectId, urlOf } from '../stack/environment.mjs';
 import { createLocalMedia } from '../stand-ins/localMedia.mjs';
 import { FARM_CENTRE, MAP, OPERATIONS, PLOTS } from './sampleFarm.mjs';
+import { SAMPLE_PRODUCTS } from './sampleProducts.mjs';
 import { seedMembers } from './seedMembers.mjs';
 import { seedScans } from './seedScans.mjs';
 import { seedTraps } from './seedTraps.mjs';
@@ -32,6 +34,12 @@ async function seedPlots(author) {
     plots[id] = await Plot.get(WORKSPACE_ID, id);
   }
   return plots;
+}
+
+async function seedProducts(author) {
+  for (const { id, ...product } of SAMPLE_PRODUCTS) {
+    await workspaceCollection('products').set(WORKSPACE_ID, id, { ...author, ...product });
+  }
 }
 
 async function seedOperations(plots, author) {
@@ -57,6 +65,7 @@ if (!(await seeded.get()).exists) {
   const createdAt = new Date().toISOString();
   const author = { ownerId: await seedMembers(WORKSPACE_ID, createdAt), createdAt };
   const plots = await seedPlots(author);
+  await seedProducts(author);
   await seedOperations(plots, author);
   await seedTraps(plots, author);
   const media = createLocalMedia({ url: urlOf('media') });

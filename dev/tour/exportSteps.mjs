@@ -17,9 +17,9 @@ export async function buildEveryMap({ t, page, tap, fill, see }) {
   await tap(t('maps.kind.prescription'));
   await tap(buildButton);
   await tap(t('terms.sprayer.axial'));
-  await fill(t('dose.productName'), 'Sample fungicide');
+  await fill(t('products.field.name'), 'Sample fungicide');
   await tap('kg/ha');
-  await fill(t('dose.labelDose'), '2');
+  await fill(t('products.field.labelDose'), '2');
   await build();
   await see(t('maps.mixing'));
 }

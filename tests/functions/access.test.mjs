@@ -5,7 +5,13 @@ import { outcomeOf } from '../support/server/outcomes.mjs';
 import { callFunction, clock, joinAs, media, newAccount } from '../support/server/server.mjs';
 
 const WITHOUT_WORKSPACE = ['setUpAccount', 'previewDeletion', 'deleteAccount', 'createWorkspace'];
-const FOR_MEMBERS = ['leaveWorkspace', 'signDownload', 'refreshForecast', 'exportFile'];
+const FOR_MEMBERS = [
+  'leaveWorkspace',
+  'signDownload',
+  'refreshForecast',
+  'exportFile',
+  'exportTankSheet',
+];
 const FOR_EDITORS = [
   'saveRecords',
   'signUpload',

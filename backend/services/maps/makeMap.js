@@ -2,7 +2,7 @@ import { isOutsidePlot } from '@leafwall/core/geo/contains.js';
 import { mapBasis } from '@leafwall/core/maps/mapBasis.js';
 import { chooseMapScans, MAP_SPAN_DAYS, MIN_MAP_SCANS } from '@leafwall/core/maps/mapScans.js';
 import { MAPPED_FIELD } from '@leafwall/core/records/schemas/map.js';
-import { doseWarnings } from '@leafwall/core/spraying/dose.js';
+import { isUnderHalf } from '@leafwall/core/spraying/labelFaults.js';
 import { dayOf, daysBetween } from '@leafwall/core/time/days.js';
 import { drawMap } from './drawMap.js';
 import { GRID_M } from './plotGrid.js';
@@ -30,7 +30,7 @@ export function makeMap({ kind, variable, spray }, plot, storedScans) {
   const lastDay = dayOf(scans[0].capturedAt, plot.timeZone);
 
   const warnings = [
-    spray && doseWarnings(zones[0], spray).includes('underHalf') && 'underHalf',
+    spray && isUnderHalf({ ...spray, dosePerHa: zones[0].productPerHa }) && 'underHalf',
     daysBetween(firstDay, lastDay) > MAP_SPAN_DAYS && 'longSpan',
     positionCount < MIN_MAP_SCANS && 'fewPositions',
     hasLittleSpread(scans, variable) && 'littleSpread',

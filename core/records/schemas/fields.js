@@ -1,7 +1,6 @@
 import { array, number, object, string } from 'yup';
 import { isOnEarth } from '../../geo/bounds.js';
 import { isDay, isTimeZone } from '../../time/days.js';
-import { DOSE_UNITS } from '../../units/product.js';
 
 // A message is `{ key, ...values }`: a form words it in the user's language and units.
 export const REQUIRED = { key: 'forms.required' };
@@ -51,15 +50,4 @@ export const point = () =>
       .required()
       .length(2)
       .test('onEarth', INVALID, (coordinates = []) => isOnEarth(coordinates)),
-  });
-
-export const doseUnit = () => choiceOf(Object.values(DOSE_UNITS).flat());
-
-/** For a dose that stands beside a `labelDosePerHa`. */
-export const notAboveLabel = (field) =>
-  field.test({
-    name: 'withinLabel',
-    message: { key: 'forms.aboveLabel' },
-    skipAbsent: true,
-    test: (dose, { parent }) => dose <= (parent.labelDosePerHa ?? Infinity),
   });

@@ -1,6 +1,7 @@
 import { object } from 'yup';
+import { LABEL_DOSE_PER_HA } from '../limits.js';
 import { doseSchema } from './dose.js';
-import { choiceOf, id } from './fields.js';
+import { choiceOf, id, numberIn } from './fields.js';
 
 export const MAP_KINDS = ['variability', 'prescription'];
 /** Each variable that can be mapped, and the scan's field that holds it. */
@@ -11,12 +12,9 @@ export const MAP_VARIABLES = Object.keys(MAPPED_FIELD);
 export const MAP_LAYERS = [...MAP_VARIABLES, 'prescription'];
 export const layerOf = ({ kind, variable }) => (kind === 'prescription' ? kind : variable);
 
-export const spraySchema = doseSchema.pick([
-  'sprayerType',
-  'productName',
-  'productUnit',
-  'labelDosePerHa',
-]);
+export const spraySchema = doseSchema
+  .pick(['sprayerType', 'productName', 'productUnit'])
+  .shape({ labelDosePerHa: numberIn(LABEL_DOSE_PER_HA) });
 
 /** What a user chooses about a map. The server works out the rest. */
 export const mapRecipeSchema = object({

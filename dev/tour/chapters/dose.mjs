@@ -1,68 +1,66 @@
-import { productText } from '@leafwall/core/units/product.js';
 import { addPlot, addRecord, clock, newAccount } from '../../../tests/support/server/server.mjs';
 
-async function calculate({ t, format, tap, fill, see, shot, text, named }) {
+/** The answer has to be on the screen whichever field is being filled in. */
+async function checkAnswerInSight({ t, page, named, problems }, water) {
+  const { y, height } = await named(`${t('dose.water')}: ${water}`).boundingBox();
+  if (y < 0 || y + height > page.viewportSize().height) problems.add('The dose is out of sight.');
+}
+
+async function byArea(visitor) {
+  const { t, tap, fill, see, shot, text } = visitor;
   await shot('blank');
   await tap(t('terms.sprayer.axial'));
   await fill(t('dose.tank'), '1.000');
-  await fill(t('dose.productName'), 'Copper 50');
-  await tap('kg/ha');
-  await fill(t('dose.labelDose'), '2');
-  await shot('inputs', text(t('dose.sprayer')));
-  await named(`${t('dose.water')}: 640 L/ha`).waitFor();
-  await shot('result', text(t('dose.result')));
+  await checkAnswerInSight(visitor, '640 L/ha');
+  await fill(t('products.field.name'), 'Copper 50');
+  await tap('g/ha');
+  await fill(t('products.field.labelDose'), '1.500');
+  await shot('result', text(t('products.field.basis')));
+  await checkAnswerInSight(visitor, '640 L/ha');
 
-  await tap(t('dose.typeTrv'));
+  await tap(t('dose.source.typed'));
   await fill(t('dose.trv'), '400');
-  await see(t('dose.warning.underHalf'));
-  await shot('low', text(t('dose.result')));
+  await see(t('dose.problem.doseNotChosen'));
+  await shot('low', text(t('dose.formula')));
 
-  await tap(t('dose.latestScan'));
-  await fill(t('dose.applied'), '1,6');
-  await see(t('dose.ownDose', { dose: productText(format, 1.6, 'kg', 'perArea') }));
-  await shot('raised', text(t('dose.mixing')));
+  await tap(t('dose.source.scan'));
+  await tap(t('dose.choice.own'));
+  await fill(t('dose.ownDose'), '1600');
+  await tap(t('dose.save'));
+  await see(`Copper 50: ${t('products.fault.aboveLabel')}`);
+  await shot('above-label', text(t('dose.formula')));
+}
+
+async function asAStrength({ t, tap, fill, see, shot, text }) {
+  await tap(t('products.basis.concentration'));
+  await tap('g/100 L');
+  await fill(t('products.field.labelDose'), '300');
+  await tap(t('products.limits'));
+  await fill(t('products.field.minWaterLHa'), '800');
+  await fill(t('products.field.maxPerHa'), '2');
+  await see(t('dose.limitedBy.cap', { dose: '2 kg/ha' }));
+  await shot('capped', text(t('dose.limitedBy.cap', { dose: '2 kg/ha' })));
+  await tap(new RegExp(`^${t('dose.saveProduct')}`));
+  await shot('tanks', text(t('dose.saveProduct')));
   await tap(t('dose.save'));
 }
 
-async function markDone({ t, tap, fill, see, shot, text }) {
-  await tap(t('operations.sprayDetails'));
-  await shot('operation-planned');
-  await tap(t('operations.sprayDetails'));
-  await tap(t('operations.task.finish'));
-  await shot('operation-mark-done');
-  await tap(t('operations.sprayRecord'));
-  await fill(t('operations.field.reentryHours'), '48');
-  await fill(t('operations.field.preHarvestDays'), '21');
-  await shot('operation-product', text(t('operations.sprayRecord')));
-  await shot('operation-record', text(t('operations.addProduct')));
-  await tap(t('common.save'));
-  await see(t('operations.noEntryUntil', { when: '' }));
-}
-
-async function planEarlyHarvest({ t, tap, see, shot }) {
-  const [clashOpening] = t('operations.clash', { harvest: '|' }).split('|');
-  await tap(t('operations.task.add'));
-  await tap(t('terms.operationType.harvest'));
-  await see(clashOpening);
-  await shot('operation-form');
-  await tap(t('common.save'));
-  await shot('operation-list');
-}
-
 export async function visit(visitor) {
-  const { t, signIn, openPlot, tap, see, shot } = visitor;
+  const { t, signIn, openPlot, tap, named, shot } = visitor;
   const account = await newAccount();
   const plot = await addPlot(account, { rowSpacingM: 2.5, areaHa: 4 });
   const canopy = { status: 'ready', heightM: 2, thicknessM: 0.8, leafAreaM2PerM: 4 };
   await addRecord(account, 'scans', { plotId: plot.id, capturedAt: clock.now(), ...canopy });
 
   await signIn(account);
-  await openPlot(plot.name, 'Operations');
-  await see(t('operations.emptyTitle'));
-  await shot('operation-none');
+  await openPlot(plot.name);
+  await tap(t('plots.overview.shortcut.Dose'));
+  await byArea(visitor);
+  await asAStrength(visitor);
+  await named(t('operations.task.finish')).waitFor();
+
   await tap(t('navigation.tab.Overview'));
   await tap(t('plots.overview.shortcut.Dose'));
-  await calculate(visitor);
-  await markDone(visitor);
-  await planEarlyHarvest(visitor);
+  await tap(/^Copper 50,/);
+  await shot('second-time');
 }

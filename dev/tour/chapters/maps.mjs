@@ -5,15 +5,15 @@ import * as server from '../../../tests/support/server/server.mjs';
 async function buildPrescription({ t, format, tap, fill, see, text, shot }) {
   await tap(t('maps.kind.prescription'));
   await tap(t('maps.build'));
-  await see(t('dose.labelDose'));
+  await see(t('products.field.labelDose'));
   await tap(t('maps.build'));
   await see(t('forms.checkFields'));
   await shot('prescription-errors');
 
   await tap(t('terms.sprayer.axial'));
-  await fill(t('dose.productName'), 'Copper 20 WG');
+  await fill(t('products.field.name'), 'Copper 20 WG');
   await tap('kg/ha');
-  await fill(t('dose.labelDose'), '2');
+  await fill(t('products.field.labelDose'), '2');
   await shot('prescription-form');
   await tap(t('maps.build'));
 

@@ -9,12 +9,15 @@ import ExportScreen from '../screens/Export/ExportScreen';
 import RegisterScreen from '../screens/Operations/RegisterScreen';
 import PlotEditorScreen from '../screens/Plots/PlotEditorScreen';
 import PlotImportScreen from '../screens/Plots/PlotImportScreen';
+import ProductEditorScreen from '../screens/Products/ProductEditorScreen';
+import ProductsScreen from '../screens/Products/ProductsScreen';
 import ScanCaptureScreen from '../screens/Scans/ScanCaptureScreen';
 import ScanResultScreen from '../screens/Scans/ScanResultScreen';
 import SeasonScreen from '../screens/Season/SeasonScreen';
 import SettingsScreen from '../screens/Settings/SettingsScreen';
 import UnsentWorkScreen from '../screens/Settings/UnsentWorkScreen';
 import SharingScreen from '../screens/Sharing/SharingScreen';
+import TankSheetScreen from '../screens/TankSheet/TankSheetScreen';
 import TrapsScreen from '../screens/Traps/TrapsScreen';
 import HomeTabs from './HomeTabs';
 import PlotTabs from './PlotTabs';
@@ -38,7 +41,10 @@ export const ROUTES = {
     ScanResult: ScanResultScreen, // { plotId, scanId }
     Diagnosis: DiagnosisScreen, // { plotId }
     Observation: ObservationScreen, // { plotId, observationId }
-    Dose: DoseScreen, // { plotId, scanId?, target?, plannedFor?, startTime? }
+    Dose: DoseScreen, // { plotId | plotIds, scanId?, target?, plannedFor?, startTime?, repeatOf? }
+    TankSheet: TankSheetScreen, // { operationId, plotId? }
+    Products: ProductsScreen,
+    ProductEditor: ProductEditorScreen, // { productId? }
     Register: RegisterScreen,
     Traps: TrapsScreen, // { plotId }
     Season: SeasonScreen, // { plotId }

@@ -1,12 +1,11 @@
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { createFormat } from '@leafwall/core/units/createFormat.js';
-import pdfmake from 'pdfmake';
 import { caption, headed } from './blocks.js';
 import { canopySection } from './canopySection.js';
-import { FONTS, typed } from './fonts.js';
-import { COLOURS, PAPER, STYLES, TEXT_WIDTH } from './look.js';
+import { typed } from './fonts.js';
 import { mapSection } from './mapSection.js';
 import { observationSection } from './observationSection.js';
+import { pdfBytes } from './pdfBytes.js';
 import { plotSection, titleSection } from './plotSection.js';
 import { riskSection } from './riskSection.js';
 import { reportTranslatorFor } from './translate.js';
@@ -14,10 +13,6 @@ import { doseSection, operationSection } from './workSections.js';
 
 /** Scans, observations, doses and operations together. Longer lists belong in a spreadsheet. */
 const MAX_RECORDS = 1000;
-
-pdfmake.setFonts(FONTS);
-pdfmake.setUrlAccessPolicy(() => false);
-pdfmake.setLocalAccessPolicy((file) => Object.values(FONTS).flatMap(Object.values).includes(file));
 
 async function sectionsOf(report) {
   const { lists, maps, risks, request, t } = report;
@@ -57,21 +52,13 @@ export async function writeFiles(job) {
 
   const t = await reportTranslatorFor(request.language);
   const report = { ...job, t, format: createFormat(request) };
-  const pageSize = PAPER[request.units];
-  const sideMargin = (pageSize.width - TEXT_WIDTH) / 2;
-  const pdf = pdfmake.createPdf({
-    info: {
-      title: `${t('report.title')}: ${plot.name}`,
-      author: author.displayName,
-      creator: 'Leafwall',
-    },
+  const bytes = await pdfBytes({
+    title: `${t('report.title')}: ${plot.name}`,
+    author: author.displayName,
     language: request.language,
-    pageSize,
-    pageMargins: [sideMargin, 36, sideMargin, 48],
-    defaultStyle: { fontSize: 9, color: COLOURS.ink },
-    styles: STYLES,
+    units: request.units,
     content: await sectionsOf(report),
-    footer: footerOf(report, sideMargin),
+    footerOf: (sideMargin) => footerOf(report, sideMargin),
   });
-  return { [`${stem}_report.pdf`]: await pdf.getBuffer() };
+  return { [`${stem}_report.pdf`]: bytes };
 }

@@ -18,7 +18,17 @@ const MOST_LIMIT_DECIMALS = 10;
  * With `thousands`, "1.500" is 1500.
  */
 export default function NumberField(props) {
-  const { name, label, hint, unit, unitSize = 1, thousands, onTyped, ...inputProps } = props;
+  const {
+    name,
+    label,
+    hint,
+    unit,
+    unitSize = 1,
+    thousands,
+    schema,
+    onTyped,
+    ...inputProps
+  } = props;
   const { t } = useTranslation();
   const format = useFormat();
   const withUnit = (figure) => `${figure} ${unit ?? ''}`.trim();
@@ -37,7 +47,7 @@ export default function NumberField(props) {
     return { min: limitText(min), max: limitText(max) };
   }
 
-  const { value, setValue, touch, error } = useFormField(name, rangeText);
+  const { value, setValue, touch, error } = useFormField(name, { rangeText, schema });
 
   // The typed text stands only while it still means the form's value in this unit.
   const [typed, setTyped] = useState(null);

@@ -7,7 +7,7 @@ import { useServices } from '../useServices';
 const EXPORT_TIMEOUT_MS = 5 * 60 * 1000;
 
 /** `shareExport(request)` has the server make a file, then opens the share sheet on it. */
-export function useExport() {
+export function useExport(callName = 'exportFile') {
   const { files } = useServices();
   const { language, units } = useFormat();
   const call = useCallable();
@@ -15,11 +15,7 @@ export function useExport() {
 
   return async function shareExport(request) {
     const options = { timeoutMs: EXPORT_TIMEOUT_MS };
-    const { url, name, mimeType } = await call(
-      'exportFile',
-      { ...request, language, units },
-      options,
-    );
+    const { url, name, mimeType } = await call(callName, { ...request, language, units }, options);
     // Another app may still be reading a shared file, so each one stays until the next export.
     await files.remove(folder);
     await files.download(url, `${folder}/${name}`).catch(() => {

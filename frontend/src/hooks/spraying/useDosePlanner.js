@@ -1,36 +1,53 @@
-import { trvSources } from '@leafwall/core/canopy/trvSources.js';
-import { dayOf } from '@leafwall/core/time/days.js';
+import { group } from 'd3-array';
 import { useMemo, useState } from 'react';
-import { compareText } from '../../utils/ordering';
+import { compareText, sortedByName } from '../../utils/ordering';
 import { useRecords } from '../data/useRecords';
-import { useRecordWriter } from '../data/useRecordWriter';
-import { useNow } from '../useNow';
 
-export function useDosePlanner(plot, scanId) {
-  const now = useNow();
-  const { records: scans, loading, failure } = useRecords('scans', plot.id);
-  const { records: doses, loading: loadingDoses } = useRecords('doses', plot.id);
-  const { create } = useRecordWriter();
-  const sources = useMemo(
-    () => trvSources({ scans, plot, scanId, now }),
-    [scans, plot, scanId, now],
-  );
+const NONE = [];
+const newestFirst = (records) => [...records].sort((a, b) => compareText(b.createdAt, a.createdAt));
+
+function byPlot(records) {
+  const groups = group(records, ({ plotId }) => plotId);
+  return (plotId) => groups.get(plotId) ?? NONE;
+}
+
+/** The workspace's records that planning a spray draws on. Sprays and doses are newest first. */
+export function useDosePlanner() {
+  const plots = useRecords('plots');
+  const products = useRecords('products');
+  const scans = useRecords('scans');
+  const operations = useRecords('operations');
+  const doses = useRecords('doses');
+  const balances = useRecords('copperBalances');
+  const lists = [plots, products, scans, operations, doses, balances];
+  const failure = lists.find((list) => list.failure)?.failure;
 
   // Records can go back to loading, which must not take a half-filled form away.
   const [loaded, setLoaded] = useState(false);
-  if (!loaded && !loading && !loadingDoses) setLoaded(true);
+  if (!loaded && !lists.some(({ loading }) => loading)) setLoaded(true);
 
-  async function planSpray(dose, spray) {
-    const doseCalcId = await create('doses', dose);
-    await create('operations', { ...spray, doseCalcId });
-  }
-
-  return {
-    loading: !loaded,
+  return useMemo(() => {
+    const sortedDoses = newestFirst(doses.records);
+    return {
+      loading: !loaded,
+      failure,
+      plots: sortedByName(plots.records),
+      products: sortedByName(products.records),
+      sprays: newestFirst(operations.records.filter(({ type }) => type === 'spray')),
+      doses: sortedDoses,
+      scansOf: byPlot(scans.records),
+      operationsOf: byPlot(operations.records),
+      dosesOf: byPlot(sortedDoses),
+      copperBalancesOf: byPlot(balances.records),
+    };
+  }, [
+    loaded,
     failure,
-    sources,
-    today: dayOf(now, plot.timeZone),
-    lastDose: [...doses].sort((a, b) => compareText(a.createdAt, b.createdAt)).pop(),
-    planSpray,
-  };
+    plots.records,
+    products.records,
+    scans.records,
+    operations.records,
+    doses.records,
+    balances.records,
+  ]);
 }

@@ -1,6 +1,7 @@
 import diseases from '@leafwall/core/wording/en/diseases.json';
 import infection from '@leafwall/core/wording/en/infection.json';
 import mapping from '@leafwall/core/wording/en/mapping.json';
+import tankSheet from '@leafwall/core/wording/en/tankSheet.json';
 import terms from '@leafwall/core/wording/en/terms.json';
 import walk from '@leafwall/core/wording/en/walk.json';
 import access from './access.json';
@@ -57,6 +58,7 @@ export const en = {
   settings,
   sharing,
   sync,
+  tankSheet,
   terms,
   today,
   traps,

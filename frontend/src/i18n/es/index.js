@@ -1,6 +1,7 @@
 import diseases from '@leafwall/core/wording/es/diseases.json';
 import infection from '@leafwall/core/wording/es/infection.json';
 import mapping from '@leafwall/core/wording/es/mapping.json';
+import tankSheet from '@leafwall/core/wording/es/tankSheet.json';
 import terms from '@leafwall/core/wording/es/terms.json';
 import walk from '@leafwall/core/wording/es/walk.json';
 import access from './access.json';
@@ -57,6 +58,7 @@ export const es = {
   settings,
   sharing,
   sync,
+  tankSheet,
   terms,
   today,
   traps,

@@ -1,6 +1,7 @@
 import diseases from '@leafwall/core/wording/it/diseases.json';
 import infection from '@leafwall/core/wording/it/infection.json';
 import mapping from '@leafwall/core/wording/it/mapping.json';
+import tankSheet from '@leafwall/core/wording/it/tankSheet.json';
 import terms from '@leafwall/core/wording/it/terms.json';
 import walk from '@leafwall/core/wording/it/walk.json';
 import access from './access.json';
@@ -57,6 +58,7 @@ export const it = {
   settings,
   sharing,
   sync,
+  tankSheet,
   terms,
   today,
   traps,

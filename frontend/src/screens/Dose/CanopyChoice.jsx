@@ -1,47 +1,73 @@
+import { canopyAge } from '@leafwall/core/canopy/plotCanopy.js';
+import { optional } from '@leafwall/core/records/schemas/fields.js';
+import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import FactRow from '../../components/content/FactRow';
-import ChoiceField from '../../components/forms/ChoiceField';
 import MeasureField from '../../components/forms/MeasureField';
-import NoticeBox from '../../components/status/NoticeBox';
+import ChoiceGroup from '../../components/inputs/ChoiceGroup';
 import { useFormat } from '../../hooks/useFormat';
+import { useNow } from '../../hooks/useNow';
+import TapeButton from '../Scans/tape/TapeButton';
+import TooThickNotice from '../Scans/TooThickNotice';
+import { TYPED_CANOPY } from './doseForm';
 
-export default function CanopyChoice({ sources, trvSource }) {
+const MEASURED = ['scan', 'dayMean', 'tape'];
+const OPTIONAL_TRV = optional(TYPED_CANOPY.trvM3Ha);
+
+/** Where one plot's canopy comes from. `lines` say which measures the products need. */
+export default function CanopyChoice({ site: { plot, sources, source, canopy }, lines }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const options = ['scan', 'dayMean'].filter((source) => sources?.[source]).concat('typed');
-  const labels = {
-    scan: sources?.isLatest ? t('dose.latestScan') : t('dose.thisScan'),
-    dayMean: t('dose.dayMean'),
-    typed: t('dose.typeTrv'),
-  };
-  const measured = sources?.[trvSource];
+  const now = useNow();
+  const { setFieldValue } = useFormikContext();
+  const path = `canopies.${plot.id}`;
+  const bases = lines.map(({ entry }) => entry?.basis);
+  const needsLwa = bases.includes('leafWall');
+  const needsTrv = bases.length === 0 || bases.some((basis) => basis !== 'fixed');
+  const options = [...MEASURED.filter((name) => sources[name]), 'typed'];
+  const age = canopy?.day && canopyAge(canopy.day, plot, now);
 
   return (
     <>
-      {(sources || trvSource !== 'typed') && (
-        <ChoiceField
-          name="trvSource"
+      {(options.length > 1 || source !== 'typed') && (
+        <ChoiceGroup
           label={t('dose.canopy')}
           options={options}
-          labelOf={(source) => labels[source]}
+          labelOf={(name) =>
+            name === 'scan' && !sources.isLatest ? t('dose.thisScan') : t(`dose.source.${name}`)
+          }
+          value={source}
+          onChange={(name) => setFieldValue(`${path}.source`, name)}
         />
       )}
-      {trvSource === 'typed' && (
+      {source === 'typed' && (
         <MeasureField
-          name="typedTrvM3Ha"
+          name={`${path}.trvM3Ha`}
+          schema={needsTrv ? TYPED_CANOPY.trvM3Ha : OPTIONAL_TRV}
           quantity="trv"
           label={t('dose.trv')}
-          hint={sources ? undefined : t('dose.noScan')}
+          hint={options.length > 1 || !needsTrv ? undefined : t('dose.noScan')}
         />
       )}
-      {measured && (
+      {source === 'typed' && needsLwa && (
+        <MeasureField
+          name={`${path}.lwaM2Ha`}
+          schema={TYPED_CANOPY.lwaM2Ha}
+          quantity="lwa"
+          label={t('dose.lwa')}
+        />
+      )}
+      {age && (
         <>
-          <FactRow name={t('dose.trv')} value={format.measure('trv', measured.trvM3Ha)} />
-          <FactRow name={t('dose.scanned')} value={t('dose.age', { count: sources.ageDays })} />
-          {sources.stale && <NoticeBox tone="caution" message={t('dose.stale')} />}
-          {sources.scan.sample && <NoticeBox tone="caution" message={t('dose.sampleScan')} />}
+          <FactRow name={t('dose.trv')} value={format.measure('trv', canopy.trvM3Ha)} />
+          {needsLwa && (
+            <FactRow name={t('dose.lwa')} value={format.measure('lwa', canopy.lwaM2Ha)} />
+          )}
+          <FactRow name={t('dose.measured')} value={t('dose.age', { count: age.ageDays })} />
         </>
       )}
+      {options.length === 1 && needsTrv && <TapeButton plot={plot} />}
+      {canopy?.fault && <TooThickNotice canopy={canopy} plot={plot} />}
     </>
   );
 }

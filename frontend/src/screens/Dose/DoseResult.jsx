@@ -1,73 +1,119 @@
 import { productPerTank } from '@leafwall/core/spraying/tankMix.js';
-import { productFigure } from '@leafwall/core/units/product.js';
+import { LABEL_UNITS } from '@leafwall/core/units/labelUnits.js';
+import { productFigure, productText } from '@leafwall/core/units/product.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import MeasureRow from '../../components/content/MeasureRow';
 import Words from '../../components/content/Words';
-import Panel from '../../components/layout/Panel';
-import MeterBar from '../../components/status/MeterBar';
-import NoticeBox from '../../components/status/NoticeBox';
-import { palette } from '../../constants/colors';
 import { space } from '../../constants/metrics';
 import { useFormat } from '../../hooks/useFormat';
+import { doseRange, measureRange, productsOfLine } from './planText';
 
-/** The formula's result. It stays as it is when the user chooses to apply another dose. */
-export default function DoseResult({ dose, sources }) {
+const unitOf = (line) => LABEL_UNITS[line?.entry?.labelUnit]?.productUnit;
+
+const perTank = ({ perHa, waterLHa } = {}, tankL) =>
+  perHa && waterLHa && tankL ? productPerTank({ productPerHa: perHa, waterLHa, tankL }) : null;
+
+/** Unknown, as NaN, if any plot's rate is. */
+const overPlots = (rates) =>
+  rates.reduce((sum, [perHa, areaHa]) => sum + (perHa ?? NaN) * areaHa, 0);
+
+/** What will be mixed. It follows every choice, the user's own dose and water included. */
+export default function DoseResult({ plan }) {
+  const isSimple = plan.sites.length <= 1 && plan.lines.length <= 1;
+  return isSimple ? <OneProduct plan={plan} /> : <Table plan={plan} />;
+}
+
+function OneProduct({ plan }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { trvM3Ha, waterLHa, productPerHa, productUnit } = dose;
-  const perTank = productPerHa && dose.tankL && productPerTank(dose);
-  const share = t('dose.labelShare', { share: format.measure('percent', 100 * dose.labelShare) });
-  const origin = t(`dose.origin.${dose.trvSource}`, {
-    trv: format.measure('trv', trvM3Ha),
-    day: format.day(sources?.day),
-    scans: sources?.dayMean?.count,
+  const [line] = plan.lines;
+  const [product] = line ? productsOfLine(plan, line) : [];
+  const water = format.figure('waterRate', plan.plots[0]?.waterLHa);
+  return (
+    <MeasureRow
+      measures={[
+        { figure: water, unit: format.unit('waterRate'), caption: t('dose.water') },
+        {
+          ...productFigure(format, product?.perHa, unitOf(line), 'perArea'),
+          caption: t('dose.product'),
+        },
+        {
+          ...productFigure(format, perTank(product, plan.tankL), unitOf(line)),
+          caption: t('dose.perTank'),
+        },
+      ]}
+    />
+  );
+}
+
+// Several plots may need several strengths, so they get totals where one plot gets its tank.
+function Table({ plan }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const onePlot = plan.sites.length === 1;
+  const heading = onePlot ? t('dose.perTank') : t('dose.inAll');
+  const waterL = overPlots(plan.plots.map(({ plot, waterLHa }) => [waterLHa, plot.areaHa]));
+
+  const water = {
+    key: 'water',
+    name: t('dose.water'),
+    rate: measureRange(
+      format,
+      'waterRate',
+      plan.plots.map(({ waterLHa }) => waterLHa),
+    ),
+    amount: format.measure('water', onePlot ? plan.tankL : waterL || null),
+  };
+  const products = plan.lines.map((line) => {
+    const onPlots = productsOfLine(plan, line);
+    const total = overPlots(onPlots.map(({ perHa, areaHa }) => [perHa, areaHa])) || null;
+    return {
+      key: line.key,
+      name: line.name ?? t('dose.product'),
+      rate: doseRange(
+        format,
+        unitOf(line),
+        onPlots.map(({ perHa }) => perHa),
+      ),
+      amount: productText(format, onePlot ? perTank(onPlots[0], plan.tankL) : total, unitOf(line)),
+    };
   });
 
   return (
-    <Panel style={styles.card}>
-      <View style={styles.top}>
-        <Words variant="title" role="heading" color={palette.lime}>
-          {t('dose.result')}
+    <View style={styles.table}>
+      <View aria-hidden style={styles.row}>
+        <Words variant="caption" style={styles.name}>
+          {t('dose.plotCount', { count: plan.sites.length })}
         </Words>
-        <Words variant="caption" color={palette.surface}>
-          {trvM3Ha ? origin : t('dose.fillIn')}
-        </Words>
+        <Words variant="caption">{heading}</Words>
       </View>
-      <MeasureRow
-        measures={[
-          {
-            figure: format.figure('waterRate', waterLHa),
-            unit: format.unit('waterRate'),
-            caption: t('dose.water'),
-          },
-          {
-            ...productFigure(format, productPerHa, productUnit, 'perArea'),
-            caption: t('dose.product'),
-          },
-          { ...productFigure(format, perTank, productUnit), caption: t('dose.perTank') },
-        ]}
-      />
-      {productPerHa !== null && <MeterBar share={dose.labelShare} text={share} label={share} />}
-      {productPerHa !== null && dose.cappedAtLabel && <NoticeBox message={t('dose.capped')} />}
-      {dose.waterClampedTo && (
-        <NoticeBox
-          message={t(`dose.clamped.${dose.waterClampedTo}`, {
-            water: format.measure('waterRate', waterLHa),
-          })}
-        />
-      )}
-    </Panel>
+      {[water, ...products].map(({ key, name, rate, amount }) => (
+        <View
+          key={key}
+          accessible
+          aria-label={`${name}: ${rate}. ${heading}: ${amount}`}
+          style={styles.row}
+        >
+          <Words variant="label" style={styles.name}>
+            {name}
+          </Words>
+          <Words variant="heading" style={styles.rate}>
+            {rate}
+          </Words>
+          <Words variant="heading" style={styles.amount}>
+            {amount}
+          </Words>
+        </View>
+      ))}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { overflow: 'hidden' },
-  top: {
-    gap: space.xs,
-    margin: -space.lg,
-    marginBottom: 0,
-    padding: space.lg,
-    backgroundColor: palette.forest,
-  },
+  table: { gap: space.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  name: { flex: 4 },
+  rate: { flex: 5, textAlign: 'right' },
+  amount: { flex: 3, textAlign: 'right' },
 });

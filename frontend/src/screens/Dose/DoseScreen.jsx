@@ -1,76 +1,72 @@
-import { Refusal } from '@leafwall/core/records/Refusal.js';
+import { targetNamed } from '@leafwall/core/spraying/targets.js';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Form from '../../components/forms/Form';
-import LeaveGuard from '../../components/forms/LeaveGuard';
-import SubmitButton from '../../components/forms/SubmitButton';
-import WhenField from '../../components/forms/WhenField';
-import Panel from '../../components/layout/Panel';
-import ScrollPage from '../../components/layout/ScrollPage';
+import BlankState from '../../components/status/BlankState';
 import BusyState from '../../components/status/BusyState';
-import FailureNotice from '../../components/status/FailureNotice';
-import NoticeBox from '../../components/status/NoticeBox';
-import { useRole } from '../../hooks/account/useRole';
-import { usePlot } from '../../hooks/plots/usePlot';
 import { useDosePlanner } from '../../hooks/spraying/useDosePlanner';
-import HarvestAheadNotice from '../Operations/HarvestAheadNotice';
-import {
-  blankDoseForm,
-  doseFormSchema,
-  toDoseRecord,
-  toPlannedSpray,
-  workOutDose,
-} from './doseForm';
-import DoseInputs from './DoseInputs';
-import DoseResult from './DoseResult';
-import MixingPanel from './MixingPanel';
+import { useSaveSpray } from '../../hooks/spraying/useSaveSpray';
+import { useFormat } from '../../hooks/useFormat';
+import { useNow } from '../../hooks/useNow';
+import { doseFormSchema } from './doseForm';
+import DosePage from './DosePage';
+import { firstValues, repeatedSprays } from './firstValues';
+import { planOfForm } from './planOfForm';
 
-export default function DoseScreen({ navigation, route: { params } }) {
+export default function DoseScreen({ navigation, route: { params = {} } }) {
   const { t } = useTranslation();
-  const plot = usePlot();
-  const { canEdit } = useRole();
-  const { loading, failure, sources, lastDose, today, planSpray } = useDosePlanner(
-    plot,
-    params.scanId,
+  const planner = useDosePlanner();
+
+  if (planner.loading) return <BusyState message={t('dose.loading')} />;
+  if (planner.plots.length === 0) {
+    const addPlot = { label: t('dose.addPlot'), onPress: () => navigation.replace('PlotEditor') };
+    return (
+      <BlankState
+        icon="map-outline"
+        title={t('dose.noPlotsTitle')}
+        message={t('dose.noPlots')}
+        action={addPlot}
+      />
+    );
+  }
+  return (
+    <DoseForm
+      key={JSON.stringify(params)}
+      planner={planner}
+      params={params}
+      navigation={navigation}
+    />
   );
+}
+
+function DoseForm({ planner, params, navigation }) {
+  const { t } = useTranslation();
+  const { units } = useFormat();
+  const now = useNow();
+  const saveSpray = useSaveSpray();
+  const [request] = useState(() => ({
+    ...params,
+    target: params.target ? targetNamed(t, params.target) : null,
+    repeated: repeatedSprays(planner.sprays, params.repeatOf),
+  }));
+  const [initialValues] = useState(() => firstValues({ planner, request, units, now }));
 
   async function save(values) {
-    const dose = workOutDose(values, sources);
-    if (dose.trvM3Ha === null) throw new Refusal('dose.noTrv');
-    await planSpray(toDoseRecord(dose, plot, sources), toPlannedSpray(dose, plot));
-    navigation.popTo('PlotDetail', { plotId: plot.id, screen: 'Operations' });
+    const plan = planOfForm(values, { planner, request, t });
+    // SavePlanButton says what keeps such a plan from being saved.
+    if (plan.operations.length === 0) return;
+    await saveSpray(plan);
+    const { plotId } = params;
+    if (plan.sites.every(({ plot }) => plot.id === plotId)) {
+      navigation.popTo('PlotDetail', { plotId, screen: 'Operations' });
+    } else {
+      navigation.popTo('Home', { screen: 'Work' });
+    }
   }
 
-  if (loading) return <BusyState message={t('dose.loading')} />;
-
   return (
-    <Form
-      schema={doseFormSchema}
-      initialValues={blankDoseForm({ sources, lastDose, params, today })}
-      onSubmit={save}
-    >
-      {({ values }) => {
-        const dose = workOutDose(values, sources);
-        return (
-          <ScrollPage>
-            <FailureNotice failure={failure} />
-            <DoseInputs plot={plot} sources={sources} />
-            <DoseResult dose={dose} sources={sources} />
-            {dose.productPerHa !== null && <MixingPanel dose={dose} plot={plot} />}
-            <NoticeBox tone="neutral" icon="reader-outline" message={t('dose.labelPrevails')} />
-            {canEdit && (
-              <Panel>
-                <LeaveGuard />
-                <WhenField name="plannedFor" label={t('operations.date')} />
-                {params.startTime && (
-                  <WhenField name="startTime" mode="time" label={t('operations.field.startTime')} />
-                )}
-                <HarvestAheadNotice day={values.plannedFor} />
-                <SubmitButton icon="calendar-outline" label={t('dose.save')} />
-              </Panel>
-            )}
-          </ScrollPage>
-        );
-      }}
+    <Form schema={doseFormSchema} initialValues={initialValues} onSubmit={save}>
+      <DosePage planner={planner} request={request} />
     </Form>
   );
 }

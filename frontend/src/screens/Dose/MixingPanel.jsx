@@ -1,32 +1,29 @@
-import { productText } from '@leafwall/core/units/product.js';
+import { tankMixes } from '@leafwall/core/spraying/tankMix.js';
+import { tankSections, totalSection } from '@leafwall/core/wording/tankSheet.js';
 import { useTranslation } from 'react-i18next';
-import TankFacts from '../../components/content/TankFacts';
-import DoseAmountField from '../../components/forms/DoseAmountField';
+import Words from '../../components/content/Words';
 import Panel from '../../components/layout/Panel';
-import NoticeBox from '../../components/status/NoticeBox';
+import SheetSection from '../../components/products/SheetSection';
 import { useFormat } from '../../hooks/useFormat';
 
-export default function MixingPanel({ dose, plot }) {
+export default function MixingPanel({ operations }) {
   const { t } = useTranslation();
-  const format = useFormat();
-  const { mixPerHa, productUnit, waterLHa, tankL } = dose;
-  const ownDose = productText(format, dose.appliedPerHa, productUnit, 'perArea');
+  const wording = { t, format: useFormat() };
+  const mixes = tankMixes(operations);
+  const [mix] = mixes;
+  const isOneTank = mix.fullTanks + (mix.lastTank ? 1 : 0) === 1;
 
   return (
     <Panel icon="beaker-outline" title={t('dose.mixing')}>
-      {dose.warnings.map((warning) => (
-        <NoticeBox key={warning} tone="caution" message={t(`dose.warning.${warning}`)} />
-      ))}
-      <DoseAmountField name="appliedPerHa" label={t('dose.applied')} hint={t('dose.appliedHint')} />
-      {dose.appliedPerHa !== null && <NoticeBox message={t('dose.ownDose', { dose: ownDose })} />}
-      {mixPerHa !== null && tankL !== null && (
-        <TankFacts
-          productPerHa={mixPerHa}
-          productUnit={productUnit}
-          waterLHa={waterLHa}
-          tankL={tankL}
-          areaHa={plot.areaHa}
-        />
+      {mixes.length > 1 ? (
+        <Words>{t('dose.severalMixes', { mixes: mixes.length })}</Words>
+      ) : (
+        <>
+          {tankSections(mix, wording).map((section) => (
+            <SheetSection key={section.heading} {...section} />
+          ))}
+          {!isOneTank && <SheetSection {...totalSection(mix, wording)} />}
+        </>
       )}
     </Panel>
   );

@@ -7,6 +7,7 @@ import NoWorkspace from './NoWorkspace';
 import WorkspaceSwitcher from './WorkspaceSwitcher';
 
 const PAGES = [
+  { route: 'Products', icon: 'flask-outline' },
   { route: 'Register', icon: 'document-text-outline' },
   { route: 'Sharing', icon: 'people-outline' },
   { route: 'Export', icon: 'share-outline' },

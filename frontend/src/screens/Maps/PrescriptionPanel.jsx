@@ -1,23 +1,27 @@
-import { doseUnit } from '@leafwall/core/records/schemas/fields.js';
 import { MAP_VARIABLES, mapRecipeSchema, spraySchema } from '@leafwall/core/records/schemas/map.js';
-import { productUnitOf } from '@leafwall/core/units/product.js';
+import { labelUnit } from '@leafwall/core/records/schemas/product.js';
+import { LABEL_UNITS } from '@leafwall/core/units/labelUnits.js';
 import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
 import Words from '../../components/content/Words';
 import ChoiceField from '../../components/forms/ChoiceField';
 import FormField from '../../components/forms/FormField';
 import FormPanel from '../../components/forms/FormPanel';
-import LabelDoseFields from '../../components/forms/LabelDoseFields';
 import SprayerField from '../../components/forms/SprayerField';
+import AmountField from '../../components/products/AmountField';
+import LabelUnitField from '../../components/products/LabelUnitField';
 
-const formSchema = spraySchema
-  .omit(['productUnit'])
-  .shape({ doseUnit: doseUnit(), variable: mapRecipeSchema.fields.variable });
+const formSchema = spraySchema.omit(['productUnit', 'labelDosePerHa']).shape({
+  label: object({ labelUnit: labelUnit(), labelDose: spraySchema.fields.labelDosePerHa }),
+  variable: mapRecipeSchema.fields.variable,
+});
 
 export default function PrescriptionPanel({ previous, onBuild, onClose }) {
   const { t } = useTranslation();
 
-  function build({ variable, doseUnit: unit, ...typed }) {
-    const spray = { ...typed, productUnit: productUnitOf(unit) };
+  function build({ variable, label, ...typed }) {
+    const { productUnit } = LABEL_UNITS[label.labelUnit];
+    const spray = { ...typed, productUnit, labelDosePerHa: label.labelDose };
     return onBuild({ kind: 'prescription', variable, spray });
   }
 
@@ -29,8 +33,7 @@ export default function PrescriptionPanel({ previous, onBuild, onClose }) {
         variable: previous?.variable ?? 'trv',
         sprayerType: previous?.spray.sprayerType ?? null,
         productName: '',
-        doseUnit: null,
-        labelDosePerHa: null,
+        label: { labelUnit: null, labelDose: null },
       }}
       submit={{ label: t('maps.build'), icon: 'layers-outline' }}
       onSubmit={build}
@@ -38,8 +41,14 @@ export default function PrescriptionPanel({ previous, onBuild, onClose }) {
     >
       {previous && <Words>{t('maps.replaces')}</Words>}
       <SprayerField />
-      <FormField name="productName" label={t('dose.productName')} />
-      <LabelDoseFields />
+      <FormField name="productName" label={t('products.field.name')} />
+      <LabelUnitField path="label" />
+      <AmountField
+        path="label"
+        field="labelDose"
+        label={t('products.field.labelDose')}
+        hint={t('products.basisHint.area')}
+      />
       <ChoiceField
         name="variable"
         label={t('maps.zonesFrom')}

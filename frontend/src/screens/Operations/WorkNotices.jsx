@@ -2,6 +2,7 @@ import { missingFromRecord } from '@leafwall/core/spraying/sprayRecord.js';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import NoticeBox from '../../components/status/NoticeBox';
+import { useLabelWarnings } from '../../hooks/spraying/useLabelWarnings';
 import { useWorkByPlot } from '../../hooks/spraying/useWorkByPlot';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
@@ -20,17 +21,19 @@ export default function WorkNotices({ operations }) {
   const format = useFormat();
   const now = useNow();
   const { plotOf, operationsOf } = useWorkByPlot();
+  const labelWarnings = useLabelWarnings();
 
   const notices = useMemo(() => {
     const warnings = operations.filter(plotOf).flatMap((operation) => {
       const plot = plotOf(operation);
       return [
         ...clashWarnings(operation, { operations: operationsOf(plot), plot, now, t, format }),
+        ...labelWarnings(operation, plot, operationsOf(plot)),
         ...missingWarnings(operation, t),
       ].map((warning) => ({ ...warning, plot }));
     });
     return mergeNotices(warnings, operations.length, t);
-  }, [operations, plotOf, operationsOf, now, t, format]);
+  }, [operations, plotOf, operationsOf, labelWarnings, now, t, format]);
 
   return notices.map((notice) => <NoticeBox key={notice.message} {...notice} />);
 }

@@ -40,7 +40,13 @@ export default function OperationCard({ operations, onOpen, onSetStatus }) {
   const notes = [...new Set(operations.flatMap((operation) => operation.notes ?? []))].join('\n');
 
   const repeat = () => navigation.navigate('Dose', { repeatOf: first.id, plotId: openPlot?.id });
-  const actions = [
+  const tankSheet = isPlanned &&
+    isSpray && {
+      label: t('navigation.title.TankSheet'),
+      onPress: () =>
+        navigation.navigate('TankSheet', { operationId: first.id, plotId: openPlot?.id }),
+    };
+  const changes = [
     isDone && { label: t('operations.correct'), onPress: () => onOpen('correct') },
     !isDone && { label: t('common.edit'), onPress: () => onOpen('edit') },
     isDone && isSpray && { label: t('operations.repeat'), onPress: repeat },
@@ -49,7 +55,8 @@ export default function OperationCard({ operations, onOpen, onSetStatus }) {
       destroys: true,
       onPress: () => setStatus.run('cancelled'),
     },
-  ].filter(Boolean);
+  ];
+  const actions = [tankSheet, ...(canEdit ? changes : [])].filter(Boolean);
 
   return (
     <>
@@ -83,7 +90,7 @@ export default function OperationCard({ operations, onOpen, onSetStatus }) {
             </Disclosure>
           )}
           <Corrections operations={operations} timeZone={timeZone} />
-          {canEdit && <CardActions subject={typeName} actions={actions} />}
+          {actions.length > 0 && <CardActions subject={typeName} actions={actions} />}
         </Panel>
       </UndoSlot>
       <FailureNotice failure={setStatus.failure} />

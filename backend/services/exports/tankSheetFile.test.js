@@ -1,0 +1,60 @@
+import { LANGUAGE_CODES } from '@leafwall/core/records/enums.js';
+import { createFormat } from '@leafwall/core/units/createFormat.js';
+import { tankSheet, tankSheetText } from '@leafwall/core/wording/tankSheet.js';
+import { extractText } from 'unpdf';
+import { translatorFor } from '../wording.js';
+import { tankSheetFile } from './tankSheetFile.js';
+
+const METRIC = { language: 'en', units: 'metric' };
+const spray = {
+  plot: { name: 'Top field' },
+  plannedFor: '2026-06-02',
+  sprayer: { type: 'axial' },
+  waterLHa: 640,
+  tankL: 1000,
+  treatedAreaHa: 4,
+  products: [
+    { name: 'Oil', unit: 'L', formulation: 'EC', dosePerHa: 0.4266, reentryHours: 6 },
+    { name: 'Powder', unit: 'kg', formulation: 'WP', dosePerHa: 1.28, reentryHours: 24 },
+  ],
+};
+
+async function messageOf(sprays) {
+  const t = await translatorFor('en', ['terms', 'tankSheet']);
+  return tankSheetText(tankSheet(sprays, { t, format: createFormat(METRIC) }));
+}
+
+async function pagesOf(sprays, reader = METRIC) {
+  const { bytes } = await tankSheetFile(sprays, reader);
+  return (await extractText(new Uint8Array(bytes))).text;
+}
+
+test('a full tank lists what to pour in mixing order, cut short and never rounded up', async () => {
+  expect(await messageOf([spray])).toContain(
+    '2 full tanks of 1,000 L, each\n1. Powder: 2 kg\n2. Oil: 666 mL',
+  );
+});
+
+test("the last tank's water is rounded up, so that the mix is no stronger", async () => {
+  expect(await messageOf([{ ...spray, treatedAreaHa: 4.0005 }])).toContain(
+    'Last tank, filled to 561 L',
+  );
+});
+
+test('one unknown re-entry interval makes that of the mix unknown', async () => {
+  const products = [spray.products[0], { ...spray.products[1], reentryHours: null }];
+  expect(await messageOf([{ ...spray, products }])).toContain('Keep out afterwards: See the label');
+});
+
+test('the PDF gives each strength a page of its own', async () => {
+  const stronger = { ...spray, plot: { name: 'Low field' }, waterLHa: 320 };
+  expect(await pagesOf([spray, stronger])).toEqual([
+    expect.stringMatching(/Mix 1 of 2: Top field.*1\. Powder 2 kg/s),
+    expect.stringMatching(/Mix 2 of 2: Low field.*1\. Powder 4 kg/s),
+  ]);
+});
+
+test.each(LANGUAGE_CODES)('the PDF in %s has all its words', async (language) => {
+  const [page] = await pagesOf([spray], { language, units: 'us' });
+  expect(page).not.toMatch(/tankSheet\.|terms\.|{{/);
+});

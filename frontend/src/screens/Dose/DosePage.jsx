@@ -1,0 +1,58 @@
+import { useFormikContext } from 'formik';
+import { useDeferredValue, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import Words from '../../components/content/Words';
+import LeaveGuard from '../../components/forms/LeaveGuard';
+import AnswerPage from '../../components/layout/AnswerPage';
+import FailureNotice from '../../components/status/FailureNotice';
+import NoticeBox from '../../components/status/NoticeBox';
+import { useRole } from '../../hooks/account/useRole';
+import DoseResult from './DoseResult';
+import LimitsPanel from './LimitsPanel';
+import MixingPanel from './MixingPanel';
+import { planOfForm } from './planOfForm';
+import PlotsPanel from './PlotsPanel';
+import ProductsSection from './ProductsSection';
+import SavePlanButton from './SavePlanButton';
+import SprayerPanel from './SprayerPanel';
+import WhenPanel from './WhenPanel';
+
+export default function DosePage({ planner, request }) {
+  const { t } = useTranslation();
+  const { canEdit } = useRole();
+  const { values } = useFormikContext();
+  const plan = useMemo(
+    () => planOfForm(values, { planner, request, t }),
+    [values, planner, request, t],
+  );
+  // These panels go through every plot's past sprays, which must not hold up the answer.
+  const settledPlan = useDeferredValue(plan);
+  const cannotMix = plan.problems.some(({ fault }) => fault === 'noSharedWater');
+
+  return (
+    <AnswerPage
+      answer={
+        cannotMix ? (
+          <NoticeBox tone="danger" message={t('dose.refusal.noSharedWater')} />
+        ) : (
+          <DoseResult plan={plan} />
+        )
+      }
+      footer={canEdit && <SavePlanButton plan={plan} />}
+    >
+      {canEdit && <LeaveGuard />}
+      <FailureNotice failure={planner.failure} />
+      <PlotsPanel plan={plan} plots={planner.plots} />
+      <SprayerPanel plan={plan} />
+      <ProductsSection plan={plan} products={planner.products} target={request.target} />
+      {settledPlan.operations.length > 0 && <LimitsPanel plan={settledPlan} planner={planner} />}
+      {canEdit && <WhenPanel plan={settledPlan} operationsOf={planner.operationsOf} />}
+      {plan.operations.length > 0 && plan.tankL !== null && (
+        <MixingPanel operations={plan.operations} />
+      )}
+      <Words variant="caption" centred>
+        {t('dose.labelPrevails')}
+      </Words>
+    </AnswerPage>
+  );
+}

@@ -1,0 +1,96 @@
+import { canopyAge } from '@leafwall/core/canopy/plotCanopy.js';
+import { usesOn } from '@leafwall/core/spraying/labelUses.js';
+import { dayOf } from '@leafwall/core/time/days.js';
+import { labelUnitOf } from '@leafwall/core/units/product.js';
+import { BLANK_USE, toProductForm } from '../../components/products/productForm';
+import { phoneTimeZone } from '../../utils/phoneTimeZone';
+import { typedProduct } from './doseForm';
+
+/** The sprays that Repeat takes up: the one asked for, then the others that were planned with it. */
+export function repeatedSprays(sprays, operationId) {
+  const asked = sprays.find(({ id }) => id === operationId);
+  if (!asked) return [];
+  const withIt = (spray) =>
+    spray !== asked &&
+    spray.batchId === asked.batchId &&
+    (spray.status === 'cancelled') === (asked.status === 'cancelled');
+  return [asked, ...(asked.batchId ? sprays.filter(withIt) : [])];
+}
+
+/** The sprayer of the repeated spray, else the last one used on these plots, else on any. */
+function rememberedSprayer({ sprays, doses }, plotIds, repeated) {
+  const withSprayer = [...repeated, ...sprays].filter(({ sprayer }) => sprayer);
+  const isHere = ({ plotId }) => plotIds.has(plotId);
+  // Sprays of format 1 name their sprayer only in their dose record.
+  const last = withSprayer.find(isHere) ?? doses.find(isHere) ?? withSprayer[0] ?? doses[0];
+  return {
+    sprayerType: last?.sprayer?.type ?? last?.sprayerType ?? null,
+    tankL: repeated[0]?.tankL ?? last?.tankL ?? null,
+  };
+}
+
+/** A canopy that was typed for the last dose is offered again, until it has been outgrown. */
+function rememberedCanopy(plot, [dose], now) {
+  if (!dose || dose.scanId) return [];
+  const { stale } = canopyAge(dayOf(dose.createdAt, plot.timeZone), plot, now);
+  return stale ? [] : [[plot.id, { trvM3Ha: dose.trvM3Ha, lwaM2Ha: dose.lwaM2Ha }]];
+}
+
+/** An entry whose product is not saved, or is no longer, comes back as a typed one. */
+function retyped(entry, spray, units) {
+  const use = {
+    ...BLANK_USE,
+    ...entry,
+    basis: entry.basis ?? 'area',
+    labelUnit: labelUnitOf(entry, units),
+    labelDose: entry.labelDose ?? entry.labelDosePerHa ?? entry.dosePerHa,
+  };
+  const form = toProductForm({ ...entry, uses: [use] });
+  const product = typedProduct({ ...form, target: entry.target ?? spray.target ?? '' });
+  const enteredByHand = !entry.basis && !spray.doseCalcId;
+  const { doseChoice, ownDose } = enteredByHand
+    ? { doseChoice: 'own', ownDose: entry.dosePerHa }
+    : entry;
+  return { product, choice: { doseChoice, ownDose, labelUnit: use.labelUnit } };
+}
+
+function repeatedProducts([spray], products, units) {
+  const isSaved = ({ productId }) => products.some(({ id }) => id === productId);
+  const typed = spray.products
+    .filter((entry) => !isSaved(entry))
+    .map((entry) => retyped(entry, spray, units));
+  const keepsWater = spray.waterSetByUser || !spray.doseCalcId;
+  return {
+    productIds: [...new Set(spray.products.filter(isSaved).map(({ productId }) => productId))],
+    typedProducts: typed.map(({ product }) => product),
+    choices: Object.fromEntries(typed.map(({ product, choice }) => [product.key, choice])),
+    waterLHa: keepsWater ? spray.waterLHa : null,
+  };
+}
+
+function newProducts(products, plots, target) {
+  const fits = (product) =>
+    plots.length === 0 || plots.some((plot) => usesOn(product, plot).length > 0);
+  const typedProducts = products.some(fits) ? [] : [typedProduct({ target: target ?? '' })];
+  return { productIds: [], typedProducts, choices: {}, waterLHa: null };
+}
+
+/** The form as it opens, for a `request`: the route's params, with the `repeated` sprays. */
+export function firstValues({ planner, request, units, now }) {
+  const { target, repeated } = request;
+  const asked = request.plotIds ?? [request.plotId];
+  const plotIds = new Set(repeated.length > 0 ? repeated.map(({ plotId }) => plotId) : asked);
+  const plots = planner.plots.filter(({ id }) => plotIds.has(id));
+  return {
+    plotIds: plots.map(({ id }) => id),
+    canopies: Object.fromEntries(
+      planner.plots.flatMap((plot) => rememberedCanopy(plot, planner.dosesOf(plot.id), now)),
+    ),
+    ...rememberedSprayer(planner, plotIds, repeated),
+    ...(repeated.length > 0
+      ? repeatedProducts(repeated, planner.products, units)
+      : newProducts(planner.products, plots, target)),
+    plannedFor: request.plannedFor ?? dayOf(now, plots[0]?.timeZone ?? phoneTimeZone()),
+    startTime: request.startTime ?? null,
+  };
+}

@@ -1,0 +1,67 @@
+import { canopySources } from '@leafwall/core/spraying/canopySources.js';
+import { plannedOperation } from '@leafwall/core/spraying/plannedRecords.js';
+import { planSpray } from '@leafwall/core/spraying/planSpray.js';
+import { targetsSummary } from '@leafwall/core/spraying/targets.js';
+import { weakMapMemoize } from 'reselect';
+import { doseFormSchema, TYPED_CANOPY } from './doseForm';
+import { formLines } from './formLines';
+
+const validOrNull = (schema, value) => (value && schema.isValidSync(value) ? value : null);
+
+const sourcesOf = weakMapMemoize((plot, scans, scanId) => canopySources({ plot, scans, scanId }));
+
+const earlierEntries = weakMapMemoize((sprays, repeated, productId) =>
+  [...repeated, ...sprays].flatMap(({ products }) =>
+    products.filter((entry) => entry.productId === productId),
+  ),
+);
+
+function siteOf(plot, sources, chosen = {}) {
+  const source = chosen.source ?? sources.first;
+  if (source !== 'typed') return { plot, sources, source, canopy: sources[source] };
+  const canopy = {
+    trvM3Ha: validOrNull(TYPED_CANOPY.trvM3Ha, chosen.trvM3Ha),
+    lwaM2Ha: validOrNull(TYPED_CANOPY.lwaM2Ha, chosen.lwaM2Ha),
+  };
+  return { plot, sources, source, canopy };
+}
+
+/**
+ * The plan that the form gives so far: `planSpray`'s result, with the `sites` and `lines` that went
+ * into it. A figure that rests on a blank or wrong field is null. `operations` is empty until the
+ * plan is whole and keeps to its labels.
+ */
+export function planOfForm(values, { planner, request, t }) {
+  const { scanId, target, repeated } = request;
+  const { plots: allPlots, products, sprays, scansOf } = planner;
+  const [sprayerType, tankL, waterLHa] = ['sprayerType', 'tankL', 'waterLHa'].map((name) =>
+    validOrNull(doseFormSchema.fields[name], values[name]),
+  );
+  const plotIds = new Set(values.plotIds);
+  const plots = allPlots.filter(({ id }) => plotIds.has(id));
+  const sites = plots.map((plot) =>
+    siteOf(plot, sourcesOf(plot, scansOf(plot.id), scanId), values.canopies[plot.id]),
+  );
+  const entriesOf = (productId) => earlierEntries(sprays, repeated, productId);
+  const lines = formLines(values, { plots, products, entriesOf, target, t });
+
+  // Water that cannot be read must not fall back on the formula's.
+  const isWaterRead = values.waterLHa === waterLHa;
+  const plan = planSpray({ sites: isWaterRead ? sites : [], lines, sprayerType, waterLHa });
+
+  const isWhole =
+    plan.problems.length === 0 && lines.length > 0 && lines.every(({ entry }) => entry);
+  const shared = {
+    plannedFor: values.plannedFor,
+    startTime: values.startTime,
+    target: targetsSummary(
+      t,
+      lines.map(({ entry }) => entry?.target),
+    ),
+    sprayer: { id: null, name: null, type: sprayerType, registration: null },
+    tankL,
+    waterSetByUser: waterLHa !== null,
+  };
+  const operations = isWhole ? plan.plots.map((one) => plannedOperation(one, shared)) : [];
+  return { ...plan, sites, lines, tankL, operations };
+}

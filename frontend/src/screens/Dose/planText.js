@@ -1,0 +1,39 @@
+import { MISSING } from '@leafwall/core/units/createFormat.js';
+import { productFigure } from '@leafwall/core/units/product.js';
+import { plotNames } from '../Operations/plotNames';
+
+/** The lowest and the highest of `values`, or a dash if any is unknown. */
+function rangeText(values, figureOf) {
+  if (values.length === 0 || !values.every(Number.isFinite)) return MISSING;
+  const [low, high] = [Math.min(...values), Math.max(...values)].map(figureOf);
+  if (low.unit !== high.unit) return `${low.figure} ${low.unit} – ${high.figure} ${high.unit}`;
+  return `${[...new Set([low.figure, high.figure])].join('–')} ${high.unit}`;
+}
+
+export const measureRange = (format, quantity, values) =>
+  rangeText(values, (value) => ({
+    figure: format.figure(quantity, value),
+    unit: format.unit(quantity),
+  }));
+
+export const doseRange = (format, unit, values) =>
+  rangeText(values, (value) => productFigure(format, value, unit, 'perArea'));
+
+/** A line's product on each plot that gets it, with that plot's `areaHa` and `waterLHa`. */
+export const productsOfLine = (plan, { key, plotIds }) =>
+  plan.plots
+    .filter(({ plot }) => !plotIds || plotIds.has(plot.id))
+    .map(({ plot, waterLHa, products }) => {
+      const product = products.find((one) => one.key === key);
+      // A dose that is not chosen yet, or breaks the label, is no figure to mix from.
+      const perHa = product && !product.fault ? product.entry.dosePerHa : null;
+      return { ...product, areaHa: plot.areaHa, waterLHa, perHa };
+    });
+
+const LABEL_FAULTS = ['overCap', 'aboveLabel', 'tooStrong', 'underMinimum'];
+
+export function problemText(t, { fault, plots }) {
+  if (fault === 'noSharedWater') return t('dose.refusal.noSharedWater');
+  if (LABEL_FAULTS.includes(fault)) return t(`products.fault.${fault}`);
+  return t(`dose.problem.${fault}`, { plots: plotNames(plots, t) });
+}

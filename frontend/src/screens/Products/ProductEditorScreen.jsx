@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { object } from 'yup';
+import ActionButton from '../../components/buttons/ActionButton';
+import Form from '../../components/forms/Form';
+import FormField from '../../components/forms/FormField';
+import LeaveGuard from '../../components/forms/LeaveGuard';
+import SubmitButton from '../../components/forms/SubmitButton';
+import Panel from '../../components/layout/Panel';
+import ScrollPage from '../../components/layout/ScrollPage';
+import ProductDetailFields from '../../components/products/ProductDetailFields';
+import {
+  BLANK_PRODUCT,
+  productFormSchema,
+  toProduct,
+  toProductForm,
+} from '../../components/products/productForm';
+import FailureNotice from '../../components/status/FailureNotice';
+import { useRecords } from '../../hooks/data/useRecords';
+import { useRecordWriter } from '../../hooks/data/useRecordWriter';
+import { useAction } from '../../hooks/useAction';
+import { useConfirm } from '../../hooks/useConfirm';
+import { fold } from '../../utils/textSearch';
+import LabelUses from './LabelUses';
+
+const schemaBeside = (others) =>
+  object({
+    product: productFormSchema.shape({
+      name: productFormSchema.fields.name.test('new', { key: 'products.nameTaken' }, (name = '') =>
+        others.every((other) => fold(other.name) !== fold(name)),
+      ),
+    }),
+  });
+
+export default function ProductEditorScreen({ navigation, route: { params } }) {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const { create, update, remove } = useRecordWriter();
+  const { records: products } = useRecords('products');
+  const [saved] = useState(() => products.find(({ id }) => id === params?.productId));
+  const [schema] = useState(() => schemaBeside(products.filter((other) => other !== saved)));
+
+  async function save({ product }) {
+    const fields = toProduct(product, t);
+    await (saved ? update('products', saved.id, fields) : create('products', fields));
+    navigation.goBack();
+  }
+
+  const deletion = useAction(async () => {
+    const question = {
+      title: t('products.deleteTitle', { name: saved.name }),
+      message: t('products.deleteMessage'),
+    };
+    if (!(await confirm({ ...question, confirmLabel: t('common.delete') }))) return;
+    await remove('products', saved.id);
+    navigation.goBack();
+  });
+
+  return (
+    <Form
+      schema={schema}
+      initialValues={{ product: saved ? toProductForm(saved) : BLANK_PRODUCT }}
+      onSubmit={save}
+    >
+      <ScrollPage>
+        {!deletion.busy && <LeaveGuard />}
+        <Panel>
+          <FormField name="product.name" label={t('products.field.name')} />
+          <ProductDetailFields path="product" />
+        </Panel>
+        <LabelUses />
+        <SubmitButton icon="checkmark" label={t('common.save')} />
+        <FailureNotice failure={deletion.failure} />
+        {saved && (
+          <ActionButton
+            kind="destroy"
+            icon="trash-outline"
+            label={t('products.delete')}
+            onPress={deletion.run}
+          />
+        )}
+      </ScrollPage>
+    </Form>
+  );
+}
