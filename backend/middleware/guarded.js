@@ -4,6 +4,7 @@ import { HttpsError } from 'firebase-functions/v2/https';
 import { object } from 'yup';
 import { checkRate } from './checkRate.js';
 import { checkRole } from './checkRole.js';
+import { checkSession } from './checkSession.js';
 import { validated } from './validated.js';
 
 const ERROR_CODES = {
@@ -25,7 +26,7 @@ const toHttpsError = ({ reason, values }) =>
 /**
  * Turns routes by name, each `{ roles, input, rateLimit, handle }`, into the handler of a callable
  * that takes `{ name, data }`. Its checks run in this order: signed in, role in the workspace,
- * input, rate limit.
+ * for the owner's own calls the session, input, rate limit.
  */
 export function guarded(routes, adapters) {
   async function respond({ auth, data: call }) {
@@ -36,6 +37,7 @@ export function guarded(routes, adapters) {
     const { uid: userId, token } = auth;
     const scope = roles ? await validated(inWorkspace, data) : {};
     const role = roles ? await checkRole(scope.workspaceId, userId, roles) : null;
+    if (roles?.every((allowed) => allowed === 'owner')) await checkSession(userId, token);
     const fields = await validated(input, data);
     if (rateLimit) await checkRate(userId, rateLimit, adapters.clock.now());
     return handle({ ...fields, ...scope }, { ...adapters, userId, token, role });

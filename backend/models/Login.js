@@ -11,5 +11,10 @@ function nullIfAbsent(error) {
 export const Login = {
   findByEmail: (email) => getAuth().getUserByEmail(email).catch(nullIfAbsent),
   exists: async (userId) => (await getAuth().getUser(userId).catch(nullIfAbsent)) !== null,
+  /** When the password was last set, which ends every session begun before. */
+  async sessionsEndedAtMs(userId) {
+    const login = await getAuth().getUser(userId).catch(nullIfAbsent);
+    return Date.parse(login?.tokensValidAfterTime);
+  },
   remove: (userId) => getAuth().deleteUser(userId).catch(nullIfAbsent),
 };

@@ -3,6 +3,7 @@ import { plotPrefix, recordPrefix, workspacePrefix } from '@leafwall/core/record
 import { getFirestore } from 'firebase-admin/firestore';
 import { exportsPrefix } from '../services/exports/handOver.js';
 import { Member } from './Member.js';
+import { Scan } from './Scan.js';
 import { Summary } from './Summary.js';
 import { User } from './User.js';
 import { Workspace } from './Workspace.js';
@@ -50,6 +51,7 @@ const CASCADES = {
   async membership({ workspaceId, userId }) {
     const invitedAgain = await Member.find(workspaceId, userId);
     if (invitedAgain) return;
+    await Scan.failUploadsOf(workspaceId, userId);
     const alerts = User.ref(userId).collection('alerts');
     await deleteMatches(alerts.where('workspaceId', '==', workspaceId));
   },

@@ -1,11 +1,14 @@
 import { recordPrefix } from '@leafwall/core/records/mediaKeys.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
+import { addHours } from '@leafwall/core/time/days.js';
 import * as logger from 'firebase-functions/logger';
 import { Alert } from '../models/Alert.js';
 import { Plot } from '../models/Plot.js';
 import { Scan } from '../models/Scan.js';
 import { ScanJob } from '../models/ScanJob.js';
 import { Summary } from '../models/Summary.js';
+
+const LONGEST_UPLOAD_HOURS = 48;
 
 const failed = (error, errorValues = {}) => ({ status: 'failed', error, errorValues });
 
@@ -47,8 +50,9 @@ export async function processScanJob(jobId, { media, clock }) {
   if (job) await finish(job, await measure(job, media).catch(explain), media);
 }
 
-/** A function that runs out of time or memory cannot say so itself. */
+/** A function that runs out of time or memory cannot say so itself, nor can a lost phone. */
 export async function failStalledScans({ media, clock }) {
+  await Scan.failUploadsOlderThan(addHours(clock.now(), -LONGEST_UPLOAD_HOURS));
   const overdue = await ScanJob.listOverdue(clock.now());
   await Promise.all(overdue.map((job) => finish(job, failed('scans.stalled'), media)));
 }

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from 'reselect';
 import { centroid } from '../geo/centroid.js';
 import { addDays, dayOf } from '../time/days.js';
 import { hoursBetween } from '../time/hours.js';
@@ -24,14 +25,10 @@ const centreOf = (plot, decimals) =>
 /** The `[lng, lat]` for which a plot's forecast is fetched. */
 export const forecastPoint = (plot) => centreOf(plot, POINT_DECIMALS);
 
-// The list of plots asks for the place of every one each minute.
-const places = new WeakMap();
-
 /** Stored weather is a plot's while its `place` equals this, so it outlasts a redrawn corner. */
-export function forecastPlace(plot) {
-  if (!places.has(plot)) places.set(plot, `${centreOf(plot, PLACE_DECIMALS)} ${plot.timeZone}`);
-  return places.get(plot);
-}
+export const forecastPlace = weakMapMemoize(
+  (plot) => `${centreOf(plot, PLACE_DECIMALS)} ${plot.timeZone}`,
+);
 
 /** Midnight also ends a forecast's hour, because the week then needs one more day. */
 export const isFresh = ({ fetchedAt }, now, timeZone) =>

@@ -38,6 +38,7 @@ export function createBrowserFiles() {
     keep,
     uriOf,
     download: keep,
+    writeText: async (path, text) => (await opening).put(addressOf(path), new Response(text)),
     exists: async (path) => Boolean(await find(path)),
     sizeOf: async (uri) => (await fetchBlob(uri)).size,
     readBytes: async (uri) => new Uint8Array(await (await fetchBlob(uri)).arrayBuffer()),

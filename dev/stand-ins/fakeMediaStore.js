@@ -34,8 +34,6 @@ export function createFakeMediaStore({ files, server, modeOf }) {
   const misbehave = (key, onProgress) => BEHAVIOURS[modeOf(key)](onProgress);
 
   return {
-    prepare: server.prepare,
-
     async put(key, file, onProgress) {
       await misbehave(key, onProgress);
       await server.put(key, file);

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { readFileSync } from 'node:fs';
 import { Linking } from 'react-native';
 import { createMemoryNotifier } from '../../dev/stand-ins/memoryNotifier';
 import { storedText } from '../support/phone/memoryStorage';
@@ -71,6 +72,46 @@ test('the next account on the phone sees nothing of the last', async () => {
   expect(await screen.findByLabelText('Add your first plot')).toBeVisible();
   expect(await storedText(phone.services.storage)).not.toMatch(
     new RegExp(`${owner.uid}|${owner.email}|${plot.name}`),
+  );
+});
+
+test('the error log is shared as a file', async () => {
+  const { services } = await openApp(owner);
+  await services.errorLog.record(new TypeError('No such field'), 'queue');
+  await tap('Settings');
+  await tap(/^Share the error log/);
+  await waitFor(() =>
+    expect(readFileSync(services.files.shared[0].uri, 'utf8')).toMatch('TypeError: No such field'),
+  );
+});
+
+test('an unverified address can be invited once its mailed link is opened', async () => {
+  const guest = await server.newAccount();
+  await server.unverify(guest);
+  const { stores } = await openApp(guest);
+
+  await stores.actions.sendVerification();
+  await server.openMailedLink(guest.email);
+  await owner.call('inviteMember', { email: guest.email, role: 'viewer' });
+
+  expect(await onServer('members')).toHaveLength(2);
+});
+
+test('a password reset signs the phone out, and its unsent work waits for the new one', async () => {
+  const phone = await openApp(owner);
+  await screen.findByText(plot.name);
+  await phone.faults.set({ offline: true });
+  const { writer } = phone.stores.session.getState().data;
+  await writer.update({ ...plot, collection: 'plots' }, { variety: 'Sangiovese' });
+
+  await server.resetPassword(owner.email, 'a new password');
+  await phone.restart();
+  await fill('E-mail', owner.email);
+  await fill('Password', 'a new password');
+  await tap('Sign in');
+
+  await waitFor(async () =>
+    expect(await onServer('plots')).toMatchObject([{ variety: 'Sangiovese' }]),
   );
 });
 

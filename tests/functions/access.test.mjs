@@ -38,7 +38,7 @@ const functionsAt = (now) =>
   createFunctions({ media, clock: { now: () => now } }, { region: 'test' });
 
 /** Runs a callable in this process, which can set its clock and needs no cold start. */
-function run(name, { uid, workspaceId }, { data, token, now = clock.now() } = {}) {
+function run(name, { uid, workspaceId }, { data, token = {}, now = clock.now() } = {}) {
   const request = { auth: uid && { uid, token }, data: { name, data: { workspaceId, ...data } } };
   return functionsAt(now)
     [functionServing(name)].run(request)

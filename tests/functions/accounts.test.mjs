@@ -2,6 +2,7 @@ import { Member } from '@leafwall/backend/models/Member.js';
 import { User } from '@leafwall/backend/models/User.js';
 import { eventually, outcomeOf } from '../support/server/outcomes.mjs';
 import { addPlot, addRecord, joinAs, newAccount, newLogin } from '../support/server/server.mjs';
+import { resetPassword } from '../support/server/mail.mjs';
 
 const SIGN_UP = {
   displayName: ' Ada ',
@@ -98,4 +99,11 @@ describe('previewDeletion', () => {
       'access.ownerOnly',
     );
   });
+});
+
+test('a session from before a password reset can no longer share the workspace', async () => {
+  const [owner, guest] = await Promise.all([newAccount(), newAccount()]);
+  await resetPassword(owner.email, 'a new password');
+  const invitation = owner.call('inviteMember', { email: guest.email, role: 'editor' });
+  expect(await outcomeOf(invitation)).toBe('access.passwordChanged');
 });

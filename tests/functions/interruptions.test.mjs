@@ -4,9 +4,11 @@ import { Scan } from '@leafwall/backend/models/Scan.js';
 import { ScanJob } from '@leafwall/backend/models/ScanJob.js';
 import { Summary } from '@leafwall/backend/models/Summary.js';
 import { eraseAccount } from '@leafwall/backend/routes/accounts.js';
+import { revokeMember } from '@leafwall/backend/routes/members.js';
 import { completePurges } from '@leafwall/backend/routes/purges.js';
 import { saveRecords } from '@leafwall/backend/routes/records.js';
 import { failStalledScans, processScanJob } from '@leafwall/backend/routes/scanJobs.js';
+import { startScan } from '@leafwall/backend/routes/scans.js';
 import { deleteWorkspace } from '@leafwall/backend/routes/workspaces.js';
 import { recordPrefix, scanPhotoKeys } from '@leafwall/core/records/mediaKeys.js';
 import { addHours } from '@leafwall/core/time/days.js';
@@ -51,17 +53,44 @@ beforeEach(async () => {
   scan = await addUploadedScan(owner, { plotId: plot.id });
 });
 
+describe('a half-sent scan', () => {
+  const STOPPED = { status: 'failed', error: 'scans.uploadStopped' };
+  const current = ({ id }) => Scan.get(workspaceId, id);
+
+  test('is still uploading after a day', async () => {
+    await failStalledScans(minutesLater(24 * 60));
+    expect(await current(scan)).toMatchObject({ status: 'uploading' });
+  });
+
+  test('fails after two days', async () => {
+    await failStalledScans(minutesLater(49 * 60));
+    expect(await current(scan)).toMatchObject(STOPPED);
+  });
+
+  test('fails when the member who made it is revoked', async () => {
+    const theirs = await addUploadedScan({ workspaceId, uid: 'bruno' }, { plotId: plot.id });
+    await revokeMember.handle({ workspaceId, userId: 'bruno' }, { ...adapters, userId: owner.uid });
+    expect(await current(theirs)).toMatchObject(STOPPED);
+  });
+
+  test('is measured after all if its phone sends the rest', async () => {
+    await failStalledScans(minutesLater(49 * 60));
+    await startScan.handle({ workspaceId, scanId: scan.id }, adapters);
+    expect(await current(scan)).toMatchObject({ status: 'processing' });
+  });
+});
+
 describe('a scan job', () => {
   let jobId;
   const current = () => Scan.get(workspaceId, scan.id);
 
   beforeEach(async () => {
-    await ScanJob.queue(scan, clock.now());
+    await ScanJob.queue(scan, scan.markerSideMm, clock.now());
     ({ jobId } = await current());
   });
 
   test('is queued once by two calls that read the same status', async () => {
-    await ScanJob.queue(scan, clock.now());
+    await ScanJob.queue(scan, scan.markerSideMm, clock.now());
     expect((await current()).jobId).toBe(jobId);
   });
 

@@ -57,3 +57,7 @@ test('every message is used', () => {
     namedWhole.includes(name) || namedByStart.some((start) => name.startsWith(start));
   expect(keys.filter((key) => !namesOf(key).some(isNamed))).toEqual([]);
 });
+
+test('no code names a term by a variable group, which would make every term count as used', () => {
+  expect(namedByStart).not.toContain('terms.');
+});

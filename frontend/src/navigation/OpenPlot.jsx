@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import BlankState from '../components/status/BlankState';
 import BusyState from '../components/status/BusyState';
+import MissingRecord from '../components/status/MissingRecord';
 import { useRecord } from '../hooks/data/useRecord';
 import { OpenPlotContext } from './OpenPlotContext';
 
@@ -18,7 +18,8 @@ export default function OpenPlot({ plotId, onLeave, children }) {
   }
   if (loading) return <BusyState message={t('navigation.openingPlot')} />;
   return (
-    <BlankState
+    <MissingRecord
+      id={plotId}
       icon="map-outline"
       title={t('navigation.plotGoneTitle')}
       message={t('navigation.plotGone')}

@@ -15,9 +15,9 @@ const resultOf = weakMapMemoize((records, loading, failure) => ({ records, loadi
  */
 export function selectRecords(state, { workspaceId, collection, plotId }) {
   const records = visibleList(state, workspaceId, collection, plotId);
-  const status = selectCopy(state, collection, workspaceId)?.status;
+  const { status, wholePlots } = selectCopy(state, collection, workspaceId) ?? {};
   const isWhole = !workspaceId || status === 'stored' || status === 'fresh';
-  if (isWhole) return resultOf(records, false, null);
+  if (isWhole || wholePlots?.includes(plotId)) return resultOf(records, false, null);
 
   // Plots show as they arrive. A latest scan or a running interval could be among the missing.
   const isWithheld = status === 'partial' && RECORD_KINDS[collection].copied !== 'first';

@@ -1,4 +1,4 @@
-/** Raise the version when a stored format changes, and carry unsent work over to the new keys. */
+/** The same in every format. upgradeStorage.js changes the values in place. */
 const ROOT = 'leafwall/v1/';
 /** AsyncStorage's multiGet takes time in the square of its number of keys. */
 const KEYS_PER_READ = 200;
@@ -27,7 +27,7 @@ function keySpace(storage, prefix, isParentOpen = () => true) {
     read: async (name) => JSON.parse(await storage.getItem(prefix + name)),
     write: (name, value) => writeAll([[name, value]]),
     remove: (name) => removeAll([name]),
-    count: async () => (await listKeys()).length,
+    names: async () => (await listKeys()).map((key) => key.slice(prefix.length)),
 
     /** Every value, in no particular order. */
     async readAll() {

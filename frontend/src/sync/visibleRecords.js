@@ -1,3 +1,4 @@
+import { upgraded } from '@leafwall/core/records/upgrade.js';
 import { weakMapMemoize } from 'reselect';
 
 const NO_RECORDS = new Map();
@@ -5,11 +6,11 @@ const EMPTY_LIST = [];
 
 // Screens redraw a record when its identity changes, so the same inputs must give the same object.
 const afterWrite = weakMapMemoize((record, write) => {
-  const { kind, id, workspaceId, ownerId, queuedAt, fields } = write;
-  if (kind === 'update') return { ...record, ...fields, unsent: true };
+  const { kind, collection, id, workspaceId, ownerId, queuedAt, fields } = write;
+  if (kind === 'update') return upgraded(collection, { ...record, ...fields, unsent: true });
   // A create whose reply was lost may already be in the mirror, with later changes.
   const created = { ...fields, id, workspaceId, ownerId, createdAt: queuedAt, updatedAt: queuedAt };
-  return { ...(record ?? created), unsent: true };
+  return { ...(record ?? upgraded(collection, created)), unsent: true };
 });
 
 const withWaitingWrites = weakMapMemoize((stored, writes, workspaceId, collection) => {

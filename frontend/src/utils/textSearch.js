@@ -1,4 +1,4 @@
-import { oncePerObject } from './oncePerObject';
+import { weakMapMemoize } from 'reselect';
 
 /** Letters that Unicode does not split into a base and an accent, and the iPhone's apostrophe. */
 const PLAIN_FORMS = { ß: 'ss', ø: 'o', ł: 'l', đ: 'd', ı: 'i', æ: 'ae', œ: 'oe', '’': "'" };
@@ -35,6 +35,6 @@ export const search = (items, query, textOf) =>
 
 /** The same for a long list that is searched again and again: each item's text is worked out once. */
 export function searchBy(textOf) {
-  const foldedTextOf = oncePerObject((item) => fold(textOf(item)));
+  const foldedTextOf = weakMapMemoize((item) => fold(textOf(item)));
   return (items, query) => matching(items, query, foldedTextOf);
 }

@@ -26,6 +26,7 @@ export function createNodeFiles(folder) {
 
     sizeOf,
     keep: async (sourceUri, path) => writeFile(await roomFor(path), await contentOf(sourceUri)),
+    writeText: async (path, text) => writeFile(await roomFor(path), text),
     uriOf: async (path) => join(folder, path),
     exists: async (path) => existsSync(join(folder, path)),
     remove: (path) => rm(join(folder, path), { recursive: true, force: true }),

@@ -32,7 +32,7 @@ afterEach(async () => {
  * Mounts the whole App on the emulators, signed in as `account` if given. `overrides` replace
  * parts of the device. The phone that it returns has `services`, `stores`, `faults` and `restart`.
  */
-export async function openApp(account, overrides) {
+export async function openApp(account, overrides, { offline: startsOffline } = {}) {
   const folder = mkdtempSync(path.join(tmpdir(), 'leafwall-phone-'));
   const device = { ...createTestDevice(folder), ...overrides };
   const phone = { folder, restart };
@@ -69,7 +69,7 @@ export async function openApp(account, overrides) {
   if (account?.workspaceId) {
     await userKeys(device.storage, account.uid).write('chosenWorkspaceId', account.workspaceId);
   }
-  await start({ login: account });
+  await start({ login: account, offline: startsOffline });
   phones.push(phone);
   return phone;
 }

@@ -7,6 +7,7 @@ import { createSamplePosition } from '../../../dev/stand-ins/samplePosition';
 import { privacyPolicyUrl } from '../../../dev/stand-ins/samplePrivacyPolicy';
 import { steadyNetwork } from '../../../dev/stand-ins/steadyNetwork';
 import SvgMap from '../../../dev/stand-ins/SvgMap';
+import { createErrorLog } from '../../../frontend/src/services/createErrorLog';
 import { createMemoryStorage } from './memoryStorage';
 import { createNodeFiles } from './nodeFiles';
 import { createNodePhotos } from './nodePhotos';
@@ -26,9 +27,12 @@ function createDialogs() {
   return dialogs;
 }
 
+const clock = { now: () => new Date().toISOString() };
+
 /** The parts of a phone that outlast the app being closed. Its files are in `folder`. */
 export const createTestDevice = (folder) => ({
-  clock: { now: () => new Date().toISOString() },
+  clock,
+  errorLog: createErrorLog({ storage: createMemoryStorage(), clock, about: 'A test phone' }),
   newId: randomUUID,
   locale: { language: 'en', units: 'metric' },
   storage: createMemoryStorage(),

@@ -5,6 +5,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { randomUUID } from 'node:crypto';
 import { functionUrl, projectId, urlOf } from '../../../dev/stack/environment.mjs';
 import { addOwner, connectAdmin } from './admin.mjs';
+import { restoreFormat1 } from './restoreFormat1.mjs';
 
 export { Member };
 export { Alert } from '@leafwall/backend/models/Alert.js';
@@ -12,6 +13,7 @@ export { Summary } from '@leafwall/backend/models/Summary.js';
 export { workspaceCollection as collection } from '@leafwall/backend/models/workspaceCollection.js';
 export { refreshForecast } from '@leafwall/backend/routes/forecasts.js';
 export { addFile, addPlot, addRecord, addUploadedScan, clock, media } from './admin.mjs';
+export { openMailedLink, resetPassword, unverify } from './mail.mjs';
 
 const AUTH_URL = `${urlOf('auth')}/identitytoolkit.googleapis.com/v1`;
 const PASSWORD = 'not-a-secret';
@@ -76,4 +78,11 @@ export async function joinAs(role, { workspaceId }) {
   const account = await newAccount();
   await Member.add({ workspaceId, userId: account.uid, email: account.email, role });
   return within(workspaceId, account);
+}
+
+/** The owner of a workspace as the first release stored it. */
+export async function newFormat1Account() {
+  const account = within(randomUUID(), await newLogin());
+  await restoreFormat1(account);
+  return account;
 }

@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { scanPhotoKeys } from '@leafwall/core/records/mediaKeys.js';
 import { createMemoryNotifier } from '../../../dev/stand-ins/memoryNotifier';
 import { steadyNetwork } from '../../../dev/stand-ins/steadyNetwork';
+import { createErrorLog } from '../../../frontend/src/services/createErrorLog';
 import { createStores } from '../../../frontend/src/sync/session/createStores';
 import { visibleList } from '../../../frontend/src/sync/visibleRecords';
 import { createMemoryStorage, storedText } from '../phone/memoryStorage';
@@ -44,19 +45,24 @@ function createMemoryAccount(uid) {
 }
 
 /** The phone's real stores, mirror and queues, with no screens, against a simulated server. */
-export async function openSimulatedPhone(server, uid = 'ada') {
+export async function openSimulatedPhone(
+  server,
+  { uid = 'ada', storage = createMemoryStorage() } = {},
+) {
   const waits = new Set();
   let lastId = 0;
+  const clock = { now: server.now };
   const services = {
     ...server.servicesFor(uid),
     account: createMemoryAccount(uid),
-    clock: { now: server.now },
+    clock,
+    errorLog: createErrorLog({ storage, clock, about: 'A simulated phone' }),
     files: createMemoryFiles(),
     locale: { language: 'en', units: 'metric' },
     network: steadyNetwork,
     newId: () => `${uid}-${++lastId}`,
     notifier: createMemoryNotifier(),
-    storage: createMemoryStorage(),
+    storage,
     delay(waitMs, work) {
       const wait = { waitMs, work };
       waits.add(wait);

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useFailureText } from '../../hooks/useFailureText';
+import { useLoggedFailure } from '../../hooks/useLoggedFailure';
 import BlankState from './BlankState';
 
 export default function FailureState({ failure, title, onRetry, children }) {
   const { t } = useTranslation();
   const textOf = useFailureText();
+  useLoggedFailure(failure);
   return (
     <BlankState
       icon="alert-circle-outline"

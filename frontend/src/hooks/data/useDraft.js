@@ -5,7 +5,7 @@ import { useUserFolder } from './useUserFolder';
 
 /**
  * Half-done work that outlives the app: a JSON `draft`, and a `folder` for its files.
- * Sign-out warns about it.
+ * Sign-out warns about it. Its name is `{what}-{id}`, and it goes with that plot or workspace.
  */
 export function useDraft(name) {
   const { files } = useServices();

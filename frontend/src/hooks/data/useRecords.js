@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { selectWorkspaceId } from '../../sync/selectors';
 import { selectRecords } from '../../sync/selectRecords';
 import { useUserData } from './useUserData';
@@ -9,8 +10,12 @@ import { useUserState } from './useUserState';
  */
 export function useRecords(collection, plotId) {
   const { mirror } = useUserData();
-  const found = useUserState((state) =>
-    selectRecords(state, { workspaceId: selectWorkspaceId(state), collection, plotId }),
-  );
+  const workspaceId = useUserState(selectWorkspaceId);
+  const found = useUserState((state) => selectRecords(state, { workspaceId, collection, plotId }));
+
+  useEffect(() => {
+    if (plotId && found.loading) mirror.fetchPlot({ workspaceId, collection, plotId });
+  }, [mirror, workspaceId, collection, plotId, found.loading]);
+
   return { ...found, retry: mirror.watchCurrent };
 }

@@ -2,20 +2,20 @@ import { UNREACHABLE } from '../../services/TemporaryFailure';
 import { useUserData } from './useUserData';
 import { useUserState } from './useUserState';
 
-function selectUpload({ writes, uploads, uploadProgress, uploadsHeldBy }, recordId) {
+function selectUpload({ writes, uploads, sharesSent, uploadsHeldBy }, recordId) {
   const upload = uploads.find(({ id }) => id === recordId);
   if (!upload) {
     const write = writes.find((each) => each.id === recordId && each.upload && !each.failure);
     return write ? { sent: 0, total: write.upload.files.length, share: 0, failure: null } : null;
   }
   const { sent, files } = upload;
-  const isMoving = uploadProgress?.id === recordId && uploadProgress.index === sent;
+  const onTheirWay = files.slice(sent).reduce((sum, { key }) => sum + (sharesSent[key] ?? 0), 0);
   // Having no signal is no failure: the upload just waits.
   const heldBy = uploadsHeldBy?.reason === UNREACHABLE ? null : uploadsHeldBy;
   return {
     sent,
     total: files.length,
-    share: (sent + (isMoving ? uploadProgress.share : 0)) / files.length,
+    share: (sent + onTheirWay) / files.length,
     failure: upload.failure ?? heldBy,
   };
 }

@@ -4,8 +4,8 @@ import ActionButton from '../../components/buttons/ActionButton';
 import FactRow from '../../components/content/FactRow';
 import Panel from '../../components/layout/Panel';
 import ScrollPage from '../../components/layout/ScrollPage';
-import BlankState from '../../components/status/BlankState';
 import BusyState from '../../components/status/BusyState';
+import MissingRecord from '../../components/status/MissingRecord';
 import FailureNotice from '../../components/status/FailureNotice';
 import { useRole } from '../../hooks/account/useRole';
 import { useRecord } from '../../hooks/data/useRecord';
@@ -82,12 +82,14 @@ function ObservationDetails({ observation }) {
 export default function ObservationScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { record, loading } = useRecord('observations', useRoute().params.observationId);
+  const { observationId } = useRoute().params;
+  const { record, loading } = useRecord('observations', observationId);
 
   if (record) return <ObservationDetails observation={record} />;
   if (loading) return <BusyState message={t('diagnosis.list.loading')} />;
   return (
-    <BlankState
+    <MissingRecord
+      id={observationId}
       icon="leaf-outline"
       title={t('diagnosis.goneTitle')}
       message={t('diagnosis.gone')}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { measuredScans } from '@leafwall/core/canopy/canopy.js';
-import BlankState from '../../components/status/BlankState';
 import BusyState from '../../components/status/BusyState';
+import MissingRecord from '../../components/status/MissingRecord';
 import { useRole } from '../../hooks/account/useRole';
 import { useRecord } from '../../hooks/data/useRecord';
 import { usePlot } from '../../hooks/plots/usePlot';
@@ -27,7 +27,8 @@ export default function ScanResultScreen({ route, navigation }) {
   if (!record && loading) return <BusyState message={t('scans.result.loading')} />;
   if (!record) {
     return (
-      <BlankState
+      <MissingRecord
+        id={route.params.scanId}
         icon="cube-outline"
         title={t('scans.result.goneTitle')}
         message={t('scans.result.gone')}

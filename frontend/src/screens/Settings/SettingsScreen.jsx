@@ -8,6 +8,7 @@ import { useSession } from '../../hooks/account/useSession';
 import { useWorkspace } from '../../hooks/account/useWorkspace';
 import { useSyncState } from '../../hooks/data/useSyncState';
 import DeleteAccountPanel from './DeleteAccountPanel';
+import ErrorLogRow from './ErrorLogRow';
 import PreferencesPanel from './PreferencesPanel';
 import PrivacyPolicyLink from './PrivacyPolicyLink';
 import ProfileHeader from './ProfileHeader';
@@ -42,6 +43,7 @@ export default function SettingsScreen({ navigation }) {
           subtitle={count > 0 ? t('settings.unsent', { count }) : t('sync.allSentTitle')}
           onPress={() => navigation.navigate('UnsentWork')}
         />
+        <ErrorLogRow />
       </Panel>
       <PrivacyPolicyLink />
       <SignOutButton />

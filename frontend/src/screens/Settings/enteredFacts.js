@@ -5,7 +5,6 @@ import { sprayerText } from '../Operations/sprayerText';
 
 /** For each field that a user types or chooses, in the order shown: its label's key and its text. */
 function shownFields(fields, { t, format }) {
-  const term = (group) => (value) => t(`terms.${group}.${value}`);
   const measure = (quantity) => (value) => format.measure(quantity, value);
   const dose = (value) => productText(format, value, fields.unit ?? fields.productUnit, 'perArea');
   const labelled = (keyOf, texts) =>
@@ -15,25 +14,25 @@ function shownFields(fields, { t, format }) {
     ...labelled((field) => `sync.field.${field}`, {
       name: String,
       displayName: String,
-      crop: term('crop'),
-      species: term('species'),
+      crop: (value) => t(`terms.crop.${value}`),
+      species: (value) => t(`terms.species.${value}`),
       variety: String,
       plantingYear: String,
       rowSpacingM: measure('length'),
       plantSpacingM: measure('length'),
-      rowOrientation: term('rowOrientation'),
-      growthStage: term('growthStage'),
+      rowOrientation: (value) => t(`terms.rowOrientation.${value}`),
+      growthStage: (value) => t(`terms.growthStage.${value}`),
       areaHa: measure('area'),
-      type: term('operationType'),
+      type: (value) => t(`terms.operationType.${value}`),
       status: (status) => t([`terms.operationStatus.${status}`, `terms.scanStatus.${status}`]),
       plannedFor: format.day,
       doneOn: format.day,
-      organ: term('organ'),
+      organ: (value) => t(`terms.organ.${value}`),
       ownDiagnosis: String,
       location: coordinatesText,
       productName: String,
       disease: String,
-      sprayerType: term('sprayer'),
+      sprayerType: (value) => t(`terms.sprayer.${value}`),
       trvM3Ha: measure('trv'),
     }),
     ...labelled((field) => `operations.field.${field}`, {

@@ -1,13 +1,19 @@
 import { LANGUAGE_CODES } from '@leafwall/core/records/enums.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
+import { Platform } from 'react-native';
+import { createErrorLog } from '../createErrorLog';
 
 const preferred = getLocales();
 const spoken = preferred.find(({ languageCode }) => LANGUAGE_CODES.includes(languageCode));
+const clock = { now: () => new Date().toISOString() };
+const about = `Leafwall ${Constants.expoConfig.version} on ${Platform.OS} ${Platform.Version}`;
 
 export const basics = {
-  clock: { now: () => new Date().toISOString() },
+  clock,
+  errorLog: createErrorLog({ storage: AsyncStorage, clock, about }),
   newId: randomUUID,
   storage: AsyncStorage,
   locale: {

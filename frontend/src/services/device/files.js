@@ -32,6 +32,7 @@ async function untilStalled(transfer) {
 
 export const files = {
   keep: async (sourceUri, path) => new File(sourceUri).copy(roomFor(path), { overwrite: true }),
+  writeText: async (path, text) => roomFor(path).write(text),
   uriOf: async (path) => fileAt(path).uri,
   exists: async (path) => fileAt(path).exists,
   sizeOf: async (uri) => new File(uri).size,

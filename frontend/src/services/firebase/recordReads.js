@@ -117,6 +117,12 @@ export function createRecordReads(db) {
       return { records: toRecords(range.workspaceId, snapshot.docs), end: endOf(snapshot) };
     },
 
+    async fetchForPlot({ plotId, ...source }) {
+      const ofPlot = query(recordsIn(source), where('plotId', '==', plotId));
+      const { docs } = await answerTo(getDocsFromServer(ofPlot), FULL_FETCH_MS);
+      return toRecords(source.workspaceId, docs);
+    },
+
     watchRecord: (address, onRecord, onFailure) =>
       listenToServer(
         recordAt(address),

@@ -9,31 +9,14 @@ const addressOf = (key) => ({ workspaceId: key.split('/')[1], key });
  * gets the share sent, from 0 to 1.
  */
 export function createSignedUrlStore({ callables, files }) {
-  const preparedUrls = new Map();
-
-  async function sign(key, { uri, contentType }) {
-    const size = await files.sizeOf(uri);
-    const { url } = await callables.call('signUpload', { ...addressOf(key), size, contentType });
-    return url;
-  }
-
   return {
-    /** Asks for a file's address ahead of its `put`, which asks again if this fails. */
-    prepare(key, file) {
-      preparedUrls.set(
-        key,
-        sign(key, file).catch(() => null),
-      );
-    },
-
     async put(key, { uri, contentType }, onProgress) {
-      const prepared = preparedUrls.get(key);
-      preparedUrls.delete(key);
-      const url = (await prepared) ?? (await sign(key, { uri, contentType }));
+      const size = await files.sizeOf(uri);
+      const { url } = await callables.call('signUpload', { ...addressOf(key), size, contentType });
       const { status } = await files.upload(uri, url, { contentType, onProgress }).catch(() => {
         throw new TemporaryFailure();
       });
-      // The server has just allowed this file, so a no from storage is worth another try.
+      // The server has just allowed this file, so a refusal by the store is worth another try.
       if (status < 200 || status >= 300) throw new TemporaryFailure('sync.storageRefused');
     },
 

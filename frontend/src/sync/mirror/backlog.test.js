@@ -1,5 +1,5 @@
 import { RECORDS_PER_FETCH } from '@leafwall/core/records/syncLimits.js';
-import { renderHook } from '@testing-library/react-native';
+import { act, renderHook } from '@testing-library/react-native';
 import { openSimulatedPhone, settle } from '../../../../tests/support/simulation/simulatedPhone';
 import { createSimulatedServer } from '../../../../tests/support/simulation/simulatedServer';
 import { useRecords } from '../../hooks/data/useRecords';
@@ -40,10 +40,12 @@ function setSignal(online) {
   server.set({ online });
 }
 
-function scansOnScreen() {
+function watchScans(plotId) {
   const wrapper = ({ children }) => <StoresContext value={phone.stores}>{children}</StoresContext>;
-  return renderHook(() => useRecords('scans'), { wrapper }).result.current;
+  return renderHook(() => useRecords('scans', plotId), { wrapper }).result;
 }
+
+const scansOnScreen = () => watchScans().current;
 
 test('records with the same stamp all arrive, although they fill several fetches', async () => {
   await addScans();
@@ -58,6 +60,18 @@ test('each record of a backlog is read once', async () => {
 test('a screen is told that scans are missing, and gets none to take for the latest', async () => {
   await addScansAndLoseSignal();
   expect(scansOnScreen()).toMatchObject(NOT_ALL_HERE);
+});
+
+test('an open plot gets its scans while the others are still to be fetched', async () => {
+  server.set({ snapshotsHeld: true });
+  server.put('scans', { id: 'oldest', plotId: 'open' });
+  phone.services.records.fetchChanges = () => new Promise(() => {});
+  await addScans();
+
+  const scans = watchScans('open');
+  await act(settle);
+
+  expect(scans.current).toMatchObject({ records: [{ id: 'oldest' }], loading: false });
 });
 
 test('a restart does not make a partly fetched collection pass for whole', async () => {

@@ -12,7 +12,7 @@ const withoutMediaKeys = ({ mediaKeys, ...record }) => record;
 /**
  * The phone's copy of one collection of one workspace. It gives `onChange` its `records` by id and
  * its `status`: 'unfetched', 'partial' (it has a backlog), 'stored' (fetched in an earlier run) or
- * 'fresh'.
+ * 'fresh'. Until it is whole, `wholePlots` lists the plots whose records are all there.
  */
 export async function openCollectionMirror({ services, keys, source, isDeleted, onChange }) {
   const pages = await openPages(keys.within('pages'), (record) =>
@@ -21,10 +21,11 @@ export async function openCollectionMirror({ services, keys, source, isDeleted, 
   let [cursor, backlog] = await Promise.all([keys.read('cursor'), keys.read('backlog')]);
   let status = cursor ? 'stored' : 'unfetched';
   let byId = pages.byId();
+  let wholePlots = [];
   const inTurn = oneAtATime((step) => step());
 
   const publish = (changed) =>
-    onChange({ records: byId, status: backlog ? 'partial' : status }, changed);
+    onChange({ records: byId, wholePlots, status: backlog ? 'partial' : status }, changed);
   const range = () => ({ ...source, since: fetchSince(cursor) });
 
   function isNewer(record) {
@@ -94,6 +95,21 @@ export async function openCollectionMirror({ services, keys, source, isDeleted, 
     await fetchBacklog();
   }
 
+  const fetchPlot = oneAtATime(async (plotId) => {
+    const isWhole = status !== 'unfetched' && !backlog;
+    if (isWhole || wholePlots.includes(plotId)) return;
+    await accept(await services.records.fetchForPlot({ ...source, plotId }));
+    wholePlots = [...wholePlots, plotId];
+    await publish([]);
+  });
+
   await dropDeleted();
-  return { get: pages.get, accept, dropDeleted: () => inTurn(dropDeleted), watch, fetchOnce };
+  return {
+    get: pages.get,
+    accept,
+    dropDeleted: () => inTurn(dropDeleted),
+    watch,
+    fetchOnce,
+    fetchPlot,
+  };
 }

@@ -6,7 +6,7 @@ import { createWorkspaceMirror } from './workspaceMirror';
 const REFETCH_AFTER_MS = 5 * 60 * 1000;
 
 /** The phone's copy of all the user's workspaces: the current one live, the others after it. */
-export function createMirror({ services, keys, store, mediaFiles }) {
+export function createMirror({ services, keys, store, mediaFiles, drafts }) {
   const mirrors = new Map();
   const fetchedAtMs = new Map();
   let watched = null;
@@ -27,7 +27,8 @@ export function createMirror({ services, keys, store, mediaFiles }) {
         keys: ownKeys,
         workspaceId,
         publish: (name, fields) => ownKeys.isOpen() && publish(workspaceId, name, fields),
-        onDeleted: mediaFiles.forgetRecord,
+        mediaFiles,
+        drafts,
       });
       mirrors.set(workspaceId, mirror);
     }
@@ -38,6 +39,7 @@ export function createMirror({ services, keys, store, mediaFiles }) {
     store.getState().workspaces?.some(({ id }) => id === workspaceId);
 
   function setFailure(workspaceId, failure) {
+    services.errorLog.record(failure, 'mirror');
     store.setState(({ mirrorFailures }) => ({
       mirrorFailures: { ...mirrorFailures, [workspaceId]: failure },
     }));
@@ -96,6 +98,12 @@ export function createMirror({ services, keys, store, mediaFiles }) {
       mirrorOf(workspaceId)
         .open(collection)
         .catch((failure) => setFailure(workspaceId, failure)),
+    /** Gets one plot's records ahead of the rest. If that fails, they come with the rest. */
+    fetchPlot: ({ workspaceId, collection, plotId }) =>
+      mirrorOf(workspaceId)
+        .open(collection)
+        .then((copy) => copy.fetchPlot(plotId))
+        .catch((failure) => services.errorLog.record(failure, 'mirror')),
     watchRecord: ({ workspaceId, collection, id }) =>
       mirrorOf(workspaceId).watchRecord(collection, id),
   };

@@ -6,7 +6,14 @@ const OTHER_COLLECTIONS = collectionsWhere(({ copied }) => !copied);
 const LIVE_COLLECTIONS = collectionsWhere(({ copied }) => copied === 'whenOpened');
 
 /** The phone's copy of one workspace. `publish(name, fields)` updates a part for the screens. */
-export function createWorkspaceMirror({ services, keys, workspaceId, publish, onDeleted }) {
+export function createWorkspaceMirror({
+  services,
+  keys,
+  workspaceId,
+  publish,
+  mediaFiles,
+  drafts,
+}) {
   const opened = new Map();
 
   function open(collection) {
@@ -17,8 +24,7 @@ export function createWorkspaceMirror({ services, keys, workspaceId, publish, on
   async function load(collection) {
     const place = { services, keys: keys.within(collection), source: { workspaceId, collection } };
     if (collection === 'deletions') {
-      const onChange = (_table, tombstones) => tombstones.length > 0 && applyDeletions(tombstones);
-      return openCollectionMirror({ ...place, isDeleted: () => false, onChange });
+      return openCollectionMirror({ ...place, isDeleted: () => false, onChange: applyDeletions });
     }
     const tombstones = await open('deletions');
     const hasTombstone = (name, id) => tombstones.get(id)?.collection === name;
@@ -30,13 +36,15 @@ export function createWorkspaceMirror({ services, keys, workspaceId, publish, on
   }
 
   // A collection that is not open yet drops its deleted records as it opens.
-  async function applyDeletions(tombstones) {
+  async function applyDeletions({ records: allTombstones }, tombstones) {
+    if (allTombstones.size > 0) await drafts.removeWhere((id) => allTombstones.has(id));
+    if (tombstones.length === 0) return;
     const collections = [...opened.keys()].filter((name) => name !== 'deletions');
     await Promise.all(collections.map(async (name) => (await open(name)).dropDeleted()));
     await keys.removeAll(
       tombstones.flatMap(({ id }) => LIVE_COLLECTIONS.map((name) => `${name}/${id}`)),
     );
-    await Promise.all(tombstones.map(onDeleted));
+    await Promise.all(tombstones.map(mediaFiles.forgetRecord));
   }
 
   /** Listens to every collection, those of the home screen first. Returns its stop. */
@@ -76,11 +84,18 @@ export function createWorkspaceMirror({ services, keys, workspaceId, publish, on
     return services.records.watchRecord({ workspaceId, collection, id }, receive, giveUp);
   }
 
+  async function wipe() {
+    keys.close();
+    const plots = await open('plots');
+    await drafts.removeWhere((id) => id === workspaceId || plots.get(id));
+    await keys.wipe();
+  }
+
   return {
     open,
     watch,
     watchRecord,
-    wipe: keys.wipe,
+    wipe,
     accept: async (collection, records) => (await open(collection)).accept(records),
     fetchOnce: () =>
       Promise.all(

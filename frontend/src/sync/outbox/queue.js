@@ -18,7 +18,8 @@ function isAmong(chosen) {
  * groups of entries for the next `send(entries)`. A group leaves once sent. After a TemporaryFailure
  * it is tried again; after any other failure it stays, with its `failure`, until retried or removed.
  */
-export function createQueue({ keys, services: { delay }, pickNext, send, onChange }) {
+export function createQueue({ keys, services, pickNext, send, onChange }) {
+  const { delay, errorLog } = services;
   let entries = [];
   let lastPlace = 0;
   let heldBy = null;
@@ -63,6 +64,7 @@ export function createQueue({ keys, services: { delay }, pickNext, send, onChang
       await send(group);
     } catch (failure) {
       if (isWorthAnotherTry(group[0], failure)) throw failure;
+      errorLog.record(failure, 'queue');
       return change(group, { failure: toStoredFailure(failure) });
     }
     return remove(group);
@@ -110,6 +112,7 @@ export function createQueue({ keys, services: { delay }, pickNext, send, onChang
 
   function backOff(failure) {
     if (!keys.isOpen()) return;
+    errorLog.record(failure, 'queue');
     setHeldBy(failure);
     cancelWait = delay(waitMs, drain);
     waitMs = Math.min(2 * waitMs, LONGEST_WAIT_MS);

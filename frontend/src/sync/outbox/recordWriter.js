@@ -24,6 +24,9 @@ export function createRecordWriter({ services, userId, store, writes, mediaFiles
   const find = ({ workspaceId, collection, id }) =>
     visibleRecords(store.getState(), workspaceId, collection).get(id);
 
+  const lastWaitingWriteTo = (id) =>
+    store.getState().writes.findLast((write) => write.id === id && !write.failure);
+
   /** The fields to send, or null if the change would do nothing. */
   const fieldsToSend = {
     create: ({ collection, fields }, record, context) =>
@@ -53,7 +56,8 @@ export function createRecordWriter({ services, userId, store, writes, mediaFiles
     // The plot's name goes with the write, which may have to be shown after the plot has gone.
     const plotName = plot?.name ?? null;
     const ownerId = record?.ownerId ?? userId;
-    return { kind, workspaceId, collection, id, plotId, plotName, ownerId, fields };
+    const follows = record?.unsent ? lastWaitingWriteTo(id).opId : null;
+    return { kind, workspaceId, collection, id, plotId, plotName, ownerId, follows, fields };
   }
 
   const enqueue = (list) =>

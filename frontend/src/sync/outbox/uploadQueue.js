@@ -1,7 +1,11 @@
+import pMap from 'p-map';
 import { groupsOf } from './groups';
 import { createQueue } from './queue';
 
-/** Sends the files of records that the server already holds, one file at a time. */
+/** Enough that the link stays busy while each photo's address is being signed. */
+export const FILES_AT_ONCE = 4;
+
+/** Sends the files of records that the server already holds, one record at a time. */
 export function createUploadQueue({ services, keys, store, confirmUser, mediaFiles }) {
   const { media, callables } = services;
   const queue = createQueue({
@@ -22,28 +26,41 @@ export function createUploadQueue({ services, keys, store, confirmUser, mediaFil
         (write) => !write.failure && write.kind !== 'update' && [id, plotId].includes(write.id),
       );
 
-  async function prepare({ key, contentType }) {
-    await media.prepare(key, { uri: await mediaFiles.heldUri(key), contentType });
-  }
-
-  async function sendFile({ id, files }, index) {
-    const { key, contentType } = files[index];
+  async function sendFile({ key, contentType }) {
     const uri = await mediaFiles.heldUri(key);
     await confirmUser();
-    // The next file is signed while this one travels. Its failures show when its own turn comes.
-    if (index + 1 < files.length) prepare(files[index + 1]).catch(() => {});
     await media.put(key, { uri, contentType }, (share) =>
-      store.setState({ uploadProgress: { id, index, share } }),
+      store.setState(({ sharesSent }) => ({ sharesSent: { ...sharesSent, [key]: share } })),
     );
   }
 
-  async function send(upload) {
-    const { id, workspaceId, files, finish } = upload;
-    for (let index = upload.sent; index < files.length; index += 1) {
-      await sendFile(upload, index);
-      await queue.change([upload], { sent: index + 1 });
-      if (!isQueued(id)) return;
+  /** A file that has arrived moves to the front, so that the first `sent` files are always there. */
+  async function sendFiles(upload) {
+    let { files, sent } = upload;
+    let failure = null;
+
+    // After a failure no file starts, and those on their way finish.
+    async function sendAndCount(file) {
+      if (failure || !isQueued(upload.id)) return;
+      try {
+        await sendFile(file);
+        files = [file, ...files.filter((other) => other !== file)];
+        sent += 1;
+        await queue.change([upload], { files, sent });
+      } catch (error) {
+        failure ??= error;
+      }
     }
+
+    await pMap(files.slice(sent), sendAndCount, { concurrency: FILES_AT_ONCE });
+    store.setState({ sharesSent: {} });
+    if (failure) throw failure;
+  }
+
+  async function send(upload) {
+    const { id, workspaceId, finish } = upload;
+    await sendFiles(upload);
+    if (!isQueued(id)) return;
     await confirmUser();
     await callables.call(finish.name, { workspaceId, ...finish.data });
     await mediaFiles.release(upload);
@@ -60,25 +77,22 @@ export function createUploadQueue({ services, keys, store, confirmUser, mediaFil
     sendNow: queue.sendNow,
     discard,
 
-    discardUnder: (deletedIds) =>
-      discard(
-        store
-          .getState()
-          .uploads.filter(
-            ({ id, plotId }) => deletedIds.includes(id) || deletedIds.includes(plotId),
-          ),
-      ),
+    discardUnder(deletedIds) {
+      const isUnder = ({ id, plotId }) => deletedIds.includes(id) || deletedIds.includes(plotId);
+      return discard(store.getState().uploads.filter(isUnder));
+    },
 
-    async takeOver({ upload, ...write }) {
+    /** Queues the files of a new record, once the server has that record. */
+    async addFilesOf({ upload, ...write }) {
       if (!isQueued(write.id)) await queue.add([{ ...write, ...upload, kind: 'upload', sent: 0 }]);
     },
 
     async retry(uploads) {
-      // If the server turned the batch down at the very end, it may lack any of the files.
-      const turnedDown = uploads.filter(
+      // If the server refused the closing call, it may lack any of the files.
+      const refusedAtEnd = uploads.filter(
         ({ failure, sent, files }) => failure && sent === files.length,
       );
-      await queue.change(turnedDown, { sent: 0 });
+      await queue.change(refusedAtEnd, { sent: 0 });
       await queue.retry(uploads);
     },
   };

@@ -1,5 +1,6 @@
 import { openSimulatedPhone, settle } from '../../../../tests/support/simulation/simulatedPhone';
 import { createSimulatedServer } from '../../../../tests/support/simulation/simulatedServer';
+import { FILES_AT_ONCE } from './uploadQueue';
 
 let server, phone;
 
@@ -28,13 +29,25 @@ test('photos that are all sent stay until the server has accepted the batch', as
   expect(filesOnPhone()).toBe(2);
 });
 
-test('after a restart an upload goes on from the photo that it had reached', async () => {
+test('after a restart only the photos that had not arrived are sent', async () => {
   const put = jest.spyOn(phone.services.media, 'put');
   put.mockResolvedValueOnce().mockReturnValueOnce(new Promise(() => {}));
   await phone.scan('scan', 3);
   put.mockClear();
   await phone.restart();
-  expect(put.mock.calls.map(([key]) => key.split('/').at(-1))).toEqual(['002.jpg', '003.jpg']);
+  expect(put.mock.calls.map(([key]) => key.split('/').at(-1))).toEqual(['002.jpg']);
+});
+
+test('several photos travel at a time', async () => {
+  const put = jest.spyOn(phone.services.media, 'put').mockReturnValue(new Promise(() => {}));
+  await phone.scan('scan', 40);
+  expect(put).toHaveBeenCalledTimes(FILES_AT_ONCE);
+});
+
+test('a scan is not started while one of its photos is missing', async () => {
+  server.set({ outcomes: ['ok', 'ok', 'refused'] });
+  await phone.scan('scan', 3);
+  expect(stepsOnServer()).toEqual(['create', 'put', 'put']);
 });
 
 test('a stuck upload does not hold up other writes', async () => {

@@ -1,3 +1,4 @@
+import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { groupsOf, lengthOf } from './groups';
 import { createQueue } from './queue';
 import { createWriteSender } from './writeSender';
@@ -5,7 +6,15 @@ import { createWriteSender } from './writeSender';
 /** Waiting groups share a request up to this length, which a weak signal can still carry. */
 const SHARED_REQUEST_LENGTH = 200000;
 
-export function createWriteQueue({ services, keys, store, confirmUser, mediaFiles, ...partners }) {
+export function createWriteQueue({
+  services,
+  keys,
+  store,
+  confirmUser,
+  mediaFiles,
+  drafts,
+  ...partners
+}) {
   const { isDirect, send } = createWriteSender({ services, ...partners });
 
   /** The first waiting group, and those right behind it that can go in the same request. */
@@ -26,17 +35,33 @@ export function createWriteQueue({ services, keys, store, confirmUser, mediaFile
     return picked;
   }
 
+  /** A write that was made on top of a refused one describes a record that never came to be. */
+  function checkFollowsNoRefusal(writes) {
+    const followed = new Set(writes.map(({ follows }) => follows));
+    const refused = store
+      .getState()
+      .writes.find(({ opId, failure }) => failure && followed.has(opId));
+    if (refused) throw new Refusal(refused.failure.reason, refused.failure.values);
+  }
+
   const queue = createQueue({
     keys,
     services,
     pickNext,
-    send: (writes) => confirmUser().then(() => send(writes)),
+    async send(writes) {
+      checkFollowsNoRefusal(writes);
+      await confirmUser();
+      await send(writes);
+    },
     onChange: (writes, writesHeldBy) => store.setState({ writes, writesHeldBy }),
   });
 
   async function discard(writes) {
     await queue.remove(writes);
     await Promise.all(writes.filter(({ upload }) => upload).map(mediaFiles.release));
+    await drafts.removeWhere((id) =>
+      writes.some((write) => write.kind === 'create' && write.id === id),
+    );
   }
 
   return { ...queue, discard };

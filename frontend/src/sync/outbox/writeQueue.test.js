@@ -74,6 +74,30 @@ test('a write that the phone cannot store fails and is not shown as saved', asyn
   expect(phone.list('operations')).toEqual([]);
 });
 
+test('a colleague’s change leaves the waiting writes on screen', async () => {
+  phone.services.callables.call = () => Promise.reject(new TemporaryFailure());
+  await phone.create('operations', { notes: 'Copper' });
+  server.put('operations', { id: 'office', notes: 'Lime' });
+  await settle();
+  expect(notesOnPhone()).toEqual(['Lime', 'Copper']);
+});
+
+test('a fault in the app’s own code leaves its stack in the error log', async () => {
+  const fault = new TypeError('No such field');
+  phone.services.callables.call = () => Promise.reject(fault);
+  await phone.create('operations', {});
+  expect(await phone.services.errorLog.read()).toMatchObject([{ trace: fault.stack }]);
+});
+
+test('an edit made on top of a waiting one is refused with it', async () => {
+  server.set({ online: false });
+  await phone.update('plots', 'plot', { crop: 'fruit' });
+  await phone.update('plots', 'plot', { variety: 'Gala' });
+  server.set({ online: true, outcomes: ['refused'] });
+  await settle();
+  expect(server.list('plots')).toMatchObject([{ crop: 'vine', variety: null }]);
+});
+
 describe('a refused edit', () => {
   beforeEach(async () => {
     const id = await phone.create('operations', { notes: 'Copper' });

@@ -45,7 +45,7 @@ export function createWriteSender({ services, userId, mirror, uploads, identity 
       return null;
     });
     if (record) await mirror.accept(write, [record]);
-    if (write.upload) await uploads.takeOver(write);
+    if (write.upload) await uploads.addFilesOf(write);
   }
 
   async function sendThroughServer(writes) {

@@ -3,7 +3,7 @@ import { deliverAlerts } from '../../services/alerts/deliverAlerts';
 
 /** The background task: sends what is waiting, then shows the alerts that have arisen. */
 export async function catchUp(services, stores) {
-  const stop = stores.start();
+  const stop = stores.start({ inBackground: true });
   try {
     const { userId, keys: userKeys, store, sendAll } = await stores.restored();
     if (!userId) return;

@@ -13,6 +13,7 @@ export function createStores(givenServices) {
   const nobody = createUserData(services, null);
   const session = createStore(() => ({ known: false, user: null, data: nobody, heldStatus: null }));
   const inTurn = oneAtATime((step) => step());
+  let hasScreens = false;
 
   async function show(user) {
     let { data } = session.getState();
@@ -21,6 +22,7 @@ export function createStores(givenServices) {
       data = user ? createUserData(services, user.uid) : nobody;
       if (user) await data.open();
     }
+    if (user && hasScreens) data.startMirror();
     session.setState({ known: true, user, data });
   }
 
@@ -42,7 +44,14 @@ export function createStores(givenServices) {
       }
     });
 
+  function addScreens() {
+    hasScreens = true;
+    const { user, data } = session.getState();
+    if (user) data.startMirror();
+  }
+
   function shutDown() {
+    hasScreens = false;
     session.getState().data.close();
     session.setState(session.getInitialState());
   }
@@ -51,8 +60,9 @@ export function createStores(givenServices) {
   let stopFollowing;
 
   /** The screens and the background task each start the stores. They run until both stop. */
-  function start() {
+  function start({ inBackground = false } = {}) {
     holders += 1;
+    if (!inBackground) inTurn(addScreens);
     if (holders === 1) {
       inTurn(restoreLastUser);
       stopFollowing = services.account.watch(follow);

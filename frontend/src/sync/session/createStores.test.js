@@ -75,6 +75,13 @@ describe('the background task', () => {
     expect(server.applied.at(-1)).toMatchObject({ kind: 'start', id: 'scan' });
   });
 
+  test('reads no records while the app is closed', async () => {
+    await phone.stop();
+    server.set({ online: true, recordsRead: 0 });
+    await catchUp(phone.services, phone.stores);
+    expect(server.recordsRead).toBe(0);
+  });
+
   test('leaves the stores running for an app that is open', async () => {
     server.set({ online: true });
     await catchUp(phone.services, phone.stores);

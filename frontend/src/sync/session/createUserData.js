@@ -1,15 +1,17 @@
-import { createUserStore } from './createUserStore';
-import { selectHomeIsFresh, selectOnline, selectWorkspaceId } from '../selectors';
-import { createIdentity } from './identity';
-import { restartOnFailure } from './restartOnFailure';
+import { TemporaryFailure } from '../../services/TemporaryFailure';
+import { createDrafts } from '../drafts';
 import { createMediaFiles } from '../mediaFiles';
 import { createMirror } from '../mirror/mirror';
 import { createRecordWriter } from '../outbox/recordWriter';
-import { TemporaryFailure } from '../../services/TemporaryFailure';
 import { createUploadQueue } from '../outbox/uploadQueue';
-import { userFolder, userKeys } from '../userKeys';
-import { watchConnection } from './watchConnection';
 import { createWriteQueue } from '../outbox/writeQueue';
+import { selectHomeIsFresh, selectOnline, selectWorkspaceId } from '../selectors';
+import { upgradeStorage } from '../upgradeStorage';
+import { userFolder, userKeys } from '../userKeys';
+import { createUserStore } from './createUserStore';
+import { createIdentity } from './identity';
+import { restartOnFailure } from './restartOnFailure';
+import { watchConnection } from './watchConnection';
 
 /** All that the phone holds for one user. Nothing in it is shared with the next one. */
 export function createUserData(services, userId) {
@@ -17,6 +19,7 @@ export function createUserData(services, userId) {
   const keys = userKeys(services.storage, userId);
   const folder = userFolder(userId);
   const mediaFiles = createMediaFiles(services, folder);
+  const drafts = createDrafts(services, keys.within('drafts'), folder);
 
   /** Comes before each request, so that one account's work is never sent as another's. */
   async function confirmUser() {
@@ -24,7 +27,7 @@ export function createUserData(services, userId) {
     if (signedInId !== userId || !keys.isOpen()) throw new TemporaryFailure();
   }
 
-  const parts = { services, userId, store, mediaFiles, confirmUser };
+  const parts = { services, userId, store, mediaFiles, drafts, confirmUser };
   const mirrorKeys = keys.within('mirror');
   const mirror = createMirror({ ...parts, keys: mirrorKeys });
   const identity = createIdentity({ ...parts, keys, mirror });
@@ -36,7 +39,8 @@ export function createUserData(services, userId) {
     identity,
     uploads,
   });
-  let stops = [];
+  const stops = [];
+  let isMirroring = false;
 
   async function sendAll() {
     await writes.sendNow();
@@ -57,22 +61,32 @@ export function createUserData(services, userId) {
   }
 
   async function open() {
-    await Promise.all([identity.load(), writes.load(), uploads.load()]);
-    stops = [
-      store.subscribe(selectWorkspaceId, mirror.watchCurrent),
-      store.subscribe(selectHomeIsFresh, fetchOthers),
-      store.subscribe((state) => state.workspaces, fetchOthers),
+    await identity.load();
+    await upgradeStorage({ userId, keys, store, mirror });
+    await Promise.all([writes.load(), uploads.load()]);
+    stops.push(
       store.subscribe((state) => state.writes, uploads.sendNow),
       store.subscribe(selectOnline, (online) => online && resume()),
       restartOnFailure(services.delay, identity.watchProfile),
       restartOnFailure(services.delay, identity.watchWorkspaces),
       watchConnection(services, userId, store),
-      mirror.stop,
       writes.stop,
       uploads.stop,
-    ];
-    mirror.watchCurrent();
+    );
     sendAll();
+  }
+
+  /** Only screens need the records, so the background task reads none. */
+  function startMirror() {
+    if (isMirroring) return;
+    isMirroring = true;
+    stops.push(
+      store.subscribe(selectWorkspaceId, mirror.watchCurrent),
+      store.subscribe(selectHomeIsFresh, fetchOthers),
+      store.subscribe((state) => state.workspaces, fetchOthers),
+      mirror.stop,
+    );
+    mirror.watchCurrent();
   }
 
   function close() {
@@ -86,12 +100,14 @@ export function createUserData(services, userId) {
     keys,
     folder,
     mediaFiles,
+    drafts,
     mirror,
     writes,
     uploads,
     writer: createRecordWriter({ ...parts, writes }),
     switchTo: identity.switchTo,
     open,
+    startMirror,
     resume,
     sendAll,
     close,

@@ -19,7 +19,8 @@ export const createUserStore = () =>
       writesHeldBy: null,
       uploads: [],
       uploadsHeldBy: null,
-      uploadProgress: null,
+      // How much of each file on its way has gone, by key.
+      sharesSent: {},
 
       connected: true,
       reachable: true,

@@ -29,7 +29,7 @@ export function createSessionActions({ services, session, follow }) {
   async function leave(endSession) {
     const { data } = session.getState();
     await endSession();
-    await Promise.all([data.wipe(), follow(null)]);
+    await Promise.all([data.wipe(), services.errorLog.clear(), follow(null)]);
   }
 
   return {
@@ -49,9 +49,8 @@ export function createSessionActions({ services, session, follow }) {
 
     /** What exists nowhere else, and so would be lost by signing out. */
     async countWorkOnPhone() {
-      const { store, keys } = session.getState().data;
-      const drafts = await keys.within('drafts').count();
-      return { unsent: selectUnsentCount(store.getState()), drafts };
+      const { store, drafts } = session.getState().data;
+      return { drafts: await drafts.count(), unsent: selectUnsentCount(store.getState()) };
     },
 
     async reloadUser() {
