@@ -1,5 +1,6 @@
 import { riskLevel, unknownRisk } from '@leafwall/core/advice/risk.js';
-import { hasReadings } from '@leafwall/core/weather/forecast.js';
+import { hasReadings, PAST_DAYS } from '@leafwall/core/weather/forecast.js';
+import { pairs } from 'd3-array';
 
 export const MOST_MISSING_SHARE = 0.25;
 /** An hour that favours nearly every model. One that prefers the cold has its own `favourableC`. */
@@ -19,14 +20,24 @@ export const hasGaps = (hours) =>
     ({ tempC, leafWetMin, rainMm }) => tempC === null || leafWetMin === null || rainMm === null,
   );
 
-/** The hours with each missing reading as favourable to the model's disease as it could be. */
-export const worstCaseHours = (model, hours) =>
-  hours.map((hour) => ({
-    ...hour,
-    tempC: hour.tempC ?? model.favourableC ?? WORST_HOUR.tempC,
-    leafWetMin: hour.leafWetMin ?? WORST_HOUR.leafWetMin,
-    rainMm: hour.rainMm ?? WORST_HOUR.rainMm,
-  }));
+const atItsWorst = (model, hour) => ({
+  ...hour,
+  tempC: hour.tempC ?? model.favourableC ?? WORST_HOUR.tempC,
+  leafWetMin: hour.leafWetMin ?? WORST_HOUR.leafWetMin,
+  rainMm: hour.rainMm ?? WORST_HOUR.rainMm,
+});
+
+/**
+ * The hours with each missing reading as favourable to the model's disease as it could be. A long
+ * break, such as a station's winter, stays blank: the models start afresh after it.
+ */
+export function worstCaseHours(model, hours) {
+  const knownAt = [...hours.keys()].filter((position) => hours[position].tempC !== null);
+  const breaks = pairs(knownAt).filter(([before, after]) => after - before > 24 * PAST_DAYS);
+  const isInBreak = (position) =>
+    breaks.some(([before, after]) => position > before && position < after);
+  return hours.map((hour, position) => (isInBreak(position) ? hour : atItsWorst(model, hour)));
+}
 
 /** The `risks`, unknown on each day that the missing readings could raise to another level. */
 export const unknownWhereInDoubt = (risks, worstCaseRisks) =>

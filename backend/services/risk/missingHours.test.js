@@ -25,6 +25,10 @@ test('a gap too short to matter is named, and the leaves are not called dry', ()
   ]);
 });
 
+test("a station's winter break casts no doubt on the spring", () => {
+  expect(indexesOf('powderyMildew', fair(24), blank(90 * 24), fair(24)).at(-1)).toBe(0);
+});
+
 test('a gap does not hide an infection that the known hours show', () => {
   expect(indexesOf('appleScab', wet(6, 20), blank(18))).toEqual([60]);
 });

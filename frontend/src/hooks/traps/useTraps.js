@@ -45,7 +45,11 @@ export function useTraps(plot) {
 
   function removeTrap(trap) {
     const own = counts.filter(({ trapId }) => trapId === trap.id);
-    return writer.saveTogether([...removing('trapCounts', own), ...removing('traps', [trap])]);
+    return writer.saveTogether([
+      ...firstCatchChanges(trap, without(counts, own)),
+      ...removing('trapCounts', own),
+      ...removing('traps', [trap]),
+    ]);
   }
 
   return {
