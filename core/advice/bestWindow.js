@@ -32,10 +32,18 @@ function windowOf(run, nowMs) {
   };
 }
 
-/** Of windows in order of `distanceOf`, the first by day that is near enough, or else the first. */
+/** What is asked of an hour or a window, the best first. Twilight brings inversions as night does. */
+const TIMES_OF_DAY = [
+  ({ cautions }) => !cautions.includes('inversion'),
+  ({ night }) => !night,
+  () => true,
+];
+
+/** Of windows in order of `distanceOf`, the first at the best time of day that is near enough. */
 function nearest(windows, distanceOf) {
-  const isNear = (window) => distanceOf(window) - distanceOf(windows[0]) <= NEAR_HOURS * HOUR_MS;
-  return windows.find((window) => !window.night && isNear(window)) ?? windows[0];
+  const farthest = distanceOf(windows[0]) + NEAR_HOURS * HOUR_MS;
+  const near = windows.filter((window) => distanceOf(window) <= farthest);
+  return TIMES_OF_DAY.map((suits) => near.find(suits)).find(Boolean);
 }
 
 /**
@@ -55,7 +63,7 @@ export function bestWindow({ sprayHours, now, before, urgent, inBloom, jobHours 
 
   const mostHours = Math.max(LONGEST_BEFORE_INFECTION_HOURS, Math.ceil(jobHours ?? 0));
   const distanceOf = ({ startMs, endMs }) => (late ? lastMs - endMs : startMs - nowMs);
-  const windows = [...runsOf(usable.filter(({ night }) => !night)), ...runsOf(usable)]
+  const windows = TIMES_OF_DAY.flatMap((suits) => runsOf(usable.filter(suits)))
     .map((run) => windowOf(late ? run.slice(-mostHours) : run, nowMs))
     .sort((a, b) => distanceOf(a) - distanceOf(b));
   if (windows.length === 0) return null;

@@ -37,6 +37,7 @@ test.each([
   ],
   ['it is long enough for the job', 'GGGGG.GG....', { before: at(10), jobHours: 4 }, [0, 5]],
   ['day comes before night', 'GG..NNNN....', { before: at(10) }, [0, 2]],
+  ['the morning comes before a later dusk', 'GGG..GGN....', { before: at(10) }, [0, 3]],
   ['it stops at nightfall if the day is enough', 'GGGNNNN', { jobHours: 3 }, [0, 3]],
   ['it runs into the night if the job needs it', 'GGGNNNN', { jobHours: 5 }, [0, 7]],
   [

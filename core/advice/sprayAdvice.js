@@ -78,16 +78,16 @@ function dueSpray(diseases, facts) {
   return { by, reasons: reasons.filter(({ at }) => hoursBetween(by, at) <= ONE_SPRAY_HOURS) };
 }
 
-/** A disease's newest infection outside cover, unless it has been sprayed against since. */
+/** The oldest recent infection with no cover and no spray since. A cure has to reach that far back. */
 function missedInfection({ id, periods, cover, infections }, now, recentFrom) {
-  const isStillHeldOff = ({ metAt }) => metAt > now && cover.state === 'covered';
-  const missed = infections
-    .filter(({ startsAt, endsAt }) => startsAt <= now && endsAt >= recentFrom)
-    .filter((infection) => infection.cover !== 'covered' && !isStillHeldOff(infection))
-    .at(-1);
-  const isTreatment = ({ start, until, targets }) =>
-    start > missed.startsAt && until > start && targets.includes(id);
-  return missed && !periods.some(isTreatment) ? [missed] : [];
+  const isRecent = ({ startsAt, endsAt }) => startsAt <= now && endsAt >= recentFrom;
+  const isHeldOff = (infection) =>
+    infection.cover === 'covered' || (infection.metAt > now && cover.state === 'covered');
+  const isTreated = ({ startsAt }) =>
+    periods.some(
+      ({ start, until, targets }) => start > startsAt && until > start && targets.includes(id),
+    );
+  return infections.find((each) => isRecent(each) && !isHeldOff(each) && !isTreated(each)) ?? [];
 }
 
 /** When the oldest infection that lasted until `recentFrom` began, or else now. */

@@ -90,3 +90,7 @@ test('the dry days of an old forecast are no proof of cover', () => {
   const { coverOf } = adviceFor([mildewAt()], { operations: [sprayAt(6)], now: at(96) });
   expect(coverOf('downyMildew').state).toBe('unknown');
 });
+
+test('of two missed infections, the hours count from the older', () => {
+  expect(adviceFor([mildewAt(-46, 0)]).missed).toMatchObject([{ startsAt: at(-46) }]);
+});

@@ -1,4 +1,4 @@
-// More vineyards of the sample farm. In the sample weather, each shows another state of Today.
+// More plots of the sample farm. In the sample weather, each shows another state of Today.
 
 const vineyard = (id, name, variety, [east, north]) => ({
   id,
@@ -21,6 +21,13 @@ export const TODAY_PLOTS = [
   vineyard('il-fosso', 'Il Fosso', 'Canaiolo', [-250, -60]),
   vineyard('la-costa', 'La Costa', 'Trebbiano', [-250, 60]),
   vineyard('vigna-nuova', 'Vigna Nuova', 'Merlot', [-90, -210]),
+  // It has the other orchard's needs, and shares its cards.
+  {
+    ...vineyard('il-pomario', 'Il Pomario', 'Fuji', [80, 140]),
+    crop: 'fruit',
+    species: 'apple',
+    rowSpacingM: 3.8,
+  },
 ];
 
 const VINE_DISEASES = ['downyMildew', 'powderyMildew', 'botrytis', 'blackRot'];

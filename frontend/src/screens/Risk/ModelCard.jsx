@@ -12,16 +12,16 @@ import RiskBars from './RiskBars';
 import Timeline from './Timeline';
 
 function noticesOf({ cover, infections }, wording) {
-  const missed = infections
-    .filter((infection) => infection.startsAt <= wording.now && infection.cover !== 'covered')
-    .slice(-1);
+  const missed = infections.filter(
+    (infection) => infection.startsAt <= wording.now && infection.cover !== 'covered',
+  );
   return [
-    ...missed.map((infection) => ({
-      tone: infection.cover === 'uncovered' ? 'danger' : 'caution',
-      message: missedInfectionText(infection, wording),
-    })),
+    missed.length > 0 && {
+      tone: missed.some((infection) => infection.cover === 'uncovered') ? 'danger' : 'caution',
+      message: missed.map((infection) => missedInfectionText(infection, wording)).join('\n'),
+    },
     { ...COVER_LOOKS[cover.state], message: coverText(cover, wording) },
-  ];
+  ].filter(Boolean);
 }
 
 /** A model's week of indexes and, once `disease` gives its cover, its timeline. */

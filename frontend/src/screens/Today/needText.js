@@ -1,5 +1,6 @@
 import { targetText } from '@leafwall/core/spraying/targets.js';
-import { hoursBetween } from '@leafwall/core/time/hours.js';
+import { addDays, dayOf } from '@leafwall/core/time/days.js';
+import { clockTimeOf, hoursBetween } from '@leafwall/core/time/hours.js';
 
 export const NEED_LOOKS = {
   spray: { icon: 'flask-outline', tone: 'danger' },
@@ -27,7 +28,14 @@ export function linesByModel(items, sentenceOf, t) {
 
 const joined = (lines) => lines.map(({ names, sentence }) => `${names}: ${sentence}`);
 
-function sprayText({ due: { by, reasons } }, { t, now, when }) {
+/** "By Sunday, 00:00" is read as Sunday night, so midnight is the end of the day before. */
+function deadlineText(by, { format, timeZone, when }) {
+  if (clockTimeOf(by, timeZone) !== '00:00') return when(by);
+  return `${format.day(addDays(dayOf(by, timeZone), -1), 'withWeekday')}, 24:00`;
+}
+
+function sprayText({ due: { by, reasons } }, wording) {
+  const { t, now, when } = wording;
   function reasonText({ kind, at }) {
     if (at <= now) return t('today.reason.pressureNow');
     const cause = kind === 'pressure' ? 'pressure' : 'infection';
@@ -36,7 +44,10 @@ function sprayText({ due: { by, reasons } }, { t, now, when }) {
       : t(`today.reasonFrom.${cause}`, { when: when(at) });
   }
   return {
-    title: by <= now ? t('today.need.sprayNow') : t('today.need.sprayBy', { when: when(by) }),
+    title:
+      by <= now
+        ? t('today.need.sprayNow')
+        : t('today.need.sprayBy', { when: deadlineText(by, wording) }),
     lines: joined(linesByModel(reasons, reasonText, t)),
   };
 }
@@ -90,5 +101,5 @@ const WRITERS = {
 /** A need as a `title` and some `lines`, for a card, a plot's Overview and a shared message. */
 export function needText(need, { t, format, timeZone, now }) {
   const when = (instant) => format.dateTime(instant, timeZone, 'withWeekday');
-  return WRITERS[need.type](need, { t, format, now, when });
+  return WRITERS[need.type](need, { t, format, timeZone, now, when });
 }

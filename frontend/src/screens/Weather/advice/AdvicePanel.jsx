@@ -55,7 +55,7 @@ function WindowAndPlan({ need, facts: { plot, risk, now, today } }) {
         <ActionButton
           kind={need ? 'solid' : 'tinted'}
           icon="flask-outline"
-          label={t('today.plan', { count: 1 })}
+          label={need ? t('today.plan', { count: 1 }) : t('today.planAnyway')}
           onPress={() => navigation.navigate('Dose', { plotId: plot.id, ...plan })}
         />
       )}
@@ -69,18 +69,19 @@ function Advice({ forecast }) {
   const { advice, facts, spraysKnown } = usePlotAdvice(plot, forecast);
   const { records: traps } = useRecords('traps', plot.id);
   const { records: counts } = useRecords('trapCounts', plot.id);
-  const needs = spraysKnown
+  const [first, ...others] = spraysKnown
     ? protectionNeeds(advice, { ...facts, trapChecks: trapsToCheck(traps, counts, facts.today) })
     : [unknownNeed('notOnPhone')];
+  const headingOf = (need) => (
+    <NeedHeading key={need.type} need={need} timeZone={plot.timeZone} now={facts.now} />
+  );
 
   return (
     <>
       <ForecastAge forecast={forecast} />
-      {needs.map((need) => (
-        <NeedHeading key={need.type} need={need} timeZone={plot.timeZone} now={facts.now} />
-      ))}
-      {needs.length === 0 && <NothingDue advice={advice} />}
-      <WindowAndPlan need={needs.find(({ type }) => SPRAY_NEEDS.includes(type))} facts={facts} />
+      {first ? headingOf(first) : <NothingDue advice={advice} />}
+      <WindowAndPlan need={SPRAY_NEEDS.includes(first?.type) ? first : null} facts={facts} />
+      {others.map(headingOf)}
       {spraysKnown && <CoverLines diseases={advice.diseases} timeZone={plot.timeZone} />}
       <Words variant="caption">{t('weather.labelPrevails')}</Words>
       <ForecastOrigin weather={forecast.weather} />
