@@ -1,4 +1,5 @@
 import { isDoneSpray, runningBans } from '../spraying/intervals.js';
+import { addDays } from '../time/days.js';
 import { HOUR_MS } from '../time/hours.js';
 import { targetsOf } from './cover.js';
 import { HIGH_RISK } from './risk.js';
@@ -25,56 +26,68 @@ export const SPRAY_NEEDS = ['spray', 'missed', 'overThreshold'];
 
 /** Few labels keep people out for longer, so a blank interval is worth a warning for this long. */
 const LIKELY_BAN_HOURS = 48;
+/** A need that is already here counts as planned for by a spray within this many days. */
+const SOON_DAYS = 6;
 
+const soon = ({ today }) => addDays(today, SOON_DAYS);
 const distinct = (values) => [...new Set(values)];
 const keyOf = (targets, ...others) => [...[...targets].sort(), ...others].join();
 
 export const unknownNeed = (why) => ({ type: 'unknown', key: why, why });
 
-/** The first day on which a spray against all of `targets` is planned, up to `lastDay`. */
-function plannedDay(operations, targets, today, lastDay) {
-  const actsOnAll = ({ products }) =>
-    targets.every((target) => products.flatMap(targetsOf).includes(target));
-  const days = operations
-    .filter((work) => work.type === 'spray' && work.status === 'planned' && actsOnAll(work))
-    .map(({ plannedFor }) => plannedFor)
-    .filter((day) => day >= today && day <= lastDay);
-  return days.sort()[0] ?? null;
+/** The sprays against `targets` that are planned by `lastDay`: their first day, and what they leave. */
+function plansAgainst(targets, { operations, today }, lastDay) {
+  const isInTime = ({ plannedFor }) => plannedFor >= today && plannedFor <= lastDay;
+  const plans = operations.filter(
+    (work) => work.status === 'planned' && work.type === 'spray' && isInTime(work),
+  );
+  const actsOn = ({ products }, target) => products.flatMap(targetsOf).includes(target);
+  const days = plans
+    .filter((plan) => targets.some((target) => actsOn(plan, target)))
+    .map(({ plannedFor }) => plannedFor);
+  return {
+    plannedFor: days.sort()[0] ?? null,
+    unplanned: targets.filter((target) => !plans.some((plan) => actsOn(plan, target))),
+  };
 }
 
-function sprayNeed(due, { risk, operations, now, today }) {
-  const { day } = risk.days.find(({ endsAt }) => due.by < endsAt) ?? risk.days.at(-1);
-  const urgent = due.by <= now;
+function sprayNeed(due, facts) {
+  const { days, trusted } = facts.risk;
+  const { day } = days.find(({ endsAt }) => due.by < endsAt) ?? days.at(-1);
+  const urgent = due.by <= facts.now;
   const targets = due.reasons.map(({ model }) => model);
-  const plannedFor = plannedDay(operations, targets, today, urgent ? risk.days.at(-1).day : day);
-  const key = keyOf(targets, day, urgent, plannedFor, risk.trusted);
-  return { type: 'spray', key, at: due.by, due, targets, plannedFor };
+  const { plannedFor, unplanned } = plansAgainst(targets, facts, urgent ? soon(facts) : day);
+  const key = keyOf(targets, day, urgent, trusted, plannedFor, keyOf(unplanned));
+  return { type: 'spray', key, at: due.by, due, targets, plannedFor, unplanned };
 }
 
-function missedNeed(infections, { risk, operations, today }) {
+function missedNeed(infections, facts) {
   const targets = infections.map(({ model }) => model);
   const sure = infections.some(({ cover }) => cover === 'uncovered');
-  const plannedFor = plannedDay(operations, targets, today, risk.days.at(-1).day);
+  const { plannedFor, unplanned } = plansAgainst(targets, facts, soon(facts));
   const at = infections[0].startsAt;
-  const key = keyOf(targets, at.slice(0, 'YYYY-MM-DD'.length), sure, plannedFor, risk.trusted);
-  return { type: 'missed', key, at, infections, sure, targets, plannedFor };
+  const utcDay = at.slice(0, 'YYYY-MM-DD'.length);
+  const key = keyOf(targets, utcDay, sure, facts.risk.trusted, plannedFor, keyOf(unplanned));
+  return { type: 'missed', key, at, infections, sure, targets, plannedFor, unplanned };
 }
 
-const pestNeed = (type, pests) =>
-  pests.length > 0 && { type, key: keyOf(distinct(pests)), targets: distinct(pests) };
+function thresholdNeed(targets, facts) {
+  const { plannedFor, unplanned } = plansAgainst(targets, facts, soon(facts));
+  const key = keyOf(targets, facts.risk?.trusted, plannedFor, keyOf(unplanned));
+  return { type: 'overThreshold', key, targets, plannedFor, unplanned };
+}
 
-function pestNeeds(advice, trapChecks) {
+function pestNeeds(advice, facts) {
   const pestsThatAre = (wanted) =>
-    trapChecks.filter(({ reason }) => reason === wanted).map(({ trap }) => trap.pest);
+    facts.trapChecks.filter(({ reason }) => reason === wanted).map(({ trap }) => trap.pest);
   const isCovered = (pest) => advice?.coverOf(pest).state === 'covered';
-  const swarming = pestsThatAre('overThreshold').filter((pest) => !isCovered(pest));
-  const toCheck = [...pestsThatAre('due'), ...(advice?.pests ?? [])];
+  const toSpray = distinct(pestsThatAre('overThreshold')).filter((pest) => !isCovered(pest));
+  const toCheck = distinct([...pestsThatAre('due'), ...(advice?.pests ?? [])]).filter(
+    (pest) => !toSpray.includes(pest),
+  );
   return [
-    pestNeed('overThreshold', swarming),
-    pestNeed(
-      'traps',
-      toCheck.filter((pest) => !swarming.includes(pest)),
-    ),
+    toSpray.length > 0 && thresholdNeed(toSpray, facts),
+    toCheck.length > 0 && { type: 'traps', key: keyOf(toCheck), targets: toCheck },
   ];
 }
 

@@ -4,25 +4,19 @@ import { shownDays } from '../weather/forecast.js';
 import { boundsOfDay, rainSeries } from '../weather/rainSeries.js';
 import { packSprayHours } from '../weather/sprayHours.js';
 import { seasonBasis } from './modelChoice.js';
-import { highestRisk, riskBasis, riskOnDays } from './risk.js';
+import { riskBasis, riskOnDays } from './risk.js';
 
 const weekFrom = remembered((today, timeZone) =>
   shownDays(boundsOfDay(today, timeZone).startsAt, timeZone),
 );
 
-function highestOn(day, models, timeZone) {
-  const highest = highestRisk(models, [day]);
-  const { endsAt } = boundsOfDay(day, timeZone);
-  return { day, endsAt, index: highest?.index ?? null, model: highest?.model.id ?? null };
-}
-
 /**
- * All that advice needs of a plot's weather and risk, in about 3 kB. The server stores it in the
+ * All that advice needs of a plot's weather and risk, in under 4 kB. The server stores it in the
  * plot's summary, so that the list of plots and Today read no forecast.
  */
 export function riskSummary(plot, { hours, fetchedAt, sample, credit }, models, now) {
   const week = weekFrom(dayOf(now, plot.timeZone), plot.timeZone);
-  const days = week.map((day) => highestOn(day, models, plot.timeZone));
+  const days = week.map((day) => ({ day, endsAt: boundsOfDay(day, plot.timeZone).endsAt }));
   return {
     basis: riskBasis(plot),
     seasonBasis: seasonBasis(plot),

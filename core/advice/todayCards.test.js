@@ -89,3 +89,32 @@ test.each([
 ])('a spray planned %s', (_, plan, day) => {
   expect(needsOf(mildewAt(50), { operations: [plan] })[0].plannedFor).toBe(day);
 });
+
+test('a plan against one of two diseases leaves the other to plan', () => {
+  const models = [...mildewAt(50), modelWith({ id: 'botrytis', infections: [infectionAt(50)] })];
+  const [need] = needsOf(models, { operations: [plannedFor('2026-06-16')] });
+  expect(need.unplanned).toEqual(['botrytis']);
+});
+
+describe('a trap over its threshold', () => {
+  const trap = {
+    id: 'trap',
+    plotId: 'hill',
+    pest: 'lobesia',
+    threshold: 5,
+    placedOn: '2026-06-07',
+  };
+  const count = { plotId: 'hill', trapId: 'trap', day: '2026-06-14', count: 20, createdAt: NOW };
+  const records = { traps: [trap], trapCounts: [count] };
+
+  test('asks for a spray against its pest', () => {
+    expect(needsOf(QUIET, records)).toMatchObject([
+      { type: 'overThreshold', targets: ['lobesia'] },
+    ]);
+  });
+
+  test('asks for none once that is done', () => {
+    const operations = [sprayAt(5, { target: 'lobesia' })];
+    expect(needsOf(QUIET, { ...records, operations })).toMatchObject([{ type: 'nothing' }]);
+  });
+});

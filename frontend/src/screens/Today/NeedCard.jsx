@@ -40,7 +40,7 @@ function NeedCard({ card, offerFor, namesWorkspace, isFirst, now, onOpen }) {
       <NeedHeading need={need} place={namesWorkspace && workspace.name} {...clock} />
       <PlotLinks plots={plots} onOpen={openPlot} />
       {offer && <WindowBox offer={offer} {...clock} />}
-      {offer && !need.plannedFor && canEdit(workspace.role) && (
+      {offer && need.unplanned.length > 0 && canEdit(workspace.role) && (
         <ActionButton
           kind={isFirst ? 'solid' : 'tinted'}
           icon="flask-outline"

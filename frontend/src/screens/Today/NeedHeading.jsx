@@ -6,7 +6,7 @@ import StatusPill from '../../components/status/StatusPill';
 import { space } from '../../constants/metrics';
 import { useFormat } from '../../hooks/useFormat';
 import { useLargeText } from '../../hooks/useLargeText';
-import { NEED_LOOKS, needText } from './needText';
+import { NEED_LOOKS, needText, plannedText } from './needText';
 
 /** What is needed and why. `place` goes above it. */
 export default function NeedHeading({ need, place, timeZone, now }) {
@@ -31,7 +31,7 @@ export default function NeedHeading({ need, place, timeZone, now }) {
           <StatusPill
             tone="info"
             icon="calendar-outline"
-            label={t('today.planned', { day: format.day(need.plannedFor, 'withWeekday') })}
+            label={plannedText(need, { t, format })}
           />
         )}
       </View>

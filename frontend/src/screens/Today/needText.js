@@ -65,16 +65,16 @@ function missedText({ infections, sure }, { t, now }) {
   };
 }
 
-const pestNames = ({ targets }, t) => [targets.map((pest) => targetText(t, pest)).join(', ')];
+const targetNames = (targets, t) => targets.map((target) => targetText(t, target)).join(', ');
 
 const WRITERS = {
   spray: sprayText,
   missed: missedText,
   overThreshold: (need, { t }) => ({
     title: t('today.need.overThreshold'),
-    lines: pestNames(need, t),
+    lines: [targetNames(need.targets, t)],
   }),
-  traps: (need, { t }) => ({ title: t('today.need.traps'), lines: pestNames(need, t) }),
+  traps: (need, { t }) => ({ title: t('today.need.traps'), lines: [targetNames(need.targets, t)] }),
   noEntry: ({ until }, { t, when }) => ({
     title: t('today.need.noEntry', { when: when(until) }),
     lines: [],
@@ -102,4 +102,11 @@ const WRITERS = {
 export function needText(need, { t, format, timeZone, now }) {
   const when = (instant) => format.dateTime(instant, timeZone, 'withWeekday');
   return WRITERS[need.type](need, { t, format, timeZone, now, when });
+}
+
+/** When a need's spray is planned and, if it answers only some targets, against which. */
+export function plannedText({ targets, unplanned, plannedFor }, { t, format }) {
+  const when = t('today.planned', { day: format.day(plannedFor, 'withWeekday') });
+  const planned = targets.filter((target) => !unplanned.includes(target));
+  return unplanned.length === 0 ? when : `${when}: ${targetNames(planned, t)}`;
 }

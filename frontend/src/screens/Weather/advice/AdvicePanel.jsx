@@ -51,7 +51,7 @@ function WindowAndPlan({ need, facts: { plot, risk, now, today } }) {
     <>
       <WindowBox offer={offer} timeZone={plot.timeZone} now={now} />
       {plan.plannedFor && <HarvestAheadNotice day={plan.plannedFor} />}
-      {canEdit && !need?.plannedFor && (
+      {canEdit && need?.unplanned.length !== 0 && (
         <ActionButton
           kind={need ? 'solid' : 'tinted'}
           icon="flask-outline"
