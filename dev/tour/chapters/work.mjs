@@ -11,6 +11,7 @@ import {
   newAccount,
 } from '../../../tests/support/server/server.mjs';
 import { save, toUpdate } from '../../../tests/support/server/writes.mjs';
+import { SAMPLE_PRODUCTS } from '../../seed/sampleProducts.mjs';
 
 const PLOT_NAMES = ['Church field', 'Long rows', 'River terrace', 'Windmill'];
 
@@ -65,6 +66,9 @@ async function markSomeDone({ t, tap, see, shot, text }) {
   await tap(t('operations.plotsTicked', { ticked: 4, total: 4 }));
   await tap(PLOT_NAMES[3]);
   await shot('mark-some-done');
+  await tap(t('operations.products'));
+  await fill(t('operations.field.authorisationNumber'), '00002');
+  await shot('mark-done-products', text(t('operations.field.endTime')));
   await tap(t('terms.sprayer.tower'));
   await shot('mark-done-end', text(t('operations.field.operator')));
   await tap(t('common.save'));
@@ -114,10 +118,15 @@ async function correct({ t, page, tap, fill, see, shot, text, openPlot, back }) 
   await removeLinks.first().dblclick();
   assert.equal(await removeLinks.count(), 1);
   await shot('correction', text(t('operations.field.endTime')));
+  await tap(t('operations.addSavedProduct'));
+  await shot('saved-products', text(t('operations.addSavedProduct')));
+  await tap(/^Sample systemic/);
+  await fill(t('operations.field.dosePerHa'), '0,5');
+  await shot('saved-product', text('Sample systemic'));
   await fill(t('operations.field.treatedAreaHa'), '126');
   await fill(t('operations.reason'), 'The copper had run out');
   await see(t('operations.overPlotArea'));
-  await shot('area-over-plot');
+  await shot('area-over-plot', text(t('operations.addProduct')));
   await fill(t('operations.field.treatedAreaHa'), '1,2');
   await tap(t('common.save'));
   await tap(t('operations.firstRecorded'));
@@ -155,6 +164,7 @@ export async function visit(visitor) {
   await see(t('operations.needsPlot'));
   await shot('empty');
 
+  for (const product of SAMPLE_PRODUCTS) await addRecord(owner, 'products', product);
   const plans = await addNightSpray(owner);
   await markSomeDone(visitor);
   await cancelAndUndo(visitor);

@@ -7,37 +7,37 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import TextLink from '../buttons/TextLink';
 import Words from '../content/Words';
 
-const HOLD_MS = 1000;
+const DOUBLE_TAP_MS = 700;
+
+function Removed({ message, height, atFoot, onUndo }) {
+  const { t } = useTranslation();
+  const [settled, setSettled] = useState(false);
+  useAnnouncement(message);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  const minHeight = settled && !atFoot ? 0 : height;
+  return (
+    <View aria-live="polite" style={[styles.slot, atFoot && styles.atFoot, { minHeight }]}>
+      <Words>{message}</Words>
+      <TextLink label={t('common.undo')} disabled={!settled} onPress={onUndo} />
+    </View>
+  );
+}
 
 /**
  * Shows its children or, once they are `removed`, a `message` with Undo. It keeps their height for a
- * moment, so that the second half of a double tap does not land on the next item. `atFoot` is for
- * a card that is removed from its foot: Undo appears there, and the height stays.
+ * moment, so that the second half of a double tap does not land on the next item. `atFoot` is for a
+ * card that is removed from its foot: Undo appears there, and the height stays.
  */
-export default function UndoSlot({ removed, message, onUndo, atFoot, children }) {
-  const { t } = useTranslation();
+export default function UndoSlot({ removed, children, ...whenRemoved }) {
   const [height, setHeight] = useState(0);
-  useAnnouncement(removed && message);
-
-  useEffect(() => {
-    if (!removed || atFoot) return;
-    const timer = setTimeout(() => setHeight(0), HOLD_MS);
-    return () => clearTimeout(timer);
-  }, [removed, atFoot]);
-
-  return removed ? (
-    <View
-      key="removed"
-      aria-live="polite"
-      style={[styles.slot, atFoot && styles.atFoot, { minHeight: height }]}
-    >
-      <Words>{message}</Words>
-      <TextLink label={t('common.undo')} onPress={onUndo} />
-    </View>
-  ) : (
-    <View key="shown" onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
-      {children}
-    </View>
+  if (removed) return <Removed height={height} {...whenRemoved} />;
+  return (
+    <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>{children}</View>
   );
 }
 

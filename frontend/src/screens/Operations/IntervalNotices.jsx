@@ -6,7 +6,7 @@ import { useOperations } from '../../hooks/spraying/useOperations';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { banText } from './banText';
-import ClashNotices from './ClashNotices';
+import WorkNotices from './WorkNotices';
 
 /** What the plot's sprays forbid now: entering it, harvesting it, and harvests planned too soon. */
 export default function IntervalNotices({ withClashes = true }) {
@@ -38,7 +38,7 @@ export default function IntervalNotices({ withClashes = true }) {
         <NoticeBox tone="neutral" icon="help-circle-outline" message={unknown.join(' ')} />
       )}
       {harvests.map((harvest) => (
-        <ClashNotices key={harvest.id} operation={harvest} plot={plot} />
+        <WorkNotices key={harvest.id} operations={[harvest]} />
       ))}
     </>
   );

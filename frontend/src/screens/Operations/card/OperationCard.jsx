@@ -31,11 +31,9 @@ export default function OperationCard({ operations, onOpen, onSetStatus }) {
   const setStatus = useAction(onSetStatus);
   const [first, ...others] = operations;
   const { timeZone } = plotOf(first);
-  const [isSpray, isPlanned, isDone] = [
-    first.type === 'spray',
-    first.status === 'planned',
-    first.status === 'done',
-  ];
+  const isSpray = first.type === 'spray';
+  const isPlanned = first.status === 'planned';
+  const isDone = first.status === 'done';
   const typeName = t(`terms.operationType.${first.type}`);
   const notes = [...new Set(operations.flatMap((operation) => operation.notes ?? []))].join('\n');
 
@@ -61,6 +59,7 @@ export default function OperationCard({ operations, onOpen, onSetStatus }) {
   return (
     <>
       <UndoSlot
+        atFoot
         removed={operations.every(({ justCancelled }) => justCancelled)}
         message={t('operations.cancelled', {
           type: typeName,

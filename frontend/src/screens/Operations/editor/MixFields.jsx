@@ -6,9 +6,10 @@ import ActionButton from '../../../components/buttons/ActionButton';
 import MixProductFields from '../../../components/products/MixProductFields';
 import { BLANK_MIX_PRODUCT } from '../../../components/products/mixProductForm';
 import UndoSlot from '../../../components/status/UndoSlot';
+import SavedProductChoice from './SavedProductChoice';
 
-/** The form's `products`. */
-export default function MixFields() {
+/** The form's `products`. On one `plot`, saved products can be added too. */
+export default function MixFields({ plot }) {
   const { t } = useTranslation();
   const [{ value: products }, , { setValue }] = useField('products');
   // One slot a row: null for a product that is in the form, or else the one that was removed there.
@@ -39,16 +40,24 @@ export default function MixFields() {
     );
   }
 
-  function add() {
+  function add(entry) {
     setSlots([...products.map(() => null), null]);
-    setValue([...products, BLANK_MIX_PRODUCT]);
+    setValue([...products, entry]);
   }
 
   return (
     <>
       {slots.map(renderRow)}
       {products.length < MAX_PRODUCTS_IN_MIX && (
-        <ActionButton kind="tinted" icon="add" label={t('operations.addProduct')} onPress={add} />
+        <>
+          {plot && <SavedProductChoice key={products.length} plot={plot} onChoose={add} />}
+          <ActionButton
+            kind="tinted"
+            icon="add"
+            label={t('operations.addProduct')}
+            onPress={() => add(BLANK_MIX_PRODUCT)}
+          />
+        </>
       )}
     </>
   );

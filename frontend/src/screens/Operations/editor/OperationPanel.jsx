@@ -10,7 +10,7 @@ import { useNow } from '../../../hooks/useNow';
 import WorkNotices from '../WorkNotices';
 import { correctionEffects } from './correctionEffects';
 import OperationFields from './OperationFields';
-import { useOperationEditor } from './useOperationEditor';
+import { isEdited, useOperationEditor } from './useOperationEditor';
 
 const asOperation = ({ plot, saved, fields }) => ({ ...saved, ...fields, plotId: plot.id });
 
@@ -30,6 +30,7 @@ export default function OperationPanel({ task, operations = [], plots, onClose }
   const effectsOf = (drafts) => correctionEffects(drafts, { now, t, format }).join('\n');
 
   const confirmCorrection = (values) =>
+    !draftsOf(values).some(isEdited) ||
     confirm({
       title: t('operations.confirmCorrection'),
       message: `${effectsOf(draftsOf(values)) || t('operations.liftsNoBan')}\n\n${t('operations.correctionIsLogged')}`,

@@ -4,12 +4,12 @@ import FieldFrame from '../../../components/inputs/FieldFrame';
 import SearchBox from '../../../components/inputs/SearchBox';
 import TickRow from '../../../components/inputs/TickRow';
 import Disclosure from '../../../components/layout/Disclosure';
+import FirstFew from '../../../components/layout/FirstFew';
 import { useFormField } from '../../../hooks/useFormField';
 import { sortedByName } from '../../../utils/ordering';
 import { search } from '../../../utils/textSearch';
 
-/** A slide-up panel draws every row, so a longer list is reached by searching. */
-const LISTED_PLOTS = 50;
+const PLOTS_AT_A_TIME = 20;
 
 /** The form's `plotIds`: those of the `plots` that it applies to. */
 export default function PlotTicks({ plots }) {
@@ -33,11 +33,8 @@ export default function PlotTicks({ plots }) {
       label={t('operations.plotsTicked', { ticked: ticked.length, total: plots.length })}
       mustShow={ticked.length === 0}
     >
-      <FieldFrame
-        error={error}
-        hint={found.length > LISTED_PLOTS ? t('exports.morePlots') : undefined}
-      >
-        {plots.length > LISTED_PLOTS && (
+      <FieldFrame error={error}>
+        {plots.length > PLOTS_AT_A_TIME && (
           <SearchBox label={t('exports.search')} query={query} onChange={setQuery} />
         )}
         {query === '' && (
@@ -48,9 +45,9 @@ export default function PlotTicks({ plots }) {
             )}
           />
         )}
-        {found.slice(0, LISTED_PLOTS).map(({ id, name }) => (
-          <TickRow key={id} {...tickRow(name, [id])} />
-        ))}
+        <FirstFew items={found} step={PLOTS_AT_A_TIME}>
+          {({ id, name }) => <TickRow key={id} {...tickRow(name, [id])} />}
+        </FirstFew>
       </FieldFrame>
     </Disclosure>
   );

@@ -6,6 +6,7 @@ import Disclosure from '../../../components/layout/Disclosure';
 import SideBySide from '../../../components/layout/SideBySide';
 import { useFormat } from '../../../hooks/useFormat';
 import MixFields from './MixFields';
+import { eachNamesTarget } from './operationForm';
 
 const FOLDED = ['products', 'target', 'waterLHa', 'tankL', 'treatedAreaHa', 'eppoCode'];
 
@@ -16,13 +17,14 @@ export default function SprayFields({ plot }) {
   const { values, errors } = useFormikContext();
   const field = (name) => ({ name, label: t(`operations.field.${name}`) });
   const hasError = FOLDED.some((name) => errors[name]);
-  const productsNameTargets = values.products.some(({ target }) => target);
 
   if (values.type !== 'spray' && !hasError) return null;
   return (
     <Disclosure label={t('operations.sprayRecord')} mustShow={hasError}>
-      <MixFields />
-      {!productsNameTargets && <FormField name="target" label={t('operations.targetOfMix')} />}
+      <MixFields plot={plot} />
+      {!eachNamesTarget(values.products) && (
+        <FormField name="target" label={t('operations.targetOfMix')} />
+      )}
       <SideBySide>
         <MeasureField {...field('waterLHa')} quantity="waterRate" />
         <MeasureField {...field('tankL')} quantity="water" />

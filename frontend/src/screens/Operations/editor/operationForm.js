@@ -2,6 +2,7 @@ import { asConfirmed, asCorrection } from '@leafwall/core/records/operationChang
 import { operationSchema } from '@leafwall/core/records/schemas/operation.js';
 import { expectedEnd, finishedAt, operationDay } from '@leafwall/core/spraying/intervals.js';
 import { fittedToPlot, sprayDefaults } from '@leafwall/core/spraying/sprayRecord.js';
+import { targetsSummary } from '@leafwall/core/spraying/targets.js';
 import { addDays, dayOf, instantOf } from '@leafwall/core/time/days.js';
 import { toMixProductForm, toMixProducts } from '../../../components/products/mixProductForm';
 import { changedFields } from '../../../utils/changedFields';
@@ -81,11 +82,17 @@ function dates({ day, status, startTime, endTime }, { saved, plot, now }) {
   };
 }
 
-/** `context` holds the `plot`, `now`, and the `saved` operation if one is being edited. */
+export const eachNamesTarget = (products) =>
+  products.length > 0 && products.every(({ target }) => target);
+
+/** `context` holds the `plot`, `now`, `t`, and the `saved` operation if one is being edited. */
 export function toOperationFields(values, context) {
+  const products = toMixProducts(values.products, values.waterLHa);
+  const targets = products.map(({ target }) => target);
   const fields = {
     ...pick(values, STORED_FIELDS),
-    products: toMixProducts(values.products, values.waterLHa),
+    products,
+    target: eachNamesTarget(products) ? targetsSummary(context.t, targets) : values.target,
     ...(values.type === 'spray' ? {} : NO_SPRAY),
   };
   return { ...fields, ...dates({ ...fields, day: values.day }, context) };

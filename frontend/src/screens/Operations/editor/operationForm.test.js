@@ -13,6 +13,7 @@ const edits = (fields, values) =>
     saved: sampleFields('operations', fields),
     plot,
     units: 'metric',
+    t: String,
     now: NOW,
   });
 
@@ -83,6 +84,12 @@ describe('an edit of a plan', () => {
 
   test('holds only what the user changed', () => {
     expect(edits(plan, { ...formOf(plan), notes: 'East' })).toEqual({ notes: 'East' });
+  });
+
+  test("drops a removed product's target from those of the spray", () => {
+    const mix = { products: [{ target: 'Mites' }, { target: 'Moth' }], target: 'Mites, Moth' };
+    const form = formOf(mix);
+    expect(edits(mix, { ...form, products: form.products.slice(1) }).target).toBe('Moth');
   });
 
   test('sends the products that new water was checked against', () => {

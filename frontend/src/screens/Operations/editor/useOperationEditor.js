@@ -1,5 +1,6 @@
 import { sprayDefaults } from '@leafwall/core/spraying/sprayRecord.js';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../hooks/account/useProfile';
 import { useSession } from '../../../hooks/account/useSession';
 import { useRecordWriter } from '../../../hooks/data/useRecordWriter';
@@ -22,11 +23,14 @@ const WHEN = ['day', 'startTime', 'endTime'];
 /** Several operations take these from the form only if the user changed them. */
 const SHARED_IF_CHANGED = ['status', 'operator', 'sprayer', 'bbchStage', 'notes'];
 
+export const isEdited = ({ fields }) => Object.keys(fields).length > 0;
+
 /**
  * The form of a `task` on the saved `operations`, or of new ones on some of the `plots`.
  * `draftsOf(values)` gives each ticked plot's `{ plot, saved, fields }`, which `save` stores.
  */
 export function useOperationEditor({ task, operations, plots }) {
+  const { t } = useTranslation();
   const { units } = useFormat();
   const { clock } = useServices();
   const { user } = useSession();
@@ -65,7 +69,7 @@ export function useOperationEditor({ task, operations, plots }) {
       .map((plot) => {
         const saved = savedOn(plot);
         const fieldsOf = saved ? editedFields : toOperationFields;
-        const context = { saved, plot, units, now: clock.now() };
+        const context = { saved, plot, units, t, now: clock.now() };
         return { plot, saved, fields: fieldsOf(valuesOn(plot, values), context) };
       });
 
@@ -82,7 +86,7 @@ export function useOperationEditor({ task, operations, plots }) {
   function update(values) {
     const correction = { userId: user.uid, userName, now: clock.now(), reason: values.reason };
     const edits = draftsOf(values)
-      .filter(({ fields }) => Object.keys(fields).length > 0)
+      .filter(isEdited)
       .map(({ saved, fields }) => ({
         id: saved.id,
         changes: toChanges(saved, fields, correction),
