@@ -82,6 +82,19 @@ export const COPIED_SCANS = [
 
 export const MAP = { plotId: 'poggio-alto', kind: 'variability', variable: 'lai', spray: null };
 
+const copperRound = (plotId, target, waterLHa, dosePerHa, labelDosePerHa) => ({
+  type: 'spray',
+  inDays: -40,
+  batchId: 'sample-copper-round',
+  startTime: '08:00',
+  endTime: '12:00',
+  tankL: 400,
+  plotId,
+  target,
+  waterLHa,
+  products: [{ productId: 'sample-copper', dosePerHa, labelDosePerHa }],
+});
+
 export const OPERATIONS = [
   { type: 'fertilize', inDays: -30, notes: 'Compost under the rows.' },
   {
@@ -105,4 +118,6 @@ export const OPERATIONS = [
     ],
   },
   { type: 'other', inDays: 5, notes: 'Trim the shoots on the east side.' },
+  copperRound('poggio-alto', 'Downy mildew', 170, 1.5, 2.5),
+  copperRound('le-terrazze', 'Peacock spot', 400, 1.4, 1.4),
 ].map((operation) => ({ plotId: 'poggio-alto', ...operation }));

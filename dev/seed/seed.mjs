@@ -1,21 +1,17 @@
-import { Operation } from '@leafwall/backend/models/Operation.js';
 import { Plot } from '@leafwall/backend/models/Plot.js';
 import { workspaceCollection } from '@leafwall/backend/models/workspaceCollection.js';
 import { buildMap } from '@leafwall/backend/routes/maps.js';
 import { boundaryFields } from '@leafwall/core/geo/boundaryFields.js';
 import { localPlane } from '@leafwall/core/geo/localPlane.js';
-import { operationSchema } from '@leafwall/core/records/schemas/operation.js';
 import { plotFieldsSchema } from '@leafwall/core/records/schemas/plot.js';
-import { finishedAt } from '@leafwall/core/spraying/intervals.js';
-import { sprayDefaults } from '@leafwall/core/spraying/sprayRecord.js';
-import { addDays, dayOf } from '@leafwall/core/time/days.js';
 import { getFirestore } from 'firebase-admin/firestore';
 import { connectAdmin } from '../stack/connectAdmin.mjs';
 import { projectId, urlOf } from '../stack/environment.mjs';
 import { createLocalMedia } from '../stand-ins/localMedia.mjs';
-import { FARM_CENTRE, MAP, OPERATIONS, PLOTS } from './sampleFarm.mjs';
+import { FARM_CENTRE, MAP, PLOTS } from './sampleFarm.mjs';
 import { SAMPLE_PRODUCTS } from './sampleProducts.mjs';
 import { seedMembers } from './seedMembers.mjs';
+import { seedOperations } from './seedOperations.mjs';
 import { seedScans } from './seedScans.mjs';
 import { seedTraps } from './seedTraps.mjs';
 
@@ -39,22 +35,6 @@ async function seedPlots(author) {
 async function seedProducts(author) {
   for (const { id, ...product } of SAMPLE_PRODUCTS) {
     await workspaceCollection('products').set(WORKSPACE_ID, id, { ...author, ...product });
-  }
-}
-
-async function seedOperations(plots, author) {
-  const now = author.createdAt;
-  for (const [index, { inDays, ...fields }] of OPERATIONS.entries()) {
-    const plot = plots[fields.plotId];
-    const day = addDays(dayOf(now, plot.timeZone), inDays);
-    const doneAt = finishedAt({ ...fields, doneOn: day }, plot.timeZone, now);
-    const operation = operationSchema.cast({
-      ...fields,
-      ...(fields.type === 'spray' && sprayDefaults(plot)),
-      ...(inDays < 0 ? { status: 'done', doneOn: day, doneAt } : { status: 'planned' }),
-      plannedFor: day,
-    });
-    await Operation.set(WORKSPACE_ID, `sample-operation-${index + 1}`, { ...author, ...operation });
   }
 }
 

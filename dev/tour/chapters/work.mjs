@@ -57,7 +57,7 @@ async function addNightSpray(owner) {
   return operations;
 }
 
-async function markSomeDone({ t, tap, see, shot, text }) {
+async function markSomeDone({ t, tap, fill, see, shot, text }) {
   await see(t('operations.overdue'));
   await shot('plan');
   await tap(t('operations.task.finish'));
