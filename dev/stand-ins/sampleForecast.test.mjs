@@ -1,25 +1,30 @@
 import { weekOutlook } from '@leafwall/backend/services/risk/weekOutlook.js';
 import { fetchWeather } from '@leafwall/backend/services/weather/fetchWeather.js';
+import { heldRisk } from '@leafwall/core/advice/heldRisk.js';
 import { sprayAdvice } from '@leafwall/core/advice/sprayAdvice.js';
-import { rateHours } from '@leafwall/core/weather/sprayWindow.js';
+import { greenHours } from '@leafwall/core/weather/sprayHours.js';
 import { sampleFields } from '../../tests/support/sampleRecords.mjs';
 import { createSampleForecast } from './sampleForecast.mjs';
 
-test.each(['2027-01-07T23:30:00.000Z', '2027-03-27T12:00:00.000Z', '2027-08-15T20:00:00.000Z'])(
-  'on %s the sample vineyard has an infection ahead and a green window before it',
-  async (now) => {
+const NOWS = ['2027-01-07T23:30:00.000Z', '2027-03-27T12:00:00.000Z', '2027-08-15T20:00:00.000Z'];
+
+describe.each(NOWS)('on %s an unsprayed vineyard', (now) => {
+  let risk;
+  let advice;
+  beforeAll(async () => {
     const clock = { now: () => now };
     const plot = sampleFields('plots');
     const weather = await fetchWeather(plot, { clock, fetchForecast: createSampleForecast(clock) });
-    const { models } = weekOutlook(plot, weather, now).risks;
+    risk = heldRisk(weekOutlook(plot, weather, now).summary, plot, now);
+    advice = sprayAdvice({ plot, risk, operations: [], gaugeReadings: [], now });
+  });
 
-    const advice = sprayAdvice({
-      ratedHours: rateHours(weather.hours),
-      models,
-      fetchedAt: now,
-      now,
-    });
+  test('has just had an infection', () => {
+    expect(advice.missed).toContainEqual(expect.objectContaining({ model: 'downyMildew' }));
+  });
 
-    expect(advice.window.endsAt <= advice.next.startsAt).toBe(true);
-  },
-);
+  test('has a green hour by day before the next one', () => {
+    const firstByDay = greenHours([risk.sprayHours]).find(({ night }) => !night);
+    expect(firstByDay.startMs).toBeLessThan(Date.parse(advice.due.by));
+  });
+});

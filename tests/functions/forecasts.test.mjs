@@ -4,6 +4,7 @@ import { Summary } from '@leafwall/backend/models/Summary.js';
 import { User } from '@leafwall/backend/models/User.js';
 import { Weather } from '@leafwall/backend/models/Weather.js';
 import { refreshForecast } from '@leafwall/backend/routes/forecasts.js';
+import { heldRisk } from '@leafwall/core/advice/heldRisk.js';
 import { todaysRisk } from '@leafwall/core/advice/todaysRisk.js';
 import { addHours } from '@leafwall/core/time/days.js';
 import { outcomeOf } from '../support/server/outcomes.mjs';
@@ -53,7 +54,8 @@ describe('the callable', () => {
     await viewer.call('refreshForecast', { plotId: plot.id });
     expect(await stored(Weather, plot)).toMatchObject({ plotId: plot.id, sample: true });
     expect(await modelsOf(plot)).toEqual(['downyMildew', 'powderyMildew', 'botrytis', 'blackRot']);
-    expect(todaysRisk(await stored(Summary, plot), plot, clock.now())).not.toBeNull();
+    const { risk } = await stored(Summary, plot);
+    expect(todaysRisk(heldRisk(risk, plot, clock.now()))).not.toBeNull();
   });
 
   test('refuses someone who is signed out', async () => {

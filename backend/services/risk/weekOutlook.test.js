@@ -1,3 +1,4 @@
+import { heldRisk } from '@leafwall/core/advice/heldRisk.js';
 import { todaysRisk } from '@leafwall/core/advice/todaysRisk.js';
 import { addHours } from '@leafwall/core/time/days.js';
 import { sampleFields } from '../../../tests/support/sampleRecords.mjs';
@@ -8,6 +9,7 @@ import {
   movedEast,
   wet,
 } from '../../../tests/support/weatherHours.mjs';
+import { hourlySeries } from '../weather/hourlySeries.js';
 import { weekOutlook } from './weekOutlook.js';
 
 const YESTERDAY = '2026-05-31T00:00:00.000Z';
@@ -17,7 +19,11 @@ const orchard = sampleFields('plots', { crop: 'fruit', species: 'apple', timeZon
 /** From yesterday on, each day has this many wet hours. Six make apple scab high. */
 function outlookOf(wetHoursByDay) {
   const days = wetHoursByDay.map((count) => [...wet(count, 20), ...fair(24 - count)]);
-  return weekOutlook(orchard, forecastOf(hoursFrom(YESTERDAY, ...days)), NOW);
+  return weekOutlook(
+    orchard,
+    { ...forecastOf(hoursFrom(YESTERDAY, ...days)), fetchedAt: NOW },
+    NOW,
+  );
 }
 
 test('the risks hold seven days back and seven from today, unknown outside the forecast', () => {
@@ -29,6 +35,14 @@ test('the risks hold seven days back and seven from today, unknown outside the f
 test('the risks keep an infection that has ended', () => {
   const [{ infections }] = outlookOf([6, 0]).risks.models;
   expect(infections).toMatchObject([{ startsAt: YESTERDAY, endsAt: addHours(YESTERDAY, 6) }]);
+});
+
+test('a day whose rain is null has no index, though its air is dry', () => {
+  const hours = hourlySeries(
+    hoursFrom(YESTERDAY, fair(24), fair(48, { rainMm: null, leafWetMin: null })),
+  );
+  const [{ days }] = weekOutlook(orchard, forecastOf(hours), NOW).risks.models;
+  expect(days).toContainEqual({ day: '2026-06-01', index: null, drivers: [{ code: 'noData' }] });
 });
 
 describe('degree-days', () => {
@@ -75,18 +89,19 @@ describe('alerts', () => {
 });
 
 describe('the badge', () => {
-  const summary = { risk: outlookOf([0, 6, 2]).summary };
+  const { summary } = outlookOf([0, 6, 2]);
+  const badgeOf = (plot, now) => todaysRisk(heldRisk(summary, plot, now));
 
   test("is today's highest risk", () => {
-    expect(todaysRisk(summary, orchard, NOW)).toMatchObject({ index: 60, model: 'appleScab' });
+    expect(badgeOf(orchard, NOW)).toMatchObject({ index: 60, model: 'appleScab' });
   });
 
   test('moves on at midnight without a new forecast', () => {
-    expect(todaysRisk(summary, orchard, '2026-06-02T00:00:00.000Z').index).toBe(20);
+    expect(badgeOf(orchard, '2026-06-02T00:00:00.000Z').index).toBe(20);
   });
 
   test.each([3, 30])('is absent %d days on, beyond the forecast', (days) => {
-    expect(todaysRisk(summary, orchard, addHours(NOW, days * 24))).toBeNull();
+    expect(badgeOf(orchard, addHours(NOW, days * 24))).toBeNull();
   });
 
   test.each([
@@ -95,6 +110,6 @@ describe('the badge', () => {
     ['growthStage', 'dormant'],
     ['boundary', movedEast(orchard.boundary, 1)],
   ])("is absent once the plot's %s has changed", (field, value) => {
-    expect(todaysRisk(summary, { ...orchard, [field]: value }, NOW)).toBeNull();
+    expect(badgeOf({ ...orchard, [field]: value }, NOW)).toBeNull();
   });
 });
