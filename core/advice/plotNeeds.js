@@ -107,7 +107,7 @@ export const protectionNeeds = (advice, facts) =>
   [
     advice?.due && sprayNeed(advice.due, facts),
     advice?.missed.length > 0 && missedNeed(advice.missed, facts),
-    ...pestNeeds(advice, facts.trapChecks),
+    ...pestNeeds(advice, facts),
     forecastNeed(facts.risk, advice),
   ].filter(Boolean);
 

@@ -58,6 +58,8 @@ function shownFields(fields, { t, format }) {
       placedOn: format.day,
       ...(fields.trapId && { day: format.day, count: format.number }),
     }),
+    ...labelled(() => 'today.gauge.day', fields.readAt ? { day: format.day } : {}),
+    ...labelled(() => 'weather.reading.rainMm', { rainMm: measure('rain') }),
   ];
 }
 
