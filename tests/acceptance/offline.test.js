@@ -92,7 +92,7 @@ test('a dose from the latest scan is planned with no network, and sent later', a
   await fill('Tank size', '1000');
   await fill('Label dose', '2');
   await tap('Save as planned operation');
-  await untilState(selectUnsentCount, 2);
+  await untilState(selectUnsentCount, 1);
   await phone.faults.set({ offline: false });
   await untilAllSent();
 

@@ -5,10 +5,10 @@ import Touchable from '../buttons/Touchable';
 import Icon from '../content/Icon';
 import Words from '../content/Words';
 
-export default function Chip({ label, chosen, onPress }) {
+export default function Chip({ role = 'radio', label, chosen, onPress }) {
   return (
     <Touchable
-      role="radio"
+      role={role}
       label={label}
       aria-checked={chosen}
       onPress={onPress}

@@ -19,13 +19,18 @@ export default function CanopyChoice({ site: { plot, sources, source, canopy }, 
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
-  const { setFieldValue } = useFormikContext();
+  const { initialValues, setFieldValue } = useFormikContext();
   const path = `canopies.${plot.id}`;
   const bases = lines.map(({ entry }) => entry?.basis);
   const needsLwa = bases.includes('leafWall');
   const needsTrv = bases.length === 0 || bases.some((basis) => basis !== 'fixed');
   const options = [...MEASURED.filter((name) => sources[name]), 'typed'];
   const age = canopy?.day && canopyAge(canopy.day, plot, now);
+
+  function trvHint() {
+    if (canopy.trvM3Ha === initialValues.canopies[plot.id]?.trvM3Ha) return t('dose.asLastDose');
+    return options.length === 1 && needsTrv ? t('dose.noScan') : undefined;
+  }
 
   return (
     <>
@@ -46,7 +51,7 @@ export default function CanopyChoice({ site: { plot, sources, source, canopy }, 
           schema={needsTrv ? TYPED_CANOPY.trvM3Ha : OPTIONAL_TRV}
           quantity="trv"
           label={t('dose.trv')}
-          hint={options.length > 1 || !needsTrv ? undefined : t('dose.noScan')}
+          hint={trvHint()}
         />
       )}
       {source === 'typed' && needsLwa && (

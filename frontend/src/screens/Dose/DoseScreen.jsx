@@ -47,7 +47,7 @@ function DoseForm({ planner, params, navigation }) {
   const [request] = useState(() => ({
     ...params,
     target: params.target ? targetNamed(t, params.target) : null,
-    repeated: repeatedSprays(planner.sprays, params.repeatOf),
+    repeated: repeatedSprays(planner.sprays, params),
   }));
   const [initialValues] = useState(() => firstValues({ planner, request, units, now }));
 

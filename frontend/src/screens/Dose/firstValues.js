@@ -6,15 +6,15 @@ import { BLANK_USE, toProductForm } from '../../components/products/productForm'
 import { phoneTimeZone } from '../../utils/phoneTimeZone';
 import { typedProduct } from './doseForm';
 
-/** The sprays that Repeat takes up: the one asked for, then the others that were planned with it. */
-export function repeatedSprays(sprays, operationId) {
-  const asked = sprays.find(({ id }) => id === operationId);
+/** What Repeat takes up: the spray asked for and, outside a plot, the others planned with it. */
+export function repeatedSprays(sprays, { repeatOf, plotId }) {
+  const asked = sprays.find(({ id }) => id === repeatOf);
   if (!asked) return [];
   const withIt = (spray) =>
     spray !== asked &&
     spray.batchId === asked.batchId &&
     (spray.status === 'cancelled') === (asked.status === 'cancelled');
-  return [asked, ...(asked.batchId ? sprays.filter(withIt) : [])];
+  return [asked, ...(asked.batchId && !plotId ? sprays.filter(withIt) : [])];
 }
 
 /** The sprayer of the repeated spray, else the last one used on these plots, else on any. */

@@ -31,7 +31,7 @@ function planWith(params, changes, { sprays = [], doses = [], products = [copper
     scansOf: () => [],
     dosesOf: (id) => doses.filter(({ plotId }) => plotId === id),
   };
-  const request = { ...params, repeated: repeatedSprays(sprays, params.repeatOf) };
+  const request = { ...params, repeated: repeatedSprays(sprays, params) };
   const values = firstValues({ planner, request, units: 'metric', now: NOW });
   return planOfForm({ ...values, ...changes }, { planner, request, t: String });
 }
