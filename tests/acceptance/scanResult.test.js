@@ -22,7 +22,8 @@ async function finishOnServer({ account, scan }, measures) {
   await server.addFile(modelKey, Buffer.from(encodeCloud(ONE_POINT)));
   await server.addFile(plyKey, Buffer.from('ply'));
   const results = { status: 'ready', ...MEASURES, ...PLACEMENT, modelKey, plyKey, ...measures };
-  await server.addRecord(account, 'scans', { id: scan.id, plotId: scan.plotId, ...results });
+  const { id, plotId, photoCount } = scan;
+  await server.addRecord(account, 'scans', { id, plotId, photoCount, ...results });
 }
 
 async function openScan({ account, plot }, status) {
