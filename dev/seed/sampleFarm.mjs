@@ -108,6 +108,8 @@ export const OPERATIONS = [
     products: [
       {
         name: 'Sample fungicide',
+        target: 'downyMildew',
+        action: 'contact',
         authorisationNumber: '00000',
         unit: 'kg',
         labelDosePerHa: 2,

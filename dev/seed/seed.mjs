@@ -14,13 +14,14 @@ import { seedMembers } from './seedMembers.mjs';
 import { seedOperations } from './seedOperations.mjs';
 import { seedScans } from './seedScans.mjs';
 import { seedTraps } from './seedTraps.mjs';
+import { TODAY_PLOTS } from './todayStates.mjs';
 
 // Every id is fixed, so a seed that was interrupted can simply run again.
 const WORKSPACE_ID = 'sample-farm';
 
 async function seedPlots(author) {
   const plots = {};
-  for (const { id, corners, ...fields } of PLOTS) {
+  for (const { id, corners, ...fields } of [...PLOTS, ...TODAY_PLOTS]) {
     const ring = [...corners, corners[0]].map(localPlane(FARM_CENTRE).toDegrees);
     const place = boundaryFields({ type: 'Polygon', coordinates: [ring] });
     await Plot.set(WORKSPACE_ID, id, {

@@ -7,6 +7,7 @@ import { sprayDefaults } from '@leafwall/core/spraying/sprayRecord.js';
 import { addDays, dayOf } from '@leafwall/core/time/days.js';
 import { LOGINS } from './logins.mjs';
 import { OPERATIONS } from './sampleFarm.mjs';
+import { TODAY_OPERATIONS } from './todayStates.mjs';
 import { SAMPLE_PRODUCTS } from './sampleProducts.mjs';
 
 const WHO_SPRAYS = { operator: LOGINS.editor.displayName, sprayer: { type: 'axial' } };
@@ -19,14 +20,16 @@ function withLabel(entry, plot) {
 
 export async function seedOperations(plots, author) {
   const now = author.createdAt;
-  for (const [index, { inDays, products = [], ...sample }] of OPERATIONS.entries()) {
+  const samples = [...OPERATIONS, ...TODAY_OPERATIONS];
+  for (const [index, { inDays, products = [], ...sample }] of samples.entries()) {
     const plot = plots[sample.plotId];
     const day = addDays(dayOf(now, plot.timeZone), inDays);
+    const isDone = inDays < 0 && sample.status !== 'planned';
     const doneAt = finishedAt({ ...sample, doneOn: day }, plot.timeZone, now);
     const fields = {
       ...sample,
       ...(sample.type === 'spray' && { ...sprayDefaults(plot), ...WHO_SPRAYS }),
-      ...(inDays < 0 ? { status: 'done', doneOn: day, doneAt } : { status: 'planned' }),
+      ...(isDone ? { status: 'done', doneOn: day, doneAt } : { status: 'planned' }),
       plannedFor: day,
       products: products.map((entry) => withLabel(entry, plot)),
     };
