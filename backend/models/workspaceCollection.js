@@ -1,3 +1,4 @@
+import { RECORD_KINDS } from '@leafwall/core/records/kinds.js';
 import { collectionPath, recordPath, workspacePath } from '@leafwall/core/records/paths.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { fromStored, toStored } from '@leafwall/core/records/stored.js';
@@ -28,7 +29,7 @@ export function workspaceCollection(name) {
 
   // Slow work can end after its plot was deleted, and must not leave an orphan.
   function parentPath(workspaceId, id, { plotId }) {
-    if (name === 'plots') return workspacePath(workspaceId);
+    if (RECORD_KINDS[name].scope === 'workspace') return workspacePath(workspaceId);
     return plotId ? recordPath(workspaceId, 'plots', plotId) : recordPath(workspaceId, name, id);
   }
 
