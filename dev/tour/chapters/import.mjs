@@ -34,6 +34,7 @@ const FARM = geoJsonText([
 export async function visit({
   t,
   signIn,
+  setOffline,
   openPlot,
   back,
   text,
@@ -106,6 +107,7 @@ export async function visit({
   await back();
 
   await tap(t('plots.home.import'));
+  await setOffline(true);
   await tap(t('imports.undo.open'));
   await see(t('imports.undo.done', { count: 3 }));
   await shot('undone');

@@ -76,6 +76,22 @@ async function walkPlot(visitor) {
   await setOffline(false);
 }
 
+async function discardCorrection({ t, openPlot, tap, named, back }) {
+  await openPlot('Côte du Moulin');
+  await tap(t('navigation.editPlot'));
+  await tap(t('plots.boundary.edit'));
+  await tap(t('plots.boundary.corner', { number: 1 }));
+  await tap(t('plots.boundary.removeCorner'));
+  await tap(t('plots.boundary.confirm'));
+  await back();
+
+  // A draft that was left behind would show Continue in place of this button.
+  await tap(t('navigation.editPlot'));
+  await named(t('plots.boundary.edit')).waitFor();
+  await back();
+  await back();
+}
+
 export async function visit(visitor) {
   const { t, signIn, openPlot, tap, named, see, shot } = visitor;
 
@@ -85,6 +101,7 @@ export async function visit(visitor) {
   await tap(t('plots.home.addFirst'));
 
   await drawPlot(visitor);
+  await discardCorrection(visitor);
   await walkPlot(visitor);
 
   await openPlot('Oliveto');
