@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
 import { addPlot, collection, joinAs, newAccount } from '../../../tests/support/server/server.mjs';
 import addresses from '../../stack/addresses.json' with { type: 'json' };
 
@@ -38,7 +39,7 @@ async function startOnADeadSignal({ t, page, see, shot }, plot) {
   await shot('cold-start');
 }
 
-async function comeBackAsViewer({ t, page, problems, open, tap, see, shot }, setRole) {
+async function comeBackAsViewer({ t, page, open, tap, see, shot }, setRole) {
   await setRole('viewer');
   await page.goto('about:blank');
   await page.unrouteAll();
@@ -46,15 +47,22 @@ async function comeBackAsViewer({ t, page, problems, open, tap, see, shot }, set
   await see(t('sync.banner.refused', { count: 1 }));
   await shot('refused-banner');
   await tap(t('sync.banner.refused', { count: 1 }));
-  await see(t('sync.refusal.viewOnly'));
+  await see(t('access.refusal.viewOnly'));
   await shot('refused');
-  // Firestore logs each write that the rules turn down.
-  problems.delete([...problems].find((problem) => problem.includes('permission-denied')));
 
   await setRole('editor');
   await tap(t('sync.sendAgain'));
   await see(t('sync.allSentTitle'));
   await shot('all-sent');
+}
+
+async function shareErrorLog({ t, page, back, tap, text, download, shot }) {
+  await page.evaluate(() => window.leafwall.errorLog.record(new Error('A sample fault'), 'tour'));
+  await back();
+  await tap(t('navigation.title.Settings'));
+  await shot('error-log', text(t('sync.errorLog.share')));
+  const log = await download(new RegExp(`^${t('sync.errorLog.share')}`));
+  assert.match(await readFile(await log.path(), 'utf8'), /A sample fault/);
 }
 
 export async function visit(visitor) {
@@ -72,4 +80,5 @@ export async function visit(visitor) {
   await startOnADeadSignal(visitor, plot);
   await comeBackAsViewer(visitor, (role) => owner.call('changeRole', { userId: editor.uid, role }));
   assert.equal((await collection('operations').list(owner.workspaceId)).length, 1);
+  await shareErrorLog(visitor);
 }

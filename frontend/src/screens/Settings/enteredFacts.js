@@ -34,7 +34,14 @@ function shownFields(fields, { t, format }) {
       disease: String,
       sprayerType: (value) => t(`terms.sprayer.${value}`),
       trvM3Ha: measure('trv'),
+      year: String,
+      kgHa: (amount) => productText(format, amount, 'kg', 'perArea'),
     }),
+    ...labelled(() => 'plots.field.parcelRef', { parcelRef: String }),
+    ...labelled(() => 'canopy.form.label', { form: (form) => t(`canopy.form.name.${form}`) }),
+    ...labelled(() => 'terms.measure.heightM', { heightM: measure('length') }),
+    ...labelled(() => 'canopy.tape.width', { widthM: measure('length') }),
+    ...labelled(() => 'scans.label.field', { label: String }),
     ...labelled((field) => `operations.field.${field}`, {
       authorisationNumber: String,
       labelDosePerHa: dose,
@@ -71,6 +78,6 @@ export function enteredFacts(fields, wording) {
       name: wording.t(labelKey),
       value: textOf(fields[field]),
     }));
-  const ofProducts = (fields.products ?? []).flatMap((product) => enteredFacts(product, wording));
-  return [...own, ...ofProducts];
+  const parts = [fields.tape ?? [], fields.products ?? []].flat();
+  return [...own, ...parts.flatMap((part) => enteredFacts(part, wording))];
 }

@@ -55,7 +55,7 @@ export async function openCollectionMirror({ services, keys, source, isDeleted, 
 
     // A cursor saved ahead of its records would skip them for good.
     await saveRecords(records);
-    // Nor may it pass a stretch that a burst has pushed out of the listener's sight.
+    // If the answer is full and stops short of the cursor, the cursor stays so that none is missed.
     if (!addsBacklog && answer.end?.updatedAt >= (since ?? '')) return;
     cursor = advanceCursor(cursor, answer.records, services.clock.now());
     await keys.write('cursor', cursor);

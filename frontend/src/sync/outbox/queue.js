@@ -108,20 +108,20 @@ export function createQueue({ keys, services, pickNext, send, onChange }) {
   });
 
   /** However often it is asked during a round, only one more follows. */
-  const drain = () => (nextRound ??= sendRound());
+  const sendSoon = () => (nextRound ??= sendRound());
 
   function backOff(failure) {
     if (!keys.isOpen()) return;
     errorLog.record(failure, 'queue');
     setHeldBy(failure);
-    cancelWait = delay(waitMs, drain);
+    cancelWait = delay(waitMs, sendSoon);
     waitMs = Math.min(2 * waitMs, LONGEST_WAIT_MS);
   }
 
   /** For when the cause of a failure has probably passed. */
   function sendNow() {
     waitMs = FIRST_WAIT_MS;
-    return drain();
+    return sendSoon();
   }
 
   return {
@@ -142,7 +142,7 @@ export function createQueue({ keys, services, pickNext, send, onChange }) {
         await save(added);
         publish([...entries, ...added]);
       });
-      drain();
+      sendSoon();
     },
 
     async retry(chosen) {

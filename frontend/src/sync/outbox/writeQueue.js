@@ -35,7 +35,7 @@ export function createWriteQueue({
     return picked;
   }
 
-  /** A write that was made on top of a refused one describes a record that never came to be. */
+  /** A write made on top of one that is then refused is refused too: it relied on that change. */
   function checkFollowsNoRefusal(writes) {
     const followed = new Set(writes.map(({ follows }) => follows));
     const refused = store

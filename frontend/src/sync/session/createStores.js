@@ -10,34 +10,39 @@ export function createStores(givenServices) {
   const services = { delay, ...givenServices };
   const phone = phoneKeys(services.storage);
   // Never opened, so hooks find empty data instead of none while nobody is signed in.
-  const nobody = createUserData(services, null);
-  const session = createStore(() => ({ known: false, user: null, data: nobody, heldStatus: null }));
+  const emptyData = createUserData(services, null);
+  const session = createStore(() => ({
+    known: false,
+    user: null,
+    data: emptyData,
+    heldStatus: null,
+  }));
   const inTurn = oneAtATime((step) => step());
   let hasScreens = false;
 
-  async function show(user) {
+  async function openDataOf(user) {
     let { data } = session.getState();
     if (data.userId !== (user?.uid ?? null)) {
       data.close();
-      data = user ? createUserData(services, user.uid) : nobody;
+      data = user ? createUserData(services, user.uid) : emptyData;
       if (user) await data.open();
     }
     if (user && hasScreens) data.startMirror();
     session.setState({ known: true, user, data });
   }
 
-  // Firebase Auth checks a stored session with its server before it tells of it, which can take a
-  // minute on a bad signal. The last user's plots open meanwhile; nothing is sent until it agrees.
+  // Firebase Auth checks a stored session with its server before it reports it, which can take a
+  // minute on a bad signal. The last user's plots open meanwhile; nothing is sent until then.
   async function restoreLastUser() {
     const user = await phone.read('lastUser');
-    if (user) await show(user);
+    if (user) await openDataOf(user);
   }
 
-  /** A session can end unasked, as when the password changes. Unsent work then waits for them. */
-  const follow = (user) =>
+  /** If a session ends by itself, as after a password reset, unsent work waits for that user. */
+  const setUser = (user) =>
     inTurn(async () => {
       const before = session.getState().data;
-      await show(user);
+      await openDataOf(user);
       await (user ? phone.write('lastUser', user) : phone.remove('lastUser'));
       if (before.userId && before.userId !== user?.uid) {
         await Promise.all([before.wipeCopies(), services.notifier.clear()]);
@@ -57,7 +62,7 @@ export function createStores(givenServices) {
   }
 
   let holders = 0;
-  let stopFollowing;
+  let stopWatchingAccount;
 
   /** The screens and the background task each start the stores. They run until both stop. */
   function start({ inBackground = false } = {}) {
@@ -65,12 +70,12 @@ export function createStores(givenServices) {
     if (!inBackground) inTurn(addScreens);
     if (holders === 1) {
       inTurn(restoreLastUser);
-      stopFollowing = services.account.watch(follow);
+      stopWatchingAccount = services.account.watch(setUser);
     }
     return async function stop() {
       holders -= 1;
       if (holders > 0) return;
-      stopFollowing();
+      stopWatchingAccount();
       await inTurn(shutDown);
     };
   }
@@ -79,6 +84,6 @@ export function createStores(givenServices) {
     session,
     start,
     restored: () => inTurn(() => session.getState().data),
-    actions: createSessionActions({ services, session, follow }),
+    actions: createSessionActions({ services, session, setUser }),
   };
 }

@@ -6,14 +6,14 @@ const STORED = ['profile', 'workspaces', 'chosenWorkspaceId'];
 
 /** The user's profile and memberships, kept on the phone and followed on the server. */
 export function createIdentity({ services, userId, keys, store, mirror }) {
-  async function keep(name, value) {
+  async function save(name, value) {
     store.setState({ [name]: value });
     await keys.write(name, value);
   }
 
   async function acceptProfile(profile) {
     store.setState({ needsProfile: profile === null });
-    if (profile && !isEqual(profile, store.getState().profile)) await keep('profile', profile);
+    if (profile && !isEqual(profile, store.getState().profile)) await save('profile', profile);
   }
 
   const acceptWorkspaces = oneAtATime(async (unsorted) => {
@@ -34,11 +34,11 @@ export function createIdentity({ services, userId, keys, store, mirror }) {
     }
   });
 
-  const switchTo = (workspaceId) => keep('chosenWorkspaceId', workspaceId);
+  const switchTo = (workspaceId) => save('chosenWorkspaceId', workspaceId);
 
   return {
     switchTo,
-    acceptProfileChange: (fields) => keep('profile', { ...store.getState().profile, ...fields }),
+    acceptProfileChange: (fields) => save('profile', { ...store.getState().profile, ...fields }),
 
     async load() {
       const pairs = await Promise.all(STORED.map(async (name) => [name, await keys.read(name)]));

@@ -2,7 +2,7 @@ import { DELETE_TIMEOUT_MS } from '@leafwall/core/records/syncLimits.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { selectLanguage, selectUnsentCount } from '../selectors';
 
-export function createSessionActions({ services, session, follow }) {
+export function createSessionActions({ services, session, setUser }) {
   const { account, callables, locale } = services;
   const language = () => selectLanguage(session.getState().data.store.getState(), locale);
 
@@ -29,7 +29,7 @@ export function createSessionActions({ services, session, follow }) {
   async function leave(endSession) {
     const { data } = session.getState();
     await endSession();
-    await Promise.all([data.wipe(), services.errorLog.clear(), follow(null)]);
+    await Promise.all([data.wipe(), services.errorLog.clear(), setUser(null)]);
   }
 
   return {
@@ -55,7 +55,7 @@ export function createSessionActions({ services, session, follow }) {
 
     async reloadUser() {
       const user = await account.reload();
-      if (user.uid === (await account.currentUserId())) await follow(user);
+      if (user.uid === (await account.currentUserId())) await setUser(user);
       return user;
     },
 

@@ -1,6 +1,6 @@
 import { restartOnFailure } from './restartOnFailure';
 
-/** With bars but no data, Firebase says nothing for up to a minute while Auth waits on its check. */
+/** On a network that carries no data, Firebase reports nothing for up to a minute. */
 const FIRST_ANSWER_MS = 10 * 1000;
 
 /** Keeps `connected` (the phone has a network) and `reachable` (the server answers) up to date. */
