@@ -6,7 +6,7 @@ import DiagnosisScreen from '../screens/Diagnosis/DiagnosisScreen';
 import ObservationScreen from '../screens/Diagnosis/ObservationScreen';
 import DoseScreen from '../screens/Dose/DoseScreen';
 import ExportScreen from '../screens/Export/ExportScreen';
-import RegisterScreen from '../screens/Operations/RegisterScreen';
+import SprayRegisterScreen from '../screens/Operations/SprayRegisterScreen';
 import PlotEditorScreen from '../screens/Plots/PlotEditorScreen';
 import PlotImportScreen from '../screens/Plots/PlotImportScreen';
 import ProductEditorScreen from '../screens/Products/ProductEditorScreen';
@@ -45,7 +45,7 @@ export const ROUTES = {
     TankSheet: TankSheetScreen, // { operationId, plotId? }
     Products: ProductsScreen,
     ProductEditor: ProductEditorScreen, // { productId? }
-    Register: RegisterScreen,
+    Register: SprayRegisterScreen,
     Traps: TrapsScreen, // { plotId }
     Season: SeasonScreen, // { plotId }
     Export: ExportScreen, // { plotId?, everything? }

@@ -16,7 +16,7 @@ const ALL_YEARS = 'all';
 const yearOf = ({ doneOn }) => doneOn.slice(0, 'YYYY'.length);
 const isIncomplete = (spray) => missingFromRecord(spray).length > 0;
 
-export default function RegisterScreen() {
+export default function SprayRegisterScreen() {
   const { t } = useTranslation();
   const { records: operations } = useRecords('operations');
   const everySpray = useMemo(() => operations.filter(isDoneSpray), [operations]);
