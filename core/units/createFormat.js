@@ -4,7 +4,8 @@ export const MISSING = '–';
 
 // Day before month in every language, and the month as a word, so no date reads two ways.
 const LOCALES = { en: 'en-GB', it: 'it-IT', es: 'es-ES' };
-const TIME = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' };
+const TIME_24 = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' };
+const TIME_12 = { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
 const DATE_STYLES = {
   full: { day: 'numeric', month: 'short', year: 'numeric' },
   short: { day: 'numeric', month: 'short' },
@@ -15,8 +16,11 @@ const TYPED_DIGITS = 6;
 /** A terrace of 45 m² reads 0.0045 ha, as in a land register. */
 const SMALL_AREA = { below: 0.1, digits: 4 };
 
-/** Turns stored metric values into text in one language and unit system. Unknown is a dash. */
-export function createFormat({ language, units }) {
+/**
+ * Turns stored metric values into text in one language and unit system. Unknown is a dash.
+ * With `hour12`, times read "7 pm" and "7:30 pm".
+ */
+export function createFormat({ language, units, hour12 = false }) {
   // Where US units are used, "4,996 oz" is read as thousands, by those who speak Spanish too.
   const numberLocale = units === 'us' ? 'en-US' : LOCALES[language];
 
@@ -58,17 +62,32 @@ export function createFormat({ language, units }) {
   const date = (instant, options) =>
     instant ? formatWith(Intl.DateTimeFormat, options, new Date(instant)) : MISSING;
 
+  function withTime(instant, options) {
+    if (!hour12) return date(instant, { ...options, ...TIME_24 });
+    return date(instant, { ...options, ...TIME_12 }).replace(':00', '');
+  }
+
+  /** Takes a stored `HH:mm`, or 24:00 for the end of a day. */
+  function timeOfDay(time) {
+    if (!time) return MISSING;
+    if (!hour12) return time;
+    const [hour, minute] = time.split(':').map(Number);
+    return withTime(Date.UTC(2000, 0, 1, hour, minute), { timeZone: 'UTC' });
+  }
+
   return {
     language,
     units,
+    hour12,
     number,
     plain,
     unit,
     figure,
     measure,
     day: (day, style = 'full') => date(day, { ...DATE_STYLES[style], timeZone: 'UTC' }),
-    time: (instant, timeZone) => date(instant, { ...TIME, timeZone }),
+    timeOfDay,
+    time: (instant, timeZone) => withTime(instant, { timeZone }),
     dateTime: (instant, timeZone, style = 'full') =>
-      date(instant, { ...DATE_STYLES[style], ...TIME, timeZone }),
+      withTime(instant, { ...DATE_STYLES[style], timeZone }),
   };
 }

@@ -49,3 +49,27 @@ test('a day is written as it is stored, in any time zone', () => {
 test("an instant is shown on the plot's clock", () => {
   expect(metric.time('2027-01-15T02:00:00.000Z', 'America/Santiago')).toBe('23:00');
 });
+
+test('a time of day that is not set is a dash', () => {
+  expect(metric.timeOfDay(null)).toBe(MISSING);
+});
+
+describe('on a 12-hour clock', () => {
+  const twelve = createFormat({ language: 'en', units: 'metric', hour12: true });
+
+  test.each([
+    ['00:05', /^12:05\sam$/],
+    ['07:00', /^7\sam$/],
+    ['12:00', /^12\spm$/],
+    ['19:30', /^7:30\spm$/],
+    ['24:00', /^12\sam$/],
+  ])('%s matches %s', (time, text) => {
+    expect(twelve.timeOfDay(time)).toMatch(text);
+  });
+
+  test('a date has its time with am or pm', () => {
+    expect(twelve.dateTime('2027-01-15T02:00:00.000Z', 'America/Chicago', 'short')).toMatch(
+      /^14 Jan, 8\spm$/,
+    );
+  });
+});

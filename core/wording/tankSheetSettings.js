@@ -8,7 +8,7 @@ export function tankSheetSettings(sprays, { t, format }) {
   const rows = [
     [t('tankSheet.sprayer'), sprayer && (sprayer.name ?? t(`terms.sprayer.${sprayer.type}`))],
     [t('tankSheet.tank'), format.measure('water', tankL)],
-    [t('tankSheet.start'), startTime],
+    [t('tankSheet.start'), startTime && format.timeOfDay(startTime)],
     [t('tankSheet.reentry'), reentry],
   ];
   return {

@@ -8,6 +8,7 @@ import { browserLocalPersistence } from 'firebase/auth';
 import closeUp from '../samples/close-ups/leaf.jpg';
 import { sampleWalkUris } from '../samples/sampleWalk';
 import { createBrowserFiles } from '../stand-ins/browserFiles';
+import { browserLocale } from '../stand-ins/browserLocale';
 import { createBrowserPhotos } from '../stand-ins/browserPhotos';
 import BrowserWhenPicker from '../stand-ins/BrowserWhenPicker';
 import { connectEmulators } from '../stand-ins/connectEmulators';
@@ -38,6 +39,7 @@ const services = {
     shareText: async (message) => window.alert(message),
   },
   files,
+  locale: { ...basics.locale, ...browserLocale },
   network: steadyNetwork,
   notifier: createMemoryNotifier(),
   photos: createBrowserPhotos(),

@@ -18,8 +18,8 @@ const OPTIONS = {
 };
 
 async function runChapter(browser, settings) {
-  const { visit } = await import(`./chapters/${settings.chapter}.mjs`);
-  const visitor = await createVisitor(browser, settings);
+  const { visit, REGION = 'IT' } = await import(`./chapters/${settings.chapter}.mjs`);
+  const visitor = await createVisitor(browser, { ...settings, region: REGION });
   try {
     await visit(visitor);
   } catch (error) {

@@ -6,9 +6,12 @@ import { createTranslator } from './createTranslator';
 import { FormatContext } from './FormatContext';
 
 export default function WordingProvider({ children }) {
-  const { language, units } = usePreferences();
+  const { language, units, hour12 } = usePreferences();
   const translator = useMemo(() => createTranslator(language), [language]);
-  const format = useMemo(() => createFormat({ language, units }), [language, units]);
+  const format = useMemo(
+    () => createFormat({ language, units, hour12 }),
+    [language, units, hour12],
+  );
   return (
     <I18nextProvider i18n={translator}>
       <FormatContext value={format}>{children}</FormatContext>

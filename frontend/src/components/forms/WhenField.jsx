@@ -25,7 +25,7 @@ export default function WhenField({ name, mode = 'date', opensAt, latest, cleara
   const { value, setValue, error } = useFormField(name);
   const [open, setOpen] = useState(false);
   const close = useCallback(() => setOpen(false), []);
-  const textOf = (when) => (mode === 'date' ? format.day(when) : when);
+  const textOf = (when) => (mode === 'date' ? format.day(when) : format.timeOfDay(when));
   const shown = value ? textOf(value) : t('forms.notSet');
   const offered = value > latest ? latest : (value ?? opensAt);
 

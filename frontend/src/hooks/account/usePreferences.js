@@ -2,11 +2,12 @@ import { selectLanguage, selectUnits } from '../../sync/selectors';
 import { useUserState } from '../data/useUserState';
 import { useServices } from '../useServices';
 
-/** The user's language and units, or the phone's where there is no choice to follow. */
+/** The user's language and units, or else the phone's. The clock is always the phone's. */
 export function usePreferences() {
   const { locale } = useServices();
   return useUserState((state) => ({
     language: selectLanguage(state, locale),
     units: selectUnits(state, locale),
+    hour12: locale.hour12,
   }));
 }

@@ -6,7 +6,8 @@ export function windowSpan({ startsAt, endsAt }, { t, format, timeZone, now }) {
   const day = dayOf(startsAt, timeZone);
   const midnight = boundsOfDay(day, timeZone).endsAt;
   const start = startsAt <= now ? t('weather.now') : format.time(startsAt, timeZone);
-  const sameDayEnd = endsAt === midnight ? '24:00' : format.time(endsAt, timeZone);
+  const sameDayEnd =
+    endsAt === midnight ? format.timeOfDay('24:00') : format.time(endsAt, timeZone);
   const end = endsAt > midnight ? format.dateTime(endsAt, timeZone, 'withWeekday') : sameDayEnd;
   return { day: format.day(day, 'withWeekday'), hours: `${start} – ${end}` };
 }

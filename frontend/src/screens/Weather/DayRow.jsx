@@ -15,6 +15,7 @@ const AXIS_HOURS = ['00', '06', '12', '18'];
 const HOURS_PER_LABEL = 6;
 
 function HourAxis({ hourCount }) {
+  const format = useFormat();
   // Clocks change at night, so the first stretch takes the extra or the missing hour.
   const firstStretch = hourCount - HOURS_PER_LABEL * (AXIS_HOURS.length - 1);
   return (
@@ -25,7 +26,7 @@ function HourAxis({ hourCount }) {
           variant="badge"
           style={{ flex: position ? HOURS_PER_LABEL : firstStretch }}
         >
-          {label}
+          {format.hour12 ? format.timeOfDay(`${label}:00`) : label}
         </Words>
       ))}
     </View>

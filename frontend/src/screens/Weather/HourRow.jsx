@@ -25,9 +25,10 @@ const MOST_TEXT_GROWTH = 1.15;
 const CellText = (props) => <Words maxFontSizeMultiplier={MOST_TEXT_GROWTH} {...props} />;
 
 export function HourHeadings() {
+  const format = useFormat();
   return (
     <View style={styles.row}>
-      <View style={styles.time} />
+      <View style={[styles.time, format.hour12 && styles.timeWithAmPm]} />
       {Object.values(READING_ICONS).map((icon) => (
         <View key={icon} style={styles.cell}>
           <Icon name={icon} color={palette.outline} />
@@ -58,7 +59,7 @@ export default function HourRow({ hour, timeZone, passed }) {
         onPress={() => setOpen(!open)}
         style={styles.row}
       >
-        <View style={styles.time}>
+        <View style={[styles.time, format.hour12 && styles.timeWithAmPm]}>
           <Icon name={icon} color={tones[tone].mark} />
           <CellText variant="label">{time}</CellText>
         </View>
@@ -97,6 +98,7 @@ const styles = StyleSheet.create({
   hour: { borderBottomWidth: 1, borderBottomColor: palette.rule },
   row: { flexDirection: 'row', alignItems: 'center' },
   time: { width: 72, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  timeWithAmPm: { width: 84 },
   cell: { flex: 1, alignItems: 'center', paddingVertical: 2, borderRadius: space.sm },
   details: { gap: space.sm, paddingBottom: space.md },
 });

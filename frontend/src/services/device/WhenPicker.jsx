@@ -34,8 +34,8 @@ export default function WhenPicker({ mode, value, latest, onPick, onClose }) {
       value={toDate(value)}
       maximumDate={latest ? toDate(latest) : undefined}
       display={Platform.OS === 'ios' ? IOS_DISPLAYS[mode] : 'default'}
-      locale={i18n.language}
-      is24Hour
+      // A language would override the phone's own choice of 12 or 24 hours.
+      locale={mode === 'date' ? i18n.language : undefined}
       themeVariant="light"
       accentColor={palette.action}
       onValueChange={pick}

@@ -2,7 +2,7 @@ import { LANGUAGE_CODES } from '@leafwall/core/records/enums.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 import { createErrorLog } from '../createErrorLog';
 
@@ -19,5 +19,6 @@ export const basics = {
   locale: {
     language: spoken?.languageCode ?? 'en',
     units: preferred[0].measurementSystem === 'us' ? 'us' : 'metric',
+    hour12: !getCalendars()[0].uses24hourClock,
   },
 };

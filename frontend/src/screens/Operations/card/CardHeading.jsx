@@ -27,7 +27,7 @@ export default function CardHeading({ operation, timeZone, onFinish }) {
   const { type, status, startTime, endTime } = operation;
   const { tone, icon, tick } = LOOKS[status];
   const tickColor = status === 'done' ? palette.action : palette.outline;
-  const times = startTime && [startTime, endTime].filter(Boolean).join('–');
+  const times = startTime && [startTime, endTime].filter(Boolean).map(format.timeOfDay).join('–');
 
   return (
     <View style={styles.top}>

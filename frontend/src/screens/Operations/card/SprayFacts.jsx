@@ -35,8 +35,8 @@ export default function SprayFacts({ spray, plot }) {
       {spray.products.length === 0 && fact('target', spray.target)}
       {fact('waterLHa', format.measure('waterRate', spray.waterLHa))}
       {fact('treatedAreaHa', format.measure('area', spray.treatedAreaHa))}
-      {fact('startTime', spray.startTime)}
-      {fact('endTime', spray.endTime)}
+      {fact('startTime', format.timeOfDay(spray.startTime))}
+      {fact('endTime', format.timeOfDay(spray.endTime))}
       {fact('crop', cropText(plotThen, t))}
       {fact('eppoCode', spray.eppoCode)}
       {fact('bbchStage', spray.bbchStage)}

@@ -58,7 +58,7 @@ export default function WhenFields({ plan, timeZone }) {
             opensAt={MORNING}
             hint={
               plan?.startTime && !values.startTime
-                ? t('operations.plannedStart', { time: plan.startTime })
+                ? t('operations.plannedStart', { time: format.timeOfDay(plan.startTime) })
                 : undefined
             }
           />
