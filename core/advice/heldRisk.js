@@ -7,6 +7,9 @@ export const TRUSTED_FOR_HOURS = 24;
 
 export const isTrusted = ({ fetchedAt }, now) => hoursBetween(fetchedAt, now) <= TRUSTED_FOR_HOURS;
 
+/** An old forecast only expected an infection that now lies in the past. */
+export const isUnconfirmed = ({ metAt }, { trusted, fetchedAt }) => !trusted && metAt > fetchedAt;
+
 // A summary of the first format has only each day's highest index, and no age.
 const modelsOfDays = (days) =>
   [...new Set(days.map(({ model }) => model).filter(Boolean))].map((id) => ({

@@ -2,6 +2,8 @@ import { isDoneSpray, runningBans } from '../spraying/intervals.js';
 import { addDays } from '../time/days.js';
 import { HOUR_MS } from '../time/hours.js';
 import { targetsOf } from './cover.js';
+import { isUnconfirmed } from './heldRisk.js';
+import { isInBloom } from './modelChoice.js';
 import { HIGH_RISK } from './risk.js';
 
 // A need is `{ type, key, at, ... }`. Plots whose needs have the same type and key share a card,
@@ -58,7 +60,7 @@ function sprayNeed(due, facts) {
   const targets = due.reasons.map(({ model }) => model);
   const { plannedFor, unplanned } = plansAgainst(targets, facts, urgent ? soon(facts) : day);
   const key = keyOf(targets, day, urgent, trusted, plannedFor, keyOf(unplanned));
-  return { type: 'spray', key, at: due.by, due, targets, plannedFor, unplanned };
+  return { type: 'spray', key, at: due.by, due, dueDay: day, targets, plannedFor, unplanned };
 }
 
 function missedNeed(infections, facts) {
@@ -68,7 +70,8 @@ function missedNeed(infections, facts) {
   const at = infections[0].startsAt;
   const utcDay = at.slice(0, 'YYYY-MM-DD'.length);
   const key = keyOf(targets, utcDay, sure, facts.risk.trusted, plannedFor, keyOf(unplanned));
-  return { type: 'missed', key, at, infections, sure, targets, plannedFor, unplanned };
+  const unconfirmed = isUnconfirmed(infections[0], facts.risk);
+  return { type: 'missed', key, at, infections, sure, unconfirmed, targets, plannedFor, unplanned };
 }
 
 function thresholdNeed(targets, facts) {
@@ -139,3 +142,7 @@ export const isClear = ({ diseases }) =>
     ({ infections, indexes }) =>
       infections.length === 0 && indexes.every((index) => index < HIGH_RISK),
   );
+
+/** Whether a spray for `need`, or with none, could fall in the plot's bloom. */
+export const meetsBloom = (plot, need, today) =>
+  isInBloom(plot, today) || (Boolean(need?.dueDay) && isInBloom(plot, need.dueDay));

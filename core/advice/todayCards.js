@@ -3,8 +3,14 @@ import { byPlot } from '../records/byPlot.js';
 import { dayOf } from '../time/days.js';
 import { trapsToCheck } from '../traps/trapsToCheck.js';
 import { heldRisk } from './heldRisk.js';
-import { isInBloom } from './modelChoice.js';
-import { entryNeed, NEED_TYPES, overdueNeed, protectionNeeds, unknownNeed } from './plotNeeds.js';
+import {
+  entryNeed,
+  meetsBloom,
+  NEED_TYPES,
+  overdueNeed,
+  protectionNeeds,
+  unknownNeed,
+} from './plotNeeds.js';
 import { sprayAdvice } from './sprayAdvice.js';
 
 const NOTHING_DUE = { type: 'nothing', key: '' };
@@ -26,8 +32,7 @@ function rowsOfPlot(given) {
   const trapChecks = trapsToCheck(given.traps, given.trapCounts, today);
   const facts = { plot, risk, operations, gaugeReadings, trapChecks, now, today, recentOnly: true };
   const needs = complete ? needsOf(facts) : [unknownNeed('notOnPhone')];
-  const inBloom = isInBloom(plot, today);
-  return needs.map((need) => ({ plot, risk, need, inBloom }));
+  return needs.map((need) => ({ plot, risk, need, inBloom: meetsBloom(plot, need, today) }));
 }
 
 // Forecasts arrive plot by plot, and each must not have every other plot worked out again.

@@ -118,3 +118,16 @@ describe('a trap over its threshold', () => {
     expect(needsOf(QUIET, { ...records, operations })).toMatchObject([{ type: 'nothing' }]);
   });
 });
+
+test('an infection that an old forecast expected is not taken to have happened', () => {
+  expect(needsOf(mildewAt(50), {}, at(100))[0]).toMatchObject({
+    type: 'missed',
+    unconfirmed: true,
+  });
+});
+
+test("a plot that blooms before its spray is due is kept out of the bees' hours", () => {
+  const plots = [vineyard({ bloomFrom: '2026-06-16' })];
+  const [card] = todayCards([farmWith({ hill: mildewAt(50) }, { plots })], NOW);
+  expect(card.rows[0].inBloom).toBe(true);
+});

@@ -3,6 +3,7 @@ import { SPRAY_NEEDS } from '@leafwall/core/advice/plotNeeds.js';
 import { windowFor } from '@leafwall/core/advice/windowFor.js';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo } from 'react';
+import { sortedByName } from '../../utils/ordering';
 import { useRecordsOfEveryWorkspace } from '../data/useRecordsOfEveryWorkspace';
 import { useSyncState } from '../data/useSyncState';
 import { useUserData } from '../data/useUserData';
@@ -36,14 +37,16 @@ export function useToday() {
 
   const farms = useMemo(() => {
     const collections = Object.entries({ summaries, operations, gaugeReadings, traps, trapCounts });
-    return plots
+    const withPlots = plots
       .map(({ workspace, records }, position) => ({
         workspace,
+        name: workspace.name,
         plots: records,
         complete: collections.every(([, lists]) => isWhole(lists[position])),
         ...Object.fromEntries(collections.map(([name, lists]) => [name, lists[position].records])),
       }))
       .filter((farm) => farm.plots.length > 0);
+    return sortedByName(withPlots);
   }, [plots, summaries, operations, gaugeReadings, traps, trapCounts]);
 
   const cards = useMemo(() => todayCards(farms, now), [farms, now]);

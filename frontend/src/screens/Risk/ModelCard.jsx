@@ -11,14 +11,14 @@ import { COVER_LOOKS, coverText, missedInfectionText } from './coverText';
 import RiskBars from './RiskBars';
 import Timeline from './Timeline';
 
-function noticesOf({ cover, infections }, wording) {
+function noticesOf({ cover, infections }, risk, wording) {
   const missed = infections.filter(
     (infection) => infection.startsAt <= wording.now && infection.cover !== 'covered',
   );
   return [
     missed.length > 0 && {
       tone: missed.some((infection) => infection.cover === 'uncovered') ? 'danger' : 'caution',
-      message: missed.map((infection) => missedInfectionText(infection, wording)).join('\n'),
+      message: missed.map((infection) => missedInfectionText(infection, risk, wording)).join('\n'),
     },
     { ...COVER_LOOKS[cover.state], message: coverText(cover, wording) },
   ].filter(Boolean);
@@ -40,7 +40,8 @@ export default function ModelCard({ model, disease, week, timeline, facts, onPre
   }
 
   const days = riskOnDays(model, week);
-  const notices = disease ? noticesOf(disease, { t, format, timeZone: plot.timeZone, now }) : [];
+  const wording = { t, format, timeZone: plot.timeZone, now };
+  const notices = disease ? noticesOf(disease, risk, wording) : [];
   const spoken = [
     name,
     model.experimental && t('risk.experimental'),

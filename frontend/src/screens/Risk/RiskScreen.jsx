@@ -20,9 +20,10 @@ import ModelDrivers from './ModelDrivers';
 import TimelineLegend from './TimelineLegend';
 import WorstRisk from './WorstRisk';
 
-function gapIn(risk, advice) {
+function caveatOf(risk, advice) {
   if (!risk.trusted) return 'old';
-  return advice.complete ? null : 'incomplete';
+  if (!advice.complete) return 'incomplete';
+  return advice.missed.length > 0 ? 'missed' : null;
 }
 
 function RiskWeek({ forecast, plot }) {
@@ -54,7 +55,7 @@ function RiskWeek({ forecast, plot }) {
       {models.some(({ outOfSeason }) => outOfSeason) && (
         <NoticeBox title={t('risk.state.dormant.title')} message={t('risk.state.dormant.detail')} />
       )}
-      {worst && <WorstRisk risk={worst} today={today} gap={gapIn(risk, advice)} />}
+      {worst && <WorstRisk risk={worst} today={today} caveat={caveatOf(risk, advice)} />}
       <ForecastOrigin weather={forecast.weather} />
       {models.map((model, position) => (
         <Fragment key={model.id}>

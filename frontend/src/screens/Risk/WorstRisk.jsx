@@ -7,17 +7,17 @@ import { radius, space } from '../../constants/metrics';
 import { useFormat } from '../../hooks/useFormat';
 import { riskTone } from './riskTone';
 
-function verdictKey({ model, day, index }, { today, gap }) {
-  if (index < HIGH_RISK) return gap ? `risk.noneHighBut.${gap}` : 'risk.noneHigh';
+function verdictKey({ model, day, index }, { today, caveat }) {
+  if (index < HIGH_RISK) return caveat ? `risk.noneHighBut.${caveat}` : 'risk.noneHigh';
   return day === today ? `risk.whenHigh.${model.kind}` : `risk.whenExpected.${model.kind}`;
 }
 
-/** The week's highest index. A `gap` says why a higher one cannot be ruled out. */
-export default function WorstRisk({ risk, today, gap }) {
+/** The week's highest index. A `caveat` says why a low one is no all-clear. */
+export default function WorstRisk({ risk, today, caveat }) {
   const { model, day, index } = risk;
   const { t } = useTranslation();
   const format = useFormat();
-  const { tint, text } = tones[riskTone(index, !gap)];
+  const { tint, text } = tones[riskTone(index, !caveat)];
   return (
     <View accessible style={[styles.card, { backgroundColor: tint }]}>
       {index > 0 && (
@@ -38,7 +38,7 @@ export default function WorstRisk({ risk, today, gap }) {
           </Words>
         </View>
       )}
-      <Words color={text}>{t(verdictKey(risk, { today, gap }))}</Words>
+      <Words color={text}>{t(verdictKey(risk, { today, caveat }))}</Words>
     </View>
   );
 }

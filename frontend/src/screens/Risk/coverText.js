@@ -1,3 +1,4 @@
+import { isUnconfirmed } from '@leafwall/core/advice/heldRisk.js';
 import { hoursBetween } from '@leafwall/core/time/hours.js';
 
 export const COVER_LOOKS = {
@@ -17,8 +18,8 @@ export function coverText({ state, period }, { t, format, timeZone }) {
 }
 
 /** An infection that has begun outside cover, with the hours since. */
-export const missedInfectionText = ({ startsAt, cover }, { t, format, timeZone, now }) =>
-  t(`risk.missed.${cover}`, {
-    when: format.dateTime(startsAt, timeZone, 'withWeekday'),
-    hours: Math.floor(hoursBetween(startsAt, now)),
+export const missedInfectionText = (infection, risk, { t, format, timeZone, now }) =>
+  t(`risk.missed.${isUnconfirmed(infection, risk) ? 'unconfirmed' : infection.cover}`, {
+    when: format.dateTime(infection.startsAt, timeZone, 'withWeekday'),
+    hours: Math.floor(hoursBetween(infection.startsAt, now)),
   });

@@ -52,9 +52,10 @@ function sprayText({ due: { by, reasons } }, wording) {
   };
 }
 
-function missedText({ infections, sure }, { t, now }) {
+function missedText({ infections, sure, unconfirmed }, { t, now }) {
   function sinceText({ startsAt, endsAt }) {
     const hours = Math.floor(hoursBetween(startsAt, now));
+    if (unconfirmed) return t('today.reason.unconfirmed', { hours });
     return endsAt > now
       ? t('today.reason.underWay', { hours })
       : t('today.reason.began', { hours });

@@ -47,7 +47,7 @@ function Week({ weather, now, timeZone }) {
       <ForecastOrigin weather={weather} />
       <Panel icon="time-outline" title={t('weather.windows')}>
         <StripLegend trusted={trusted} />
-        <SprayCautions />
+        <SprayCautions today={week[0]} />
         {week.map((day) => (
           <DayRow key={day} {...dayProps(day)} onPress={() => setChosenDay(day)} />
         ))}

@@ -1,6 +1,6 @@
-import { isInBloom } from '@leafwall/core/advice/modelChoice.js';
 import {
   isClear,
+  meetsBloom,
   protectionNeeds,
   SPRAY_NEEDS,
   unknownNeed,
@@ -45,7 +45,8 @@ function WindowAndPlan({ need, facts: { plot, risk, now, today } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { canEdit } = useRole();
-  const offer = windowFor({ need, rows: [{ plot, risk, inBloom: isInBloom(plot, today) }], now });
+  const rows = [{ plot, risk, inBloom: meetsBloom(plot, need, today) }];
+  const offer = windowFor({ need, rows, now });
   const plan = sprayPlan(need, offer.window, plot.timeZone);
   return (
     <>
@@ -69,9 +70,11 @@ function Advice({ forecast }) {
   const { advice, facts, spraysKnown } = usePlotAdvice(plot, forecast);
   const { records: traps } = useRecords('traps', plot.id);
   const { records: counts } = useRecords('trapCounts', plot.id);
-  const [first, ...others] = spraysKnown
+  const needs = spraysKnown
     ? protectionNeeds(advice, { ...facts, trapChecks: trapsToCheck(traps, counts, facts.today) })
     : [unknownNeed('notOnPhone')];
+  // The forecast's age already heads the panel.
+  const [first, ...others] = needs.filter(({ why }) => why !== 'old');
   const headingOf = (need) => (
     <NeedHeading key={need.type} need={need} timeZone={plot.timeZone} now={facts.now} />
   );
@@ -79,7 +82,8 @@ function Advice({ forecast }) {
   return (
     <>
       <ForecastAge forecast={forecast} />
-      {first ? headingOf(first) : <NothingDue advice={advice} />}
+      {first && headingOf(first)}
+      {needs.length === 0 && <NothingDue advice={advice} />}
       <WindowAndPlan need={SPRAY_NEEDS.includes(first?.type) ? first : null} facts={facts} />
       {others.map(headingOf)}
       {spraysKnown && <CoverLines diseases={advice.diseases} timeZone={plot.timeZone} />}
