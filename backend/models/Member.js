@@ -15,17 +15,23 @@ export const Member = {
   find,
   list,
   update,
+  ofUser,
 
   listForUser: async (userId) => (await ofUser(userId).get()).docs.map(fromSnapshot),
 
+  /** Never changes a member's role. Repeating an invitation does nothing. */
   add: ({ workspaceId, userId, email, role }) =>
     getFirestore().runTransaction(async (transaction) => {
-      const [workspace, user] = await transaction.getAll(
+      const [workspace, user, member] = await transaction.getAll(
         getFirestore().doc(workspacePath(workspaceId)),
         getFirestore().doc(userPath(userId)),
+        ref(workspaceId, userId),
       );
       if (!workspace.exists) throw new Refusal('access.gone');
       if (!user.exists) throw new Refusal('access.noSuchAccount', { email });
+      if (member.get('role') === role) return;
+      if (member.exists)
+        throw new Refusal('sharing.alreadyMember', { name: user.get('displayName') });
       const names = { workspaceName: workspace.get('name'), displayName: user.get('displayName') };
       transaction.set(
         ref(workspaceId, userId),

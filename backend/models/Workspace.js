@@ -1,6 +1,7 @@
 import { COUNTED_COLLECTIONS } from '@leafwall/core/records/kinds.js';
 import { collectionPath, workspacePath } from '@leafwall/core/records/paths.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
+import { comparableName } from '@leafwall/core/records/workspaceNames.js';
 import { getFirestore } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 import { Member } from './Member.js';
@@ -16,6 +17,15 @@ function addWithOwner(transaction, { workspaceId, name, owner }, now) {
     Member.ref(workspaceId, owner.userId),
     stamped({ ...owner, workspaceId, workspaceName: name, role: 'owner' }),
   );
+}
+
+async function checkNameIsFree(transaction, { workspaceId, name, userId }) {
+  const memberships = await transaction.get(Member.ofUser(userId));
+  const takenNames = memberships.docs
+    .map((membership) => membership.data())
+    .filter((other) => other.role === 'owner' && other.workspaceId !== workspaceId)
+    .map(({ workspaceName }) => comparableName(workspaceName));
+  if (takenNames.includes(comparableName(name))) throw new Refusal('sharing.nameTaken', { name });
 }
 
 export const Workspace = {
@@ -44,14 +54,16 @@ export const Workspace = {
       if (workspace.get('ownerId') === userId) return;
       if (workspace.exists) throw new Refusal('access.ownerOnly');
       if (await Purge.coversWorkspace(workspaceId)) throw new Refusal('access.gone');
+      await checkNameIsFree(transaction, { workspaceId, name, userId });
       const owner = { userId, email, displayName: user.get('displayName') };
       addWithOwner(transaction, { workspaceId, name, owner }, now);
     }),
 
-  rename: (workspaceId, name) =>
+  rename: ({ workspaceId, name, userId }) =>
     getFirestore().runTransaction(async (transaction) => {
       const members = await transaction.get(Member.query(workspaceId));
       if (members.empty) throw new Refusal('access.gone');
+      await checkNameIsFree(transaction, { workspaceId, name, userId });
       transaction.update(ref(workspaceId), { name });
       members.forEach((member) => transaction.update(member.ref, stamped({ workspaceName: name })));
     }),

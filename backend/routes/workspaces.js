@@ -16,7 +16,7 @@ export const createWorkspace = {
 export const renameWorkspace = {
   roles: ['owner'],
   input: object({ name: textUpTo(NAME_LENGTH) }),
-  handle: ({ workspaceId, name }) => Workspace.rename(workspaceId, name),
+  handle: ({ workspaceId, name }, { userId }) => Workspace.rename({ workspaceId, name, userId }),
 };
 
 export const leaveWorkspace = {

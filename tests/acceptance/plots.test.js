@@ -21,7 +21,7 @@ test('a viewer of an empty workspace is offered no way to add a plot', async () 
   const viewer = await server.joinAs('viewer', account);
   await openApp(viewer);
   await tap(/switch workspace$/);
-  await tap('Home farm, Viewer');
+  await tap('Home farm (Ada), Viewer · owned by Ada');
 
   await screen.findByText(/once the owner or an editor adds them/);
   expect(screen.queryByLabelText(/^(Add|Import)/)).toBeNull();

@@ -82,6 +82,30 @@ test('someone invited by an address typed in capitals joins the people', async (
   expect(await screen.findByLabelText('Make editor: Bruno')).toBeVisible();
 });
 
+test('"now has access" goes when that access is revoked', async () => {
+  const guest = await server.newAccount({ displayName: 'Bruno' });
+  await openApp(owner);
+  await openSharing();
+  await fill('E-mail', guest.email);
+  await tap('Invite');
+  await screen.findByText(/now has access/);
+
+  await tap('Revoke: Bruno');
+
+  await waitFor(() => expect(screen.queryByText(/now has access/)).toBeNull());
+});
+
+test('an invited person is told so, and opens the farm from there', async () => {
+  const guest = await server.newAccount({ displayName: 'Bruno' });
+  await openApp(guest);
+  await owner.call('inviteMember', { email: guest.email, role: 'viewer' });
+
+  await screen.findByText('You have access to Home farm (Ada)');
+  await tap('Open its plots');
+
+  expect(await screen.findByText(plot.name)).toBeVisible();
+});
+
 test('a revoked member’s phone drops that workspace’s data', async () => {
   const viewer = await server.joinAs('viewer', owner);
   const phone = await openApp(viewer);

@@ -57,3 +57,19 @@ test('sign-up links to the privacy policy', async () => {
   await tap('Privacy policy');
   expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/our-policy');
 });
+
+test('a phone whose account is deleted on another one says so', async () => {
+  const account = await server.newAccount();
+  await openApp(account);
+  await screen.findByText('Add your first plot');
+  await account.call('deleteAccount');
+  expect(await screen.findByText('This account has been deleted')).toBeVisible();
+});
+
+test('an account that is set up on a US phone starts in US units', async () => {
+  await openApp(await server.newLogin(), { locale: { language: 'en', units: 'us' } });
+  await describeYourself();
+  await tap('Finish setting up');
+  await tap('Settings');
+  expect(await screen.findByLabelText('US (ac, US gal)')).toBeChecked();
+});

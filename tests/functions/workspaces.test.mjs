@@ -40,6 +40,11 @@ describe('createWorkspace', () => {
     expect(await outcomeOf(create(owner, owner.workspaceId))).toBe('access.gone');
   });
 
+  test('refuses a name that its caller has given to another', async () => {
+    const call = owner.call('createWorkspace', { workspaceId: randomUUID(), name: 'home  FARM' });
+    expect(await outcomeOf(call)).toBe('sharing.nameTaken');
+  });
+
   test('serves a user whose last workspace has gone', async () => {
     await owner.call('deleteWorkspace');
     await create(owner, randomUUID());
@@ -53,6 +58,18 @@ describe('renameWorkspace', () => {
     await owner.call('renameWorkspace', { name: 'Città Alta' });
     const members = await Member.list(owner.workspaceId);
     expect(members.map(({ workspaceName }) => workspaceName)).toEqual(['Città Alta', 'Città Alta']);
+  });
+
+  test('refuses the name of another of the owner’s workspaces', async () => {
+    await owner.call('createWorkspace', { workspaceId: randomUUID(), name: 'Rossi' });
+    expect(await outcomeOf(owner.call('renameWorkspace', { name: 'Rossi' }))).toBe(
+      'sharing.nameTaken',
+    );
+  });
+
+  test('can change only the capitals', async () => {
+    await owner.call('renameWorkspace', { name: 'Home Farm' });
+    expect(await Workspace.find(owner.workspaceId)).toMatchObject({ name: 'Home Farm' });
   });
 
   test('refuses a blank name', async () => {
@@ -73,6 +90,17 @@ describe('inviteMember', () => {
     const guest = await newAccount();
     await invite(` ${guest.email.toUpperCase()}\u00a0\n`);
     expect(await roleOf(guest)).toBe('viewer');
+  });
+
+  test('refuses to give a member another role', async () => {
+    const editor = await joinAs('editor', owner);
+    expect(await invite(editor.email, 'viewer')).toBe('sharing.alreadyMember');
+    expect(await roleOf(editor)).toBe('editor');
+  });
+
+  test('can be repeated after a lost reply', async () => {
+    const { email } = await joinAs('editor', owner);
+    await expect(owner.call('inviteMember', { email, role: 'editor' })).resolves.toBeNull();
   });
 
   test('refuses an address that has no account', async () => {

@@ -1,3 +1,4 @@
+import AccountDeletedScreen from '../screens/Auth/AccountDeletedScreen';
 import FinishProfileScreen from '../screens/Auth/FinishProfileScreen';
 import PasswordResetScreen from '../screens/Auth/PasswordResetScreen';
 import SignInScreen from '../screens/Auth/SignInScreen';
@@ -31,6 +32,9 @@ export const ROUTES = {
   },
   needsProfile: {
     FinishProfile: FinishProfileScreen,
+  },
+  deleted: {
+    AccountDeleted: AccountDeletedScreen,
   },
   signedIn: {
     Home: HomeTabs, // { screen? }, where `screen` names a tab

@@ -2,7 +2,8 @@ const subjectIdOf = (name) => name.slice(name.indexOf('-') + 1);
 
 /** A user's half-done work. A draft is named `{what}-{id}`, after its plot or its workspace. */
 export const createDrafts = ({ files }, keys, folder) => ({
-  count: async () => (await keys.names()).length,
+  /** The id of each draft's plot or workspace. */
+  subjectIds: async () => (await keys.names()).map(subjectIdOf),
 
   /** Removes the drafts, and their files, whose plot's or workspace's id passes `isGone`. */
   async removeWhere(isGone) {

@@ -43,3 +43,9 @@ test('a refused plot’s draft goes when that plot is discarded', async () => {
   await phone.data().writes.discard(phone.state().writes);
   expect(await draftNames()).not.toContain('walk-new');
 });
+
+test('the draft of a plot that was deleted offline is no longer unfinished work', async () => {
+  server.set({ online: false });
+  await phone.remove('plots', 'plot');
+  expect(await phone.stores.actions.countWorkOnPhone()).toMatchObject({ drafts: 1 });
+});

@@ -1,12 +1,22 @@
+import { withDistinctNames } from '@leafwall/core/records/workspaceNames.js';
 import { createSelector } from 'reselect';
 import { groupsOf } from './outbox/groups';
 
 export const selectOnline = ({ connected, reachable }) => connected && reachable;
 
+/** The user's workspaces, under names that tell them apart. */
+export const selectWorkspaces = createSelector(
+  [({ workspaces }) => workspaces, ({ owners }) => owners],
+  (workspaces, owners) =>
+    withDistinctNames(
+      (workspaces ?? []).map((each) => ({ ...each, owner: owners?.[each.id] ?? null })),
+    ),
+);
+
 /** The chosen workspace, or else one of the user's own, or else any. */
-export function selectWorkspace({ workspaces, chosenWorkspaceId }) {
-  if (!workspaces) return null;
-  const chosen = workspaces.find(({ id }) => id === chosenWorkspaceId);
+export function selectWorkspace(state) {
+  const workspaces = selectWorkspaces(state);
+  const chosen = workspaces.find(({ id }) => id === state.chosenWorkspaceId);
   return chosen ?? workspaces.find(({ role }) => role === 'owner') ?? workspaces[0] ?? null;
 }
 

@@ -36,7 +36,7 @@ test('format 1’s mirrored and unsent plots open with the fields added since', 
 
 test('format 1’s drafts stay', async () => {
   const phone = await openPhone();
-  expect(await phone.data().drafts.count()).toBe(2);
+  expect(await phone.data().drafts.subjectIds()).toHaveLength(2);
 });
 
 test('a spray marked done in format 1 keeps its product, although the plan has changed', async () => {

@@ -88,6 +88,7 @@ export function connectTo(server, userId) {
         server.recordsFetched += answer.records.length;
         return answer;
       },
+      fetchOwner: () => read(() => ({ displayName: 'Bruno', email: 'bruno@example.test' })),
       fetchAlerts: () => read(() => []),
       countRiskAlerts: () => read(() => 0),
       reconnect() {},

@@ -4,11 +4,12 @@ import { StoresContext } from '../../sync/session/StoresContext';
 import { useUserState } from '../data/useUserState';
 
 function selectStatus({ needsProfile, profile, workspaces }) {
-  if (needsProfile) return 'needsProfile';
+  // A profile that the phone holds and the server no longer has was deleted with its account.
+  if (needsProfile) return profile ? 'deleted' : 'needsProfile';
   return profile && workspaces ? 'signedIn' : 'starting';
 }
 
-/** `status` is 'starting', 'signedOut', 'needsProfile' or 'signedIn'. */
+/** `status` is 'starting', 'signedOut', 'needsProfile', 'signedIn' or 'deleted'. */
 export function useSession() {
   const { session, actions } = useContext(StoresContext);
   const { known, user, heldStatus } = useStore(session);

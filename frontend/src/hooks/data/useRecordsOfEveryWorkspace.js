@@ -1,9 +1,8 @@
 import { useEffect, useMemo } from 'react';
+import { selectWorkspaces } from '../../sync/selectors';
 import { selectRecords } from '../../sync/selectRecords';
 import { useUserData } from './useUserData';
 import { useUserState } from './useUserState';
-
-const selectWorkspaces = ({ workspaces }) => workspaces ?? [];
 
 /** `{ workspace, records, loading, failure }` for each of the user's workspaces, also offline. */
 export function useRecordsOfEveryWorkspace(collection) {

@@ -3,27 +3,35 @@ import { useTranslation } from 'react-i18next';
 import ActionButton from '../../components/buttons/ActionButton';
 import RadioRow from '../../components/inputs/RadioRow';
 import SlideUpPanel from '../../components/layout/SlideUpPanel';
+import { useSeenWorkspaces } from '../../hooks/account/useSeenWorkspaces';
 import { useWorkspace } from '../../hooks/account/useWorkspace';
+import { accessText } from './accessText';
 
 export default function WorkspacePicker({ onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { workspace, workspaces, switchTo } = useWorkspace();
+  const { markSeen } = useSeenWorkspaces();
+
+  function close() {
+    markSeen(workspaces.map(({ id }) => id));
+    onClose();
+  }
 
   function pick(id) {
-    onClose();
+    close();
     switchTo(id);
   }
 
   function manage() {
-    onClose();
+    close();
     navigation.navigate('Sharing', { tab: 'workspaces' });
   }
 
   return (
     <SlideUpPanel
       title={t('plots.home.workspaces')}
-      onClose={onClose}
+      onClose={close}
       footer={
         <ActionButton
           kind="tinted"
@@ -33,14 +41,13 @@ export default function WorkspacePicker({ onClose }) {
         />
       }
     >
-      {workspaces.map(({ id, name, role }) => (
+      {workspaces.map(({ id, name, ...access }) => (
         <RadioRow
           key={id}
           chosen={id === workspace.id}
           icon="business-outline"
           title={name}
-          subtitle={t(`terms.role.${role}`)}
-
+          subtitle={accessText(access, t)}
           onPress={() => pick(id)}
         />
       ))}

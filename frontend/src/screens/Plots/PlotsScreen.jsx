@@ -6,6 +6,7 @@ import FailureNotice from '../../components/status/FailureNotice';
 import { useRole } from '../../hooks/account/useRole';
 import { useWorkspace } from '../../hooks/account/useWorkspace';
 import { usePlotList } from '../../hooks/plots/usePlotList';
+import SharedWithYou from '../Farm/SharedWithYou';
 import NoPlots from './home/NoPlots';
 import PlotList from './home/PlotList';
 import WorkspaceHeading from './home/WorkspaceHeading';
@@ -18,9 +19,14 @@ export default function PlotsScreen({ navigation }) {
   const open = useCallback((plotId) => navigation.navigate('PlotDetail', { plotId }), [navigation]);
 
   const { loading, failure, retry } = progress;
-  // The totals of some of the plots would pass for those of the farm.
-  const countedRows = loading || failure ? [] : rows;
-  const heading = workspace && <WorkspaceHeading rows={countedRows} />;
+  const isWhole = !loading && !failure;
+  const heading = workspace && (
+    <>
+      {/* The totals of some of the plots would pass for those of the farm. */}
+      <WorkspaceHeading rows={isWhole ? rows : []} />
+      <SharedWithYou openOneIsEmpty={isWhole && rows.length === 0} />
+    </>
+  );
   if (rows.length === 0) {
     return (
       <ScrollPage>

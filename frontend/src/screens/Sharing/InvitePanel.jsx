@@ -14,7 +14,7 @@ import ExposedPlots from './ExposedPlots';
 
 const invitationSchema = object({ email: email(), role: choiceOf(INVITABLE_ROLES) });
 
-export default function InvitePanel() {
+export default function InvitePanel({ members }) {
   const { t } = useTranslation();
   const call = useCallable();
 
@@ -37,7 +37,7 @@ export default function InvitePanel() {
             labelOf={(role) => t(`terms.role.${role}`)}
           />
           <ExposedPlots />
-          {status?.invited && (
+          {members.some(({ email }) => email === status?.invited) && (
             <NoticeBox tone="good" message={t('sharing.invited', { email: status.invited })} />
           )}
           <SubmitButton icon="person-add-outline" label={t('sharing.invite')} />

@@ -40,7 +40,11 @@ export default function PeopleTab({ workspace, members, failure, retry }) {
           <Words variant="title" role="heading">
             {workspace.name}
           </Words>
-          {isOwner ? <InvitePanel /> : <NoticeBox message={t('sharing.ownerInvites')} />}
+          {isOwner ? (
+            <InvitePanel members={members} />
+          ) : (
+            <NoticeBox message={t('sharing.ownerInvites')} />
+          )}
         </>
       }
     />

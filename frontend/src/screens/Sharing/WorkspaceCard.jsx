@@ -7,6 +7,7 @@ import FailureNotice from '../../components/status/FailureNotice';
 import { useCallable } from '../../hooks/data/useCallable';
 import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
+import { accessText } from '../Farm/accessText';
 import DeleteWorkspacePanel from './DeleteWorkspacePanel';
 import WorkspaceNamePanel from './WorkspaceNamePanel';
 
@@ -15,7 +16,7 @@ export default function WorkspaceCard({ workspace, isCurrent, onChoose }) {
   const call = useCallable();
   const confirm = useConfirm();
   const [panel, setPanel] = useState(null);
-  const { id: workspaceId, name, role } = workspace;
+  const { id: workspaceId, name, givenName, role } = workspace;
 
   const leave = useAction(async () => {
     const confirmed = await confirm({
@@ -38,7 +39,7 @@ export default function WorkspaceCard({ workspace, isCurrent, onChoose }) {
         chosen={isCurrent}
         icon={role === 'owner' ? 'home-outline' : 'people-outline'}
         title={name}
-        subtitle={t(`terms.role.${role}`)}
+        subtitle={accessText(workspace, t)}
         onPress={onChoose}
       />
       <FailureNotice failure={leave.failure} />
@@ -51,7 +52,7 @@ export default function WorkspaceCard({ workspace, isCurrent, onChoose }) {
       )}
       {panel === 'rename' && (
         <WorkspaceNamePanel
-          name={name}
+          name={givenName}
           title={t('sharing.renameTitle')}
           submit={{ label: t('common.save') }}
           onSubmit={(values) => call('renameWorkspace', { workspaceId, ...values })}

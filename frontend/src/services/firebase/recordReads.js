@@ -100,6 +100,15 @@ export function createRecordReads(db) {
         onFailure,
       ),
 
+    async fetchOwner(workspaceId) {
+      const members = recordsIn({ workspaceId, collection: 'members' });
+      const { docs } = await answerTo(
+        getDocsFromServer(query(members, where('role', '==', 'owner'))),
+      );
+      const { displayName, email } = docs[0].data();
+      return { displayName, email };
+    },
+
     /** `complete` says that every change has been handed over, from now back to `end`. */
     watchChanges: (range, onChanges, onFailure) =>
       listen(

@@ -106,6 +106,7 @@ export function createUserData(services, userId) {
     uploads,
     writer: createRecordWriter({ ...parts, writes }),
     switchTo: identity.switchTo,
+    markWorkspacesSeen: identity.markSeen,
     open,
     startMirror,
     resume,

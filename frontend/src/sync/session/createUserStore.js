@@ -10,6 +10,10 @@ export const createUserStore = () =>
       needsProfile: false,
       workspaces: null,
       chosenWorkspaceId: null,
+      // The owners of other people's workspaces, by workspace.
+      owners: null,
+      // The workspaces that the user has opened or been shown on this phone.
+      seenWorkspaceIds: null,
 
       // The server's records, by workspace and then by collection.
       copies: {},

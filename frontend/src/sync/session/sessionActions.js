@@ -50,7 +50,12 @@ export function createSessionActions({ services, session, setUser }) {
     /** What exists nowhere else, and so would be lost by signing out. */
     async countWorkOnPhone() {
       const { store, drafts } = session.getState().data;
-      return { drafts: await drafts.count(), unsent: selectUnsentCount(store.getState()) };
+      const state = store.getState();
+      // A plot's drafts stay stored until the server has accepted its deletion.
+      const isBeingDeleted = (id) =>
+        state.writes.some((write) => write.kind === 'remove' && write.id === id && !write.failure);
+      const draftedIds = (await drafts.subjectIds()).filter((id) => !isBeingDeleted(id));
+      return { drafts: draftedIds.length, unsent: selectUnsentCount(state) };
     },
 
     async reloadUser() {

@@ -21,7 +21,7 @@ export default function HolderPanel() {
   const [editing, setEditing] = useState(false);
   if (!workspace) return null;
 
-  const holder = holderOf(holders, workspace);
+  const holder = holderOf(holders, { name: workspace.givenName });
   const save = (values) =>
     holder.id ? update('holders', holder.id, values) : create('holders', values);
 
