@@ -132,6 +132,7 @@ service cloud.firestore {
           'products',
           'risks',
           'scans',
+          'sprayers',
           'summaries',
           'trapCounts',
           'traps',

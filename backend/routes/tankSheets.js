@@ -6,6 +6,7 @@ import { canBeMixed } from '@leafwall/core/spraying/tankMix.js';
 import { array } from 'yup';
 import { Operation } from '../models/Operation.js';
 import { Plot } from '../models/Plot.js';
+import { Sprayer } from '../models/Sprayer.js';
 import { handOver } from '../services/exports/handOver.js';
 
 /** More than one spray can be saved on. */
@@ -23,10 +24,15 @@ export const exportTankSheet = {
     .pick(['language', 'units'])
     .shape({ operationIds: array(id()).required().min(1).max(MOST_PLOTS) }),
   async handle({ workspaceId, operationIds, ...reader }, { media, clock }) {
-    const [{ tankSheetFile }, ...sprays] = await Promise.all([
+    const [{ tankSheetFile }, sprayers, ...read] = await Promise.all([
       import('../services/exports/tankSheetFile.js'),
+      Sprayer.list(workspaceId),
       ...[...new Set(operationIds)].map((operationId) => readSpray(workspaceId, operationId)),
     ]);
+    const sprays = read.map((spray) => ({
+      ...spray,
+      savedSprayer: sprayers.find((saved) => saved.id === spray.sprayer?.id),
+    }));
     return handOver(await tankSheetFile(sprays, reader), workspaceId, { media, now: clock.now() });
   },
 };

@@ -7,6 +7,7 @@ import { gaugeReadingSchema } from './schemas/gaugeReading.js';
 import { operationSchema } from './schemas/operation.js';
 import { plotFieldsSchema } from './schemas/plot.js';
 import { productSchema } from './schemas/product.js';
+import { sprayerSchema } from './schemas/sprayer.js';
 import { trapCountSchema, trapSchema } from './schemas/trap.js';
 import { withMeasuredArea } from './withMeasuredArea.js';
 
@@ -56,6 +57,12 @@ export const RECORD_KINDS = {
     writtenBy: 'editors',
     schema: productSchema,
     editable: fieldsOf(productSchema),
+  },
+  sprayers: {
+    scope: 'workspace',
+    writtenBy: 'editors',
+    schema: sprayerSchema,
+    editable: fieldsOf(sprayerSchema),
   },
   copperBalances: {
     scope: 'plot',

@@ -16,7 +16,11 @@ function dayMeanOf(plot, ready, scan, day) {
   const count = canopies.length;
   if (count < 2) return null;
   const mean = (measure) => canopies.reduce((sum, canopy) => sum + canopy[measure], 0) / count;
-  const measures = { trvM3Ha: mean('trvM3Ha'), lwaM2Ha: mean('lwaM2Ha') };
+  const measures = {
+    trvM3Ha: mean('trvM3Ha'),
+    lwaM2Ha: mean('lwaM2Ha'),
+    crownWidthM: mean('crownWidthM') || null,
+  };
   return { source: 'dayMean', scanId: null, day, count, ...measures, fault: null };
 }
 

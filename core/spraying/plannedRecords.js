@@ -1,14 +1,16 @@
 import { TRV_M3_HA } from '../records/limits.js';
+import { crownShareOf } from './driving.js';
 import { sprayDefaults } from './sprayRecord.js';
 
 /** A plot's part of a plan as an operation. `shared` holds the fields that all its plots share. */
-export const plannedOperation = ({ plot, waterLHa, products }, shared) => ({
+export const plannedOperation = ({ plot, canopy, waterLHa, products }, shared) => ({
   ...sprayDefaults(plot),
   ...shared,
   plotId: plot.id,
   type: 'spray',
   status: 'planned',
   waterLHa,
+  crownShare: crownShareOf(plot, canopy),
   products: products.map(({ entry }) => entry),
 });
 

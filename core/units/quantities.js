@@ -1,6 +1,8 @@
 // Exact by definition.
 const M_PER_FT = 0.3048;
 const MM_PER_IN = 25.4;
+const KM_PER_MILE = 1.609344;
+const BAR_PER_PSI = 0.06894757293168;
 export const HA_PER_AC = 0.40468564224;
 export const L_PER_US_GAL = 3.785411784;
 
@@ -34,6 +36,10 @@ export const QUANTITIES = {
     us: unit('US gal/ac', 1, L_PER_US_GAL / HA_PER_AC),
     thousands: true,
   },
+  speed: { metric: unit('km/h', 1), us: unit('mph', 2, KM_PER_MILE) },
+  pressure: { metric: unit('bar', 1), us: unit('psi', 0, BAR_PER_PSI) },
+  flow: { metric: unit('L/min', 2), us: unit('US gal/min', 3, L_PER_US_GAL) },
+  jug: { metric: unit('mL', 0, 0.001), us: unit('fl oz', 1, L_PER_US_GAL / 128), thousands: true },
   temperature: { metric: unit('°C', 0), us: unit('°F', 0, 5 / 9, 32) },
   temperatureGap: { metric: unit('°C', 1), us: unit('°F', 1, 5 / 9) },
   wind: { metric: unit('m/s', 1), us: unit('mph', 1, 0.44704) },

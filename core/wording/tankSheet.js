@@ -2,6 +2,7 @@ import { tankMixes } from '../spraying/tankMix.js';
 import { pouredText } from '../units/product.js';
 import { fromMetric } from '../units/quantities.js';
 import { roundUp } from '../units/roundDown.js';
+import { settingSections, withSettings } from './sprayerSettingText.js';
 import { tankSheetSettings } from './tankSheetSettings.js';
 
 /** Under this many litres or gallons a whole number would misstate the strength of the mix. */
@@ -57,12 +58,13 @@ const plotSection = ({ sprays }, { t, format }) => ({
 
 /**
  * The driver's sheet in words, the same for the screen, the text and the PDF. `sprays` are
- * operations that `canBeMixed`, each with its `plot`. A mix has a `title`, its `tanks`, and
- * `details`, which are settings, plots and totals. Both are lists of `{ heading, rows }`.
+ * operations that `canBeMixed`, each with its `plot` and any `savedSprayer`. A mix has a `title`,
+ * its `sprays`, and two lists of `{ heading, rows }`: `tanks`, and `details` for the settings, plots
+ * and totals.
  */
 export function tankSheet(sprays, wording) {
   const { t, format } = wording;
-  const mixes = tankMixes(sprays);
+  const mixes = tankMixes(withSettings(sprays));
   const [first] = sprays;
   return {
     title: t('tankSheet.title', { day: format.day(first.doneOn ?? first.plannedFor) }),
@@ -72,9 +74,11 @@ export function tankSheet(sprays, wording) {
       const numbers = { number: index + 1, mixes: mixes.length };
       return {
         title: mixes.length > 1 ? t('tankSheet.mix', { ...numbers, plots }) : null,
+        sprays: mix.sprays,
         tanks: tankSections(mix, wording),
         details: [
           tankSheetSettings(mix.sprays, wording),
+          ...settingSections(mix.sprays, wording),
           plotSection(mix, wording),
           totalSection(mix, wording),
         ],

@@ -1,4 +1,5 @@
 import { Plot } from '@leafwall/backend/models/Plot.js';
+import { Sprayer } from '@leafwall/backend/models/Sprayer.js';
 import { workspaceCollection } from '@leafwall/backend/models/workspaceCollection.js';
 import { buildMap } from '@leafwall/backend/routes/maps.js';
 import { boundaryFields } from '@leafwall/core/geo/boundaryFields.js';
@@ -10,6 +11,7 @@ import { projectId, urlOf } from '../stack/environment.mjs';
 import { createLocalMedia } from '../stand-ins/localMedia.mjs';
 import { FARM_CENTRE, MAP, PLOTS } from './sampleFarm.mjs';
 import { SAMPLE_PRODUCTS } from './sampleProducts.mjs';
+import { SAMPLE_SPRAYER } from './sampleSprayer.mjs';
 import { seedMembers } from './seedMembers.mjs';
 import { seedOperations } from './seedOperations.mjs';
 import { seedScans } from './seedScans.mjs';
@@ -39,6 +41,11 @@ async function seedProducts(author) {
   }
 }
 
+function seedSprayer(author) {
+  const { id, ...sprayer } = SAMPLE_SPRAYER;
+  return Sprayer.set(WORKSPACE_ID, id, { ...author, ...sprayer });
+}
+
 connectAdmin(projectId);
 const seeded = getFirestore().doc('dev/seeded');
 
@@ -47,6 +54,7 @@ if (!(await seeded.get()).exists) {
   const author = { ownerId: await seedMembers(WORKSPACE_ID, createdAt), createdAt };
   const plots = await seedPlots(author);
   await seedProducts(author);
+  await seedSprayer(author);
   await seedOperations(plots, author);
   await seedTraps(plots, author);
   const media = createLocalMedia({ url: urlOf('media') });

@@ -1,6 +1,7 @@
 import { Operation } from '@leafwall/backend/models/Operation.js';
 import { checkOperationChange } from '@leafwall/core/records/operationChange.js';
 import { operationSchema } from '@leafwall/core/records/schemas/operation.js';
+import { sprayerCopy } from '@leafwall/core/records/schemas/sprayer.js';
 import { finishedAt } from '@leafwall/core/spraying/intervals.js';
 import { productLines } from '@leafwall/core/spraying/labelUses.js';
 import { sprayDefaults } from '@leafwall/core/spraying/sprayRecord.js';
@@ -9,8 +10,9 @@ import { LOGINS } from './logins.mjs';
 import { OPERATIONS } from './sampleFarm.mjs';
 import { TODAY_OPERATIONS } from './todayStates.mjs';
 import { SAMPLE_PRODUCTS } from './sampleProducts.mjs';
+import { SAMPLE_SPRAYER } from './sampleSprayer.mjs';
 
-const WHO_SPRAYS = { operator: LOGINS.editor.displayName, sprayer: { type: 'axial' } };
+const WHO_SPRAYS = { operator: LOGINS.editor.displayName, sprayer: sprayerCopy(SAMPLE_SPRAYER) };
 
 /** An entry that names a sample product takes the rest from that product's use on the plot. */
 function withLabel(entry, plot) {

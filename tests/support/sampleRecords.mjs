@@ -33,6 +33,7 @@ const SAMPLES = {
   scans: { ...inThePlot, photoCount: 30, markerSideMm: 180 },
   observations: { ...inThePlot, organ: 'leaf' },
   products: { name: 'Copper', uses: [{ basis: 'area', labelUnit: 'kg/ha', labelDose: 2 }] },
+  sprayers: { name: 'Old tower', type: 'tower', tankL: 600 },
   copperBalances: { year: 2025, kgHa: 4 },
   doses: {
     trvM3Ha: 6400,

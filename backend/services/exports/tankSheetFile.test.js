@@ -1,4 +1,5 @@
 import { LANGUAGE_CODES } from '@leafwall/core/records/enums.js';
+import { sprayerSchema } from '@leafwall/core/records/schemas/sprayer.js';
 import { createFormat } from '@leafwall/core/units/createFormat.js';
 import { tankSheet, tankSheetText } from '@leafwall/core/wording/tankSheet.js';
 import { extractText } from 'unpdf';
@@ -57,4 +58,45 @@ test('the PDF gives each strength a page of its own', async () => {
 test.each(LANGUAGE_CODES)('the PDF in %s has all its words', async (language) => {
   const [page] = await pagesOf([spray], { language, units: 'us' });
   expect(page).not.toMatch(/tankSheet\.|terms\.|{{/);
+});
+
+describe('with a saved sprayer', () => {
+  const savedSprayer = sprayerSchema.validateSync({
+    id: 'blower',
+    name: 'Blower',
+    type: 'axial',
+    tankL: 1000,
+    speedKmH: 6,
+    nozzleSeries: 'atr',
+    nozzleCount: 20,
+  });
+  const plot = { name: 'Top field', crop: 'fruit', form: 'hedge', rowSpacingM: 4 };
+  const set = { ...spray, plot, savedSprayer, waterLHa: 500 };
+
+  test('the sheet gives the speed, pressure and nozzles', async () => {
+    expect(await messageOf([set])).toContain(
+      'Speed: 6.0 km/h\nPressure: 9.4 bar\nNozzles: 20 × ATR yellow',
+    );
+  });
+
+  test('the sheet says what a jug should catch', async () => {
+    expect(await messageOf([set])).toContain('Jug test, 1 min: 900–1,100 mL');
+  });
+
+  test('the sheet says how long the job takes', async () => {
+    expect(await messageOf([set])).toContain('Takes about: 2 h 40 min');
+  });
+
+  test('plots of one mix with other row spacings get their own settings', async () => {
+    const narrow = { ...set, plot: { ...plot, name: 'Low field', rowSpacingM: 3.5 } };
+    expect(await messageOf([set, narrow])).toMatch(
+      /in Top field.*9\.4 bar.*in Low field.*7\.1 bar/s,
+    );
+  });
+
+  test.each(LANGUAGE_CODES)('the PDF in %s gives the pressure in psi', async (language) => {
+    expect(await pagesOf([set], { language, units: 'us' })).toEqual([
+      expect.stringContaining('136 psi'),
+    ]);
+  });
 });

@@ -66,6 +66,8 @@ export const operationSchema = object({
   products: array(mixProductSchema).max(limits.MAX_PRODUCTS_IN_MIX).required().default([]),
   waterLHa: optional(numberIn(limits.APPLIED_WATER_L_HA)),
   waterSetByUser: boolean().required().default(false),
+  // Among separate trees, the share of the row that crowns filled when the spray was planned.
+  crownShare: optional(numberIn({ min: 0, max: 1 })),
   tankL: optional(numberIn(limits.TANK_L)),
   treatedAreaHa: optional(numberIn(limits.AREA_HA)),
   startTime: optional(timeOfDay()),

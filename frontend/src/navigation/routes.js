@@ -18,6 +18,8 @@ import SeasonScreen from '../screens/Season/SeasonScreen';
 import SettingsScreen from '../screens/Settings/SettingsScreen';
 import UnsentWorkScreen from '../screens/Settings/UnsentWorkScreen';
 import SharingScreen from '../screens/Sharing/SharingScreen';
+import SprayerEditorScreen from '../screens/Sprayers/SprayerEditorScreen';
+import SprayersScreen from '../screens/Sprayers/SprayersScreen';
 import TankSheetScreen from '../screens/TankSheet/TankSheetScreen';
 import TrapsScreen from '../screens/Traps/TrapsScreen';
 import HomeTabs from './HomeTabs';
@@ -49,6 +51,8 @@ export const ROUTES = {
     TankSheet: TankSheetScreen, // { operationId, plotId? }
     Products: ProductsScreen,
     ProductEditor: ProductEditorScreen, // { productId? }
+    Sprayers: SprayersScreen,
+    SprayerEditor: SprayerEditorScreen, // { sprayerId? }
     Register: SprayRegisterScreen,
     Traps: TrapsScreen, // { plotId }
     Season: SeasonScreen, // { plotId }

@@ -2,7 +2,7 @@ import { SPRAYERS } from '@leafwall/core/records/enums.js';
 import { useTranslation } from 'react-i18next';
 import ChoiceField from './ChoiceField';
 
-export default function SprayerField() {
+export default function SprayerField(fieldProps) {
   const { t } = useTranslation();
   return (
     <ChoiceField
@@ -10,6 +10,7 @@ export default function SprayerField() {
       label={t('dose.sprayer')}
       options={SPRAYERS}
       labelOf={(sprayer) => t(`terms.sprayer.${sprayer}`)}
+      {...fieldProps}
     />
   );
 }

@@ -15,11 +15,12 @@ function byPlot(records) {
 export function useDosePlanner() {
   const plots = useRecords('plots');
   const products = useRecords('products');
+  const sprayers = useRecords('sprayers');
   const scans = useRecords('scans');
   const operations = useRecords('operations');
   const doses = useRecords('doses');
   const balances = useRecords('copperBalances');
-  const lists = [plots, products, scans, operations, doses, balances];
+  const lists = [plots, products, sprayers, scans, operations, doses, balances];
   const failure = lists.find((list) => list.failure)?.failure;
 
   // Records can go back to loading, which must not take a half-filled form away.
@@ -33,6 +34,7 @@ export function useDosePlanner() {
       failure,
       plots: sortedByName(plots.records),
       products: sortedByName(products.records),
+      sprayers: sortedByName(sprayers.records),
       sprays: newestFirst(operations.records.filter(({ type }) => type === 'spray')),
       doses: sortedDoses,
       scansOf: byPlot(scans.records),
@@ -45,6 +47,7 @@ export function useDosePlanner() {
     failure,
     plots.records,
     products.records,
+    sprayers.records,
     scans.records,
     operations.records,
     doses.records,

@@ -26,6 +26,7 @@ import scans from './scans.json';
 import season from './season.json';
 import settings from './settings.json';
 import sharing from './sharing.json';
+import sprayers from './sprayers.json';
 import sync from './sync.json';
 import today from './today.json';
 import traps from './traps.json';
@@ -57,6 +58,7 @@ export const it = {
   season,
   settings,
   sharing,
+  sprayers,
   sync,
   tankSheet,
   terms,

@@ -14,6 +14,7 @@ import { planOfForm } from './planOfForm';
 import PlotsPanel from './PlotsPanel';
 import ProductsSection from './ProductsSection';
 import SavePlanButton from './SavePlanButton';
+import SettingsPanel from './SettingsPanel';
 import SprayerPanel from './SprayerPanel';
 import WhenPanel from './WhenPanel';
 
@@ -43,12 +44,15 @@ export default function DosePage({ planner, request }) {
       {canEdit && <LeaveGuard />}
       <FailureNotice failure={planner.failure} />
       <PlotsPanel plan={plan} plots={planner.plots} />
-      <SprayerPanel plan={plan} />
+      <SprayerPanel plan={plan} sprayers={planner.sprayers} />
       <ProductsSection plan={plan} products={planner.products} target={request.target} />
       {settledPlan.operations.length > 0 && <LimitsPanel plan={settledPlan} planner={planner} />}
       {canEdit && <WhenPanel plan={settledPlan} operationsOf={planner.operationsOf} />}
       {plan.operations.length > 0 && plan.tankL !== null && (
         <MixingPanel operations={plan.operations} />
+      )}
+      {settledPlan.savedSprayer && settledPlan.operations.length > 0 && (
+        <SettingsPanel plan={settledPlan} />
       )}
       <Words variant="caption" centred>
         {t('dose.labelPrevails')}

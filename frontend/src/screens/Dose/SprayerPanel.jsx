@@ -7,13 +7,14 @@ import MeasureField from '../../components/forms/MeasureField';
 import Panel from '../../components/layout/Panel';
 import NoticeBox from '../../components/status/NoticeBox';
 import { useFormat } from '../../hooks/useFormat';
+import { sprayerText } from '../Operations/sprayerText';
 import { measureRange, problemText } from './planText';
 import SprayerChoice from './SprayerChoice';
 
 const WATER_LIMITS = ['min', 'max', 'labelMin', 'labelMax'];
 
 /** The sprayer and the water. A sprayer that is remembered takes one line until it is tapped. */
-export default function SprayerPanel({ plan }) {
+export default function SprayerPanel({ plan, sprayers }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { sprayerType, tankL, waterLHa } = useFormikContext().values;
@@ -25,7 +26,7 @@ export default function SprayerPanel({ plan }) {
     <Panel>
       {open ? (
         <>
-          <SprayerChoice />
+          <SprayerChoice sprayers={sprayers} />
           <MeasureField
             name="waterLHa"
             quantity="waterRate"
@@ -36,7 +37,7 @@ export default function SprayerPanel({ plan }) {
       ) : (
         <LinkRow
           icon="water-outline"
-          title={`${t(`terms.sprayer.${sprayerType}`)} · ${format.measure('water', tankL)}`}
+          title={`${sprayerText(plan.sprayer, t)} · ${format.measure('water', tankL)}`}
           subtitle={
             waterLHa
               ? t('dose.waterSet', { water: format.measure('waterRate', waterLHa) })

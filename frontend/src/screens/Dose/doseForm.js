@@ -37,6 +37,7 @@ const namedWhereNeeded = typedProductSchema.fields.name.test(
 export const doseFormSchema = doseSchema.pick(['sprayerType', 'tankL']).shape({
   plotIds: array().min(1, { key: 'dose.choosePlots' }),
   canopies: mixed(),
+  sprayerId: optional(string()),
   waterLHa: optional(numberIn(APPLIED_WATER_L_HA)),
   productIds: array().test(
     'any',
@@ -48,6 +49,12 @@ export const doseFormSchema = doseSchema.pick(['sprayerType', 'tankL']).shape({
   plannedFor: day(),
   startTime: optional(timeOfDay()),
 });
+
+/** The form's values for a saved sprayer. Without one, the type and tank stay as they are. */
+export const sprayerValues = (saved) =>
+  saved
+    ? { sprayerId: saved.id, sprayerType: saved.type, tankL: saved.tankL }
+    : { sprayerId: null };
 
 let typedSoFar = 0;
 

@@ -4,7 +4,7 @@ import { dayOf } from '@leafwall/core/time/days.js';
 import { labelUnitOf } from '@leafwall/core/units/product.js';
 import { BLANK_USE, toProductForm } from '../../components/products/productForm';
 import { phoneTimeZone } from '../../utils/phoneTimeZone';
-import { typedProduct } from './doseForm';
+import { sprayerValues, typedProduct } from './doseForm';
 
 /** What Repeat takes up: the spray asked for and, outside a plot, the others planned with it. */
 export function repeatedSprays(sprays, { repeatOf, plotId }) {
@@ -18,14 +18,21 @@ export function repeatedSprays(sprays, { repeatOf, plotId }) {
 }
 
 /** The sprayer of the repeated spray, else the last one used on these plots, else on any. */
-function rememberedSprayer({ sprays, doses }, plotIds, repeated) {
+function rememberedSprayer({ sprays, doses, sprayers }, plotIds, repeated) {
   const withSprayer = [...repeated, ...sprays].filter(({ sprayer }) => sprayer);
   const isHere = ({ plotId }) => plotIds.has(plotId);
   // Sprays of format 1 name their sprayer only in their dose record.
   const last = withSprayer.find(isHere) ?? doses.find(isHere) ?? withSprayer[0] ?? doses[0];
+  const sprayerType = last?.sprayer?.type ?? last?.sprayerType ?? null;
+  // A sprayer of that type that has been saved since is most likely the same machine.
+  const savedSince = sprayers.filter(
+    ({ type, createdAt }) => !last || (type === sprayerType && createdAt >= last.createdAt),
+  );
+  const named = sprayers.find(({ id }) => id === last?.sprayer?.id);
   return {
-    sprayerType: last?.sprayer?.type ?? last?.sprayerType ?? null,
+    sprayerType,
     tankL: repeated[0]?.tankL ?? last?.tankL ?? null,
+    ...sprayerValues(named ?? (savedSince.length === 1 && savedSince[0])),
   };
 }
 

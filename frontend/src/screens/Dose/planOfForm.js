@@ -1,3 +1,4 @@
+import { sprayerCopy } from '@leafwall/core/records/schemas/sprayer.js';
 import { canopySources } from '@leafwall/core/spraying/canopySources.js';
 import { plannedOperation } from '@leafwall/core/spraying/plannedRecords.js';
 import { planSpray } from '@leafwall/core/spraying/planSpray.js';
@@ -37,6 +38,8 @@ export function planOfForm(values, { planner, request, t }) {
   const [sprayerType, tankL, waterLHa] = ['sprayerType', 'tankL', 'waterLHa'].map((name) =>
     validOrNull(doseFormSchema.fields[name], values[name]),
   );
+  const savedSprayer = planner.sprayers.find(({ id }) => id === values.sprayerId);
+  const sprayer = sprayerCopy({ ...savedSprayer, type: sprayerType });
   const plotIds = new Set(values.plotIds);
   const plots = allPlots.filter(({ id }) => plotIds.has(id));
   const sites = plots.map((plot) =>
@@ -58,10 +61,10 @@ export function planOfForm(values, { planner, request, t }) {
       t,
       lines.map(({ entry }) => entry?.target),
     ),
-    sprayer: { id: null, name: null, type: sprayerType, registration: null },
+    sprayer,
     tankL,
     waterSetByUser: waterLHa !== null,
   };
   const operations = isWhole ? plan.plots.map((one) => plannedOperation(one, shared)) : [];
-  return { ...plan, sites, lines, tankL, operations };
+  return { ...plan, sites, lines, sprayer, savedSprayer, tankL, operations };
 }

@@ -22,12 +22,14 @@ const typed = (fields) =>
 const SPRAYER = { sprayerType: 'axial', tankL: 1000 };
 
 /** Opens the planner on `params`, makes `changes` to its form, and gives the plan. */
-function planWith(params, changes, { sprays = [], doses = [], products = [copper] } = {}) {
+function planWith(params, changes, records = {}) {
+  const { sprays = [], doses = [], products = [copper], sprayers = [] } = records;
   const planner = {
     plots: [plotOf('wide', 0.8), plotOf('thin', 0.3), plotOf('bare')],
     products,
     sprays,
     doses,
+    sprayers,
     scansOf: () => [],
     dosesOf: (id) => doses.filter(({ plotId }) => plotId === id),
   };
@@ -117,4 +119,34 @@ test.each([
   const doses = [{ plotId: 'bare', trvM3Ha: 6400, createdAt: `${day}T08:00:00.000Z`, ...SPRAYER }];
   const plan = planWith({ plotId: 'bare' }, { productIds: ['copper'] }, { doses });
   expect(plan.operations).toHaveLength(count);
+});
+
+describe('with a saved sprayer', () => {
+  const tower = { id: 't', name: 'Old tower', type: 'tower', registration: 'R-77' };
+  const sprayers = [{ ...tower, tankL: 600, createdAt: '2026-06-10T08:00:00.000Z' }];
+  const sprayOn = (day, sprayer) => ({
+    id: 'earlier',
+    plotId: 'wide',
+    products: [],
+    sprayer,
+    tankL: 200,
+    createdAt: `${day}T08:00:00.000Z`,
+  });
+  const plannedAfter = (...sprays) =>
+    planWith({ plotId: 'wide' }, { productIds: ['copper'] }, { sprays, sprayers }).operations[0];
+
+  test('the first plan takes it, and keeps a copy for the register', () => {
+    expect(plannedAfter()).toMatchObject({ sprayer: tower, tankL: 600, waterLHa: 512 });
+  });
+
+  test('its tank is as it is saved now, not as at its last spray', () => {
+    expect(plannedAfter(sprayOn('2026-06-12', tower)).tankL).toBe(600);
+  });
+
+  test.each([
+    ['2026-06-01', 600],
+    ['2026-06-12', 200],
+  ])('after a typed sprayer of its type on %s, the tank is %d L', (day, tankL) => {
+    expect(plannedAfter(sprayOn(day, { id: null, type: 'tower' })).tankL).toBe(tankL);
+  });
 });

@@ -8,6 +8,7 @@ import WorkspaceSwitcher from './WorkspaceSwitcher';
 
 const PAGES = [
   { route: 'Products', icon: 'flask-outline' },
+  { route: 'Sprayers', icon: 'speedometer-outline' },
   { route: 'Register', icon: 'document-text-outline' },
   { route: 'Sharing', icon: 'people-outline' },
   { route: 'Export', icon: 'share-outline' },

@@ -19,9 +19,12 @@ import { useTankSheet } from '../../hooks/spraying/useTankSheet';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
 import { useServices } from '../../hooks/useServices';
+import JugTestButton from './JugTestButton';
 import TankCard from './TankCard';
 
 const MIXES_AT_A_TIME = 10;
+
+const isUnsent = ({ unsent, savedSprayer, plot }) => unsent || savedSprayer?.unsent || plot.unsent;
 
 export default function TankSheetScreen({ route: { params } }) {
   const { t } = useTranslation();
@@ -48,7 +51,7 @@ function Sheet({ sprays, leftOut }) {
   const asText = useAction(() => dialogs.shareText(tankSheetText(sheet)));
   const asPdf = useAction(() => {
     // The server would print the amounts from before the change.
-    if (sprays.some(({ unsent }) => unsent)) throw new Refusal('tankSheet.notSentYet');
+    if (sprays.some(isUnsent)) throw new Refusal('tankSheet.notSentYet');
     return shareFile({ operationIds: sprays.map(({ id }) => id) });
   });
 
@@ -79,7 +82,7 @@ function Sheet({ sprays, leftOut }) {
         <NoticeBox tone="caution" message={t('tankSheet.leftOut', { plots: missing })} />
       )}
       <FirstFew items={sheet.mixes} step={MIXES_AT_A_TIME}>
-        {({ title, tanks, details }) => (
+        {({ title, tanks, details, sprays: ofMix }) => (
           <Fragment key={title}>
             <Words variant="title" role="heading">
               {title ?? sheet.title}
@@ -92,6 +95,7 @@ function Sheet({ sprays, leftOut }) {
                 {details.map((section) => (
                   <SheetSection key={section.heading} {...section} />
                 ))}
+                <JugTestButton sprays={ofMix} />
               </Disclosure>
             </Panel>
           </Fragment>

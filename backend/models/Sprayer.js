@@ -1,0 +1,3 @@
+import { workspaceCollection } from './workspaceCollection.js';
+
+export const Sprayer = workspaceCollection('sprayers');

@@ -1,0 +1,83 @@
+import { sprayerSchema } from '@leafwall/core/records/schemas/sprayer.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import ActionButton from '../../components/buttons/ActionButton';
+import Form from '../../components/forms/Form';
+import FormField from '../../components/forms/FormField';
+import LeaveGuard from '../../components/forms/LeaveGuard';
+import MeasureField from '../../components/forms/MeasureField';
+import SprayerField from '../../components/forms/SprayerField';
+import SubmitButton from '../../components/forms/SubmitButton';
+import Panel from '../../components/layout/Panel';
+import ScrollPage from '../../components/layout/ScrollPage';
+import FailureNotice from '../../components/status/FailureNotice';
+import { useRecords } from '../../hooks/data/useRecords';
+import { useRecordWriter } from '../../hooks/data/useRecordWriter';
+import { useAction } from '../../hooks/useAction';
+import { useConfirm } from '../../hooks/useConfirm';
+import { fold } from '../../utils/textSearch';
+import DrivingPanel from './DrivingPanel';
+import NozzlesPanel from './NozzlesPanel';
+
+const BLANK_SPRAYER = { ...sprayerSchema.getDefault(), name: '', type: null, tankL: null };
+
+const schemaBeside = (others) =>
+  sprayerSchema.shape({
+    name: sprayerSchema.fields.name.test('new', { key: 'sprayers.nameTaken' }, (name = '') =>
+      others.every((other) => fold(other.name) !== fold(name)),
+    ),
+  });
+
+export default function SprayerEditorScreen({ navigation, route: { params = {} } }) {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const { create, update, remove } = useRecordWriter();
+  const { records: sprayers } = useRecords('sprayers');
+  const [saved] = useState(() => sprayers.find(({ id }) => id === params.sprayerId));
+  const [schema] = useState(() => schemaBeside(sprayers.filter((other) => other !== saved)));
+
+  async function save(fields) {
+    await (saved ? update('sprayers', saved.id, fields) : create('sprayers', fields));
+    navigation.goBack();
+  }
+
+  const deletion = useAction(async () => {
+    const question = {
+      title: t('sprayers.deleteTitle', { name: saved.name }),
+      message: t('sprayers.deleteMessage'),
+    };
+    if (!(await confirm({ ...question, confirmLabel: t('common.delete') }))) return;
+    await remove('sprayers', saved.id);
+    navigation.goBack();
+  });
+
+  return (
+    <Form schema={schema} initialValues={saved ?? BLANK_SPRAYER} onSubmit={save}>
+      <ScrollPage>
+        {!deletion.busy && <LeaveGuard />}
+        <Panel>
+          <FormField name="name" label={t('sprayers.field.name')} />
+          <SprayerField name="type" label={t('sprayers.field.type')} />
+          <MeasureField name="tankL" quantity="water" label={t('dose.tank')} />
+          <FormField
+            name="registration"
+            label={t('sprayers.field.registration')}
+            hint={t('sprayers.hint.registration')}
+          />
+        </Panel>
+        <DrivingPanel />
+        <NozzlesPanel />
+        <SubmitButton icon="checkmark" label={t('common.save')} />
+        <FailureNotice failure={deletion.failure} />
+        {saved && (
+          <ActionButton
+            kind="destroy"
+            icon="trash-outline"
+            label={t('sprayers.delete')}
+            onPress={deletion.run}
+          />
+        )}
+      </ScrollPage>
+    </Form>
+  );
+}
