@@ -4,7 +4,7 @@ import { openApp, server } from '../support/phone/phone';
 import { fill, openPlot, tap } from '../support/phone/user';
 
 const EDIT_CONTROLS =
-  /^(Add a plot|Edit plot|Scan|Identify|Scan a row|Add an operation|Mark done.*|Edit: .*|Cancel operation.*)$/;
+  /^(Add a plot|Select|Edit plot|Scan|Identify|Scan a row|Add an operation|Mark done.*|Edit: .*|Cancel operation.*)$/;
 
 let owner, plot;
 

@@ -20,7 +20,35 @@ test('a blank query finds everything', () => {
 test.each([
   ['17', ['Parcel 17', '4/017']],
   ['12/45', ['12/45/3']],
+  ['04/17', ['4/017']],
+  ['b2', ['B2']],
 ])('matches the number %s whole', (query, found) => {
-  const parcels = ['Parcel 17', 'Parcel 117', 'Parcel 170', '4/017', '12/45/3', '112/45/3'];
+  const parcels = [
+    'Parcel 17',
+    'Parcel 117',
+    'Parcel 170',
+    '4/017',
+    '12/45/3',
+    '112/45/3',
+    'B2',
+    'B20',
+  ];
   expect(search(parcels, query, (name) => name)).toEqual(found);
+});
+
+test('the start of a long register code finds it', () => {
+  expect(search(['13077A018000390000FP'], '13077A01800039', (code) => code)).toHaveLength(1);
+});
+
+test('an exact name comes first, and then an exact reference', () => {
+  const plots = [
+    ['Upper 17', null],
+    ['Hill', '17'],
+    ['17', '4/9'],
+  ];
+  expect(search(plots, '17', (texts) => texts).map(([name]) => name)).toEqual([
+    '17',
+    'Hill',
+    'Upper 17',
+  ]);
 });

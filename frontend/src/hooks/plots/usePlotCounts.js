@@ -6,14 +6,23 @@ import { useUserState } from '../data/useUserState';
 
 const COUNTED = PLOT_COLLECTIONS.filter((collection) => COUNTED_COLLECTIONS.includes(collection));
 
-/** How many records of each kind, and done sprays, a plot has. A count not yet known is null. */
-export const usePlotCounts = (plotId) =>
-  useUserState((state) => {
-    const workspaceId = selectWorkspaceId(state);
-    function count(collection, isCounted = () => true) {
-      const found = selectRecords(state, { workspaceId, collection, plotId });
-      return found.loading || found.failure ? null : found.records.filter(isCounted).length;
-    }
-    const counts = COUNTED.map((collection) => [collection, count(collection)]);
-    return { ...Object.fromEntries(counts), sprays: count('operations', isDoneSpray) };
+/** How many records of each kind, and done sprays, some plots have. A count not yet known is null. */
+export function usePlotCounts(plots) {
+  // One plot's records may be on the phone before those of the whole workspace are.
+  const plotId = plots.length === 1 ? plots[0].id : undefined;
+  const found = useUserState((state) => {
+    const source = { workspaceId: selectWorkspaceId(state), plotId };
+    return Object.fromEntries(
+      COUNTED.map((collection) => [collection, selectRecords(state, { ...source, collection })]),
+    );
   });
+
+  const plotIds = new Set(plots.map(({ id }) => id));
+  function count(collection, isCounted = () => true) {
+    const { records, loading, failure } = found[collection];
+    if (loading || failure) return null;
+    return records.filter((record) => plotIds.has(record.plotId) && isCounted(record)).length;
+  }
+  const counts = COUNTED.map((collection) => [collection, count(collection)]);
+  return { ...Object.fromEntries(counts), sprays: count('operations', isDoneSpray) };
+}

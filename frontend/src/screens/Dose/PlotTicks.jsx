@@ -9,6 +9,7 @@ import SlideUpPanel from '../../components/layout/SlideUpPanel';
 import { useFormat } from '../../hooks/useFormat';
 import { search } from '../../utils/textSearch';
 import { cropText } from '../Plots/cropText';
+import { plotSearchTexts } from '../Plots/plotSearchTexts';
 
 const SEARCH_FROM = 10;
 const PLOTS_AT_A_TIME = 20;
@@ -31,7 +32,7 @@ export default function PlotTicks({ plots, plotIds, onChange, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [query, setQuery] = useState('');
-  const found = search(plots, query, (plot) => `${plot.name} ${cropText(plot, t)}`);
+  const found = search(plots, query, (plot) => plotSearchTexts(plot, t));
   const ticked = new Set(plotIds);
 
   function ticksOf(some) {

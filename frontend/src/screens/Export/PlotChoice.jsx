@@ -9,6 +9,7 @@ import SlideUpPanel from '../../components/layout/SlideUpPanel';
 import { useFormat } from '../../hooks/useFormat';
 import { sortedByName } from '../../utils/ordering';
 import { search } from '../../utils/textSearch';
+import { plotSearchTexts } from '../Plots/plotSearchTexts';
 import { formatChoice } from './exportContents';
 
 /** A slide-up panel draws every row, so a longer list is reached by searching. */
@@ -41,7 +42,7 @@ function PlotPicker({ plots, onChoose, onClose }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const sorted = useMemo(() => sortedByName(plots), [plots]);
-  const found = search(sorted, query, (plot) => plot.name);
+  const found = search(sorted, query, (plot) => plotSearchTexts(plot, t));
   return (
     <SlideUpPanel title={t('exports.plot')} onClose={onClose}>
       {plots.length > LISTED_PLOTS && (

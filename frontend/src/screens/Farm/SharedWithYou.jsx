@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import NoticeBox from '../../components/status/NoticeBox';
 import { useSeenWorkspaces } from '../../hooks/account/useSeenWorkspaces';
 import { useWorkspace } from '../../hooks/account/useWorkspace';
+import { someNames } from '../../utils/someNames';
 import { accessText } from './accessText';
 import WorkspacePicker from './WorkspacePicker';
-
-const MOST_NAMES = 3;
 
 /**
  * Points to other people's workspaces until the user has seen them. It stays for someone who has
@@ -22,7 +21,6 @@ export default function SharedWithYou({ openOneIsEmpty }) {
   const shared = others.filter(({ role }) => role !== 'owner');
   const hasNoPlots = openOneIsEmpty && shared.length === others.length;
   const shown = hasNoPlots ? shared : shared.filter(({ id }) => !seenIds.includes(id));
-  const names = shown.slice(0, MOST_NAMES).map(({ name }) => name);
 
   return (
     <>
@@ -38,7 +36,7 @@ export default function SharedWithYou({ openOneIsEmpty }) {
         <NoticeBox
           icon="people-outline"
           title={t('sharing.joinedSeveral', { workspaces: shown.length })}
-          message={names.join(', ') + (shown.length > MOST_NAMES ? '…' : '')}
+          message={someNames(shown)}
           action={{ label: t('sharing.chooseJoined'), onPress: () => setPicking(true) }}
         />
       )}

@@ -15,9 +15,9 @@ import { useRecordWriter } from '../../hooks/data/useRecordWriter';
 import { usePlot } from '../../hooks/plots/usePlot';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useNow } from '../../hooks/useNow';
+import DeletePlotsPanel from './DeletePlotsPanel';
 import BoundaryPanel from './editor/BoundaryPanel';
 import CropFields from './editor/CropFields';
-import DeletePlotPanel from './editor/DeletePlotPanel';
 import {
   changesOf,
   formValuesOf,
@@ -108,7 +108,11 @@ export default function PlotEditorScreen({ navigation }) {
         )}
       </ScrollPage>
       {deleting && (
-        <DeletePlotPanel plot={plot} sketch={sketch} onClose={() => setDeleting(false)} />
+        <DeletePlotsPanel
+          plots={[plot]}
+          onDeleted={() => navigation.popToTop()}
+          onClose={() => setDeleting(false)}
+        />
       )}
     </Form>
   );

@@ -1,22 +1,17 @@
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import AddButton from '../../components/buttons/AddButton';
 import ScrollPage from '../../components/layout/ScrollPage';
 import FailureNotice from '../../components/status/FailureNotice';
-import { useRole } from '../../hooks/account/useRole';
 import { useWorkspace } from '../../hooks/account/useWorkspace';
 import { usePlotList } from '../../hooks/plots/usePlotList';
 import SharedWithYou from '../Farm/SharedWithYou';
+import FarmPlots from './home/FarmPlots';
 import NoPlots from './home/NoPlots';
-import PlotList from './home/PlotList';
 import WorkspaceHeading from './home/WorkspaceHeading';
 
-export default function PlotsScreen({ navigation }) {
+export default function PlotsScreen() {
   const { t } = useTranslation();
   const { workspace } = useWorkspace();
-  const { canEdit } = useRole();
   const { rows, ...progress } = usePlotList();
-  const open = useCallback((plotId) => navigation.navigate('PlotDetail', { plotId }), [navigation]);
 
   const { loading, failure, retry } = progress;
   const isWhole = !loading && !failure;
@@ -36,25 +31,15 @@ export default function PlotsScreen({ navigation }) {
     );
   }
   return (
-    <>
-      <PlotList
-        key={workspace.id}
-        rows={rows}
-        heading={
-          <>
-            {heading}
-            <FailureNotice
-              failure={failure}
-              action={{ label: t('common.retry'), onPress: retry }}
-            />
-          </>
-        }
-        underAddButton={canEdit}
-        onOpen={open}
-      />
-      {canEdit && (
-        <AddButton label={t('plots.home.add')} onPress={() => navigation.navigate('PlotEditor')} />
-      )}
-    </>
+    <FarmPlots
+      key={workspace.id}
+      rows={rows}
+      heading={
+        <>
+          {heading}
+          <FailureNotice failure={failure} action={{ label: t('common.retry'), onPress: retry }} />
+        </>
+      }
+    />
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import NoticeBox from '../../components/status/NoticeBox';
 import { useRecords } from '../../hooks/data/useRecords';
 import { sortedByName } from '../../utils/ordering';
+import { someNames } from '../../utils/someNames';
 
 const NAMES_AT_FIRST = 8;
 const NAMES_PER_PRESS = 100;
@@ -16,9 +17,6 @@ export default function ExposedPlots() {
   if (plots.length === 0) return <NoticeBox icon="eye-outline" message={t('sharing.willSeeAll')} />;
 
   const hasMore = plots.length > shownCount;
-  const shown = sortedByName(plots)
-    .slice(0, shownCount)
-    .map(({ name }) => name);
   const showMore = () => setShownCount(shownCount + NAMES_PER_PRESS);
   return (
     <NoticeBox
@@ -26,7 +24,7 @@ export default function ExposedPlots() {
       icon="eye-outline"
       message={t('sharing.willSee', {
         count: plots.length,
-        names: shown.join(', ') + (hasMore ? '…' : ''),
+        names: someNames(sortedByName(plots), shownCount),
       })}
       action={hasMore && { label: t('sharing.morePlots'), onPress: showMore }}
     />

@@ -8,6 +8,7 @@ import FirstFew from '../../../components/layout/FirstFew';
 import { useFormField } from '../../../hooks/useFormField';
 import { sortedByName } from '../../../utils/ordering';
 import { search } from '../../../utils/textSearch';
+import { plotSearchTexts } from '../../Plots/plotSearchTexts';
 
 const PLOTS_AT_A_TIME = 20;
 
@@ -17,7 +18,7 @@ export default function PlotTicks({ plots }) {
   const { value: ticked, setValue, error } = useFormField('plotIds');
   const [query, setQuery] = useState('');
   const sorted = useMemo(() => sortedByName(plots), [plots]);
-  const found = search(sorted, query, ({ name }) => name);
+  const found = search(sorted, query, (plot) => plotSearchTexts(plot, t));
 
   function tickRow(title, ids) {
     const others = ticked.filter((id) => !ids.includes(id));

@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import ChoiceField from '../../../components/forms/ChoiceField';
 import { hasManySpecies } from '../cropText';
 
-export default function CropFields() {
+export default function CropFields({ clearable }) {
   const { t } = useTranslation();
   const { values, setValues } = useFormikContext();
 
   function chooseCrop(crop) {
     if (crop === values.crop) return;
-    setValues({ ...values, crop, species: hasManySpecies(crop) ? null : SPECIES_BY_CROP[crop][0] });
+    const species = crop && !hasManySpecies(crop) ? SPECIES_BY_CROP[crop][0] : null;
+    setValues({ ...values, crop, species });
   }
 
   return (
@@ -21,6 +22,7 @@ export default function CropFields() {
         options={CROPS}
         labelOf={(crop) => t(`terms.crop.${crop}`)}
         onChange={chooseCrop}
+        clearable={clearable}
       />
       {hasManySpecies(values.crop) && (
         <ChoiceField

@@ -1,4 +1,4 @@
-import { GROWTH_STAGES, ROW_ORIENTATIONS } from '@leafwall/core/records/enums.js';
+import { ROW_ORIENTATIONS } from '@leafwall/core/records/enums.js';
 import { useTranslation } from 'react-i18next';
 import ChoiceField from '../../../components/forms/ChoiceField';
 import FormChoice from '../../../components/forms/FormChoice';
@@ -7,6 +7,7 @@ import NumberField from '../../../components/forms/NumberField';
 import Panel from '../../../components/layout/Panel';
 import SideBySide from '../../../components/layout/SideBySide';
 import { usePlot } from '../../../hooks/plots/usePlot';
+import GrowthStageField from './GrowthStageField';
 import PlannedSprayNotice from './PlannedSprayNotice';
 import SpacingFields from './SpacingFields';
 
@@ -17,7 +18,7 @@ export default function PlantingPanel() {
   return (
     <Panel icon="grid-outline" title={t('plots.editor.planting')}>
       <SpacingFields />
-      {plot && <PlannedSprayNotice plot={plot} />}
+      {plot && <PlannedSprayNotice plots={[plot]} />}
       <FormChoice />
       <SideBySide>
         <FormField
@@ -40,14 +41,7 @@ export default function PlantingPanel() {
         labelOf={(orientation) => t(`terms.rowOrientation.${orientation}`)}
         clearable
       />
-      <ChoiceField
-        name="growthStage"
-        label={t('plots.field.growthStage')}
-        hint={t('plots.editor.growthStageHint')}
-        options={GROWTH_STAGES}
-        labelOf={(stage) => t(`terms.growthStage.${stage}`)}
-        clearable
-      />
+      <GrowthStageField />
     </Panel>
   );
 }

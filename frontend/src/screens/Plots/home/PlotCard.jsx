@@ -4,6 +4,7 @@ import isEqual from 'react-fast-compare';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Touchable from '../../../components/buttons/Touchable';
+import Icon from '../../../components/content/Icon';
 import Words from '../../../components/content/Words';
 import Panel from '../../../components/layout/Panel';
 import PlotOutline from '../../../components/map/PlotOutline';
@@ -40,13 +41,15 @@ const pillsOf = ({ plot, risk, rise, noEntryUntil }, t, format) =>
     plot.unsent && { tone: 'caution', icon: 'cloud-upload-outline', label: t('plots.home.unsent') },
   ].filter(Boolean);
 
-/** A row of `plotRows`. */
-function PlotCard({ row, onOpen }) {
+/** A row of `plotRows`. `ticked` is undefined unless the user is selecting plots. */
+function PlotCard({ row, ticked, onOpen, onTick }) {
   const { t } = useTranslation();
   const format = useFormat();
   const largeText = useLargeText();
   const { plot, lai } = row;
-  const facts = [cropText(plot, t), plot.variety, format.measure('area', plot.areaHa)];
+  const selecting = ticked !== undefined;
+  const reference = plot.parcelRef !== plot.name && plot.parcelRef;
+  const facts = [cropText(plot, t), plot.variety, format.measure('area', plot.areaHa), reference];
   const pills = pillsOf(row, t, format);
   const spoken = [
     plot.name,
@@ -56,10 +59,23 @@ function PlotCard({ row, onOpen }) {
   ];
 
   return (
-    <Touchable label={spoken.filter(Boolean).join(', ')} onPress={() => onOpen(plot.id)}>
-      <Panel style={styles.card}>
+    <Touchable
+      label={spoken.filter(Boolean).join(', ')}
+      role={selecting ? 'checkbox' : 'button'}
+      aria-checked={ticked}
+      onPress={() => (selecting ? onTick(plot.id) : onOpen(plot.id))}
+      onLongPress={onTick && (() => onTick(plot.id))}
+    >
+      <Panel style={[styles.card, ticked && styles.ticked]}>
         <View style={styles.top}>
-          {!largeText && <PlotOutline boundary={plot.boundary} size={52} />}
+          {selecting && (
+            <Icon
+              name={ticked ? 'checkbox' : 'square-outline'}
+              size={24}
+              color={ticked ? palette.action : palette.outline}
+            />
+          )}
+          {!largeText && <PlotOutline boundary={plot.boundary} size={selecting ? 32 : 52} />}
           <View style={styles.words}>
             <Words variant="heading">{plot.name}</Words>
             <Words variant="caption">{facts.filter(Boolean).join(' · ')}</Words>
@@ -87,6 +103,7 @@ export default memo(PlotCard, isEqual);
 
 const styles = StyleSheet.create({
   card: { gap: space.sm, padding: space.md },
+  ticked: { borderColor: palette.action },
   top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   words: { flex: 1, gap: 2 },
   lai: { minWidth: 44, alignItems: 'center' },

@@ -16,9 +16,11 @@ import FileSummary from './FileSummary';
 import PlantingSheet from './PlantingSheet';
 import { isNewField, useFieldTicks } from './useFieldTicks';
 
-const searchFields = searchBy(({ name, parcelRef, details }) =>
-  [name, parcelRef, ...details].join(' '),
-);
+const searchFields = searchBy(({ name, parcelRef, details }) => [
+  name,
+  parcelRef,
+  details.join(' '),
+]);
 
 export default function FieldChooser({ file, plots, onAdd, onChooseAnother, onDone }) {
   const { t } = useTranslation();
