@@ -1,6 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
-import { useLayoutEffect } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import FarmScreen from '../screens/Farm/FarmScreen';
@@ -23,9 +22,9 @@ function TabFrame({ navigation, children }) {
   );
 }
 
-export default function HomeTabs({ navigation, route }) {
+export default function HomeTabs({ navigation }) {
   const { t } = useTranslation();
-  const openTab = getFocusedRouteNameFromRoute(route) ?? 'Plots';
+  const [openTab, setOpenTab] = useState('Plots');
 
   useLayoutEffect(() => {
     navigation.setOptions({
@@ -38,6 +37,7 @@ export default function HomeTabs({ navigation, route }) {
     <Tabs.Navigator
       tabBar={(bar) => <HomeTabBar {...bar} />}
       screenLayout={(layout) => <TabFrame {...layout} />}
+      screenListeners={({ route }) => ({ focus: () => setOpenTab(route.name) })}
       screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="Plots" component={PlotsScreen} options={{ icon: 'map' }} />
