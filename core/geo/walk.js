@@ -1,6 +1,7 @@
 import { cornersOf } from './edges.js';
 import { fitSides } from './fitSides.js';
-import { distanceM, lengthM, roughAreaM2 } from './localPlane.js';
+import { distanceM, roughAreaM2 } from './localPlane.js';
+import { distanceToEdgeM } from './nearestEdge.js';
 import { straighten } from './straighten.js';
 import { withoutStrayLoops } from './strayLoops.js';
 
@@ -12,10 +13,14 @@ const POOREST_ACCURACY_M = 15;
 const SHORTEST_STEP_M = 3;
 /** Longer than any second on foot or by tractor: the signal was lost or the walk was paused. */
 const GAP_M = 25;
-/** Steps this close to a straight line are GPS wander, not corners. */
-const STRAIGHT_WITHIN_M = { min: 1, max: 5 };
-/** On a narrow terrace, 5 m would straighten the plot away. */
-const STRAIGHT_WITHIN_SHARE_OF_WIDTH = 0.3;
+/** Steps this close to a straight line are GPS wander, not corners. A small plot needs the finer ones. */
+const STRAIGHT_WITHIN_M = [5, 3.5, 2.5, 1.5, 1];
+/** An outline that lies this close to the steps on average gains nothing from more corners. */
+const CLOSE_ENOUGH_M = 0.5;
+/** Once an outline costs this much more than the best, finer ones only follow the wander. */
+const HOPELESS_COST_RATIO = 1.5;
+/** From this size the coarsest outline serves. The corners are worked out again at every step. */
+const LARGE_PLOT_M2 = 5000;
 const NEIGHBOURS = [-2, -1, 0, 1, 2];
 
 export const isGoodFix = ({ accuracyM }) => accuracyM !== null && accuracyM <= POOREST_ACCURACY_M;
@@ -50,12 +55,6 @@ export function shortOfStartM(track) {
   return leftM > GAP_M ? leftM : null;
 }
 
-function wanderM(steps) {
-  const widthM = (2 * roughAreaM2(steps)) / lengthM(steps);
-  const { min, max } = STRAIGHT_WITHIN_M;
-  return Math.min(Math.max(STRAIGHT_WITHIN_SHARE_OF_WIDTH * widthM, min), max);
-}
-
 /** The steps at which the walk turns, once each is averaged with those just before and after it. */
 function turnsAmong(steps, withinM) {
   const smooth = steps.map((step, index) => {
@@ -70,22 +69,40 @@ function turnsAmong(steps, withinM) {
 
 // A stray stretch passes for a corner until the sides next to it are fitted.
 function settled(steps, corners, withinM) {
-  if (corners.length < 3) return corners;
-  const fitted = fitSides(steps, corners, 2 * withinM);
-  const bends = new Set(straighten(fitted, withinM / 2));
-  if (bends.size === fitted.length) return fitted;
-  return settled(
-    steps,
-    corners.filter((_, index) => bends.has(fitted[index])),
-    withinM,
-  );
+  if (corners.length < 2) return corners;
+  const fitted = fitSides(steps, corners, withinM);
+  const bends = new Set(straighten(fitted.flat(), withinM / 2));
+  const bending = corners.filter((_, index) => fitted[index].some((point) => bends.has(point)));
+  return bending.length === corners.length ? fitted.flat() : settled(steps, bending, withinM);
+}
+
+// Straightening can itself pull one side across another.
+const outlineOf = (steps, withinM) =>
+  withoutStrayLoops(settled(steps, turnsAmong(steps, withinM), withinM));
+
+/** Lower is better: twice the corners must halve the steps' mean distance from the outline. */
+function costOf(corners, steps) {
+  if (corners.length < 3) return Infinity;
+  const offsetM = (step) =>
+    Math.min(
+      ...corners.map((corner, index) => distanceToEdgeM(step, corners.at(index - 1), corner)),
+    );
+  const meanOffsetM = steps.reduce((sum, step) => sum + offsetM(step), 0) / steps.length;
+  return corners.length * Math.max(meanOffsetM, CLOSE_ENOUGH_M);
 }
 
 /** The corners of a walked boundary. A true figure of eight is left for the user to mend. */
 export function walkedCorners(track) {
   const steps = withoutStrayLoops(cornersOf(track));
   if (steps.length <= 3) return steps;
-  const withinM = wanderM(steps);
-  // Straightening can itself pull one side across another.
-  return withoutStrayLoops(settled(steps, turnsAmong(steps, withinM), withinM));
+  if (roughAreaM2(steps) >= LARGE_PLOT_M2) return outlineOf(steps, STRAIGHT_WITHIN_M[0]);
+
+  let best = { cost: Infinity };
+  for (const withinM of STRAIGHT_WITHIN_M) {
+    const corners = outlineOf(steps, withinM);
+    const cost = costOf(corners, steps);
+    if (cost > HOPELESS_COST_RATIO * best.cost) break;
+    if (cost <= best.cost) best = { corners, cost };
+  }
+  return best.corners;
 }

@@ -52,6 +52,7 @@ test('a figure of eight is left crossing, since half of it would be a wrong area
 
 test.each([
   ['an L', '0,0 100,0 100,50 50,50 50,100 0,100 0,0', 0.75],
+  ['a garden of 9 by 5 m', '0,0 9,0 9,5 0,5 0,0', 0.0045],
   ['a terrace 4 m wide', '0,0 200,0 200,4 0,4 0,0', 0.08],
 ])('%s keeps its area', (_, waypoints, hectares) => {
   expect(areaHa(boundaryOf(stepsAlong(waypoints))) / hectares).toBeCloseTo(1, 2);
@@ -66,21 +67,37 @@ test('a walk that stops halfway is short of its start', () => {
   expect(shortOfStartM(placed(metres('0,0 150,0 150,100')))).toBeCloseTo(180, 0);
 });
 
-describe('a walk with 3 m of wander that passes its start', () => {
-  const lap = stepsAlong(ROUND_A_HECTARE);
-  const steps = [...lap, ...lap.slice(0, 8)];
-  const wanderM = fc.noBias(fc.integer({ min: -300, max: 300 })).map((cm) => cm / 100);
+/** The boundaries of many walks, each step of which is up to `mostM` off. */
+function wanderingBoundaries(steps, mostM) {
+  const wanderM = fc
+    .noBias(fc.integer({ min: -100 * mostM, max: 100 * mostM }))
+    .map((cm) => cm / 100);
   const wanders = fc.array(fc.tuple(wanderM, wanderM), {
     minLength: steps.length,
     maxLength: steps.length,
   });
-  const boundaries = fc
+  return fc
     .sample(wanders, { seed: 1, numRuns: 100 })
     .map((offsets) =>
       boundaryOf(
         steps.map(([east, north], index) => [east + offsets[index][0], north + offsets[index][1]]),
       ),
     );
+}
+
+const mostCornersOf = (boundaries) =>
+  Math.max(...boundaries.map(({ coordinates }) => coordinates[0].length - 1));
+
+test.each([
+  ['a small rectangle', '0,0 20,0 20,15 0,15 0,0'],
+  ['a narrow strip', '0,0 200,0 200,6 0,6 0,0'],
+])('%s walked with 2 m of wander has at most twice its corners', (_, waypoints) => {
+  expect(mostCornersOf(wanderingBoundaries(stepsAlong(waypoints), 2))).toBeLessThanOrEqual(8);
+});
+
+describe('a walk with 3 m of wander that passes its start', () => {
+  const lap = stepsAlong(ROUND_A_HECTARE);
+  const boundaries = wanderingBoundaries([...lap, ...lap.slice(0, 8)], 3);
 
   test('is a valid boundary', () => {
     expect(boundaries.filter(boundaryFault)).toEqual([]);
@@ -93,8 +110,6 @@ describe('a walk with 3 m of wander that passes its start', () => {
   });
 
   test('has at most twice the corners of the square', () => {
-    expect(
-      Math.max(...boundaries.map(({ coordinates }) => coordinates[0].length - 1)),
-    ).toBeLessThanOrEqual(8);
+    expect(mostCornersOf(boundaries)).toBeLessThanOrEqual(8);
   });
 });
