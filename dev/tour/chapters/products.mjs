@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addPlot, joinAs, newAccount } from '../../../tests/support/server/server.mjs';
+import { addPlot, newAccount } from '../../../tests/support/server/server.mjs';
 
 const NAME = 'Invented bait with a long name';
 
@@ -53,6 +53,14 @@ async function workOutBaitAsViewer({ t, tap, fill, named, shot, back, signIn, op
   await shot('bait');
 }
 
+/** With no workspace of their own, the app opens in the one that is shared with them. */
+async function newViewerOf(owner) {
+  const viewer = await newAccount();
+  await viewer.call('deleteWorkspace');
+  await owner.call('inviteMember', { email: viewer.email, role: 'viewer' });
+  return viewer;
+}
+
 export async function visit(visitor) {
   const { t, signIn, tap, see, shot } = visitor;
   const account = await newAccount();
@@ -68,5 +76,5 @@ export async function visit(visitor) {
   await shot('list');
   await changeUnit(visitor);
   await copyToOtherFarm(visitor);
-  await workOutBaitAsViewer(visitor, await joinAs('viewer', account));
+  await workOutBaitAsViewer(visitor, await newViewerOf(account));
 }

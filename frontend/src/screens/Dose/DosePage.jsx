@@ -5,7 +5,6 @@ import Words from '../../components/content/Words';
 import LeaveGuard from '../../components/forms/LeaveGuard';
 import AnswerPage from '../../components/layout/AnswerPage';
 import FailureNotice from '../../components/status/FailureNotice';
-import NoticeBox from '../../components/status/NoticeBox';
 import { useRole } from '../../hooks/account/useRole';
 import DoseResult from './DoseResult';
 import LimitsPanel from './LimitsPanel';
@@ -28,17 +27,10 @@ export default function DosePage({ planner, request }) {
   );
   // These panels go through every plot's past sprays, which must not hold up the answer.
   const settledPlan = useDeferredValue(plan);
-  const cannotMix = plan.problems.some(({ fault }) => fault === 'noSharedWater');
 
   return (
     <AnswerPage
-      answer={
-        cannotMix ? (
-          <NoticeBox tone="danger" message={t('dose.refusal.noSharedWater')} />
-        ) : (
-          <DoseResult plan={plan} />
-        )
-      }
+      answer={<DoseResult plan={plan} />}
       footer={canEdit && <SavePlanButton plan={plan} />}
     >
       {canEdit && <LeaveGuard />}
@@ -46,8 +38,8 @@ export default function DosePage({ planner, request }) {
       <PlotsPanel plan={plan} plots={planner.plots} />
       <SprayerPanel plan={plan} sprayers={planner.sprayers} />
       <ProductsSection plan={plan} products={planner.products} target={request.target} />
-      {settledPlan.operations.length > 0 && <LimitsPanel plan={settledPlan} planner={planner} />}
       {canEdit && <WhenPanel plan={settledPlan} operationsOf={planner.operationsOf} />}
+      {settledPlan.operations.length > 0 && <LimitsPanel plan={settledPlan} planner={planner} />}
       {plan.operations.length > 0 && plan.tankL !== null && (
         <MixingPanel operations={plan.operations} />
       )}

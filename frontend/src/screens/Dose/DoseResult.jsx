@@ -1,10 +1,12 @@
 import { productPerTank } from '@leafwall/core/spraying/tankMix.js';
 import { LABEL_UNITS } from '@leafwall/core/units/labelUnits.js';
-import { productFigure, productText } from '@leafwall/core/units/product.js';
+import { pouredText, productFigure } from '@leafwall/core/units/product.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import MeasureRow from '../../components/content/MeasureRow';
 import Words from '../../components/content/Words';
+import NoticeBox from '../../components/status/NoticeBox';
+import { tones } from '../../constants/colors';
 import { space } from '../../constants/metrics';
 import { useFormat } from '../../hooks/useFormat';
 import { doseRange, measureRange, productsOfLine } from './planText';
@@ -20,8 +22,23 @@ const overPlots = (rates) =>
 
 /** What will be mixed. It follows every choice, the user's own dose and water included. */
 export default function DoseResult({ plan }) {
+  const { t } = useTranslation();
+  const has = (...faults) => plan.problems.some(({ fault }) => faults.includes(fault));
   const isSimple = plan.sites.length <= 1 && plan.lines.length <= 1;
-  return isSimple ? <OneProduct plan={plan} /> : <Table plan={plan} />;
+
+  if (has('noSharedWater')) {
+    return <NoticeBox tone="danger" message={t('dose.refusal.noSharedWater')} />;
+  }
+  return (
+    <>
+      {isSimple ? <OneProduct plan={plan} /> : <Table plan={plan} />}
+      {has('doseNotChosen', 'targetNotChosen') && (
+        <Words variant="caption" color={tones.caution.text} centred>
+          {t('dose.waitsForChoice')}
+        </Words>
+      )}
+    </>
+  );
 }
 
 function OneProduct({ plan }) {
@@ -76,7 +93,7 @@ function Table({ plan }) {
         unitOf(line),
         onPlots.map(({ perHa }) => perHa),
       ),
-      amount: productText(format, onePlot ? perTank(onPlots[0], plan.tankL) : total, unitOf(line)),
+      amount: pouredText(format, onePlot ? perTank(onPlots[0], plan.tankL) : total, unitOf(line)),
     };
   });
 
@@ -113,7 +130,7 @@ function Table({ plan }) {
 const styles = StyleSheet.create({
   table: { gap: space.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  name: { flex: 4 },
-  rate: { flex: 5, textAlign: 'right' },
-  amount: { flex: 3, textAlign: 'right' },
+  name: { flex: 1, minWidth: '28%' },
+  rate: { flexShrink: 1, textAlign: 'right' },
+  amount: { minWidth: '20%', textAlign: 'right' },
 });

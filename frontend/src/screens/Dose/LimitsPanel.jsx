@@ -38,7 +38,7 @@ export default function LimitsPanel({ plan, planner: { operationsOf, copperBalan
           <NoticeBox
             key={limit.id}
             tone="caution"
-            title={plots.length > 1 ? plotNames(limit.plots, t) : undefined}
+            title={limit.plots.length < plots.length ? plotNames(limit.plots, t) : undefined}
             message={limitText(limit, { t, format })}
           />
         ) : (
