@@ -183,16 +183,22 @@ test('cancelling a spray that was done meanwhile is refused with that cause', as
   expect(await screen.findByText(/^Someone has since marked this as done/)).toBeVisible();
 });
 
-test('15 January planned in America/Santiago stays 15 January for everyone', async () => {
-  const lateEveningThere = { now: () => '2027-01-16T01:30:00.000Z' };
-  await openTab('Operations', owner, { clock: lateEveningThere });
-  await planSpray('Sulphur');
-  await untilAllSent();
-  expect(screen.getByText('15 Jan 2027')).toBeVisible();
-  expect(await onServer('operations')).toMatchObject([{ plannedFor: '2027-01-15' }]);
+describe('work planned late on 15 January in America/Santiago', () => {
+  beforeEach(async () => {
+    const lateEveningThere = { now: () => '2027-01-16T01:30:00.000Z' };
+    await openTab('Operations', owner, { clock: lateEveningThere });
+    await planSpray('Sulphur');
+    await untilAllSent();
+  });
 
-  await openTab('Operations', await server.joinAs('viewer', owner));
-  expect(await screen.findByText('15 Jan 2027')).toBeVisible();
+  test('is stored on 15 January', async () => {
+    expect(await onServer('operations')).toMatchObject([{ plannedFor: '2027-01-15' }]);
+  });
+
+  test('reads 15 January on another phone', async () => {
+    await openTab('Operations', await server.joinAs('viewer', owner));
+    expect(await screen.findByText('15 Jan 2027')).toBeVisible();
+  });
 });
 
 test('work refused to a demoted editor is sent once they are an editor again', async () => {

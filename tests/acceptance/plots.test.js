@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { feature, field, geoJsonText, square } from '../support/fieldShapes.mjs';
+import { selectCopy } from '../../frontend/src/sync/selectors';
 import { openApp, server } from '../support/phone/phone';
 import { fill, openPlot, tap } from '../support/phone/user';
 
@@ -33,6 +34,23 @@ test('a card gives the crop, the area and the latest LAI', async () => {
   await server.Summary.set(account.workspaceId, id, { plotId: id, latestScan });
   await openApp(account);
   expect(await screen.findByLabelText(/^Top field, Apple, 1.26.ha, LAI 2.00/)).toBeOnTheScreen();
+});
+
+test('a card drops the LAI of a scan that is deleted offline', async () => {
+  const { id: plotId } = await server.addPlot(account);
+  const measures = { heightM: 2, thicknessM: 0.8, leafAreaM2PerM: 5 };
+  const scan = await server.addRecord(account, 'scans', { plotId, status: 'ready', ...measures });
+  const latestScan = { id: scan.id, ...measures };
+  await server.Summary.set(account.workspaceId, plotId, { plotId, latestScan });
+  const { faults, stores } = await openApp(account);
+  await screen.findByLabelText(/LAI 2.00/);
+  const { store, writer } = stores.session.getState().data;
+  await waitFor(() => expect(selectCopy(store.getState(), 'scans').status).toBe('fresh'));
+
+  await faults.set({ offline: true });
+  await writer.remove({ ...scan, collection: 'scans' });
+
+  await waitFor(() => expect(screen.queryByLabelText(/LAI 2.00/)).toBeNull());
 });
 
 describe('deleting a plot', () => {

@@ -17,14 +17,23 @@ async function inviteAndRevoke({ t, named, text, tap, fill, see, shot }, guest) 
   await named(`${t('sharing.make.viewer')}: ${GUEST}`).waitFor();
   await shot('people', named(t('sharing.invite')));
 
+  await fill(t('forms.email'), guest.email);
+  await tap(t('sharing.invite'));
+  await see(t('sharing.refusal.alreadyMember', { name: GUEST }));
+  await shot('invited-again', named(t('forms.email')));
+  await fill(t('forms.email'), '');
+
   await tap(`${t('sharing.revoke')}: ${GUEST}`);
   await text(GUEST).waitFor({ state: 'hidden' });
 }
 
-async function createAndRename({ t, named, tap, fill, shot }) {
+async function createAndRename({ t, named, tap, fill, see, shot }) {
   await tap(t('sharing.newWorkspace'));
-  await fill(t('sharing.workspaceName'), 'Rossi');
+  await fill(t('sharing.workspaceName'), 'Home farm');
+  await tap(t('sharing.create'));
+  await see(t('sharing.refusal.nameTaken', { name: 'Home farm' }));
   await shot('new-workspace');
+  await fill(t('sharing.workspaceName'), 'Rossi');
   await tap(t('sharing.create'));
 
   await tap(`${t('sharing.rename')}: Rossi`);
@@ -59,7 +68,7 @@ async function lookWithNoSignal({ t, tap, see, shot, back, setOffline }) {
 }
 
 export async function visit(visitor) {
-  const { t, signIn, tap } = visitor;
+  const { t, signIn, tap, see, shot } = visitor;
   const owner = await newAccount({ displayName: 'Ada Moretti' });
   const guest = await newAccount({ displayName: GUEST });
   await guest.call('renameWorkspace', { name: 'Valley consortium' });
@@ -70,6 +79,9 @@ export async function visit(visitor) {
   await addRecord(owner, 'operations', { plotId, ...done });
 
   await signIn(owner);
+  await see(t('sharing.joined', { name: 'Valley consortium' }));
+  await see(GUEST);
+  await shot('joined');
   await tap(t('navigation.title.Settings'));
   await tap(`${t('settings.sharing')}, Home farm`);
   await inviteAndRevoke(visitor, guest);

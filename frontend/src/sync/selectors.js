@@ -38,6 +38,10 @@ export function selectProfile({ profile, writes }) {
 export const selectLanguage = (state, locale) => selectProfile(state)?.language ?? locale.language;
 export const selectUnits = (state, locale) => selectProfile(state)?.units ?? locale.units;
 
+/** The ids of the records whose deletion the server has yet to hear of. */
+export const selectIdsBeingDeleted = ({ writes }) =>
+  new Set(writes.filter(({ kind, failure }) => kind === 'remove' && !failure).map(({ id }) => id));
+
 /** Both queues, as the things that the user saved: each is a list of the entries saved together. */
 export const selectUnsentGroups = createSelector(
   [({ writes }) => writes, ({ uploads }) => uploads],

@@ -1,6 +1,6 @@
 import { DELETE_TIMEOUT_MS } from '@leafwall/core/records/syncLimits.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
-import { selectLanguage, selectUnsentCount } from '../selectors';
+import { selectIdsBeingDeleted, selectLanguage, selectUnsentCount } from '../selectors';
 
 export function createSessionActions({ services, session, setUser }) {
   const { account, callables, locale } = services;
@@ -52,9 +52,8 @@ export function createSessionActions({ services, session, setUser }) {
       const { store, drafts } = session.getState().data;
       const state = store.getState();
       // A plot's drafts stay stored until the server has accepted its deletion.
-      const isBeingDeleted = (id) =>
-        state.writes.some((write) => write.kind === 'remove' && write.id === id && !write.failure);
-      const draftedIds = (await drafts.subjectIds()).filter((id) => !isBeingDeleted(id));
+      const deletedIds = selectIdsBeingDeleted(state);
+      const draftedIds = (await drafts.subjectIds()).filter((id) => !deletedIds.has(id));
       return { drafts: draftedIds.length, unsent: selectUnsentCount(state) };
     },
 
