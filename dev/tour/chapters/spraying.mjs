@@ -61,7 +61,7 @@ const repeat =
   async (tap) => {
     await tap(t('navigation.tab.Work'));
     await tap(starting(t('operations.repeat')));
-    await shot('repeat', text(t('dose.limits')));
+    await shot('repeat', text(t('dose.typeProduct')));
     await tap(t('dose.save'));
   };
 

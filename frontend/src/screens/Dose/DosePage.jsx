@@ -25,7 +25,8 @@ export default function DosePage({ planner, request }) {
     () => planOfForm(values, { planner, request, t }),
     [values, planner, request, t],
   );
-  // These panels go through every plot's past sprays, which must not hold up the answer.
+  // Going through every plot's past sprays must not hold up the answer, so it is drawn second.
+  // The panels are memoised, so that each is drawn in only one of the two passes.
   const settledPlan = useDeferredValue(plan);
 
   return (

@@ -1,6 +1,7 @@
 import { productPerTank } from '@leafwall/core/spraying/tankMix.js';
 import { LABEL_UNITS } from '@leafwall/core/units/labelUnits.js';
 import { pouredText, productFigure } from '@leafwall/core/units/product.js';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import MeasureRow from '../../components/content/MeasureRow';
@@ -21,7 +22,7 @@ const overPlots = (rates) =>
   rates.reduce((sum, [perHa, areaHa]) => sum + (perHa ?? NaN) * areaHa, 0);
 
 /** What will be mixed. It follows every choice, the user's own dose and water included. */
-export default function DoseResult({ plan }) {
+function DoseResult({ plan }) {
   const { t } = useTranslation();
   const has = (...faults) => plan.problems.some(({ fault }) => faults.includes(fault));
   const isSimple = plan.sites.length <= 1 && plan.lines.length <= 1;
@@ -126,6 +127,8 @@ function Table({ plan }) {
     </View>
   );
 }
+
+export default memo(DoseResult);
 
 const styles = StyleSheet.create({
   table: { gap: space.xs },

@@ -47,7 +47,7 @@ function DoseForm({ planner, params, navigation }) {
   const [request] = useState(() => ({
     ...params,
     target: params.target ? targetNamed(t, params.target) : null,
-    repeated: repeatedSprays(planner.sprays, params),
+    repeated: repeatedSprays(planner, params),
   }));
   const [initialValues] = useState(() => firstValues({ planner, request, units, now }));
 

@@ -1,5 +1,5 @@
 import { seasonLimits, worstLimits } from '@leafwall/core/spraying/seasonLimits.js';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import TextLink from '../../components/buttons/TextLink';
 import Words from '../../components/content/Words';
@@ -12,7 +12,7 @@ import { plotNames } from '../Operations/plotNames';
 import CopperBalancePanel from './CopperBalancePanel';
 
 /** Where a whole plan stands against the limits that span a season. */
-export default function LimitsPanel({ plan, planner: { operationsOf, copperBalancesOf } }) {
+function LimitsPanel({ plan, planner: { operationsOf, copperBalancesOf } }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { canEdit } = useRole();
@@ -60,3 +60,5 @@ export default function LimitsPanel({ plan, planner: { operationsOf, copperBalan
     </Panel>
   );
 }
+
+export default memo(LimitsPanel);

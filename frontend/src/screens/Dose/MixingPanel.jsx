@@ -1,12 +1,13 @@
 import { tankMixes } from '@leafwall/core/spraying/tankMix.js';
 import { tankSections, totalSection } from '@leafwall/core/wording/tankSheet.js';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import Words from '../../components/content/Words';
 import Panel from '../../components/layout/Panel';
 import SheetSection from '../../components/products/SheetSection';
 import { useFormat } from '../../hooks/useFormat';
 
-export default function MixingPanel({ operations }) {
+function MixingPanel({ operations }) {
   const { t } = useTranslation();
   const wording = { t, format: useFormat() };
   const mixes = tankMixes(operations);
@@ -28,3 +29,5 @@ export default function MixingPanel({ operations }) {
     </Panel>
   );
 }
+
+export default memo(MixingPanel);

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ActionButton from '../../components/buttons/ActionButton';
 import Words from '../../components/content/Words';
@@ -12,7 +12,7 @@ import CanopyNotices from './CanopyNotices';
 import PlotByPlot from './PlotByPlot';
 import PlotTicks from './PlotTicks';
 
-export default function PlotsPanel({ plan, plots }) {
+function PlotsPanel({ plan, plots }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { value: plotIds, setValue, error } = useFormField('plotIds');
@@ -51,3 +51,5 @@ export default function PlotsPanel({ plan, plots }) {
     </Panel>
   );
 }
+
+export default memo(PlotsPanel);

@@ -1,5 +1,6 @@
 import { MAX_PRODUCTS_IN_MIX } from '@leafwall/core/records/limits.js';
 import { useFormikContext } from 'formik';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import ActionButton from '../../components/buttons/ActionButton';
 import Words from '../../components/content/Words';
@@ -10,7 +11,7 @@ import { productCount, typedProduct } from './doseForm';
 import SavedProducts from './SavedProducts';
 import TypedProduct from './TypedProduct';
 
-export default function ProductsSection({ plan, products, target }) {
+function ProductsSection({ plan, products, target }) {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { values, setFieldValue } = useFormikContext();
@@ -58,3 +59,5 @@ export default function ProductsSection({ plan, products, target }) {
     </>
   );
 }
+
+export default memo(ProductsSection);

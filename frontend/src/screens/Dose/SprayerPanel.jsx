@@ -1,5 +1,5 @@
 import { useFormikContext } from 'formik';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import LinkRow from '../../components/content/LinkRow';
 import Words from '../../components/content/Words';
@@ -14,7 +14,7 @@ import SprayerChoice from './SprayerChoice';
 const WATER_LIMITS = ['min', 'max', 'labelMin', 'labelMax'];
 
 /** The sprayer and the water. A sprayer that is remembered takes one line until it is tapped. */
-export default function SprayerPanel({ plan, sprayers }) {
+function SprayerPanel({ plan, sprayers }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { sprayerType, tankL, waterLHa } = useFormikContext().values;
@@ -61,3 +61,5 @@ export default function SprayerPanel({ plan, sprayers }) {
     </Panel>
   );
 }
+
+export default memo(SprayerPanel);

@@ -33,8 +33,9 @@ export default function TypedProduct({ index, plan, onRemove }) {
           <ProductDetailFields path={path} />
           <TickRow
             title={t('dose.saveProduct')}
-            subtitle={t('dose.saveProductHint')}
-            ticked={product.saveProduct}
+            subtitle={line.isNameTaken ? t('products.nameTaken') : t('dose.saveProductHint')}
+            disabled={line.isNameTaken}
+            ticked={product.saveProduct && !line.isNameTaken}
             onChange={(saveProduct) => setValue({ ...product, saveProduct })}
           />
         </>

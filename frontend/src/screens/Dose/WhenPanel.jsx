@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import WhenField from '../../components/forms/WhenField';
 import Panel from '../../components/layout/Panel';
@@ -9,7 +9,7 @@ import { clashWarnings } from '../Operations/clashWarnings';
 import { mergeNotices } from '../Operations/plotNames';
 
 /** The day and start of a plan, and the harvests and other work that they clash with. */
-export default function WhenPanel({ plan, operationsOf }) {
+function WhenPanel({ plan, operationsOf }) {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
@@ -33,3 +33,5 @@ export default function WhenPanel({ plan, operationsOf }) {
     </Panel>
   );
 }
+
+export default memo(WhenPanel);

@@ -1,18 +1,24 @@
 import { canopyAge } from '@leafwall/core/canopy/plotCanopy.js';
+import { operationDay } from '@leafwall/core/spraying/intervals.js';
 import { usesOn } from '@leafwall/core/spraying/labelUses.js';
-import { dayOf } from '@leafwall/core/time/days.js';
+import { addDays, dayOf } from '@leafwall/core/time/days.js';
 import { labelUnitOf } from '@leafwall/core/units/product.js';
 import { BLANK_USE, toProductForm } from '../../components/products/productForm';
 import { phoneTimeZone } from '../../utils/phoneTimeZone';
 import { sprayerValues, typedProduct } from './doseForm';
 
-/** What Repeat takes up: the spray asked for and, outside a plot, the others planned with it. */
-export function repeatedSprays(sprays, { repeatOf, plotId }) {
+/** What Repeat takes up: the spray asked for and, outside a plot, its plan's others of that mix. */
+export function repeatedSprays({ sprays, products }, { repeatOf, plotId }) {
   const asked = sprays.find(({ id }) => id === repeatOf);
   if (!asked) return [];
+  // Only a saved product can follow another line of its label on another crop.
+  const labelOf = ({ productId, name, basis, labelDose }) =>
+    products.some(({ id }) => id === productId) ? productId : [name, basis, labelDose];
+  const mixOf = (spray) => JSON.stringify(spray.products.map(labelOf));
   const withIt = (spray) =>
     spray !== asked &&
     spray.batchId === asked.batchId &&
+    mixOf(spray) === mixOf(asked) &&
     (spray.status === 'cancelled') === (asked.status === 'cancelled');
   return [asked, ...(asked.batchId && !plotId ? sprays.filter(withIt) : [])];
 }
@@ -82,12 +88,24 @@ function newProducts(products, plots, target) {
   return { productIds: [], typedProducts, choices: {}, waterLHa: null };
 }
 
+/** Today, unless a label asks for more days after the sprays that are repeated. */
+function firstAllowedDay(repeated, today) {
+  const intervals = repeated.flatMap(({ products }) =>
+    products.map((entry) => entry.minIntervalDays),
+  );
+  const days = Math.max(0, ...intervals.filter(Boolean));
+  if (days === 0) return today;
+  const allowed = addDays(repeated.map(operationDay).sort().at(-1), days);
+  return allowed > today ? allowed : today;
+}
+
 /** The form as it opens, for a `request`: the route's params, with the `repeated` sprays. */
 export function firstValues({ planner, request, units, now }) {
   const { target, repeated } = request;
   const asked = request.plotIds ?? [request.plotId];
   const plotIds = new Set(repeated.length > 0 ? repeated.map(({ plotId }) => plotId) : asked);
   const plots = planner.plots.filter(({ id }) => plotIds.has(id));
+  const today = dayOf(now, plots[0]?.timeZone ?? phoneTimeZone());
   return {
     plotIds: plots.map(({ id }) => id),
     canopies: Object.fromEntries(
@@ -97,7 +115,7 @@ export function firstValues({ planner, request, units, now }) {
     ...(repeated.length > 0
       ? repeatedProducts(repeated, planner.products, units)
       : newProducts(planner.products, plots, target)),
-    plannedFor: request.plannedFor ?? dayOf(now, plots[0]?.timeZone ?? phoneTimeZone()),
+    plannedFor: request.plannedFor ?? firstAllowedDay(repeated, today),
     startTime: request.startTime ?? null,
   };
 }

@@ -2,6 +2,7 @@ import { doseOfBasis } from '@leafwall/core/records/schemas/product.js';
 import { productLines, toMixProduct } from '@leafwall/core/spraying/labelUses.js';
 import { targetNamed } from '@leafwall/core/spraying/targets.js';
 import { toProduct } from '../../components/products/productForm';
+import { fold } from '../../utils/textSearch';
 import { typedProductSchema } from './doseForm';
 
 const OWN_DOSE = doseOfBasis();
@@ -11,8 +12,9 @@ const labelCropOf = ({ crop, species }) =>
   (['fruit', 'tropical'].includes(crop) && species) || crop;
 
 /** While any field of a typed label is wrong it gives no dose: that field might be its cap. */
-function typedLine(form, plots, t) {
-  const line = { key: form.key, name: form.name || null, entry: null };
+function typedLine(form, { plots, products, t }) {
+  const isNameTaken = products.some(({ name }) => fold(name) === fold(form.name?.trim() ?? ''));
+  const line = { key: form.key, name: form.name || null, isNameTaken, entry: null };
   if (!typedProductSchema.isValidSync(form)) return line;
 
   const {
@@ -29,7 +31,7 @@ function typedLine(form, plots, t) {
     { ...use, crops, targets: [...new Set([target, ...use.targets])].filter(Boolean) },
   ];
   const entry = toMixProduct(product, [0], { useIndex: 0, target });
-  return { ...line, key, entry, toSave: saveProduct ? product : null };
+  return { ...line, key, entry, toSave: saveProduct && !isNameTaken ? product : null };
 }
 
 const sameLabel = (a, b) =>
@@ -63,7 +65,7 @@ export function formLines(values, { plots, products, entriesOf, target, t }) {
       );
     });
   const typed = values.typedProducts.map((form) =>
-    withDoseChoice(typedLine(form, plots, t), choices),
+    withDoseChoice(typedLine(form, { plots, products, t }), choices),
   );
   return [...saved, ...typed];
 }

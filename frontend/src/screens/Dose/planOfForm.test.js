@@ -33,7 +33,7 @@ function planWith(params, changes, records = {}) {
     scansOf: () => [],
     dosesOf: (id) => doses.filter(({ plotId }) => plotId === id),
   };
-  const request = { ...params, repeated: repeatedSprays(sprays, params) };
+  const request = { ...params, repeated: repeatedSprays(planner, params) };
   const values = firstValues({ planner, request, units: 'metric', now: NOW });
   return planOfForm({ ...values, ...changes }, { planner, request, t: String });
 }
@@ -104,6 +104,19 @@ describe('after a spray of a saved and a typed product on two plots', () => {
     const { problems } = planWith({ repeatOf: 'wide' }, {}, { sprays, products });
     expect(problems).toMatchObject([{ fault: 'doseNotChosen' }]);
   });
+});
+
+test("Repeat opens on the first day that the label's interval allows", () => {
+  const changes = { ...SPRAYER, typedProducts: [typed({ minIntervalDays: 10 })] };
+  const sprays = asSaved(planWith({ plotId: 'wide', plannedFor: '2026-06-12' }, changes));
+  expect(planWith({ repeatOf: 'wide' }, {}, { sprays }).operations[0].plannedFor).toBe(
+    '2026-06-22',
+  );
+});
+
+test('a typed product is not saved beside one of the same name', () => {
+  const typedProducts = [{ ...typed(), name: 'copper', saveProduct: true }];
+  expect(planWith({ plotId: 'wide' }, { typedProducts }).lines[0].toSave).toBeNull();
 });
 
 test('Repeat keeps the dose and water of a spray that was entered by hand', () => {

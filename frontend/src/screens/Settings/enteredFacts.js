@@ -1,5 +1,5 @@
 import { targetText } from '@leafwall/core/spraying/targets.js';
-import { productText } from '@leafwall/core/units/product.js';
+import { labelDoseText, productText } from '@leafwall/core/units/product.js';
 import { coordinatesText } from '../../utils/coordinatesText';
 import { sprayerText } from '../Operations/sprayerText';
 
@@ -42,6 +42,10 @@ function shownFields(fields, { t, format }) {
     ...labelled(() => 'terms.measure.heightM', { heightM: measure('length') }),
     ...labelled(() => 'canopy.tape.width', { widthM: measure('length') }),
     ...labelled(() => 'scans.label.field', { label: String }),
+    ...labelled((field) => `products.field.${field}`, {
+      activeSubstance: String,
+      ...(fields.crops && { labelDose: () => labelDoseText(format, fields) }),
+    }),
     ...labelled((field) => `operations.field.${field}`, {
       authorisationNumber: String,
       labelDosePerHa: dose,
@@ -87,6 +91,6 @@ export function enteredFacts(fields, wording) {
       name: wording.t(labelKey),
       value: textOf(fields[field]),
     }));
-  const parts = [fields.tape ?? [], fields.products ?? []].flat();
+  const parts = [fields.tape ?? [], fields.products ?? [], fields.uses ?? []].flat();
   return [...own, ...parts.flatMap((part) => enteredFacts(part, wording))];
 }
