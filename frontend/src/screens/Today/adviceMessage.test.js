@@ -49,7 +49,7 @@ test('the message says where, by when, against what and in which window', () => 
 });
 
 test('a deadline at midnight is the end of the day before', () => {
-  expect(messageFor(48)).toContain('Spray by Tue 16 Jun, 24:00');
+  expect(messageFor(48)).toContain('Spray by Tue 16 Jun, midnight');
 });
 
 test('an infection outside cover is given with its hours', () => {
@@ -62,7 +62,7 @@ test("the message gives the forecast's time and its provider", () => {
 
 test.each([
   ['a week-long window has the date of its end', 22, 168, '22:00 – Mon 22 Jun, 00:00'],
-  ['a window that ends at midnight ends at 24:00', 22, 24, '22:00 – 24:00'],
+  ['a window that ends at midnight names no other day', 22, 24, '22:00 – midnight'],
   ['a window that has begun starts now', 8, 12, 'Now – 12:00'],
 ])('%s', (_, from, until, hours) => {
   expect(windowSpan({ startsAt: at(from), endsAt: at(until) }, wording).hours).toBe(hours);

@@ -29,9 +29,9 @@ export function linesByModel(items, sentenceOf, t) {
 const joined = (lines) => lines.map(({ names, sentence }) => `${names}: ${sentence}`);
 
 /** "By Sunday, 00:00" is read as Sunday night, so midnight is the end of the day before. */
-function deadlineText(by, { format, timeZone, when }) {
+function deadlineText(by, { t, format, timeZone, when }) {
   if (clockTimeOf(by, timeZone) !== '00:00') return when(by);
-  return `${format.day(addDays(dayOf(by, timeZone), -1), 'withWeekday')}, 24:00`;
+  return `${format.day(addDays(dayOf(by, timeZone), -1), 'withWeekday')}, ${t('today.midnight')}`;
 }
 
 function sprayText({ due: { by, reasons } }, wording) {
