@@ -32,7 +32,13 @@ function rowsOfPlot(given) {
   const trapChecks = trapsToCheck(given.traps, given.trapCounts, today);
   const facts = { plot, risk, operations, gaugeReadings, trapChecks, now, today, recentOnly: true };
   const needs = complete ? needsOf(facts) : [unknownNeed('notOnPhone')];
-  return needs.map((need) => ({ plot, risk, need, inBloom: meetsBloom(plot, need, today) }));
+  return needs.map((need) => ({
+    plot,
+    risk,
+    operations,
+    need,
+    inBloom: meetsBloom(plot, need, today),
+  }));
 }
 
 // Forecasts arrive plot by plot, and each must not have every other plot worked out again.

@@ -34,6 +34,7 @@ export function useToday() {
   const gaugeReadings = useRecordsOfEveryWorkspace('gaugeReadings');
   const traps = useRecordsOfEveryWorkspace('traps');
   const trapCounts = useRecordsOfEveryWorkspace('trapCounts');
+  const sprayers = useRecordsOfEveryWorkspace('sprayers');
 
   const farms = useMemo(() => {
     const collections = Object.entries({ summaries, operations, gaugeReadings, traps, trapCounts });
@@ -51,8 +52,12 @@ export function useToday() {
 
   const cards = useMemo(() => todayCards(farms, now), [farms, now]);
   const offerFor = useCallback(
-    ({ need, rows }) => (SPRAY_NEEDS.includes(need.type) ? windowFor({ need, rows, now }) : null),
-    [now],
+    ({ workspace, need, rows }) => {
+      if (!SPRAY_NEEDS.includes(need.type)) return null;
+      const { records } = sprayers.find((list) => list.workspace.id === workspace.id);
+      return windowFor({ need, rows, sprayers: records, now });
+    },
+    [sprayers, now],
   );
 
   return {

@@ -1,3 +1,4 @@
+import { durationText } from '@leafwall/core/wording/sprayerSettingText.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Icon from '../../components/content/Icon';
@@ -26,6 +27,11 @@ export default function WindowBox({ offer, timeZone, now }) {
         <Words variant="title">{day}</Words>
         <Words variant="title">{hours}</Words>
       </View>
+      {offer.jobHours !== null && (
+        <Words variant="caption">
+          {t('today.window.job', { duration: durationText(offer.jobHours, t) })}
+        </Words>
+      )}
       {windowCautions(offer, wording).map((caution) => (
         <View key={caution} style={styles.caution}>
           <Icon name="warning-outline" size={16} color={tones.caution.text} />

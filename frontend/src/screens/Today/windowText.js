@@ -12,9 +12,9 @@ export function windowSpan({ startsAt, endsAt }, { t, format, timeZone, now }) {
   return { day: format.day(day, 'withWeekday'), hours: `${start} – ${end}` };
 }
 
-export const windowCautions = ({ window, inBloom, jobHours }, { t, format }) =>
+export const windowCautions = ({ window, inBloom }, { t }) =>
   [
-    window.tooShort && t('today.window.tooShort', { hours: format.number(Math.ceil(jobHours)) }),
+    window.tooShort && t('today.window.tooShort'),
     inBloom && t('today.window.bees'),
     ...window.cautions.map((caution) => t(`today.window.caution.${caution}`)),
   ].filter(Boolean);

@@ -41,12 +41,13 @@ function NothingDue({ advice }) {
 }
 
 /** The window for `need` or, without one, the next good window, and the way to plan a spray in it. */
-function WindowAndPlan({ need, facts: { plot, risk, now, today } }) {
+function WindowAndPlan({ need, facts: { plot, risk, operations, now, today } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { canEdit } = useRole();
-  const rows = [{ plot, risk, inBloom: meetsBloom(plot, need, today) }];
-  const offer = windowFor({ need, rows, now });
+  const { records: sprayers } = useRecords('sprayers');
+  const rows = [{ plot, risk, operations, inBloom: meetsBloom(plot, need, today) }];
+  const offer = windowFor({ need, rows, sprayers, now });
   const plan = sprayPlan(need, offer.window, plot.timeZone);
   return (
     <>
