@@ -45,8 +45,25 @@ async function asAStrength({ t, tap, fill, see, shot, text }) {
   await tap(t('dose.save'));
 }
 
+async function editThePlan({ t, tap, fill, see, shot, text }) {
+  await tap(new RegExp(`^${t('common.edit')}:`));
+  await tap(t('operations.sprayRecord'));
+  await tap('kg/100 L');
+  await tap(t('operations.addProduct'));
+  await tap(t('products.chooseSaved'));
+  await shot('edit', text(t('products.chooseSaved')));
+  await tap(/^Copper 50, 300/);
+  await fill(t('operations.field.dosePerHa'), '3');
+  await tap(t('common.save'));
+  await see(t('products.fault.overCap'));
+  await shot('edit-over-cap', text(t('products.field.labelUnit')));
+  await fill(t('operations.field.dosePerHa'), '1');
+  await tap(t('common.save'));
+  await see(/Copper 50 · 2 kg\/ha\s+Copper 50 · 1 kg\/ha/);
+}
+
 export async function visit(visitor) {
-  const { t, signIn, openPlot, tap, named, shot } = visitor;
+  const { t, signIn, openPlot, tap, shot } = visitor;
   const account = await newAccount();
   const plot = await addPlot(account, { rowSpacingM: 2.5, areaHa: 4 });
   const canopy = { status: 'ready', heightM: 2, thicknessM: 0.8, leafAreaM2PerM: 4 };
@@ -57,7 +74,7 @@ export async function visit(visitor) {
   await tap(t('plots.overview.shortcut.Dose'));
   await byArea(visitor);
   await asAStrength(visitor);
-  await named(t('operations.task.finish')).waitFor();
+  await editThePlan(visitor);
 
   await tap(t('navigation.tab.Overview'));
   await tap(t('plots.overview.shortcut.Dose'));
