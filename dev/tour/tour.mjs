@@ -18,7 +18,7 @@ const OPTIONS = {
 };
 
 async function runChapter(browser, settings) {
-  const { visit, REGION = 'IT' } = await import(`./chapters/${settings.chapter}.mjs`);
+  const { visit, REGION } = await import(`./chapters/${settings.chapter}.mjs`);
   const visitor = await createVisitor(browser, { ...settings, region: REGION });
   try {
     await visit(visitor);

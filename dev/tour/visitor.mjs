@@ -14,7 +14,7 @@ const SETTLE_MS = 450;
 const BROWSER_NOISE = /^Failed to load resource|GL Driver Message|software WebGL/;
 
 /** One person with a fresh phone. Whatever goes wrong on their screen lands in `problems`. */
-export async function createVisitor(browser, { chapter, folder, language, region, width }) {
+export async function createVisitor(browser, { chapter, folder, language, region = 'IT', width }) {
   const t = await translatorFor(language);
   const context = await browser.newContext({
     viewport: { width, height: HEIGHT_PX },
