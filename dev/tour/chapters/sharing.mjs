@@ -18,7 +18,6 @@ async function inviteAndRevoke({ t, named, text, tap, fill, see, shot }, guest) 
   await shot('people', named(t('sharing.invite')));
 
   await fill(t('forms.email'), guest.email);
-  await tap(t('sharing.invite'));
   await see(t('sharing.refusal.alreadyMember', { name: GUEST }));
   await shot('invited-again', named(t('forms.email')));
   await fill(t('forms.email'), '');

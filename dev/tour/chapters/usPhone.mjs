@@ -42,7 +42,7 @@ export async function visit({ t, format, signIn, openPlot, tap, fill, see, text,
   await fill(t('plots.field.rowSpacing'), '40');
   await fill(t('plots.field.plantSpacing'), '49');
   await see(t('forms.outOfRange', { min: '1.7 ft', max: '32 ft' }));
-  await shot('limits', text(t('plots.editor.planting')));
+  await shot('limits', text(t('plots.field.rowSpacing')));
   await fill(t('plots.field.rowSpacing'), '32');
   await tap(t('plots.editor.save'));
   await see(/12:45\sp/i);

@@ -1,5 +1,6 @@
 import { INVITABLE_ROLES } from '@leafwall/core/records/roles.js';
 import { choiceOf, email } from '@leafwall/core/records/schemas/fields.js';
+import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import ChoiceField from '../../components/forms/ChoiceField';
@@ -14,6 +15,31 @@ import ExposedPlots from './ExposedPlots';
 
 const invitationSchema = object({ email: email(), role: choiceOf(INVITABLE_ROLES) });
 
+/** Its notices follow the live list of `members`, so neither outlasts a revoked access. */
+function InviteButton({ members }) {
+  const { t } = useTranslation();
+  const { values, status, isSubmitting } = useFormikContext();
+  const memberAt = (address) =>
+    members.find((member) => member.email === address && member.role !== 'owner');
+  const invited = memberAt(status?.invited);
+  const typed = !isSubmitting && memberAt(email().cast(values.email));
+  return (
+    <>
+      {invited && !typed && (
+        <NoticeBox tone="good" message={t('sharing.invited', { email: invited.email })} />
+      )}
+      {typed && (
+        <NoticeBox message={t('sharing.refusal.alreadyMember', { name: typed.displayName })} />
+      )}
+      <SubmitButton
+        icon="person-add-outline"
+        label={t('sharing.invite')}
+        disabled={Boolean(typed)}
+      />
+    </>
+  );
+}
+
 export default function InvitePanel({ members }) {
   const { t } = useTranslation();
   const call = useCallable();
@@ -25,7 +51,7 @@ export default function InvitePanel({ members }) {
 
   return (
     <Form schema={invitationSchema} initialValues={{ email: '', role: 'viewer' }} onSubmit={invite}>
-      {({ values, status }) => (
+      {({ values }) => (
         <Panel icon="person-add-outline" title={t('sharing.inviteTitle')}>
           <LeaveGuard />
           <EmailField hint={t('sharing.emailHint')} autoComplete="off" />
@@ -37,10 +63,7 @@ export default function InvitePanel({ members }) {
             labelOf={(role) => t(`terms.role.${role}`)}
           />
           <ExposedPlots />
-          {members.some(({ email }) => email === status?.invited) && (
-            <NoticeBox tone="good" message={t('sharing.invited', { email: status.invited })} />
-          )}
-          <SubmitButton icon="person-add-outline" label={t('sharing.invite')} />
+          <InviteButton members={members} />
         </Panel>
       )}
     </Form>
