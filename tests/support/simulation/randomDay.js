@@ -11,13 +11,14 @@ const DONE = { doneOn: '2026-06-01', doneAt: '2026-06-01T07:00:00.000Z' };
 
 const step = (name, fields) =>
   fc.record({ name: fc.constant(name), who: fc.constantFrom(...PEOPLE), ...fields });
-const choice = { choice: fc.nat(2) };
+// Mostly the first record, so that the two people often change the same one.
+const choice = { choice: fc.constantFrom(0, 0, 0, 1, 2) };
 
 export const anyDay = fc.array(
   fc.oneof(
     step('planTwo'),
     step('changeProduct', choice),
-    step('changeProduct', { choice: fc.constant(0) }),
+    step('addNote', choice),
     step('markDone', choice),
     step('scan'),
     step('removeScan', choice),
@@ -56,6 +57,13 @@ async function createPerson(server, userId) {
     enter(phone.update('operations', id, fields), { kind: 'update', id, fields, confirms });
   }
 
+  function edit(number, changes) {
+    const seen = pick(phone.list('operations'), number);
+    if (seen.status !== 'done') return update(seen, changes);
+    const author = { userId, userName: userId, now: server.now() };
+    update(seen, asCorrection(seen, changes, author), { ...seen, ...changes }.products[0].name);
+  }
+
   const actions = {
     planTwo({ word }) {
       const plans = [`${word}a`, `${word}b`].map((id) => ({
@@ -66,12 +74,8 @@ async function createPerson(server, userId) {
       }));
       enter(phone.saveTogether(plans), ...plans);
     },
-    changeProduct({ choice: number, word }) {
-      const seen = pick(phone.list('operations'), number);
-      const author = { userId, userName: userId, now: server.now() };
-      if (seen.status === 'done') update(seen, asCorrection(seen, sprayOf(word), author), word);
-      else update(seen, sprayOf(word));
-    },
+    changeProduct: ({ choice: number, word }) => edit(number, sprayOf(word)),
+    addNote: ({ choice: number, word }) => edit(number, { notes: word }),
     markDone({ choice: number, word }) {
       const seen = pick(phone.list('operations'), number);
       if (seen.status === 'done') return;
