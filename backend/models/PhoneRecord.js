@@ -6,6 +6,9 @@ import { planWrites, receiptIdOf } from '../services/records/planWrites.js';
 import { Purge } from './Purge.js';
 import { fromSnapshot, stamped } from './workspaceCollection.js';
 
+/** The most values that an `in` query takes. */
+const PLOTS_PER_PURGE = 30;
+
 /** Reads each path once, through a transaction or the database. Gives the records by path. */
 async function readAll(reader, paths) {
   const refs = [...new Set(paths)].map((path) => getFirestore().doc(path));
@@ -33,10 +36,18 @@ async function readForWrites(transaction, { workspaceId, userId, writes }) {
   return (collection, id) => stored.get(pathOf(collection, id)) ?? null;
 }
 
-const purgeTargetOf = ({ collection, id, plotId }) =>
-  collection === 'plots'
-    ? { kind: 'plot', plotId }
-    : { kind: 'record', plotId, collection, recordId: id };
+/** What has to be removed after these steps, because it belonged to a deleted record. */
+function purgeTargetsOf(steps) {
+  const deleted = steps.filter(({ action }) => action === 'delete');
+  const targets = deleted
+    .filter(({ collection }) => RECORD_KINDS[collection].hasFiles)
+    .map(({ collection, id, plotId }) => ({ kind: 'record', plotId, collection, recordId: id }));
+  const plotIds = deleted.filter(({ collection }) => collection === 'plots').map(({ id }) => id);
+  while (plotIds.length > 0) {
+    targets.push({ kind: 'plot', plotIds: plotIds.splice(0, PLOTS_PER_PURGE) });
+  }
+  return targets;
+}
 
 /** The records of every kind that phones write, whoever owns them. */
 export const PhoneRecord = {
@@ -54,11 +65,9 @@ export const PhoneRecord = {
         if (action === 'delete') transaction.delete(ref);
         else transaction[action](ref, stamped(fields));
       }
-      return steps
-        .filter(
-          ({ action, collection }) => action === 'delete' && RECORD_KINDS[collection].hasFiles,
-        )
-        .map((step) => Purge.add(transaction, { ...purgeTargetOf(step), workspaceId }, now));
+      return purgeTargetsOf(steps).map((target) =>
+        Purge.add(transaction, { ...target, workspaceId }, now),
+      );
     }),
 
   /** The record at each `{ collection, id }`, or null. */

@@ -39,12 +39,13 @@ const CASCADES = {
     await media.remove(recordPrefix(collection, { workspaceId, plotId, id: recordId }));
   },
 
-  async plot({ workspaceId, plotId }, { media }) {
+  // Format 1 named one plot in each purge.
+  async plot({ workspaceId, plotId, plotIds = [plotId] }, { media }) {
     const records = UNDER_A_PLOT.map((name) => workspaceCollection(name).query(workspaceId));
     const queries = [...records, alertsAbout(workspaceId)];
-    await Promise.all(queries.map((query) => deleteMatches(query.where('plotId', '==', plotId))));
-    await media.remove(plotPrefix(workspaceId, plotId));
-    // An export that waits to be fetched may hold this plot's data.
+    await Promise.all(queries.map((query) => deleteMatches(query.where('plotId', 'in', plotIds))));
+    await Promise.all(plotIds.map((id) => media.remove(plotPrefix(workspaceId, id))));
+    // An export that waits to be fetched may hold these plots' data.
     await media.remove(exportsPrefix(workspaceId));
   },
 

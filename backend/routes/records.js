@@ -7,7 +7,7 @@ import { array, mixed, object } from 'yup';
 import { cascade } from '../models/cascade.js';
 import { PhoneRecord } from '../models/PhoneRecord.js';
 
-const CASCADES_AT_ONCE = 8;
+const CASCADES_AT_ONCE = 4;
 
 // The plot is looked up before the record's own schema checks the other fields.
 const namingAPlot = object({ plotId: id().optional() }).strict();

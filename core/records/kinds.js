@@ -24,7 +24,7 @@ const fieldsOf = (schema, except = []) => Object.keys(schema.omit(['plotId', ...
  *   Refusal. It runs on the phone and again on the server. `stored` is null for a new record.
  * - `sendsUnchanged`: an edit also sends the fields that it sets to the value they have.
  * - `permanent`: only deleting its plot removes it.
- * - `hasFiles`: it has files in the MediaStore.
+ * - `hasFiles`: it has files of its own in the MediaStore.
  * - `copied`: when phones fetch it. 'first' is for the home screen, and 'whenOpened' for one large
  *   document a plot. The rest follow the first.
  */
@@ -35,7 +35,6 @@ export const RECORD_KINDS = {
     schema: plotFieldsSchema,
     editable: fieldsOf(plotFieldsSchema),
     checkChange: withMeasuredArea,
-    hasFiles: true,
     copied: 'first',
   },
   scans: {

@@ -59,6 +59,13 @@ describe('deleting a record', () => {
     expect(tombstones).toMatchObject([{ collection: 'doses', plotId }]);
   });
 
+  test('leaves no operation of 31 plots that are deleted together', async () => {
+    const plots = await Promise.all(Array.from({ length: 31 }, () => addPlot(owner)));
+    await Promise.all(plots.map(({ id }) => addRecord(owner, 'operations', { plotId: id })));
+    await save(editor, ...plots.map(({ id }) => toRemove('plots', id)));
+    expect(await workspaceCollection('operations').list(workspaceId)).toEqual([]);
+  });
+
   test('accepts a replay', async () => {
     const plot = await addPlot(owner);
     await remove('plots', plot);
