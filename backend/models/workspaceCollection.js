@@ -29,7 +29,7 @@ export function workspaceCollection(name) {
 
   // Slow work can end after its plot was deleted, and must not leave an orphan.
   function parentPath(workspaceId, id, { plotId }) {
-    if (RECORD_KINDS[name].scope === 'workspace') return workspacePath(workspaceId);
+    if (RECORD_KINDS[name]?.scope === 'workspace') return workspacePath(workspaceId);
     return plotId ? recordPath(workspaceId, 'plots', plotId) : recordPath(workspaceId, name, id);
   }
 
