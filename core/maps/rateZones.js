@@ -1,7 +1,10 @@
-import { workOutMix } from '../spraying/workOutMix.js';
+import { Refusal } from '../records/Refusal.js';
+import { exceeds, labelFaults } from '../spraying/labelFaults.js';
+import { planSpray } from '../spraying/planSpray.js';
+import { FORMULA_WATER_L_HA } from '../spraying/workOutMix.js';
 
-const RATE_ZONES = ['low', 'medium', 'high'];
 const SHARE_OF_BASE = { low: 0.7, medium: 1, high: 1.3 };
+export const MEDIUM_ZONE = 1;
 const SPLIT_PERCENTILES = [33, 66];
 
 // Linear interpolation between ranks, as in a spreadsheet's PERCENTILE.
@@ -15,30 +18,90 @@ function percentile(ascending, percent) {
 export const zoneSplits = (ascending) =>
   SPLIT_PERCENTILES.map((percent) => percentile(ascending, percent));
 
-/** An index into RATE_ZONES. Ties are medium, so a uniform plot takes the base dose throughout. */
+/** 0 is low, 1 medium and 2 high. Ties are medium. */
 export function zoneIndexOf(value, [lowerSplit, upperSplit]) {
   if (value < lowerSplit) return 0;
-  return value > upperSplit ? 2 : 1;
-}
-
-/** The product and water for the plot's mean canopy. */
-export function baseRates({ trvM3Ha, sprayerType, labelDosePerHa }) {
-  const labels = [{ basis: 'area', dose: labelDosePerHa }];
-  const { waterLHa, products } = workOutMix({ canopy: { trvM3Ha }, sprayerType, labels });
-  return { waterLHa, productPerHa: products[0].perHa };
+  return value > upperSplit ? 2 : MEDIUM_ZONE;
 }
 
 /**
- * Each zone's product and water. A sprayer varies the litres of one mix, so the water is capped
- * with the product: 130% of the water would apply more than the label allows.
+ * The water and the product's `entry` for the plot's mean canopy, as the dose calculator plans them.
+ * A low dose that nobody has confirmed is the canopy's, and the map warns of it.
  */
-export function zoneRates({ trvM3Ha, sprayerType, labelDosePerHa }) {
-  const base = baseRates({ trvM3Ha, sprayerType, labelDosePerHa });
-  return RATE_ZONES.map((zone) => {
-    const wantedPerHa = base.productPerHa * SHARE_OF_BASE[zone];
-    const productPerHa = Math.min(wantedPerHa, labelDosePerHa);
-    const waterLHa = base.waterLHa * (productPerHa / base.productPerHa);
-    return { zone, productPerHa, waterLHa, capped: wantedPerHa > labelDosePerHa };
+export function baseMix({ sprayerType, waterLHa, product }, canopy) {
+  const sites = [{ plot: {}, canopy }];
+  const [mix] = planSpray({ sites, lines: [{ entry: product }], sprayerType, waterLHa }).plots;
+  const entry = mix.products[0]?.entry;
+  if (mix.fault || labelFaults(entry, mix.waterLHa).length > 0)
+    throw new Refusal('maps.breaksLabel');
+  return { waterLHa: mix.waterLHa, entry };
+}
+
+/** The least product that the label allows on a hectare, in a mix of the base's strength. */
+function leastPerHa({ entry, waterLHa }) {
+  const { basis, minDose, labelDose, labelDosePerHa, dosePerHa, minWaterLHa } = entry;
+  if (!minDose) return 0;
+  if (basis === 'leafWall') return (labelDosePerHa * minDose) / labelDose;
+  if (basis !== 'concentration') return minDose;
+  const isWeakenedByCap = exceeds((minDose * waterLHa) / 100, dosePerHa);
+  return isWeakenedByCap ? dosePerHa : (minDose * (minWaterLHa ?? 0)) / 100;
+}
+
+/** A mix at its label's strength may go on in any volume. A concentrated one has its amount. */
+function mostPerHa({ entry, waterLHa }) {
+  const { basis, labelDose, labelDosePerHa, dosePerHa, maxPerHa } = entry;
+  const isDilute = basis === 'concentration' && !exceeds(dosePerHa, (labelDose * waterLHa) / 100);
+  return Math.min(isDilute ? Infinity : labelDosePerHa, maxPerHa ?? Infinity);
+}
+
+/** The rates that a zone may not go under, and those that it may not go over. */
+function limitsOf(base) {
+  const { dosePerHa, minWaterLHa, maxWaterLHa, mayConcentrate } = base.entry;
+  const ofProduct = (heldBy, productPerHa) => ({
+    heldBy,
+    productPerHa,
+    waterLHa: base.waterLHa * (productPerHa / dosePerHa),
+  });
+  const ofWater = (heldBy, waterLHa) => ({
+    heldBy,
+    productPerHa: dosePerHa * (waterLHa / base.waterLHa),
+    waterLHa,
+  });
+  const labelsLeastWater = mayConcentrate ? 0 : (minWaterLHa ?? 0);
+  return {
+    floors: [
+      ofProduct('minimum', leastPerHa(base)),
+      ofWater('leastWater', Math.max(labelsLeastWater, FORMULA_WATER_L_HA.min)),
+    ],
+    ceilings: [
+      ofProduct('label', mostPerHa(base)),
+      ofWater('mostWater', maxWaterLHa ?? FORMULA_WATER_L_HA.max),
+    ],
+  };
+}
+
+/**
+ * Each zone's product and water. A sprayer varies the litres of one mix, so the two move together
+ * and a limit on either holds both. `heldBy` names that limit.
+ */
+export function zoneRates(base) {
+  const { floors, ceilings } = limitsOf(base);
+  const ratesAt = (share) => ({
+    heldBy: null,
+    productPerHa: base.entry.dosePerHa * share,
+    waterLHa: base.waterLHa * share,
+  });
+
+  return Object.entries(SHARE_OF_BASE).map(([zone, share], index) => {
+    const isPast = (rates, limit) =>
+      share < 1 ? exceeds(limit.waterLHa, rates.waterLHa) : exceeds(rates.waterLHa, limit.waterLHa);
+    let rates = ratesAt(share);
+    for (const limit of { low: floors, medium: [], high: ceilings }[zone]) {
+      // The user's own water may lie beyond a limit already. The zone then stays at the base.
+      const stop = isPast(ratesAt(1), limit) ? { ...ratesAt(1), heldBy: limit.heldBy } : limit;
+      if (isPast(rates, stop)) rates = stop;
+    }
+    return { index, zone, ...rates, capped: zone === 'high' && rates.heldBy !== null };
   });
 }
 

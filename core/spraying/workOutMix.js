@@ -2,7 +2,7 @@ import { Refusal } from '../records/Refusal.js';
 
 /** Litres of spray for each cubic metre of canopy. */
 const WATER_L_PER_M3 = { axial: 0.1, tower: 0.08, tunnel: 0.05, pneumatic: 0.06 };
-const FORMULA_WATER_L_HA = { min: 100, max: 1500 };
+export const FORMULA_WATER_L_HA = { min: 100, max: 1500 };
 /** The canopy that takes the whole of a dose per area: the Swiss reference orchard. */
 const REFERENCE_TRV_M3_HA = 10000;
 const REFERENCE_LWA_M2 = 10000;

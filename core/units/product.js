@@ -47,9 +47,9 @@ function cutShort(value, figures, mostDecimals = Infinity) {
   return roundDown(value, Math.max(0, Math.min(mostDecimals, figures - wholeDigits)));
 }
 
-function figureOf(format, value, { productUnit, basis, figures }) {
+function figureOf(format, value, { productUnit, basis, figures, sizedBy = value }) {
   if (!Number.isFinite(value) || !productUnit) return { figure: MISSING, unit: '' };
-  const doseUnit = fittingDoseUnit(value, productUnit, basis, format.units);
+  const doseUnit = fittingDoseUnit(sizedBy, productUnit, basis, format.units);
   const { symbol, size } = doseUnitOn(basis, doseUnit, format.units);
   const shown = cutShort(value / size, figures, MOST_DECIMALS[doseUnit]);
   return { figure: format.plain(shown), unit: symbol };
@@ -63,6 +63,12 @@ export const productFigure = (format, value, productUnit, basis = 'amount') =>
 
 export const productText = (format, value, productUnit, basis) =>
   joined(productFigure(format, value, productUnit, basis));
+
+/** Amounts that are read side by side, all in the unit that fits the greatest. */
+export function productTexts(format, values, productUnit, basis) {
+  const options = { productUnit, basis, figures: SHOWN_FIGURES, sizedBy: Math.max(...values) };
+  return values.map((value) => joined(figureOf(format, value, options)));
+}
 
 /** An amount to weigh or measure into a tank. */
 export const pouredText = (format, value, productUnit) =>

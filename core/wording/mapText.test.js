@@ -1,5 +1,5 @@
 import { createFormat } from '../units/createFormat.js';
-import { legendRows } from './mapText.js';
+import { legendRows, warningText } from './mapText.js';
 
 function ratesShown(units, waterLHa, productPerHa) {
   const zones = [{ index: 2, zone: 'high', from: 1, to: 2, areaHa: 1, waterLHa, productPerHa }];
@@ -25,4 +25,28 @@ test('floating-point error does not cut a round rate short', () => {
     '630 L/ha',
     '1.26 kg/ha',
   ]);
+});
+
+test.each([
+  ['metric', ['1.664 kg/ha', '1.28 kg/ha', '0.896 kg/ha']],
+  ['us', ['1.484 lb/ac', '1.141 lb/ac', '0.799 lb/ac']],
+])('a legend in %s units gives all its doses in one unit', (units, texts) => {
+  const zones = [0.896, 1.28, 1.664].map((productPerHa) => ({ productPerHa, areaHa: 1 }));
+  const map = { variable: 'lai', spray: { productUnit: 'kg' }, zones };
+  const rows = legendRows(map, String, createFormat({ language: 'en', units }));
+  expect(rows.map(({ product }) => product)).toEqual(texts);
+});
+
+test("a warning names a scan by its label, or by its time on the plot's clock", () => {
+  const capturedAt = '2026-06-01T08:00:00.000Z';
+  const scans = [
+    { capturedAt, label: 'Row 4' },
+    { capturedAt, label: null },
+  ];
+  const wording = {
+    t: (_, values) => values.scans,
+    format: createFormat({ language: 'en', units: 'metric' }),
+    plot: { timeZone: 'Europe/Rome' },
+  };
+  expect(warningText({ code: 'elsewhere', scans }, wording)).toBe('Row 4; 1 Jun, 10:00');
 });

@@ -3,7 +3,7 @@ import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 /** Builds the three maps of the plot whose Maps tab is open. */
-export async function buildEveryMap({ t, page, tap, fill, see }) {
+export async function buildEveryMap({ t, page, tap, fill, see, named }) {
   const buildButton = new RegExp(`^(${t('maps.build')}|${t('maps.buildAgain')})$`);
   async function build() {
     const isBuilt = (reply) => reply.url().endsWith('/buildMap') && reply.status() === 200;
@@ -17,9 +17,12 @@ export async function buildEveryMap({ t, page, tap, fill, see }) {
   await tap(t('maps.kind.prescription'));
   await tap(buildButton);
   await tap(t('terms.sprayer.axial'));
+  const isTyping = await named(t('products.field.name')).isVisible();
+  if (!isTyping) await tap(t('dose.typeProduct'));
   await fill(t('products.field.name'), 'Sample fungicide');
   await tap('kg/ha');
   await fill(t('products.field.labelDose'), '2');
+  await tap(t('dose.choice.canopy'));
   await build();
   await see(t('maps.mixing'));
 }

@@ -8,7 +8,7 @@ import { fill, openPlot, pick, tap } from '../support/phone/user';
 const PRESCRIPTION = {
   kind: 'prescription',
   variable: 'trv',
-  spray: { sprayerType: 'axial', productUnit: 'kg', labelDosePerHa: 2 },
+  spray: { sprayerType: 'axial', product: { basis: 'area', labelUnit: 'kg/ha', labelDose: 2 } },
 };
 
 async function farmWith(scanCount, recipe) {
@@ -117,6 +117,18 @@ test('a change of row spacing withdraws the rates and says why', async () => {
 
   expect(await screen.findByText(/^The row spacing has changed/)).toBeVisible();
   expect(screen.queryByText('Water 900 L/ha')).toBeNull();
+});
+
+test('an outdated prescription is built again with nothing typed', async () => {
+  const { owner, plot } = await farmWith(5, PRESCRIPTION);
+  await server.addPlot(owner, { id: plot.id, rowSpacingM: 3 });
+  await openApp(owner);
+  await openPrescription(plot);
+  await tap('Build map');
+  await screen.findByLabelText('Base dose: 1.5 kg/ha in 750 L/ha');
+  await tap('Build map');
+
+  expect(await screen.findByText('Water 750 L/ha')).toBeVisible();
 });
 
 test('a built map opens after a restart with no signal', async () => {

@@ -38,8 +38,8 @@ test('a viewer cannot build a map', async () => {
 
 test.each([
   ['no spray', { ...prescription(), spray: null }],
-  ['no label dose', prescription({ labelDosePerHa: null })],
-  ['a label dose out of range', prescription({ labelDosePerHa: 101 })],
+  ['no label dose', prescription({ labelDose: null })],
+  ['a label dose out of range', prescription({ labelDose: 101 })],
 ])('a prescription with %s is refused', async (_, recipe) => {
   const { build } = await farmWith(0);
   await expect(build(recipe)).rejects.toMatchObject({ reason: 'access.invalid' });
@@ -47,8 +47,8 @@ test.each([
 
 test('a new prescription replaces the old one and its file', async () => {
   const { owner, plot, build, storedMaps } = await farmWith(5);
-  await build(prescription({ productName: 'Old' }));
-  await build({ ...prescription({ productName: 'New' }), variable: 'lai' });
+  await build(prescription({ name: 'Old' }));
+  await build({ ...prescription({ name: 'New' }), variable: 'lai' });
 
   const maps = await storedMaps();
   expect(maps).toMatchObject([{ spray: { productName: 'New' } }]);

@@ -14,14 +14,12 @@ export const NOW = '2026-06-02T08:00:00.000Z';
 
 export const LAI_MAP = { kind: 'variability', variable: 'lai', spray: null };
 export const TRV_MAP = { kind: 'variability', variable: 'trv', spray: null };
-export const prescription = (spray) => ({
+export const prescription = (label, spray) => ({
   kind: 'prescription',
   variable: 'trv',
   spray: {
     sprayerType: 'axial',
-    productName: null,
-    productUnit: 'kg',
-    labelDosePerHa: 2,
+    product: { basis: 'area', labelUnit: 'kg/ha', labelDose: 2, ...label },
     ...spray,
   },
 });

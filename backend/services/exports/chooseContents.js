@@ -1,5 +1,5 @@
 import { measuredScans } from '@leafwall/core/canopy/canopy.js';
-import { outdatedBy, scansOfMap, warningsNow } from '@leafwall/core/maps/mapBasis.js';
+import { outdatedBy, placedScansOfMap, warningsNow } from '@leafwall/core/maps/mapBasis.js';
 import { DATED_CONTENTS, exportedRecords } from '@leafwall/core/records/exportedRecords.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { layerOf, MAP_LAYERS } from '@leafwall/core/records/schemas/map.js';
@@ -12,9 +12,9 @@ function drawnMap(layer, { plots: [plot], maps, scans }, { draw, now }) {
   const map = maps.find((candidate) => layerOf(candidate) === layer);
   if (!map) throw new Refusal('maps.notBuilt');
   if (outdatedBy(map, plot, scans)) throw new Refusal('maps.outdated');
-  const usedScans = scansOfMap(map, plot, scans);
+  const placed = placedScansOfMap(map, plot, scans);
   const warnings = warningsNow(map, plot, scans, now);
-  return { ...map, ...draw(map, plot, usedScans), layer, scans: usedScans, warnings };
+  return { ...map, ...draw(map, plot, scans), layer, scans: placed, warnings };
 }
 
 const { compare } = new Intl.Collator('en', { numeric: true });

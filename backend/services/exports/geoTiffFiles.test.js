@@ -49,7 +49,7 @@ test('a pond is NoData', async () => {
 });
 
 test('single precision does not lift a dose above the label', async () => {
-  const image = await imageOf('prescription', { recipes: [prescription({ labelDosePerHa: 2.2 })] });
+  const image = await imageOf('prescription', { recipes: [prescription({ labelDose: 2.2 })] });
   const [, product] = await bandsAt(image, inTuscany([88, 88]));
   expect(product).toBeLessThanOrEqual(2.2);
   expect(product).toBeCloseTo(2.2, 5);

@@ -54,6 +54,8 @@ const SCAN_FIELDS = {
   LOC_SOURCE: text(10, (scan) => scan.locationSource),
   SAMPLE: text(3, (scan) => (scan.sample ? 'yes' : 'no')),
   SCAN_ID: text(128, (scan) => scan.id),
+  LABEL: text(NAME_BYTES, (scan) => scan.label),
+  PLOT_ID: text(128, (scan) => scan.plotId),
 };
 
 export const scanLayer = (scans) => ({

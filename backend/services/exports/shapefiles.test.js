@@ -10,10 +10,12 @@ import {
   inMendoza,
   plotOf,
   prescription,
+  scanAt,
   square,
   SQUARE_WITH_POND,
 } from '../../../tests/support/mappedPlots.mjs';
 import { gdalFolder } from '../gdal.js';
+import { makeMap } from '../maps/makeMap.js';
 
 const zipOf = (content, farm) => exportOf('shp', [content], { recipes: [prescription()], ...farm });
 
@@ -87,4 +89,28 @@ test('a period without scans is refused', async () => {
   await expect(zipOf('scans', { choices: { to: '2020-01-01' } })).rejects.toMatchObject({
     reason: 'exports.nothingToExport',
   });
+});
+
+test("the whole workspace's scans make one layer, with their plots and labels", async () => {
+  const plots = [plotOf(), plotOf([square(100)], { id: 'low', name: 'Low field' })];
+  const scans = [scanAt([1, 1], 7000, { label: 'Row 4' }), scanAt([2, 2], 8000, { plotId: 'low' })];
+  const farm = { plots, scans, recipes: [], choices: { plotId: null } };
+  expect(await featuresOf('scans', farm)).toMatchObject([
+    { PLOT: 'Low field', PLOT_ID: 'low', LABEL: '', TRV_M3_HA: 8000 },
+    { PLOT: 'Top field', PLOT_ID: 'plot', LABEL: 'Row 4', TRV_M3_HA: 7000 },
+  ]);
+});
+
+test('a map cannot be asked for without its plot', () => {
+  expect(() => zipOf('prescription', { choices: { plotId: null } })).toThrow(
+    expect.objectContaining({ path: 'plotId' }),
+  );
+});
+
+test('a map of format 1 exports the rates and zones that it was built with', async () => {
+  const built = makeMap(prescription(), plotOf(), fiveScans()).fields;
+  const { setAside, measuresChecksum, ...basis } = built.basis;
+  const scans = fiveScans({ locationSource: 'centroid' });
+  const zones = await featuresOf('prescription', { scans, maps: [{ ...built, basis }] });
+  expect(zones).toEqual(await featuresOf('prescription'));
 });

@@ -1,5 +1,4 @@
 import { M2_PER_HA } from '@leafwall/core/geo/area.js';
-import { baseRates } from '@leafwall/core/maps/rateZones.js';
 import { create } from 'xmlbuilder2';
 import { exportedRates } from './exportedRates.js';
 import { codeOf, DEGREE_DIGITS, NO_RATE_CODE, taskGrid } from './taskGrid.js';
@@ -58,7 +57,7 @@ function addTask(root, plot, map, grid) {
     const zone = task.ele('TZN', { A: code, B: name });
     zone.ele('PDV', { A: VOLUME_RATE.ddi, B: rate, C: 'PDT1', E: 'VPN1' });
   }
-  const baseDose = baseRates({ ...map.spray, trvM3Ha: map.meanTrvM3Ha });
+  const baseDose = map.zones.find(({ zone }) => zone === 'medium') ?? map.zones[0];
   addZone(NO_RATE_CODE, 'outside', 0);
   for (const zone of map.zones) addZone(codeOf(zone), zone.zone, exportedRates(zone).waterLHa);
   addZone(POSITION_LOST_CODE, 'position lost', exportedRates(baseDose).waterLHa);

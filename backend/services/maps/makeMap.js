@@ -1,19 +1,17 @@
-import { isOutsidePlot } from '@leafwall/core/geo/contains.js';
 import { mapBasis } from '@leafwall/core/maps/mapBasis.js';
-import { chooseMapScans, MAP_SPAN_DAYS, MIN_MAP_SCANS } from '@leafwall/core/maps/mapScans.js';
-import { MAPPED_FIELD } from '@leafwall/core/records/schemas/map.js';
+import {
+  MAP_SPAN_DAYS,
+  mapRefusal,
+  mapSources,
+  MIN_MAP_SCANS,
+} from '@leafwall/core/maps/mapScans.js';
+import { baseMix, MEDIUM_ZONE, zoneRates } from '@leafwall/core/maps/rateZones.js';
+import { isUniform } from '@leafwall/core/maps/scanSpots.js';
+import { MAPPED_FIELD, spraySchema } from '@leafwall/core/records/schemas/map.js';
 import { isUnderHalf } from '@leafwall/core/spraying/labelFaults.js';
 import { dayOf, daysBetween } from '@leafwall/core/time/days.js';
 import { drawMap } from './drawMap.js';
 import { GRID_M } from './plotGrid.js';
-
-/** Scans that differ by less than this share differ by little more than their own error. */
-const LEAST_SPREAD = 0.1;
-
-function hasLittleSpread(scans, variable) {
-  const ascending = Float64Array.from(scans, (scan) => scan[MAPPED_FIELD[variable]]).sort();
-  return ascending.at(-1) < ascending[0] * (1 + LEAST_SPREAD);
-}
 
 /** The zones' outlines for a phone to draw, to about a centimetre, which halves the download. */
 function shapesFileOf(zones) {
@@ -22,20 +20,54 @@ function shapesFileOf(zones) {
   return Buffer.from(JSON.stringify(shapes, rounded));
 }
 
+function prescribe(recipe, { spots, canopy }) {
+  const spray = spraySchema.cast(recipe.spray);
+  const base = baseMix(spray, canopy);
+  const { entry } = base;
+  const isFixed = entry.basis === 'fixed';
+  const uniform = isUniform(spots, MAPPED_FIELD[recipe.variable]);
+  const rates = zoneRates(base).filter(
+    ({ index }) => index === MEDIUM_ZONE || !(isFixed || uniform),
+  );
+  return {
+    spray: {
+      ...spray,
+      productName: entry.name,
+      productUnit: entry.unit,
+      labelDosePerHa: Math.min(entry.labelDosePerHa, entry.maxPerHa ?? Infinity),
+    },
+    rates,
+    warnings: [
+      isFixed ? 'fixedDose' : uniform && spots.length > 1 && 'uniform',
+      isUnderHalf({ ...entry, dosePerHa: rates[0].productPerHa }) && 'underHalf',
+    ],
+  };
+}
+
+function describeVariability({ variable }, { spots }) {
+  const hasLittleSpread = spots.length > 1 && isUniform(spots, MAPPED_FIELD[variable]);
+  return { spray: null, rates: [], warnings: [hasLittleSpread && 'littleSpread'] };
+}
+
 /** A new map from a plot's stored scans: the `fields` of its record, and its `shapesFile`. */
-export function makeMap({ kind, variable, spray }, plot, storedScans) {
-  const scans = chooseMapScans(storedScans, plot, variable);
-  const { zones, meanTrvM3Ha, positionCount } = drawMap({ kind, variable, spray }, plot, scans);
-  const firstDay = dayOf(scans.at(-1).capturedAt, plot.timeZone);
-  const lastDay = dayOf(scans[0].capturedAt, plot.timeZone);
+export function makeMap(recipe, plot, scans) {
+  const { kind, variable } = recipe;
+  const refusal = mapRefusal(recipe, plot, scans);
+  if (refusal) throw refusal;
+
+  const sources = mapSources(recipe, plot, scans);
+  const { used, spots, canopy } = sources;
+  const ofKind = (kind === 'prescription' ? prescribe : describeVariability)(recipe, sources);
+  const basis = mapBasis(plot, sources);
+  const { zones } = drawMap({ kind, variable, basis, zones: ofKind.rates }, plot, scans);
+  const firstDay = dayOf(used.at(-1).capturedAt, plot.timeZone);
+  const lastDay = dayOf(used[0].capturedAt, plot.timeZone);
 
   const warnings = [
-    spray && isUnderHalf({ ...spray, dosePerHa: zones[0].productPerHa }) && 'underHalf',
+    ...ofKind.warnings,
     daysBetween(firstDay, lastDay) > MAP_SPAN_DAYS && 'longSpan',
-    positionCount < MIN_MAP_SCANS && 'fewPositions',
-    hasLittleSpread(scans, variable) && 'littleSpread',
-    scans.some((scan) => isOutsidePlot(scan, plot)) && 'outsidePlot',
-    scans.some((scan) => scan.sample) && 'sampleScans',
+    spots.length < MIN_MAP_SCANS && 'fewPositions',
+    used.some((scan) => scan.sample) && 'sampleScans',
   ].filter(Boolean);
 
   return {
@@ -43,14 +75,15 @@ export function makeMap({ kind, variable, spray }, plot, storedScans) {
       plotId: plot.id,
       kind,
       variable,
-      spray,
+      spray: ofKind.spray,
       gridM: GRID_M,
       zones: zones.map(({ geometry, ...zone }) => zone),
-      meanTrvM3Ha,
+      meanTrvM3Ha: canopy.trvM3Ha,
+      meanLwaM2Ha: canopy.lwaM2Ha,
       firstDay,
       lastDay,
       warnings,
-      basis: mapBasis(plot, scans),
+      basis,
     },
     shapesFile: shapesFileOf(zones),
   };

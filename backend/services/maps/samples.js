@@ -1,8 +1,7 @@
-import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { groups, mean } from 'd3-array';
 import { GRID_M } from './plotGrid.js';
 
-/** A scan placed further than this from the plot, such as at the office, says nothing of where. */
+/** A map of format 1 may list a scan from anywhere, and was drawn without those this far off. */
 const REACH_CELLS = 1000 / GRID_M;
 
 const isInReach = (position, cells) => position > -REACH_CELLS && position < cells + REACH_CELLS;
@@ -15,7 +14,6 @@ export function samplesOf(scans, field, grid) {
       return { x, y, value: scan[field] };
     })
     .filter(({ x, y }) => isInReach(x, grid.columns) && isInReach(y, grid.rows));
-  if (placed.length === 0) throw new Refusal('maps.scansElsewhere');
 
   return groups(placed, ({ x, y }) => `${Math.floor(x)},${Math.floor(y)}`).map(([, inCell]) => ({
     x: mean(inCell, ({ x }) => x),

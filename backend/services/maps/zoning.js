@@ -1,4 +1,4 @@
-import { zoneIndexOf, zoneRates, zoneSplits } from '@leafwall/core/maps/rateZones.js';
+import { MEDIUM_ZONE, zoneIndexOf, zoneSplits } from '@leafwall/core/maps/rateZones.js';
 
 const VARIABILITY_CLASSES = 5;
 const MIDDLE_CLASS = 2;
@@ -19,13 +19,16 @@ export function variabilityZoning(ascending) {
   return { zones, indexOf: step > 0 ? stepOf : () => MIDDLE_CLASS };
 }
 
-export function prescriptionZoning(ascending, spray, trvM3Ha) {
-  const splits = zoneSplits(ascending);
-  const limits = [ascending[0], ...splits, ascending.at(-1)];
-  const zones = zoneRates({ ...spray, trvM3Ha }).map((rates, index) => ({
-    ...rates,
-    from: limits[index],
-    to: limits[index + 1],
+/** `rates` holds the zones that have a rate, each with its `index`. One alone covers the plot. */
+export function prescriptionZoning(ascending, rates) {
+  const [least, greatest] = [ascending[0], ascending.at(-1)];
+  const hasOneRate = rates.length === 1;
+  const splits = hasOneRate ? [least, greatest] : zoneSplits(ascending);
+  const limits = [least, ...splits, greatest];
+  const zones = limits.slice(1).map((to, position) => ({
+    ...rates.find(({ index }) => index === position),
+    from: limits[position],
+    to,
   }));
-  return { zones, indexOf: (value) => zoneIndexOf(value, splits) };
+  return { zones, indexOf: hasOneRate ? () => MEDIUM_ZONE : (value) => zoneIndexOf(value, splits) };
 }

@@ -14,12 +14,15 @@ export const CONTENTS_BY_FORMAT = {
 };
 /** What the Export screen offers. The register has a screen of its own. */
 export const EXPORT_FORMATS = ['pdf', 'csv', 'tiff', 'shp', 'isoxml'];
-const WHOLE_WORKSPACE_FORMATS = ['csv', 'register'];
+/** Those of them that can hold the whole workspace. A map is always one plot's. */
+export const WORKSPACE_FORMATS = ['csv', 'shp'];
 
 export const exportRequestSchema = object({
   format: choiceOf(Object.keys(CONTENTS_BY_FORMAT)),
-  plotId: id().when('format', {
-    is: (format) => WHOLE_WORKSPACE_FORMATS.includes(format),
+  plotId: id().when(['format', 'contents'], {
+    is: (format, contents) =>
+      [...WORKSPACE_FORMATS, 'register'].includes(format) &&
+      ![contents].flat().some((content) => MAP_LAYERS.includes(content)),
     then: optional,
   }),
   contents: array()

@@ -2,7 +2,7 @@ import { collection } from '../../../tests/support/server/server.mjs';
 import { buildEveryMap, exportEveryFormat } from '../exportSteps.mjs';
 
 export async function visit(visitor) {
-  const { t, signIn, openPlot, tap, pick, see, text, shot, setOffline } = visitor;
+  const { t, signIn, openPlot, tap, pick, see, text, shot, download, setOffline } = visitor;
   const plot = await collection('plots').get('sample-farm', 'poggio-alto');
 
   await signIn();
@@ -21,6 +21,10 @@ export async function visit(visitor) {
   await shot('plot-picker');
   await tap(new RegExp(`^${t('exports.allPlots')}`));
   await see(t('exports.onePlotFormats'));
+  await tap('SHP');
+  await shot('workspace-shp');
+  await download(t('exports.export', { format: 'SHP' }));
+  await tap('CSV');
   await pick(t('exports.from'), '2026-06-02');
   await pick(t('exports.to'), '2026-06-01');
   await see(t('exports.endsBeforeStart'));

@@ -3,8 +3,10 @@ import {
   mapSourceText,
   prescriptionFacts,
   variableText,
+  warningText,
 } from '@leafwall/core/wording/mapText.js';
 import { caption, dataTable, factTable, figureColumn, headed, warning } from './blocks.js';
+import { typed } from './fonts.js';
 import { COLOURS, COLUMN_GAP, RAMPS, TONES } from './look.js';
 import { mapPicture } from './mapPicture.js';
 
@@ -59,10 +61,10 @@ function rateLegend(map, { t, format }) {
     ...[variableText(map, format), t('report.map.area')].map((title) => figureColumn(title)),
     ...[t('report.water'), t('report.product')].map((title) => figureColumn(title)),
   ];
-  const cappedMark = { text: `  ${t('mapping.capped')}`, fontSize: 8, color: TONES.caution.color };
+  const markOf = (note) => ({ text: `  ${note}`, fontSize: 8, color: TONES.caution.color });
   const rows = legendRows(map, t, format).map((row) => [
     swatch(RAMPS.prescription[row.index]),
-    { text: row.capped ? [row.name, cappedMark] : row.name },
+    { text: row.note ? [row.name, markOf(row.note)] : row.name },
     row.range,
     `${row.area} (${row.share})`,
     { text: row.water, bold: true },
@@ -84,6 +86,6 @@ export function mapSection(map, report) {
     title.join(' · '),
     { columns: [picture(map, report), [beside, source]], columnGap: COLUMN_GAP },
     map.spray ? [rateLegend(map, report), caption(t('mapping.oneMix'))] : [],
-    map.warnings.map((code) => warning(t(`mapping.warning.${code}`))),
+    map.warnings.map((each) => warning(typed(warningText(each, report)))),
   );
 }

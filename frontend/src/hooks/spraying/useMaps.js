@@ -26,7 +26,7 @@ function useLayer(layer, plot, maps, scans) {
   const stored = maps.find((candidate) => layerOf(candidate) === layer);
   const outdated = stored ? outdatedBy(stored, plot, scans) : null;
   const map = stored && !outdated ? stored : null;
-  return { map, outdated, shapes: useShapes(map?.fileKeys.shapes) };
+  return { map, stored, outdated, shapes: useShapes(map?.fileKeys.shapes) };
 }
 
 /** A plot's maps by layer. All are fetched at once, so that each then opens with no signal. */

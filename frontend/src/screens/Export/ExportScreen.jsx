@@ -38,7 +38,7 @@ export default function ExportScreen({ route }) {
   }
 
   const initialValues = {
-    ...(route.params?.everything ? EVERY_TABLE : formatChoice(plot ? 'pdf' : 'csv')),
+    ...(route.params?.everything ? EVERY_TABLE : formatChoice(plot ? 'pdf' : 'csv', plot?.id)),
     plotId: plot?.id ?? null,
     from: null,
     to: null,

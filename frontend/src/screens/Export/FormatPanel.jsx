@@ -1,4 +1,4 @@
-import { EXPORT_FORMATS } from '@leafwall/core/records/schemas/exportRequest.js';
+import { EXPORT_FORMATS, WORKSPACE_FORMATS } from '@leafwall/core/records/schemas/exportRequest.js';
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import Words from '../../components/content/Words';
@@ -13,11 +13,11 @@ export default function FormatPanel() {
   return (
     <Panel icon="document-outline" title={t('exports.formatTitle')}>
       <ChoiceGroup
-        options={values.plotId ? EXPORT_FORMATS : ['csv']}
+        options={values.plotId ? EXPORT_FORMATS : WORKSPACE_FORMATS}
         labelOf={(format) => t(`exports.format.${format}`)}
         hint={t(`exports.formatHint.${values.format}`)}
         value={values.format}
-        onChange={(format) => setValues({ ...values, ...formatChoice(format) })}
+        onChange={(format) => setValues({ ...values, ...formatChoice(format, values.plotId) })}
       />
       {!values.plotId && <Words variant="caption">{t('exports.onePlotFormats')}</Words>}
       {values.format === 'csv' && (

@@ -1,3 +1,4 @@
+import { WORKSPACE_FORMATS } from '@leafwall/core/records/schemas/exportRequest.js';
 import { useFormikContext } from 'formik';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,8 +21,9 @@ export default function PlotChoice({ plots }) {
   const [choosing, setChoosing] = useState(false);
 
   function choose(plotId) {
-    const needsCsv = plotId === null && values.format !== 'csv';
-    setValues({ ...values, plotId, ...(needsCsv && formatChoice('csv')) });
+    const format = WORKSPACE_FORMATS.includes(values.format) ? values.format : 'csv';
+    const losesMaps = plotId === null && values.format !== 'csv';
+    setValues({ ...values, plotId, ...(losesMaps && formatChoice(format, plotId)) });
     setChoosing(false);
   }
 

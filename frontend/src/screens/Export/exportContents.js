@@ -3,10 +3,13 @@ import { DATED_CONTENTS, exportedRecords } from '@leafwall/core/records/exported
 import { CONTENTS_BY_FORMAT } from '@leafwall/core/records/schemas/exportRequest.js';
 import { layerOf, MAP_LAYERS } from '@leafwall/core/records/schemas/map.js';
 
+const contentsFor = (format, plotId) =>
+  CONTENTS_BY_FORMAT[format].filter((content) => plotId || !MAP_LAYERS.includes(content));
+
 /** A format starts with everything ticked, except CSV: one table opens without unzipping. */
-export const formatChoice = (format) => ({
+export const formatChoice = (format, plotId) => ({
   format,
-  contents: format === 'csv' ? ['scans'] : CONTENTS_BY_FORMAT[format],
+  contents: format === 'csv' ? ['scans'] : contentsFor(format, plotId),
 });
 
 /** What to keep before a deletion: every table, the spray register among them. */
@@ -31,7 +34,7 @@ export function offeredContents(choices, records) {
     if (!DATED_CONTENTS[content]) return {};
     return { count: exportedRecords(content, { ...records, plots }, choices).length };
   }
-  return CONTENTS_BY_FORMAT[choices.format].map((content) => {
+  return contentsFor(choices.format, choices.plotId).map((content) => {
     const state = stateOf(content);
     return { content, ...state, included: choices.contents.includes(content) && !state.obstacle };
   });

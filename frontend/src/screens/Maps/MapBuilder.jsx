@@ -1,4 +1,4 @@
-import { mappableScans, MIN_MAP_SCANS } from '@leafwall/core/maps/mapScans.js';
+import { mapRefusal } from '@leafwall/core/maps/mapScans.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import ActionButton from '../../components/buttons/ActionButton';
@@ -9,6 +9,7 @@ import { useRole } from '../../hooks/account/useRole';
 import { useSyncState } from '../../hooks/data/useSyncState';
 import { usePlot } from '../../hooks/plots/usePlot';
 import { useAction } from '../../hooks/useAction';
+import { useFailureText } from '../../hooks/useFailureText';
 
 /** The button that builds a layer's map, and whatever stands in its way. */
 export default function MapBuilder({ layer, map, outdated, scans, onBuild, onPrescribe }) {
@@ -17,10 +18,14 @@ export default function MapBuilder({ layer, map, outdated, scans, onBuild, onPre
   const plot = usePlot();
   const { canEdit } = useRole();
   const { online } = useSyncState();
-  const building = useAction(() => onBuild({ kind: 'variability', variable: layer }));
-
+  const failureText = useFailureText();
   const isPrescription = layer === 'prescription';
-  const ready = mappableScans(scans, plot, isPrescription ? 'trv' : layer).length;
+  const recipe = isPrescription
+    ? { kind: layer, variable: 'trv' }
+    : { kind: 'variability', variable: layer };
+  const building = useAction(() => onBuild(recipe));
+
+  const refusal = mapRefusal(recipe, plot, scans);
   const scanLink = {
     label: t('maps.scanRow'),
     onPress: () => navigation.navigate('ScanCapture', { plotId: plot.id }),
@@ -36,12 +41,8 @@ export default function MapBuilder({ layer, map, outdated, scans, onBuild, onPre
           message={t(`maps.outdated.${outdated}`)}
         />
       )}
-      {ready < MIN_MAP_SCANS && (
-        <NoticeBox
-          tone="caution"
-          message={t('maps.refusal.tooFewScans', { needed: MIN_MAP_SCANS, ready })}
-          action={canEdit && scanLink}
-        />
+      {refusal && (
+        <NoticeBox tone="caution" message={failureText(refusal)} action={canEdit && scanLink} />
       )}
       {!map && !canEdit && <NoticeBox message={t('maps.editorsBuild')} />}
       <FailureNotice failure={building.failure} />
@@ -51,7 +52,7 @@ export default function MapBuilder({ layer, map, outdated, scans, onBuild, onPre
           icon={map ? 'refresh-outline' : 'layers-outline'}
           label={t(map ? 'maps.buildAgain' : 'maps.build')}
           busy={building.busy}
-          disabled={!online || ready < MIN_MAP_SCANS}
+          disabled={!online || Boolean(refusal)}
           onPress={isPrescription ? onPrescribe : building.run}
         />
       )}

@@ -1,5 +1,10 @@
 import { warningsNow } from '@leafwall/core/maps/mapBasis.js';
-import { mapSourceText, prescriptionFacts, variableText } from '@leafwall/core/wording/mapText.js';
+import {
+  mapSourceText,
+  prescriptionFacts,
+  variableText,
+  warningText,
+} from '@leafwall/core/wording/mapText.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import FactRow from '../../components/content/FactRow';
@@ -14,7 +19,8 @@ import MapLegend from './MapLegend';
 export default function MapDetails({ map, scans }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const warnings = warningsNow(map, usePlot(), scans, useNow());
+  const plot = usePlot();
+  const warnings = warningsNow(map, plot, scans, useNow());
   const title = t(`maps.title.${map.kind}`, { variable: variableText(map, format) });
 
   return (
@@ -26,8 +32,12 @@ export default function MapDetails({ map, scans }) {
         <Words variant="caption">{mapSourceText(map, t, format)}</Words>
       </View>
       <MapLegend map={map} />
-      {warnings.map((code) => (
-        <NoticeBox key={code} tone="caution" message={t(`mapping.warning.${code}`)} />
+      {warnings.map((warning) => (
+        <NoticeBox
+          key={warning.code}
+          tone="caution"
+          message={warningText(warning, { t, format, plot })}
+        />
       ))}
       {map.spray && (
         <Panel icon="flask-outline" title={t('maps.mixing')}>

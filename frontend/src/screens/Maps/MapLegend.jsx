@@ -35,7 +35,7 @@ function ClassLine({ range, area, share }) {
   );
 }
 
-function RateLines({ name, area, share, water, product, capped }) {
+function RateLines({ name, area, share, water, product, note }) {
   const { t } = useTranslation();
   return (
     <>
@@ -47,7 +47,7 @@ function RateLines({ name, area, share, water, product, capped }) {
         <Words variant="caption">{`${area} · ${share}`}</Words>
         <Words>{t('maps.waterRate', { water })}</Words>
       </View>
-      {capped && <StatusPill tone="caution" label={t('mapping.capped')} />}
+      {note && <StatusPill tone="caution" label={note} />}
     </>
   );
 }

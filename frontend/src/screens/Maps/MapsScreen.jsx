@@ -30,7 +30,7 @@ export default function MapsScreen() {
   if (loading) return <BusyState message={t('maps.loading')} />;
 
   const layer = layerOf({ kind, variable });
-  const { map, outdated, shapes } = layers[layer];
+  const { map, stored, outdated, shapes } = layers[layer];
   // As the panel's key, this brings it back to the legend after each build.
   const builds = Object.values(layers).map((built) => built.map?.createdAt);
   return (
@@ -78,7 +78,12 @@ export default function MapsScreen() {
         </View>
       </ScrollView>
       {prescribing && (
-        <PrescriptionPanel previous={map} onBuild={build} onClose={() => setPrescribing(false)} />
+        <PrescriptionPanel
+          previous={stored}
+          scans={scans}
+          onBuild={build}
+          onClose={() => setPrescribing(false)}
+        />
       )}
     </>
   );

@@ -1,5 +1,5 @@
 import { readyScans } from '@leafwall/core/canopy/canopy.js';
-import { scansOfMap } from '@leafwall/core/maps/mapBasis.js';
+import { placedScansOfMap } from '@leafwall/core/maps/mapBasis.js';
 import PlotMap from '../../components/map/PlotMap';
 import { palette } from '../../constants/colors';
 import { usePlot } from '../../hooks/plots/usePlot';
@@ -8,7 +8,7 @@ import { zoneColor } from './zoneColor';
 /** A map's zones and the scans behind it. With no map, it shows where the plot has been scanned. */
 export default function ZoneMap({ map, zones, scans }) {
   const plot = usePlot();
-  const shownScans = map ? scansOfMap(map, plot, scans) : readyScans(scans, plot);
+  const shownScans = map ? placedScansOfMap(map, plot, scans) : readyScans(scans, plot);
   const areas = zones.map(({ index, geometry }) => ({
     id: `zone${index}`,
     geometry,
