@@ -6,7 +6,8 @@ import path from 'node:path';
 export async function buildEveryMap({ t, page, tap, fill, see, named }) {
   const buildButton = new RegExp(`^(${t('maps.build')}|${t('maps.buildAgain')})$`);
   async function build() {
-    const isBuilt = (reply) => reply.url().endsWith('/buildMap') && reply.status() === 200;
+    const isBuilt = (reply) =>
+      reply.request().postData()?.includes('"buildMap"') && reply.status() === 200;
     await Promise.all([page.waitForResponse(isBuilt), tap(buildButton)]);
   }
 

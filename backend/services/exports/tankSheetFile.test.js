@@ -75,7 +75,7 @@ describe('with a saved sprayer', () => {
 
   test('the sheet gives the speed, pressure and nozzles', async () => {
     expect(await messageOf([set])).toContain(
-      'Speed: 6.0 km/h\nPressure: 9.4 bar\nNozzles: 20 × ATR yellow',
+      'Speed: 6.0 km/h\nPressure: 9.4 bar\nNozzles: 20 × ATR Yellow',
     );
   });
 

@@ -81,6 +81,23 @@ async function readTankSheet({ t, tap, text, shot, download, folder }) {
   await file.saveAs(path.join(folder, `sprayers-${file.suggestedFilename()}`));
   await tap(t('sprayers.jug.title'));
   await shot('jug-of-plan');
+  await tap(t('common.close'));
+}
+
+/** The sheet of a spray that is already planned follows the sprayer. */
+async function closeMostNozzles(visitor) {
+  const { t, tap, fill, see, text, shot, back } = visitor;
+  await openSprayers(visitor);
+  await tap(starting(t('common.edit')));
+  await fill(t('sprayers.field.nozzleCount'), '1');
+  await tap(t('common.save'));
+  await see(/R-77/);
+  await back();
+  await tap(t('navigation.tab.Work'));
+  await tap(starting(t('navigation.title.TankSheet')));
+  await tap(t('tankSheet.details'));
+  await see(t('tankSheet.nozzleFault.nozzlesTooSmall'));
+  await shot('no-setting', text(t('tankSheet.details')));
 }
 
 export async function visit(visitor) {
@@ -95,6 +112,8 @@ export async function visit(visitor) {
   await visitor.back();
   await plan(visitor);
   await readTankSheet(visitor);
+  await visitor.back();
+  await closeMostNozzles(visitor);
 
   const [spray] = await server.collection('operations').list(owner.workspaceId);
   if (spray.sprayer.registration !== 'R-77') visitor.problems.add('The spray names no sprayer.');
