@@ -18,8 +18,6 @@ export const FOCAL_35_MM = { min: 10, max: 200 };
 
 export const TRV_M3_HA = { min: 50, max: 100000 };
 export const TANK_L = { min: 5, max: 10000 };
-/** Litres or kilograms a hectare. The least is one millilitre or gram. */
-export const LABEL_DOSE_PER_HA = { min: 0.001, max: 100 };
 export const APPLIED_WATER_L_HA = { min: 1, max: 10000 };
 
 export const MAX_PRODUCTS_IN_MIX = 5;
