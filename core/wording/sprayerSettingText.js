@@ -88,19 +88,20 @@ function settingRows({ setting, savedSprayer, plot }, { t, format }) {
     .map(([row, value]) => ({ name: t(`tankSheet.setting.${row}`), value }));
 }
 
-/** One `{ heading, rows }` for each different setting among sprays that went `withSettings`. */
-export function settingSections(sprays, wording) {
-  const { t } = wording;
-  const alike = new Map();
+/** Sprays that went `withSettings`, in one list for each different setting. */
+export function groupedBySetting(sprays) {
+  const groups = new Map();
   for (const spray of sprays.filter(({ setting }) => setting)) {
     const key = JSON.stringify([spray.savedSprayer.id, spray.setting]);
-    alike.set(key, [...(alike.get(key) ?? []), spray]);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(spray);
   }
-  return [...alike.values()].map((group) => ({
-    heading:
-      group.length === sprays.length
-        ? t('tankSheet.driving')
-        : t('tankSheet.drivingIn', { plots: group.map(({ plot }) => plot.name).join(', ') }),
-    rows: settingRows(group[0], wording),
-  }));
+  return [...groups.values()];
+}
+
+/** One such `group` as `{ heading, rows }`. It names its plots unless it holds all the `sprays`. */
+export function settingSection(group, sprays, wording) {
+  const plots = group.map(({ plot }) => plot.name).join(', ');
+  const key = group.length === sprays.length ? 'tankSheet.driving' : 'tankSheet.drivingIn';
+  return { heading: wording.t(key, { plots }), rows: settingRows(group[0], wording) };
 }

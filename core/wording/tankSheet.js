@@ -2,7 +2,7 @@ import { tankMixes } from '../spraying/tankMix.js';
 import { pouredText } from '../units/product.js';
 import { fromMetric } from '../units/quantities.js';
 import { roundUp } from '../units/roundDown.js';
-import { settingSections, withSettings } from './sprayerSettingText.js';
+import { groupedBySetting, settingSection, withSettings } from './sprayerSettingText.js';
 import { tankSheetSettings } from './tankSheetSettings.js';
 
 /** Under this many litres or gallons a whole number would misstate the strength of the mix. */
@@ -78,7 +78,9 @@ export function tankSheet(sprays, wording) {
         tanks: tankSections(mix, wording),
         details: [
           tankSheetSettings(mix.sprays, wording),
-          ...settingSections(mix.sprays, wording),
+          ...groupedBySetting(mix.sprays).map((group) =>
+            settingSection(group, mix.sprays, wording),
+          ),
           plotSection(mix, wording),
           totalSection(mix, wording),
         ],

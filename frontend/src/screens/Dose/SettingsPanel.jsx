@@ -1,8 +1,9 @@
 import { tankMixes } from '@leafwall/core/spraying/tankMix.js';
 import {
   durationText,
+  groupedBySetting,
   mixHours,
-  settingSections,
+  settingSection,
   withSettings,
 } from '@leafwall/core/wording/sprayerSettingText.js';
 import { sum } from 'd3-array';
@@ -29,8 +30,10 @@ function SettingsPanel({ plan }) {
   return (
     <Panel icon="speedometer-outline" title={savedSprayer.name}>
       <FactRow name={t('tankSheet.takes')} value={durationText(hours, t)} />
-      <FirstFew items={settingSections(sprays, { t, format })} step={SETTINGS_AT_A_TIME}>
-        {(section, index) => <SheetSection key={index} {...section} />}
+      <FirstFew items={groupedBySetting(sprays)} step={SETTINGS_AT_A_TIME}>
+        {(group, index) => (
+          <SheetSection key={index} {...settingSection(group, sprays, { t, format })} />
+        )}
       </FirstFew>
     </Panel>
   );
