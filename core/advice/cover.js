@@ -68,24 +68,27 @@ function periodOf(product, application, rain) {
     ending: washedOffAt ? 'washedOff' : 'expired',
     sureUntil: doubt ? start : earlier(until, unknownFrom),
     doubt: doubt ?? 'rain',
+    mayCure: product.action !== 'contact' && doubt !== 'area' && !voidedAt,
   };
 }
 
 /**
  * The cover of each product of a plot's done sprays. It was applied from `start` to `end`, and
- * lasts `until` its `ending`. After `sureUntil` it is unknown, for the reason in `doubt`. Cover that
- * had run out by `since` is left out.
+ * lasts `until` its `ending`. After `sureUntil` it is unknown, for the reason in `doubt`. `mayCure`
+ * is false if it cannot have stopped an earlier infection. Cover that ended by `since` is left out.
  */
 export function coverPeriods({ plot, operations, rain, since }) {
   const sinceMs = since ? Date.parse(since) : -Infinity;
-  return operations.filter(isDoneSpray).flatMap((spray) => {
+  const periods = [];
+  for (const spray of operations.filter(isDoneSpray)) {
     const ageHours = (sinceMs - Date.parse(spray.doneAt)) / HOUR_MS;
     const products = spray.products.length > 0 ? spray.products : [UNNAMED_PRODUCT];
     const lasting = products.filter((product) => ageHours < coverHoursOf(product));
-    if (lasting.length === 0) return [];
+    if (lasting.length === 0) continue;
     const application = applicationOf(spray, rain, plot);
-    return lasting.map((product) => periodOf(product, application, rain));
-  });
+    periods.push(...lasting.map((product) => periodOf(product, application, rain)));
+  }
+  return periods;
 }
 
 /** The periods of products that act on a model's disease, or that may: some name no target. */

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from 'reselect';
 import { daysBetween } from '../time/days.js';
 
 const POME_FRUIT = ['apple', 'pear'];
@@ -71,6 +72,10 @@ export function seasonStart(plot, day) {
   return `${day >= `${year}-07-01` ? year : year - 1}-07-01`;
 }
 
+/** A tropical bloom can run on from one season into the next. */
+const bloomsSince = ({ bloomFrom, bloomTo }, day) =>
+  bloomFrom >= day || isInBloom({ bloomFrom, bloomTo }, day);
+
 /** The plot without the start dates of earlier seasons, which are asked for again. */
 export function inThisSeason(plot, today) {
   const start = seasonStart(plot, today);
@@ -80,7 +85,7 @@ export function inThisSeason(plot, today) {
     ...plot,
     firstCatches: Object.fromEntries(catches),
     ...(!isCurrent(plot.greenTipOn) && { greenTipOn: null }),
-    ...(!isCurrent(plot.bloomFrom) && { bloomFrom: null, bloomTo: null }),
+    ...(!bloomsSince(plot, start) && { bloomFrom: null, bloomTo: null }),
   };
 }
 
@@ -92,9 +97,9 @@ export function modelsLackingDates(storedPlot, today) {
 
 /**
  * A plot's start dates and switches as one string. A stored risk with another is computed again,
- * but stays on show until then: a trap count made offline must not hide the diseases.
+ * but still warns until then: a trap count made offline must not hide the diseases.
  */
-export function seasonBasis(plot) {
+export const seasonBasis = weakMapMemoize((plot) => {
   const { firstCatches, modelSwitches, greenTipOn, bloomFrom, bloomTo, blightNearby } = plot;
   return [firstCatches, modelSwitches, { greenTipOn, bloomFrom, bloomTo, blightNearby }]
     .flatMap((settings) => Object.entries(settings ?? {}))
@@ -102,4 +107,4 @@ export function seasonBasis(plot) {
     .map(([name, value]) => `${name}=${value}`)
     .sort()
     .join(' ');
-}
+});

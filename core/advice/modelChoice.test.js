@@ -22,7 +22,12 @@ test("last season's dates are dropped and this season's kept", () => {
   );
 });
 
-test('a plot with nothing set has the basis of a risk stored without one', () => {
+test('a bloom that began in December is kept in January', () => {
+  const mangoes = plotAt(19, { bloomFrom: '2025-12-20', bloomTo: '2026-02-10' });
+  expect(inThisSeason(mangoes, '2026-01-15').bloomFrom).toBe('2025-12-20');
+});
+
+test('a cleared date gives the same basis as one that was never set', () => {
   expect(seasonBasis({ firstCatches: { codlingMoth: null }, modelSwitches: null })).toBe('');
 });
 

@@ -6,6 +6,11 @@ export const HIGH_RISK = 60;
 export const MAX_RISK = 100;
 const MODERATE_RISK = 30;
 
+/** No curative product reaches further back than this. */
+export const RECENT_INFECTION_DAYS = 4;
+/** Their index says to look at the traps. Only a count says to spray. */
+export const PEST_KINDS = ['insect', 'degreeDays'];
+
 export function riskLevel(index) {
   if (index >= HIGH_RISK) return 'high';
   return index >= MODERATE_RISK ? 'moderate' : 'low';
@@ -17,7 +22,7 @@ export const riskBasis = (plot) =>
 
 /** Whether a stored risk was computed for the plot as it now is, start dates and switches too. */
 export const isRiskOf = (plot, risk) =>
-  risk?.basis === riskBasis(plot) && (risk.seasonBasis ?? '') === seasonBasis(plot);
+  risk?.basis === riskBasis(plot) && risk.seasonBasis === seasonBasis(plot);
 
 export const unknownRisk = (day) => ({ day, index: null, drivers: [{ code: 'noData' }] });
 

@@ -9,14 +9,12 @@ import {
   periodsAgainst,
 } from './cover.js';
 import { TRUSTED_FOR_HOURS } from './heldRisk.js';
-import { HIGH_RISK } from './risk.js';
+import { HIGH_RISK, PEST_KINDS, RECENT_INFECTION_DAYS } from './risk.js';
 
-/** No curative product reaches further back than this. */
-const RECENT_INFECTION_HOURS = 96;
 /** What falls due within this time of the first need goes into the same tank. */
 const ONE_SPRAY_HOURS = 72;
-/** Their index says to look at the traps. Only a count says to spray. */
-const PEST_KINDS = ['insect', 'degreeDays'];
+/** After this long, time and new growth have thinned a spray even without rain. */
+const FRESH_SPRAY_HOURS = 72;
 
 const byInstant = (name) => (a, b) => Number(a[name] > b[name]) - Number(a[name] < b[name]);
 
@@ -39,55 +37,77 @@ function withCover({ id, kind, indexes, infections }, allPeriods, now) {
   return { id, kind, indexes, periods, infections: judged, cover: coverAt(periods, now) };
 }
 
-/** A new spray is no better than a whole one that only the infection's own rain will wash off. */
+/** A fresh, whole spray is not repeated only because the infection's own rain will wash it off. */
 function sprayWouldHelp({ periods }, { cover, startsAt }, rain) {
   if (cover === 'covered') return false;
-  const isWholeUntilThen = ({ start, sureUntil, ending }) =>
+  const isFreshUntilThen = ({ start, sureUntil, ending }) =>
     ending === 'washedOff' &&
     sureUntil >= startsAt &&
+    hoursBetween(start, startsAt) <= FRESH_SPRAY_HOURS &&
     rainBetween(rain, start, startsAt).totalMm < HARMLESS_RAIN_MM;
-  return !periods.some(isWholeUntilThen);
+  return !periods.some(isFreshUntilThen);
 }
 
-/** The first moment of high pressure without cover. Cover that rain will end is renewed after it. */
-function pressureDueAt({ indexes, cover: { state, period } }, days, now) {
-  if (state === 'covered' && period.ending === 'washedOff') return null;
-  const uncoveredFrom = state === 'covered' ? period.until : now;
-  const first = days.findIndex(
-    ({ endsAt }, ahead) => indexes[ahead] >= HIGH_RISK && endsAt > uncoveredFrom,
-  );
+/** The first moment of high risk at or after `from`, or null. */
+function highRiskFrom({ indexes }, days, from) {
+  const first = days.findIndex(({ endsAt }, ahead) => indexes[ahead] >= HIGH_RISK && endsAt > from);
   if (first === -1) return null;
-  return [uncoveredFrom, days[first - 1]?.endsAt ?? now].sort()[1];
+  const dayStartsAt = days[first - 1]?.endsAt;
+  return dayStartsAt > from ? dayStartsAt : from;
 }
+
+const willWashOff = ({ state, period }) => state === 'covered' && period.ending === 'washedOff';
 
 function dueAt(disease, { days, rain, now }) {
-  if (disease.kind === 'pressure') return pressureDueAt(disease, days, now);
-  const coming = disease.infections.find(
-    (infection) => infection.startsAt > now && sprayWouldHelp(disease, infection, rain),
-  );
-  return coming?.startsAt ?? null;
+  const { kind, cover, infections } = disease;
+  if (kind !== 'pressure') {
+    const coming = infections.find(
+      (infection) => infection.startsAt > now && sprayWouldHelp(disease, infection, rain),
+    );
+    return coming?.startsAt ?? null;
+  }
+  // Under steady pressure, cover that rain will end is renewed after the rain.
+  if (willWashOff(cover)) return null;
+  return highRiskFrom(disease, days, cover.state === 'covered' ? cover.period.until : now);
 }
 
-function dueSpray(diseases, facts) {
-  const reasons = diseases
-    .map((disease) => ({ model: disease.id, kind: disease.kind, at: dueAt(disease, facts) }))
+/** When rain will end a cover that is still needed, unless a spray is due anyway. */
+function washOffAt(disease, facts) {
+  const { kind, cover, infections } = disease;
+  if (!willWashOff(cover) || dueAt(disease, facts)) return null;
+  const { until } = cover.period;
+  const isStillNeeded =
+    kind === 'pressure'
+      ? highRiskFrom(disease, facts.days, until)
+      : infections.some(({ metAt }) => metAt >= until);
+  return isStillNeeded ? until : null;
+}
+
+/** The diseases for which `instantOf` gives an instant, as `{ model, kind, at }` in order of time. */
+const inOrderOf = (instantOf, diseases, facts) =>
+  diseases
+    .map((disease) => ({ model: disease.id, kind: disease.kind, at: instantOf(disease, facts) }))
     .filter(({ at }) => at)
     .sort(byInstant('at'));
+
+function dueSpray(diseases, facts) {
+  const reasons = inOrderOf(dueAt, diseases, facts);
   if (reasons.length === 0) return null;
   const by = reasons[0].at;
   return { by, reasons: reasons.filter(({ at }) => hoursBetween(by, at) <= ONE_SPRAY_HOURS) };
 }
 
-/** The oldest recent infection with no cover and no spray since. A cure has to reach that far back. */
+/** The oldest recent infection with no cover, and no spray since that may have cured it. */
 function missedInfection({ id, periods, cover, infections }, now, recentFrom) {
   const isRecent = ({ startsAt, endsAt }) => startsAt <= now && endsAt >= recentFrom;
   const isHeldOff = (infection) =>
     infection.cover === 'covered' || (infection.metAt > now && cover.state === 'covered');
-  const isTreated = ({ startsAt }) =>
-    periods.some(
-      ({ start, until, targets }) => start > startsAt && until > start && targets.includes(id),
-    );
-  return infections.find((each) => isRecent(each) && !isHeldOff(each) && !isTreated(each)) ?? [];
+  const isTreated = ({ startsAt, metAt }) =>
+    periods.some(({ start, end, sureUntil, mayCure, targets }) => {
+      const cameInTime = end <= metAt && metAt < sureUntil;
+      return start > startsAt && targets.includes(id) && (mayCure || cameInTime);
+    });
+  return infections.find((each) => isRecent(each) && !isHeldOff(each) && !isTreated(each));
 }
 
 /** When the oldest infection that lasted until `recentFrom` began, or else now. */
@@ -102,14 +122,14 @@ const firstWetting = (models, recentFrom, now) =>
  * - `coverOf(target)`: the cover now against any target, with a model or not.
  * - `due`: the next spray that is needed, `by` when and for which `reasons`, or null.
  * - `missed`: recent infections that had no cover, the oldest first.
+ * - `washOffs`: the diseases whose cover forecast rain will end while it is needed, in order.
  * - `pests`: the ids of the insects that are active today and not sprayed against.
- * - `complete`: whether every model has an index on every day.
  *
  * `recentOnly` gives the same needs sooner, by leaving out cover that ended too early to matter.
  */
 export function sprayAdvice({ plot, risk, operations, gaugeReadings, now, recentOnly }) {
   const rain = rainOf(risk, gaugeReadings, plot.timeZone);
-  const recentFrom = addHours(now, -RECENT_INFECTION_HOURS);
+  const recentFrom = addHours(now, -24 * RECENT_INFECTION_DAYS);
   const since = recentOnly && firstWetting(risk.models, recentFrom, now);
   const periods = coverPeriods({ plot, operations, rain, since });
   const diseases = risk.models
@@ -117,16 +137,18 @@ export function sprayAdvice({ plot, risk, operations, gaugeReadings, now, recent
     .map((model) => withCover(model, periods, now));
   const isActivePest = ({ kind, indexes, cover }) =>
     PEST_KINDS.includes(kind) && indexes[0] >= HIGH_RISK && cover.state !== 'covered';
+  const facts = { days: risk.days, rain, now };
 
   return {
     rain,
     diseases,
     coverOf: (target) => coverAt(periodsAgainst(periods, target), now),
-    due: dueSpray(diseases, { days: risk.days, rain, now }),
+    due: dueSpray(diseases, facts),
     missed: diseases
-      .flatMap((disease) => missedInfection(disease, now, recentFrom))
+      .map((disease) => missedInfection(disease, now, recentFrom))
+      .filter(Boolean)
       .sort(byInstant('startsAt')),
+    washOffs: inOrderOf(washOffAt, diseases, facts),
     pests: diseases.filter(isActivePest).map(({ id }) => id),
-    complete: diseases.every(({ indexes }) => !indexes.includes(null)),
   };
 }

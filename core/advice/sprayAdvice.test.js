@@ -1,26 +1,15 @@
 import {
+  adviceAt,
   at,
   infectionAt,
   modelWith,
   NOW,
-  riskAt,
   sprayAt,
-  vineyard,
 } from '../../tests/support/advisedPlots.mjs';
-import { sprayAdvice } from './sprayAdvice.js';
 
-function adviceFor(models, { weather, now = NOW, ...records } = {}) {
-  const risk = riskAt(now, models, weather);
-  return sprayAdvice({
-    plot: vineyard(),
-    risk,
-    now,
-    operations: [],
-    gaugeReadings: [],
-    ...records,
-  });
-}
+const adviceFor = (models, records) => adviceAt(NOW, models, records);
 
+const SYSTEMIC = { action: 'systemic' };
 const mildewAt = (...hours) => modelWith({ infections: hours.map(infectionAt) });
 const powdery = (...indexes) => modelWith({ id: 'powderyMildew', kind: 'pressure', indexes });
 
@@ -49,9 +38,27 @@ describe('with an infection in two days', () => {
     expect(dueBy({ operations: [sprayAt(-40)], weather })).toBe(at(56));
   });
 
-  test('a whole spray is not renewed for a downpour that would remove a new one too', () => {
-    expect(dueBy({ operations: [sprayAt(6)], weather: { 56: { rainMm: 30 } } })).toBeNull();
+  describe('and a downpour at its start', () => {
+    const weather = { 56: { rainMm: 30 } };
+
+    test("today's spray is not repeated", () => {
+      expect(dueBy({ operations: [sprayAt(6)], weather })).toBeNull();
+    });
+
+    test("the end of today's cover is announced", () => {
+      const { washOffs } = adviceFor([mildewAt(56)], { operations: [sprayAt(6)], weather });
+      expect(washOffs).toMatchObject([{ model: 'downyMildew', at: at(56) }]);
+    });
+
+    test('a spray that will be six days old is renewed', () => {
+      expect(dueBy({ operations: [sprayAt(-88)], weather })).toBe(at(56));
+    });
   });
+});
+
+test('rain that ends a cover with no infection to follow is not announced', () => {
+  const records = { operations: [sprayAt(6)], weather: { 56: { rainMm: 30 } } };
+  expect(adviceFor([mildewAt()], records).washOffs).toEqual([]);
 });
 
 test('one spray answers the diseases that fall due together, and no later one', () => {
@@ -73,13 +80,27 @@ describe('high powdery mildew pressure', () => {
     const operations = [sprayAt(-138, { target: 'powderyMildew' })];
     expect(adviceFor([powdery(80, 80, 80)], { operations }).due.by).toBe(at(30));
   });
+
+  test('under cover that rain will end has that end announced', () => {
+    const operations = [sprayAt(-40, { target: 'powderyMildew' })];
+    const records = { operations, weather: { 30: { rainMm: 25 } } };
+    expect(adviceFor([powdery(80, 80)], records).washOffs).toMatchObject([{ at: at(30) }]);
+  });
 });
 
 test.each([
   ['last night with no cover is missed', -6, [], 1],
   ['under way with no cover is missed', 7, [], 1],
   ['last night under cover is not', -6, [sprayAt(-40)], 0],
-  ['that has been sprayed against since is not', -6, [sprayAt(6)], 0],
+  ['followed by a systemic product is not', -6, [sprayAt(6, SYSTEMIC)], 0],
+  ['followed only by a contact product is missed', -6, [sprayAt(6)], 1],
+  ['with a contact spray before its conditions were met is not', -6, [sprayAt(-5)], 0],
+  [
+    'treated on a corner of the plot is missed',
+    -6,
+    [sprayAt(6, SYSTEMIC, { treatedAreaHa: 0.2 })],
+    1,
+  ],
   ['followed only by an insecticide is missed', -6, [sprayAt(6, { target: 'Mites' })], 1],
   ['of six days ago is past acting on', -140, [], 0],
 ])('an infection %s', (_, hour, operations, count) => {
@@ -87,7 +108,7 @@ test.each([
 });
 
 test('the dry days of an old forecast are no proof of cover', () => {
-  const { coverOf } = adviceFor([mildewAt()], { operations: [sprayAt(6)], now: at(96) });
+  const { coverOf } = adviceAt(at(96), [mildewAt()], { operations: [sprayAt(6)] });
   expect(coverOf('downyMildew').state).toBe('unknown');
 });
 

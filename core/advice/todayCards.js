@@ -9,11 +9,10 @@ import {
   NEED_TYPES,
   overdueNeed,
   protectionNeeds,
+  quietNeed,
   unknownNeed,
 } from './plotNeeds.js';
 import { sprayAdvice } from './sprayAdvice.js';
-
-const NOTHING_DUE = { type: 'nothing', key: '' };
 
 function needsOf(facts) {
   const { plot, risk, operations, now, today } = facts;
@@ -22,7 +21,7 @@ function needsOf(facts) {
     entryNeed(operations, plot.timeZone, now),
     overdueNeed(operations, today),
   ].filter(Boolean);
-  return needs.length > 0 ? needs : [NOTHING_DUE];
+  return needs.length > 0 ? needs : [quietNeed(facts)];
 }
 
 function rowsOfPlot(given) {
@@ -88,3 +87,17 @@ function cardsOf({ workspace, ...records }, now) {
  */
 export const todayCards = (farms, now) =>
   farms.flatMap((farm) => cardsOf(farm, now)).sort(mostUrgentFirst);
+
+const FORECAST_NEEDS = ['spray', 'missed'];
+
+function mayHide(type, need) {
+  if (need.type === 'entryUnknown') return type === 'noEntry';
+  return need.type === 'unknown' && (need.why === 'notOnPhone' || FORECAST_NEEDS.includes(type));
+}
+
+/** How many plots have a `type` of need. Null in place of a 0 that missing data could explain. */
+export function countPlots(cards, type) {
+  const ofType = cards.filter(({ need }) => need.type === type);
+  if (ofType.length === 0 && cards.some(({ need }) => mayHide(type, need))) return null;
+  return ofType.reduce((count, { rows }) => count + rows.length, 0);
+}

@@ -7,7 +7,7 @@ import {
   storedRisk,
   vineyard,
 } from '../../tests/support/advisedPlots.mjs';
-import { todayCards } from './todayCards.js';
+import { countPlots, todayCards } from './todayCards.js';
 
 const QUIET = [modelWith({})];
 const mildewAt = (hour) => [modelWith({ infections: [infectionAt(hour)] })];
@@ -33,6 +33,10 @@ const plotsByCard = (...farms) =>
 const needsOf = (models, records, now = NOW) =>
   todayCards([farmWith({ hill: models }, records)], now).map(({ need }) => need);
 const plannedFor = (day, product) => sprayAt(0, product, { status: 'planned', plannedFor: day });
+const withBlankYesterday = (model) => ({
+  ...model,
+  days: [{ day: '2026-06-14', index: null }, ...model.days],
+});
 
 test('plots due on one day share a card, and the earlier card comes first', () => {
   const farm = farmWith({ late: mildewAt(80), hill: mildewAt(30), vale: mildewAt(34) });
@@ -72,9 +76,32 @@ test.each([
   ['no forecast', null, {}, NOW, 'noForecast'],
   ['an old forecast', QUIET, {}, at(40), 'old'],
   ['a blank day', [modelWith({ indexes: [0, 0, null] })], {}, NOW, 'incomplete'],
+  ['no data for yesterday', [withBlankYesterday(modelWith({}))], {}, NOW, 'incomplete'],
+  [
+    'a date entered offline',
+    QUIET,
+    { plots: [vineyard({ bloomFrom: '2026-06-14' })] },
+    NOW,
+    'outdated',
+  ],
   ['sprays that are not on the phone', QUIET, { complete: false }, NOW, 'notOnPhone'],
 ])('a plot with %s is unknown, never "nothing due"', (_, models, records, now, why) => {
   expect(needsOf(models, records, now)).toMatchObject([{ type: 'unknown', why }]);
+});
+
+test('a quiet orchard names the models that wait for a date', () => {
+  const pears = vineyard({ crop: 'fruit', species: 'pear' });
+  const risk = storedRisk([modelWith({ id: 'pearScab' })], {}, pears);
+  expect(needsOf(null, { plots: [pears], summaries: [{ plotId: 'hill', risk }] })).toMatchObject([
+    { type: 'undated', models: ['fireBlight', 'codlingMoth', 'orientalFruitMoth'] },
+  ]);
+});
+
+test('a fresh spray that an infection\'s rain will wash off is not "nothing due"', () => {
+  const summaries = [{ plotId: 'hill', risk: storedRisk(mildewAt(56), { 56: { rainMm: 30 } }) }];
+  expect(needsOf(null, { summaries, operations: [sprayAt(6)] })).toMatchObject([
+    { type: 'washOff', at: at(56) },
+  ]);
 });
 
 test("yesterday's spray with no re-entry interval is not an all-clear", () => {
@@ -82,9 +109,26 @@ test("yesterday's spray with no re-entry interval is not an all-clear", () => {
   expect(needsOf(QUIET, { operations })).toMatchObject([{ type: 'entryUnknown' }]);
 });
 
+test('a ban says when another product of the mix has no interval', () => {
+  const products = [{ reentryHours: 6 }, { reentryHours: null }];
+  expect(needsOf(QUIET, { operations: [sprayAt(5, {}, { products })] })).toMatchObject([
+    { type: 'noEntry', until: at(12), unknownSince: '2026-06-15' },
+  ]);
+});
+
 test.each([
   ['in time is named', plannedFor('2026-06-16'), '2026-06-16'],
   ['for after the infection is not', plannedFor('2026-06-19'), null],
+  [
+    'for the morning after the infection is not',
+    { ...plannedFor('2026-06-17'), startTime: '07:00' },
+    null,
+  ],
+  [
+    'with no time, for the day of a night infection, is not',
+    { ...plannedFor('2026-06-17'), startTime: null },
+    null,
+  ],
   ['against something else is not', plannedFor('2026-06-16', { target: 'Mites' }), null],
 ])('a spray planned %s', (_, plan, day) => {
   expect(needsOf(mildewAt(50), { operations: [plan] })[0].plannedFor).toBe(day);
@@ -113,6 +157,11 @@ describe('a trap over its threshold', () => {
     ]);
   });
 
+  test("names an unlisted pest by the trap's name", () => {
+    const traps = [{ ...trap, pest: 'otherPest', name: 'Stink bug' }];
+    expect(needsOf(QUIET, { ...records, traps })[0].targets).toEqual(['Stink bug']);
+  });
+
   test('asks for none once that is done', () => {
     const operations = [sprayAt(5, { target: 'lobesia' })];
     expect(needsOf(QUIET, { ...records, operations })).toMatchObject([{ type: 'nothing' }]);
@@ -130,4 +179,21 @@ test("a plot that blooms before its spray is due is kept out of the bees' hours"
   const plots = [vineyard({ bloomFrom: '2026-06-16' })];
   const [card] = todayCards([farmWith({ hill: mildewAt(50) }, { plots })], NOW);
   expect(card.rows[0].inBloom).toBe(true);
+});
+
+test.each([
+  ['spray', 'a coming infection', 1, mildewAt(30), {}],
+  ['spray', 'a quiet week', 0, QUIET, {}],
+  ['missed', 'no forecast', null, null, {}],
+  ['noEntry', 'no forecast', 0, null, {}],
+  ['noEntry', 'sprays that are not on the phone', null, QUIET, { complete: false }],
+  [
+    'noEntry',
+    'a blank interval',
+    null,
+    QUIET,
+    { operations: [sprayAt(0, { reentryHours: null })] },
+  ],
+])('the count of "%s" with %s is %s', (type, _, count, models, records) => {
+  expect(countPlots(todayCards([farmWith({ hill: models }, records)], NOW), type)).toBe(count);
 });

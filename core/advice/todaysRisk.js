@@ -13,12 +13,13 @@ function highestOn(models, ahead) {
 
 /**
  * Today's highest `{ index, model }` of a held risk. Null unless it is high or certain: an old
- * forecast, or a model with no index, could hide a higher one.
+ * forecast, a new start date or a model with no index could hide a higher one.
  */
 export function todaysRisk(risk) {
   if (!risk) return null;
   const highest = highestOn(risk.models, 0);
-  const isCertain = risk.trusted && risk.models.every(({ indexes }) => indexes[0] !== null);
+  const isCertain =
+    risk.trusted && !risk.outdated && risk.models.every(({ indexes }) => indexes[0] !== null);
   return isCertain || riskLevel(highest?.index) === 'high' ? highest : null;
 }
 

@@ -30,6 +30,11 @@ describe("today's risk", () => {
     expect(todaysRisk(riskAt(at(104), [downy(0, 0, 0, 0, 70)])).index).toBe(70);
   });
 
+  test('is unknown, not low, until a new start date has been worked in', () => {
+    const inBloom = vineyard({ bloomFrom: '2026-06-14' });
+    expect(todaysRisk(heldRisk(storedRisk([downy(10)]), inBloom, NOW))).toBeNull();
+  });
+
   test('is unknown once the plot has another crop', () => {
     const replanted = vineyard({ crop: 'olive' });
     expect(todaysRisk(heldRisk(storedRisk([downy(70)]), replanted, NOW))).toBeNull();

@@ -78,9 +78,9 @@ export function checkOperationChange(record, changes, context) {
   if (record.status === 'done') return checkCorrection(record, changes, context.userId);
   if ('corrections' in changes) throw new Refusal('operations.correctedMeanwhile');
 
-  const unconfirmed = CONFIRMED_FIELDS.find((field) => !(field in changes));
-  if (changes.status === 'done' && unconfirmed) {
-    throw new Refusal('access.invalid', { field: unconfirmed });
+  // Only an unsent edit of format 1 can lack them, if its plan was changed before it was upgraded.
+  if (changes.status === 'done' && !CONFIRMED_FIELDS.every((field) => field in changes)) {
+    throw new Refusal('operations.unconfirmed');
   }
   return stampedIfDone(changes, context);
 }

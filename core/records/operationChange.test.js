@@ -40,7 +40,7 @@ describe('marking done', () => {
   });
 
   test('is refused unless it holds the whole record', () => {
-    expect(() => after(plan, { status: 'done', ...when })).toThrow('access.invalid');
+    expect(() => after(plan, { status: 'done', ...when })).toThrow('operations.unconfirmed');
   });
 
   test('is refused when someone else has already done so', () => {

@@ -93,12 +93,15 @@ export function runningBans(operations, timeZone, now) {
   const entryEnds = forEntry.map((spray) => reentryEnd(spray, timeZone));
   const noEntryUntil = latest(entryEnds.filter((end) => end > now));
   const harvestDay = latest(forHarvest.map(preHarvestEnd).filter((day) => day > today));
+  const harvestUnknownSince = unknownSince(forHarvest, 'preHarvestDays');
+  // The end of an entry ban must not pass for that of a pre-harvest interval that nobody knows.
+  const hasHarvestDay = harvestDay || !harvestUnknownSince;
 
   return {
     noEntryUntil,
-    harvestFrom: harvestAllowed(harvestDay, noEntryUntil, timeZone),
+    harvestFrom: hasHarvestDay ? harvestAllowed(harvestDay, noEntryUntil, timeZone) : null,
     entryUnknownSince: unknownSince(forEntry, 'reentryHours'),
-    harvestUnknownSince: unknownSince(forHarvest, 'preHarvestDays'),
+    harvestUnknownSince,
   };
 }
 

@@ -61,6 +61,10 @@ describe('running bans', () => {
     expect(harvestFrom).toEqual({ day: '2026-09-04', time: '12:00' });
   });
 
+  test('an entry ban gives no harvest day while the pre-harvest interval is unknown', () => {
+    expect(running(doneSpray([withIntervals(48, null)])).harvestFrom).toBeNull();
+  });
+
   test('the longest re-entry interval in a mix wins', () => {
     const mix = doneSpray([withIntervals(24, 7), withIntervals(48, 7)]);
     expect(running(mix).noEntryUntil).toBe('2026-09-03T10:00:00.000Z');

@@ -81,18 +81,21 @@ export const boundsOfDay = remembered((day, timeZone) => ({
   endsAt: instantOf(day, '24:00', timeZone),
 }));
 
+/** A forecast of less says nothing of when a real shower fell. */
+const LEAST_FORECAST_RAIN_MM = 1;
+
 function withReading(series, { day, rainMm, readAt }, timeZone) {
   const { startsAt, endsAt } = boundsOfDay(day, timeZone);
   // A reading taken during its day says nothing of the hours still to come.
   const { first, end } = positionsOf(series, startsAt, readAt < endsAt ? readAt : endsAt);
-  if (end <= first) return series;
+  if (end <= Math.max(first, 0)) return series;
 
   const rainy = listedHours(series, { first, end }).filter(({ mm }) => mm !== null);
-  const scale = rainMm / totalOf(rainy);
+  const forecastMm = totalOf(rainy);
   // Rain that the forecast missed goes last, where it counts against any spray of that day.
   const measured =
-    rainy.length > 0
-      ? rainy.map(({ position, mm }) => ({ position, mm: mm * scale }))
+    forecastMm >= LEAST_FORECAST_RAIN_MM
+      ? rainy.map(({ position, mm }) => ({ position, mm: (mm * rainMm) / forecastMm }))
       : [{ position: end - 1, mm: rainMm }];
   const listed = [
     ...listedHours(series, { first: -Infinity, end: first }),

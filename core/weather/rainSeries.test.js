@@ -50,6 +50,11 @@ describe('a gauge reading', () => {
     expect(totalOf(gauged(seriesOf(fair(48)), reading(20)), 23, 24)).toBe(20);
   });
 
+  test('of a storm is not put into a trace of drizzle forecast for dawn', () => {
+    const drizzle = seriesOf(fair(4), rain(1, 0.1), fair(43));
+    expect(totalOf(gauged(drizzle, reading(25)), 8, 24)).toBe(25);
+  });
+
   test('fills in the hours that have no reading', () => {
     const series = gauged(seriesOf(blank(24), fair(24)), reading(4));
     expect(rainBetween(series, at(0), at(48))).toEqual({ totalMm: 4, unknownFrom: null });

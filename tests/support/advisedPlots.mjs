@@ -1,5 +1,6 @@
 import { heldRisk } from '@leafwall/core/advice/heldRisk.js';
 import { riskSummary } from '@leafwall/core/advice/riskSummary.js';
+import { sprayAdvice } from '@leafwall/core/advice/sprayAdvice.js';
 import { addDays, addHours } from '@leafwall/core/time/days.js';
 import { sampleFields } from './sampleRecords.mjs';
 import { fair, hoursFrom } from './weatherHours.mjs';
@@ -62,3 +63,13 @@ export const storedRisk = (models, weather, plot = vineyard()) =>
 
 export const riskAt = (now, models, weather) =>
   heldRisk(storedRisk(models, weather), vineyard(), now);
+
+export const adviceAt = (now, models, { weather, ...records } = {}) =>
+  sprayAdvice({
+    plot: vineyard(),
+    risk: riskAt(now, models, weather),
+    now,
+    operations: [],
+    gaugeReadings: [],
+    ...records,
+  });

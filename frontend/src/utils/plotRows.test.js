@@ -9,6 +9,7 @@ const atRisk = (name, index) => ({
   plotId: name,
   risk: {
     basis: riskBasis(plot(name)),
+    seasonBasis: '',
     fetchedAt: NOW,
     days: [{ endsAt: '2026-06-01T22:00:00.000Z' }],
     models: [{ id: 'downyMildew', indexes: [index] }],

@@ -1,5 +1,6 @@
 import { isModelOn } from '@leafwall/core/advice/modelChoice.js';
-import { HIGH_RISK, highestRisk, riskOnDays } from '@leafwall/core/advice/risk.js';
+import { HIGH_RISK, riskOnDays } from '@leafwall/core/advice/risk.js';
+import { riskHeadline } from '@leafwall/core/advice/riskHeadline.js';
 import { timelineDays } from '@leafwall/core/advice/timeline.js';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,12 +21,6 @@ import ModelDrivers from './ModelDrivers';
 import TimelineLegend from './TimelineLegend';
 import WorstRisk from './WorstRisk';
 
-function caveatOf(risk, advice) {
-  if (!risk.trusted) return 'old';
-  if (!advice.complete) return 'incomplete';
-  return advice.missed.length > 0 ? 'missed' : null;
-}
-
 function RiskWeek({ forecast, plot }) {
   const { t } = useTranslation();
   const [openId, setOpenId] = useState(null);
@@ -36,7 +31,7 @@ function RiskWeek({ forecast, plot }) {
   const models = forecast.risks.models
     .filter(({ id }) => isModelOn(plot, id))
     .sort((a, b) => a.outOfSeason - b.outOfSeason);
-  const worst = highestRisk(models, week);
+  const headline = riskHeadline(models, advice, facts);
   const openModel = models.find(({ id }) => id === openId);
 
   if (models.length === 0) {
@@ -55,7 +50,7 @@ function RiskWeek({ forecast, plot }) {
       {models.some(({ outOfSeason }) => outOfSeason) && (
         <NoticeBox title={t('risk.state.dormant.title')} message={t('risk.state.dormant.detail')} />
       )}
-      {worst && <WorstRisk risk={worst} today={today} caveat={caveatOf(risk, advice)} />}
+      {headline && <WorstRisk {...headline} />}
       <ForecastOrigin weather={forecast.weather} />
       {models.map((model, position) => (
         <Fragment key={model.id}>

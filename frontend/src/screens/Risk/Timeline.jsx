@@ -53,7 +53,9 @@ export default function Timeline({ disease: { infections, periods }, riskDays, d
   const xOf = (instant) =>
     100 * Math.min(1, Math.max(0, hoursBetween(from, instant) / hoursBetween(from, until)));
   const span = (start, end) => ({ left: xOf(start), right: xOf(end) });
-  const isHigh = ({ day }) => riskDays.some((risk) => risk.day === day && risk.index >= HIGH_RISK);
+  const indexOn = new Map(riskDays.map(({ day, index }) => [day, index]));
+  const daysMarked = (mark, holds) =>
+    days.filter(({ day }) => holds(indexOn.get(day))).map((day) => ({ ...day, mark }));
 
   const threats =
     infections.length > 0
@@ -62,9 +64,10 @@ export default function Timeline({ disease: { infections, periods }, riskDays, d
           endsAt,
           mark: MARKS[cover === 'covered' ? 'covered' : 'uncovered'],
         }))
-      : days.filter(isHigh).map(({ startsAt, endsAt }) => ({ startsAt, endsAt, mark: MARKS.high }));
+      : daysMarked(MARKS.high, (index) => index >= HIGH_RISK);
+  const gaps = daysMarked(MARKS.unknown, (index) => !Number.isFinite(index));
   const bands = [
-    ...threats.map(({ startsAt, endsAt, mark }) => ({
+    ...[...gaps, ...threats].map(({ startsAt, endsAt, mark }) => ({
       row: INFECTION_ROW,
       ...span(startsAt, endsAt),
       mark,

@@ -1,4 +1,3 @@
-import { HIGH_RISK } from '@leafwall/core/advice/risk.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Words from '../../components/content/Words';
@@ -7,17 +6,16 @@ import { radius, space } from '../../constants/metrics';
 import { useFormat } from '../../hooks/useFormat';
 import { riskTone } from './riskTone';
 
-function verdictKey({ model, day, index }, { today, caveat }) {
-  if (index < HIGH_RISK) return caveat ? `risk.noneHighBut.${caveat}` : 'risk.noneHigh';
-  return day === today ? `risk.whenHigh.${model.kind}` : `risk.whenExpected.${model.kind}`;
+function verdictKey(verdict, { kind }) {
+  if (verdict === 'highToday') return `risk.whenHigh.${kind}`;
+  if (verdict === 'highLater') return `risk.whenExpected.${kind}`;
+  return verdict === 'clear' ? 'risk.noneHigh' : `risk.noneHighBut.${verdict}`;
 }
 
-/** The week's highest index. A `caveat` says why a low one is no all-clear. */
-export default function WorstRisk({ risk, today, caveat }) {
-  const { model, day, index } = risk;
+export default function WorstRisk({ model, day, index, verdict }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { tint, text } = tones[riskTone(index, !caveat)];
+  const { tint, text } = tones[riskTone(index, verdict === 'clear')];
   return (
     <View accessible style={[styles.card, { backgroundColor: tint }]}>
       {index > 0 && (
@@ -38,7 +36,7 @@ export default function WorstRisk({ risk, today, caveat }) {
           </Words>
         </View>
       )}
-      <Words color={text}>{t(verdictKey(risk, { today, caveat }))}</Words>
+      <Words color={text}>{t(verdictKey(verdict, model))}</Words>
     </View>
   );
 }

@@ -13,10 +13,10 @@ import { useRecordWriter } from '../../hooks/data/useRecordWriter';
 import { useFormat } from '../../hooks/useFormat';
 import { seasonDay } from './seasonDay';
 
-const schemaOf = (day) =>
+const schemaOf = (firstDay) =>
   object({
-    bloomFrom: day,
-    bloomTo: day.test({
+    bloomFrom: firstDay,
+    bloomTo: seasonFields.bloomTo.test({
       name: 'afterFrom',
       message: { key: 'season.bloom.endsBeforeStart' },
       skipAbsent: true,
@@ -35,7 +35,7 @@ export default function BloomPanel({ plot, today, withFireBlight, onClose }) {
   return (
     <FormPanel
       title={t('season.bloom.title')}
-      schema={schemaOf(seasonDay(plot, today, format))}
+      schema={schemaOf(seasonDay(plot, today, format, bloomFrom))}
       initialValues={{ bloomFrom, bloomTo, blightNearby }}
       submit={{ icon: 'checkmark', label: t('common.save') }}
       onSubmit={(values) => writer.update('plots', plot.id, values)}

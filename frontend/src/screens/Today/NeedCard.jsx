@@ -10,11 +10,12 @@ import WindowBox from './WindowBox';
 
 const PLOT_TABS = {
   missed: 'Risk',
+  washOff: 'Risk',
   noEntry: 'Operations',
   entryUnknown: 'Operations',
   overdue: 'Operations',
 };
-const TRAP_NEEDS = ['traps', 'overThreshold'];
+const PLOT_SCREENS = { traps: 'Traps', overThreshold: 'Traps', undated: 'Season' };
 
 /** The plots of one workspace that have the same need. `onOpen` goes to a route in a workspace. */
 function NeedCard({ card, offerFor, namesWorkspace, isFirst, now, onOpen }) {
@@ -25,8 +26,8 @@ function NeedCard({ card, offerFor, namesWorkspace, isFirst, now, onOpen }) {
   const clock = { timeZone: plots[0].timeZone, now };
 
   const openPlot = (plotId) =>
-    TRAP_NEEDS.includes(need.type)
-      ? onOpen(workspace, 'Traps', { plotId })
+    need.type in PLOT_SCREENS
+      ? onOpen(workspace, PLOT_SCREENS[need.type], { plotId })
       : onOpen(workspace, 'PlotDetail', { plotId, screen: PLOT_TABS[need.type] ?? 'Overview' });
 
   const plan = () =>

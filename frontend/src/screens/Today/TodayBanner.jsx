@@ -1,6 +1,6 @@
+import { countPlots } from '@leafwall/core/advice/todayCards.js';
 import { dayOf } from '@leafwall/core/time/days.js';
 import { hoursBetween } from '@leafwall/core/time/hours.js';
-import { MISSING } from '@leafwall/core/units/createFormat.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Icon from '../../components/content/Icon';
@@ -14,14 +14,15 @@ import { NEED_LOOKS } from './needText';
 const ALWAYS_COUNTED = ['missed', 'noEntry', 'traps', 'overdue'];
 const COUNTED_IF_ANY = ['overThreshold', 'unknown'];
 
-/** How many plots need a spray, beside the counts of the other needs. */
-export default function TodayBanner({ cards, forecast, now }) {
+/** How many plots need a spray, beside the counts of the other needs. An unsure 0 is a dash. */
+export default function TodayBanner({ cards, lacksPlots, forecast, now }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const countOf = (type) =>
-    cards.reduce((count, { need, rows }) => count + (need.type === type ? rows.length : 0), 0);
+  function countOf(type) {
+    const count = countPlots(cards, type);
+    return count === 0 && lacksPlots ? null : count;
+  }
   const toSpray = countOf('spray');
-  const mayBeMore = toSpray === 0 && countOf('unknown') > 0;
   const today = dayOf(now, cards[0].rows[0].plot.timeZone);
 
   return (
@@ -31,10 +32,10 @@ export default function TodayBanner({ cards, forecast, now }) {
           {format.day(today, 'withWeekday')}
         </Words>
         <Words variant="banner" color={palette.surface}>
-          {mayBeMore ? MISSING : format.number(toSpray)}
+          {format.number(toSpray)}
         </Words>
         <Words variant="label" color={palette.surface}>
-          {t('today.toSpray', { count: toSpray })}
+          {t('today.toSpray', { count: toSpray ?? 0 })}
         </Words>
       </View>
       <View style={styles.counts}>

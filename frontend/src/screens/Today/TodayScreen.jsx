@@ -71,7 +71,7 @@ export default function TodayScreen({ navigation }) {
       )}
       ListHeaderComponent={
         <>
-          <TodayBanner cards={cards} forecast={forecast} now={now} />
+          <TodayBanner cards={cards} lacksPlots={absent.length > 0} forecast={forecast} now={now} />
           {absence ? <NoticeBox tone="caution" message={absence} /> : null}
           {forecast && <ForecastOrigin weather={forecast} />}
           <QuickActions farms={farms} onShare={share} />

@@ -8,10 +8,12 @@ export const NEED_LOOKS = {
   overThreshold: { icon: 'bug-outline', tone: 'danger' },
   noEntry: { icon: 'hand-left-outline', tone: 'danger' },
   entryUnknown: { icon: 'hand-left-outline', tone: 'caution' },
+  washOff: { icon: 'rainy-outline', tone: 'caution' },
   traps: { icon: 'bug-outline', tone: 'caution' },
   overdue: { icon: 'calendar-outline', tone: 'caution' },
   unknown: { icon: 'help-circle-outline', tone: 'neutral' },
   unwatched: { icon: 'shield-outline', tone: 'neutral' },
+  undated: { icon: 'flower-outline', tone: 'neutral' },
   nothing: { icon: 'checkmark-circle-outline', tone: 'good' },
 };
 
@@ -68,6 +70,9 @@ function missedText({ infections, sure, unconfirmed }, { t, now }) {
 
 const targetNames = (targets, t) => targets.map((target) => targetText(t, target)).join(', ');
 
+const blankIntervalLines = ({ unknownSince }, { t, format }) =>
+  unknownSince ? [t('today.entryUnknown', { day: format.day(unknownSince, 'short') })] : [];
+
 const WRITERS = {
   spray: sprayText,
   missed: missedText,
@@ -75,14 +80,18 @@ const WRITERS = {
     title: t('today.need.overThreshold'),
     lines: [targetNames(need.targets, t)],
   }),
-  traps: (need, { t }) => ({ title: t('today.need.traps'), lines: [targetNames(need.targets, t)] }),
-  noEntry: ({ until }, { t, when }) => ({
-    title: t('today.need.noEntry', { when: when(until) }),
-    lines: [],
+  washOff: ({ at, targets }, { t, when }) => ({
+    title: t('today.need.washOff', { when: when(at) }),
+    lines: [targetNames(targets, t), t('today.afterWashOff')],
   }),
-  entryUnknown: ({ day }, { t, format }) => ({
-    title: t('today.need.entryUnknown'),
-    lines: [t('today.entryUnknown', { day: format.day(day, 'short') })],
+  traps: (need, { t }) => ({ title: t('today.need.traps'), lines: [targetNames(need.targets, t)] }),
+  noEntry: (need, wording) => ({
+    title: wording.t('today.need.noEntry', { when: wording.when(need.until) }),
+    lines: blankIntervalLines(need, wording),
+  }),
+  entryUnknown: (need, wording) => ({
+    title: wording.t('today.need.entryUnknown'),
+    lines: blankIntervalLines(need, wording),
   }),
   overdue: ({ day, kinds }, { t, format }) => ({
     title: t('today.need.overdue', { day: format.day(day, 'withWeekday') }),
@@ -95,6 +104,10 @@ const WRITERS = {
   unwatched: ({ why }, { t }) => ({
     title: t(`today.unwatched.${why}`),
     lines: [t(`risk.state.${why}.detail`)],
+  }),
+  undated: ({ models }, { t }) => ({
+    title: t('today.need.undated'),
+    lines: [t('season.waiting', { names: targetNames(models, t) })],
   }),
   nothing: (need, { t }) => ({ title: t('today.need.nothing'), lines: [] }),
 };

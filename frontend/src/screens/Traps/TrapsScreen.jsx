@@ -13,6 +13,8 @@ import { useExport } from '../../hooks/exports/useExport';
 import { usePlot } from '../../hooks/plots/usePlot';
 import { useTraps } from '../../hooks/traps/useTraps';
 import { useAction } from '../../hooks/useAction';
+import { useFormat } from '../../hooks/useFormat';
+import { usesDecimalComma } from '../Export/exportContents';
 import CountPanel from './CountPanel';
 import TrapCard from './TrapCard';
 import TrapHistory from './TrapHistory';
@@ -27,7 +29,10 @@ const hangingThenOldest = (a, b) =>
 function ExportCounts({ plotId }) {
   const { t } = useTranslation();
   const shareExport = useExport();
-  const sharing = useAction(() => shareExport({ plotId, format: 'csv', contents: ['trapCounts'] }));
+  const decimalComma = usesDecimalComma(useFormat());
+  const sharing = useAction(() =>
+    shareExport({ plotId, format: 'csv', contents: ['trapCounts'], decimalComma }),
+  );
   return (
     <>
       <FailureNotice failure={sharing.failure} />

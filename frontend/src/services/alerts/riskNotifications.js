@@ -1,3 +1,4 @@
+import { PEST_KINDS } from '@leafwall/core/advice/risk.js';
 import { addHours } from '@leafwall/core/time/days.js';
 
 /** iOS keeps only 64 scheduled notifications an app. Later ones follow as these pass. */
@@ -15,7 +16,7 @@ function warningText({ model, kind, firstDay, lastDay, isNew }, { t, format }) {
     model: t(`infection.model.${model}`),
     dates: firstDay === lastDay ? first : `${first} – ${last}`,
   };
-  if (kind === 'insect' || kind === 'degreeDays') return t('alerts.insect', values);
+  if (PEST_KINDS.includes(kind)) return t('alerts.insect', values);
   return isNew ? t('alerts.newRisk', values) : t('alerts.continuingRisk', values);
 }
 

@@ -1,7 +1,7 @@
 import {
-  isClear,
   meetsBloom,
   protectionNeeds,
+  quietState,
   SPRAY_NEEDS,
   unknownNeed,
 } from '@leafwall/core/advice/plotNeeds.js';
@@ -15,6 +15,7 @@ import Panel from '../../../components/layout/Panel';
 import { useRole } from '../../../hooks/account/useRole';
 import { useRecords } from '../../../hooks/data/useRecords';
 import { usePlot } from '../../../hooks/plots/usePlot';
+import { useTraps } from '../../../hooks/traps/useTraps';
 import { useForecast } from '../../../hooks/weather/useForecast';
 import { usePlotAdvice } from '../../../hooks/weather/usePlotAdvice';
 import HarvestAheadNotice from '../../Operations/HarvestAheadNotice';
@@ -27,9 +28,8 @@ import NoForecast from '../NoForecast';
 import AdviceLine from './AdviceLine';
 import CoverLines from './CoverLines';
 
-function NothingDue({ advice }) {
+function NothingDue({ state }) {
   const { t } = useTranslation();
-  const state = isClear(advice) ? 'clear' : 'notDue';
   return (
     <AdviceLine
       icon="shield-checkmark-outline"
@@ -69,9 +69,9 @@ function Advice({ forecast }) {
   const { t } = useTranslation();
   const plot = usePlot();
   const { advice, facts, spraysKnown } = usePlotAdvice(plot, forecast);
-  const { records: traps } = useRecords('traps', plot.id);
-  const { records: counts } = useRecords('trapCounts', plot.id);
-  const needs = spraysKnown
+  const { traps, counts, loading, failure } = useTraps(plot);
+  const isAllOnPhone = spraysKnown && !loading && !failure;
+  const needs = isAllOnPhone
     ? protectionNeeds(advice, { ...facts, trapChecks: trapsToCheck(traps, counts, facts.today) })
     : [unknownNeed('notOnPhone')];
   // The forecast's age already heads the panel.
@@ -84,7 +84,7 @@ function Advice({ forecast }) {
     <>
       <ForecastAge forecast={forecast} />
       {first && headingOf(first)}
-      {needs.length === 0 && <NothingDue advice={advice} />}
+      {needs.length === 0 && <NothingDue state={quietState(advice, facts)} />}
       <WindowAndPlan need={SPRAY_NEEDS.includes(first?.type) ? first : null} facts={facts} />
       {others.map(headingOf)}
       {spraysKnown && <CoverLines diseases={advice.diseases} timeZone={plot.timeZone} />}

@@ -1,0 +1,21 @@
+import { doubtAbout } from './heldRisk.js';
+import { modelsLackingDates } from './modelChoice.js';
+import { HIGH_RISK, highestRisk } from './risk.js';
+
+function verdictOn({ day, index }, advice, { plot, risk, today }) {
+  if (index >= HIGH_RISK) return day === today ? 'highToday' : 'highLater';
+  const doubt = doubtAbout(risk);
+  if (doubt) return doubt;
+  if (advice.missed.length > 0) return 'missed';
+  return modelsLackingDates(plot, today).length > 0 ? 'undated' : 'clear';
+}
+
+/**
+ * The week's highest `{ model, day, index }`, or null. Its `verdict` is 'highToday', 'highLater',
+ * 'clear', or else the reason why a low index is no all-clear.
+ */
+export function riskHeadline(models, advice, facts) {
+  const week = facts.risk.days.map(({ day }) => day);
+  const highest = highestRisk(models, week);
+  return highest && { ...highest, verdict: verdictOn(highest, advice, facts) };
+}
