@@ -7,7 +7,7 @@ function dayMeanOf(plot, ready, scan, day) {
   // Working out a scan's local day is slow, so those far apart in time are dropped first.
   const isNear = ({ capturedAt }) =>
     Math.abs(Date.parse(capturedAt) - Date.parse(scan.capturedAt)) < MS_PER_LONGEST_DAY;
-  const near = ready.filter(isNear);
+  const near = ready.filter((other) => isNear(other) && (scan.sample || !other.sample));
   if (near.length < 2) return null;
 
   const canopies = near

@@ -41,3 +41,8 @@ test("a scan thicker than the rows is no part of the day's mean", () => {
   const scans = [scan('a', '2026-06-15'), scan('b', '2026-06-15', { thicknessM: 3 })];
   expect(sourcesOf(scans).dayMean).toBeNull();
 });
+
+test("a sample scan is no part of a real day's mean", () => {
+  const sample = scan('b', '2026-06-15', { sample: true, capturedAt: '2026-06-15T07:00:00.000Z' });
+  expect(sourcesOf([scan('a', '2026-06-15'), sample]).dayMean).toBeNull();
+});

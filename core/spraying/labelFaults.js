@@ -27,10 +27,13 @@ function lowestPerHa({ basis, minDose, labelDose, labelDosePerHa }, waterLHa) {
   return minDose;
 }
 
-/**
- * How an entry of a mix breaks its label: any of `overCap`, `aboveLabel`, `tooStrong` and
- * `underMinimum`. A plan with one cannot be saved. A done spray can.
- */
+/** With no cap, the most that a strength allows on a hectare is what its most water carries. */
+const mostInMostWater = ({ basis, labelDose, maxWaterLHa, maxPerHa }) =>
+  basis === 'concentration' && labelDose && maxWaterLHa && !maxPerHa
+    ? (labelDose * maxWaterLHa) / 100
+    : null;
+
+/** How an entry of a mix breaks its label. A plan with a fault cannot be saved. A done spray can. */
 export function labelFaults(entry, waterLHa) {
   const { basis, dosePerHa, labelDosePerHa, maxPerHa } = entry;
   const heldByCap = maxPerHa > 0 && !exceeds(maxPerHa, dosePerHa);
@@ -38,6 +41,7 @@ export function labelFaults(entry, waterLHa) {
     exceeds(dosePerHa, maxPerHa) && 'overCap',
     basis !== 'concentration' && exceeds(dosePerHa, labelDosePerHa) && 'aboveLabel',
     waterLHa > 0 && exceeds(dosePerHa, mostInWater(entry, waterLHa)) && 'tooStrong',
+    exceeds(dosePerHa, mostInMostWater(entry)) && 'tooMuchWater',
     !heldByCap && exceeds(lowestPerHa(entry, waterLHa), dosePerHa) && 'underMinimum',
   ].filter(Boolean);
 }

@@ -6,6 +6,11 @@ export const usesOn = (product, { crop, species }) =>
     crops.length === 0 || crops.includes(crop) || crops.includes(species) ? [index] : [],
   );
 
+/** To a label, one plot of each crop and species stands for all the others. */
+export const oneOfEachCrop = (plots) => [
+  ...new Map(plots.map((plot) => [`${plot.crop} ${plot.species}`, plot])).values(),
+];
+
 const optionsOf = (product, useIndexes) =>
   useIndexes.flatMap((useIndex) => {
     const { targets } = product.uses[useIndex];
@@ -38,8 +43,9 @@ export const toMixProduct = (product, useIndexes, { useIndex, target }) =>
  * A saved product in a spray, as one line for each set of plots on which the same uses apply. A
  * line has the `options` ({ useIndex, target }) that its label offers, the chosen `option`, and
  * that option's `entry`. Both are null until one is chosen. `choices` holds the user's, by key.
+ * Without a choice it takes `target`, or else that of an `earlier` entry, on its own plots first.
  */
-export function productLines(product, plots, { choices = {}, preferredTargets = [] } = {}) {
+export function productLines(product, plots, { choices = {}, target, earlier = [] } = {}) {
   const groups = new Map();
   for (const plot of plots) {
     const useIndexes = usesOn(product, plot);
@@ -51,10 +57,12 @@ export function productLines(product, plots, { choices = {}, preferredTargets = 
   return [...groups].map(([key, { useIndexes, plotIds }]) => {
     const options = optionsOf(product, useIndexes);
     const wanted = choices[key]?.option;
-    const isWanted = ({ useIndex, target }) =>
-      useIndex === wanted?.useIndex && target === wanted.target;
+    const isWanted = (option) =>
+      option.useIndex === wanted?.useIndex && option.target === wanted.target;
+    const history = [...earlier.filter(({ plotId }) => plotIds.has(plotId)), ...earlier];
+    const preferredTargets = [target, ...new Set(history.map((entry) => entry.target))];
     const option = options.find(isWanted) ?? firstOption(options, preferredTargets);
     const entry = option && toMixProduct(product, useIndexes, option);
-    return { key, name: product.name, product, plotIds, options, option, entry };
+    return { key, name: product.name, product, plotIds, options, option, entry, earlier: history };
   });
 }

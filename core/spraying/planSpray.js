@@ -1,9 +1,11 @@
 import { Refusal } from '../records/Refusal.js';
 import { LABEL_UNITS } from '../units/labelUnits.js';
 import { exceeds, labelFaults } from './labelFaults.js';
+import { isListedEarlier } from './sameProduct.js';
 import { sharedWaterRange, workOutMix } from './workOutMix.js';
 
-const ADJUVANTS = ['conditioner', 'surfactant'];
+/** An adjuvant goes along with the water of the rest, also if its dose is fixed. */
+const isAdjuvant = ({ formulation }) => ['conditioner', 'surfactant'].includes(formulation);
 
 /** An entry of a mix as `workOutMix` takes it. */
 export const labelOf = (entry) => ({
@@ -12,7 +14,7 @@ export const labelOf = (entry) => ({
   minDose: entry.minDose,
   maxPerHa: entry.maxPerHa,
   minWaterLHa: entry.minWaterLHa,
-  maxWaterLHa: entry.maxWaterLHa,
+  maxWaterLHa: entry.maxWaterLHa ?? (isAdjuvant(entry) ? Infinity : null),
   mayConcentrate: entry.mayConcentrate,
 });
 
@@ -24,9 +26,7 @@ export function labelAsChosen(entry) {
 
 /** A bait or a herbicide is not sprayed on the canopy, so the formula cannot give its water. */
 function needsOwnWater(entries) {
-  const fixed = entries.filter(
-    ({ basis, formulation }) => basis === 'fixed' && !ADJUVANTS.includes(formulation),
-  );
+  const fixed = entries.filter((entry) => entry.basis === 'fixed' && !isAdjuvant(entry));
   return fixed.length > 0 && fixed.every((entry) => !entry.minWaterLHa && !entry.maxWaterLHa);
 }
 
@@ -36,18 +36,19 @@ function needsOwnWater(entries) {
  */
 function waterWithinLabels({ waterLHa, waterSetBy, products }, entries) {
   if (waterLHa === null || waterSetBy === 'user') return { waterLHa, waterSetBy };
-  const toDilute = entries.map(({ basis, maxPer100L }, index) =>
-    maxPer100L && basis !== 'concentration' ? (100 * products[index].perHa) / maxPer100L : 0,
+  const toDilute = entries.map(({ maxPer100L }, index) =>
+    maxPer100L ? (100 * products[index].perHa) / maxPer100L : 0,
   );
-  const { min, max } = sharedWaterRange(entries);
+  const { min, max } = sharedWaterRange(entries.map(labelOf));
   const most = Math.min(max, ...entries.map(({ maxWaterLHa }) => maxWaterLHa ?? Infinity));
+  if (min > most) throw new Refusal('dose.noSharedWater');
   const moved = Math.max(min, Math.min(most, Math.max(waterLHa, ...toDilute)));
   if (exceeds(moved, waterLHa)) return { waterLHa: moved, waterSetBy: 'labelMin' };
   if (exceeds(waterLHa, moved)) return { waterLHa: moved, waterSetBy: 'labelMax' };
   return { waterLHa, waterSetBy };
 }
 
-function faultOf(entry, { underHalf }, waterLHa) {
+function faultOf(entry, underHalf, waterLHa) {
   if (entry.doseChoice === 'own' && !entry.ownDose) return 'ownDoseMissing';
   if (underHalf && !entry.doseChoice) return 'doseNotChosen';
   return labelFaults(entry, waterLHa)[0] ?? null;
@@ -69,7 +70,9 @@ function mixFor(lines, spray) {
       labelDosePerHa: ['area', 'fixed'].includes(line.basis) ? line.labelDose : canopyPerHa,
       dosePerHa: perHa,
     };
-    const fault = faultOf(entry, { underHalf }, water.waterLHa);
+    const fault = isListedEarlier(entries, index)
+      ? 'listedTwice'
+      : faultOf(entry, underHalf, water.waterLHa);
     return { key, entry, canopyPerHa, underHalf, limitedBy, fault };
   });
   return { ...water, products };

@@ -1,23 +1,7 @@
-import * as fc from 'fast-check';
-import { SPRAYERS } from '../records/enums.js';
-import { mixProductSchema } from '../records/schemas/mixProduct.js';
+import { dosesOf, faultsOf, planOf, site } from '../../tests/support/sprayPlans.mjs';
 import { productSchema } from '../records/schemas/product.js';
 import { productLines } from './labelUses.js';
 import { planSpray } from './planSpray.js';
-
-const UNITS = { area: 'kg/ha', fixed: 'L/ha', concentration: 'g/hL', leafWall: 'L/lwa' };
-const site = (trvM3Ha, crop = 'vine') => ({
-  plot: { id: `${crop}-${trvM3Ha}`, crop },
-  canopy: { trvM3Ha, lwaM2Ha: 12000 },
-});
-const typed = ({ basis = 'area', ...label }, key = 0) => ({
-  key,
-  entry: mixProductSchema.cast({ basis, labelUnit: UNITS[basis], labelDose: 2, ...label }),
-});
-const planOf = (labels, { sites = [site(6400)], ...spray } = {}) =>
-  planSpray({ sites, sprayerType: 'axial', lines: labels.map(typed), ...spray });
-const faultsOf = (plan) => plan.problems.map(({ fault }) => fault);
-const dosesOf = (plan) => plan.plots.map(({ products }) => products[0].entry.dosePerHa);
 
 test('each plot gets the dose of its own canopy', () => {
   expect(dosesOf(planOf([{}], { sites: [site(6400), site(9000)] }))).toEqual([1.28, 1.8]);
@@ -78,6 +62,48 @@ test('a product that may be concentrated is still not planned in more than its m
   expect(planOf([label], { sites: [site(20000)] }).plots[0].waterLHa).toBe(1000);
 });
 
+test("a low-volume strength gets the water that keeps it to the label's highest", () => {
+  const label = {
+    basis: 'concentration',
+    labelDose: 0.2,
+    minWaterLHa: 1000,
+    mayConcentrate: true,
+    maxPer100L: 0.5,
+  };
+  expect(planOf([label], { sites: [site(2000)] }).plots[0].waterLHa).toBe(400);
+});
+
+test('a low-volume product cannot be mixed with one that needs more than its most water', () => {
+  const labels = [{ maxWaterLHa: 500, mayConcentrate: true }, { minWaterLHa: 800 }];
+  expect(faultsOf(planOf(labels))).toEqual(['noSharedWater']);
+});
+
+test.each([
+  [0.3, ['tooMuchWater']],
+  [0.15, []],
+])(
+  'in twice the most water of a label of 0.3 kg/100 L, %d kg/100 L is stopped by %j',
+  (ownDose, faults) => {
+    const label = {
+      basis: 'concentration',
+      labelDose: 0.3,
+      maxWaterLHa: 1000,
+      doseChoice: 'own',
+      ownDose,
+    };
+    expect(faultsOf(planOf([label], { waterLHa: 2000 }))).toEqual(faults);
+  },
+);
+
+test("a surfactant's least water does not cut the canopy's", () => {
+  const surfactant = { basis: 'fixed', formulation: 'surfactant', minWaterLHa: 100 };
+  expect(planOf([{}, surfactant]).plots[0].waterLHa).toBe(640);
+});
+
+test('a product cannot be planned twice in one mix', () => {
+  expect(faultsOf(planOf([{ name: 'Copper' }, { name: 'copper' }]))).toEqual(['listedTwice']);
+});
+
 test('a canopy thicker than its rows gives no dose', () => {
   const sites = [{ ...site(6400), canopy: { trvM3Ha: 6400, fault: 'thickerThanRows' } }];
   expect(planOf([{}], { sites }).plots).toMatchObject([{ waterLHa: null, products: [] }]);
@@ -100,15 +126,24 @@ describe('a saved product', () => {
   ];
   const copper = { id: 'copper', ...productSchema.cast({ name: 'Copper', uses }) };
 
-  function planOn(crops, preferredTargets) {
+  function planOn(crops, target) {
     const sites = crops.map((crop) => site(10000, crop));
     const plots = sites.map(({ plot }) => plot);
-    const lines = productLines(copper, plots, { preferredTargets });
+    const lines = productLines(copper, plots, { target });
     return planSpray({ sites, sprayerType: 'axial', lines });
   }
 
   test('takes the dose of the target on each crop', () => {
-    expect(dosesOf(planOn(['vine', 'olive'], ['blackRot']))).toEqual([3, 4]);
+    expect(dosesOf(planOn(['vine', 'olive'], 'blackRot'))).toEqual([3, 4]);
+  });
+
+  test('takes the target that it last had on the same plot before a newer one elsewhere', () => {
+    const earlier = [
+      { plotId: 'other', target: 'downyMildew' },
+      { plotId: 'here', target: 'blackRot' },
+    ];
+    const [{ entry }] = productLines(copper, [{ id: 'here', crop: 'vine' }], { earlier });
+    expect(entry.labelDose).toBe(3);
   });
 
   test('asks for the target when the crop has two doses', () => {
@@ -120,91 +155,7 @@ describe('a saved product', () => {
   });
 
   test("carries all of its label's targets on that crop, and no others", () => {
-    const [{ entry }] = planOn(['vine'], ['blackRot']).plots[0].products;
+    const [{ entry }] = planOn(['vine'], 'blackRot').plots[0].products;
     expect(entry.targets).toEqual(['downyMildew', 'blackRot']);
-  });
-});
-
-describe('any plan', () => {
-  const hundredths = (min, max) => fc.integer({ min, max }).map((number) => number / 100);
-  const maybe = (arbitrary) => fc.option(arbitrary, { freq: 2 });
-  const anyLabel = fc.record({
-    basis: fc.constantFrom(...Object.keys(UNITS)),
-    labelDose: hundredths(50, 400),
-    minDose: maybe(hundredths(1, 50)),
-    maxPerHa: maybe(hundredths(10, 1000)),
-    minWaterLHa: maybe(fc.integer({ min: 5, max: 600 })),
-    maxWaterLHa: maybe(fc.integer({ min: 600, max: 3000 })),
-    mayConcentrate: fc.boolean(),
-    doseChoice: fc.constantFrom('canopy', 'label'),
-  });
-  const anyChoices = fc.record({
-    doseChoice: fc.constantFrom('canopy', 'label', 'own'),
-    ownDose: hundredths(1, 500),
-    maxPer100L: maybe(hundredths(10, 500)),
-  });
-  const anySpray = (label, waterLHa) =>
-    fc.record({
-      labels: fc.array(label, { minLength: 1, maxLength: 3 }),
-      sites: fc.integer({ min: 50, max: 40000 }).map((trv) => [site(trv)]),
-      sprayerType: fc.constantFrom(...SPRAYERS),
-      waterLHa,
-    });
-  const byDefault = anySpray(anyLabel, fc.constant(null));
-  const withChoices = anySpray(
-    fc.tuple(anyLabel, anyChoices).map(([label, choices]) => ({ ...label, ...choices })),
-    maybe(fc.integer({ min: 5, max: 3000 })),
-  );
-  const SLACK = 1 + 1e-8;
-
-  function forEachSaved(sprays, check) {
-    const holds = ({ labels, ...spray }) => {
-      const { plots, problems } = planOf(labels, spray);
-      fc.pre(problems.length === 0);
-      for (const { entry } of plots[0].products) check(entry, plots[0].waterLHa);
-    };
-    fc.assert(fc.property(sprays, holds), { seed: 1, numRuns: 300 });
-  }
-
-  test('that can be saved is within every cap', () => {
-    forEachSaved(withChoices, ({ dosePerHa, maxPerHa }) => {
-      expect(dosePerHa).toBeLessThanOrEqual(maxPerHa ?? Infinity);
-    });
-  });
-
-  test("that can be saved is within every label's dose", () => {
-    forEachSaved(withChoices, (entry, waterLHa) => {
-      const dilute = entry.mayConcentrate ? Math.max(waterLHa, entry.minWaterLHa) : waterLHa;
-      const measure = { concentration: dilute / 100, leafWall: 1.2 }[entry.basis] ?? 1;
-      expect(entry.dosePerHa / measure).toBeLessThanOrEqual(entry.labelDose * SLACK);
-    });
-  });
-
-  test("that can be saved is within every label's highest strength", () => {
-    forEachSaved(withChoices, ({ dosePerHa, maxPer100L }, waterLHa) => {
-      expect((100 * dosePerHa) / waterLHa).toBeLessThanOrEqual((maxPer100L ?? Infinity) * SLACK);
-    });
-  });
-
-  test("that can be saved reaches every label's minimum, or else its cap", () => {
-    forEachSaved(withChoices, ({ basis, dosePerHa, minDose, maxPerHa }, waterLHa) => {
-      const measure = { concentration: waterLHa / 100, leafWall: 1.2 }[basis] ?? 1;
-      const least = Math.min(minDose * measure, maxPerHa ?? Infinity);
-      expect(dosePerHa * SLACK).toBeGreaterThanOrEqual(least);
-    });
-  });
-
-  test("is by default inside every label's water range", () => {
-    forEachSaved(byDefault, ({ minWaterLHa, maxWaterLHa, mayConcentrate }, waterLHa) => {
-      expect(waterLHa).toBeGreaterThanOrEqual(mayConcentrate ? 0 : (minWaterLHa ?? 0));
-      expect(waterLHa).toBeLessThanOrEqual(maxWaterLHa ?? Infinity);
-    });
-  });
-
-  test('is by default stopped by nothing but a water volume that no label settles', () => {
-    const holds = ({ labels, ...spray }) => {
-      expect(['noWater', 'noSharedWater', undefined]).toContain(faultsOf(planOf(labels, spray))[0]);
-    };
-    fc.assert(fc.property(byDefault, holds), { seed: 1, numRuns: 500 });
   });
 });

@@ -23,6 +23,7 @@ export function doseRecord(operation, canopy) {
     plotId: operation.plotId,
     scanId: canopy.scanId ?? null,
     trvM3Ha,
+    trvTypedOn: canopy.typedOn ?? null,
     lwaM2Ha: canopy.lwaM2Ha ?? null,
     sprayerType: operation.sprayer.type,
     disease: operation.target,

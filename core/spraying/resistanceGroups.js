@@ -21,8 +21,8 @@ export const groupsText = (scheme, groups) =>
     .map((group) => group.slice(scheme.length + 1))
     .join(' + ');
 
-/** Multi-site, unclassified and unknown modes of action are not rotated. */
-const NOT_ROTATED = / (M|NC|UN)/;
+/** Multi-site, biological, unclassified and unknown modes of action are not rotated. */
+const NOT_ROTATED = / (M|BM|NC|UN)/;
 
 /** The groups of one scheme in a mix. Subgroups such as 4A and 4C share a site, so both are 4. */
 export const rotatedGroups = (products, scheme) =>

@@ -1,38 +1,32 @@
 import { seasonStart } from '../advice/modelChoice.js';
+import { operationDay } from './intervals.js';
 import { isOutsideWaterRange, exceeds } from './labelFaults.js';
 import { RESISTANCE_SCHEMES, rotatedGroups } from './resistanceGroups.js';
+import { isSameProduct } from './sameProduct.js';
 
 /** Regulation (EU) 2018/1981: kilograms of copper metal on a hectare in any seven years. */
 export const COPPER_LIMIT = { kgHa: 28, years: 7 };
 
 const MS_PER_DAY = 24 * 60 * 60 * 1000;
 
-const dayOfSpray = ({ doneOn, plannedFor }) => doneOn ?? plannedFor;
 const yearOf = (day) => Number(day.slice(0, 4));
 const daysApart = (a, b) => Math.abs(Date.parse(a) - Date.parse(b)) / MS_PER_DAY;
-const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
-
-const sameText = (a, b) => Boolean(a && b) && a.toLowerCase() === b.toLowerCase();
-
-/** A product counts also where it was typed by hand, before or after it was saved. */
-export const isSameProduct = (a, b) =>
-  ['productId', 'authorisationNumber', 'name'].some((field) => sameText(a[field], b[field]));
+const sum = (items, amountOf) => items.reduce((total, item) => total + (amountOf(item) ?? 0), 0);
 
 const applicationsOf = (entry, sprays) =>
   sprays.flatMap((spray) =>
     spray.products
       .filter((other) => isSameProduct(entry, other))
-      .map(({ dosePerHa }) => ({ day: dayOfSpray(spray), dosePerHa })),
+      .map(({ dosePerHa }) => ({ day: operationDay(spray), dosePerHa })),
   );
 
 function productLimits(entry, { day, plot, waterLHa, sprays }) {
   const { maxSpraysPerYear, maxPerHaPerYear, minIntervalDays } = entry;
   const applications = applicationsOf(entry, sprays);
-  const thisYear = applications.filter(
-    (one) => seasonStart(plot, one.day) === seasonStart(plot, day),
-  );
+  const start = seasonStart(plot, day);
+  const thisYear = applications.filter((one) => seasonStart(plot, one.day) === start);
   const count = thisYear.length + 1;
-  const amount = sum([entry, ...thisYear].map(({ dosePerHa }) => dosePerHa ?? 0));
+  const amount = sum([entry, ...thisYear], ({ dosePerHa }) => dosePerHa);
   const gap = Math.min(...applications.map((one) => daysApart(one.day, day)));
   const limit = (kind, value, allowed, broken) => ({ kind, entry, value, allowed, broken });
 
@@ -45,8 +39,12 @@ function productLimits(entry, { day, plot, waterLHa, sprays }) {
   ].filter(Boolean);
 }
 
-const copperKgHa = ({ products }) =>
-  sum(products.map(({ dosePerHa, copperPct }) => ((dosePerHa ?? 0) * (copperPct ?? 0)) / 100));
+/** A spray that was entered without its copper content takes that of the same product in `known`. */
+const copperPctOf = (entry, known) =>
+  entry.copperPct ?? known.find((product) => isSameProduct(entry, product))?.copperPct ?? 0;
+
+const copperKgHa = ({ products }, known) =>
+  sum(products, (entry) => (entry.dosePerHa * copperPctOf(entry, known)) / 100);
 
 /** The years that count towards the copper limit on `day`, the earliest first. */
 export const copperYears = (day) =>
@@ -58,13 +56,16 @@ export const balanceOfYear = (copperBalances, year) =>
     .filter((balance) => balance.year === year)
     .sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1))[0];
 
-function copperLimit(spray, { day, sprays, copperBalances }) {
-  if (copperKgHa(spray) === 0) return [];
+function copperLimit(spray, { day, sprays, copperBalances, products }) {
+  const known = [...spray.products, ...products]
+    .filter(({ copperPct }) => copperPct)
+    .map((product) => ({ productId: product.id, ...product }));
+  if (copperKgHa(spray, known) === 0) return [];
   const years = copperYears(day);
-  const value = sum([
-    ...[spray, ...sprays].filter((one) => years.includes(yearOf(dayOfSpray(one)))).map(copperKgHa),
-    ...years.map((year) => balanceOfYear(copperBalances, year)?.kgHa ?? 0),
-  ]);
+  const counted = [spray, ...sprays].filter((one) => years.includes(yearOf(operationDay(one))));
+  const value =
+    sum(counted, (one) => copperKgHa(one, known)) +
+    sum(years, (year) => balanceOfYear(copperBalances, year)?.kgHa);
   const allowed = COPPER_LIMIT.kgHa;
   return [{ kind: 'copper', value, allowed, broken: exceeds(value, allowed) }];
 }
@@ -72,8 +73,8 @@ function copperLimit(spray, { day, sprays, copperBalances }) {
 /** An insecticide between two fungicides of one group is no rotation, so schemes count apart. */
 function repeatedGroups(spray, { day, sprays }) {
   const newestFirst = sprays
-    .filter((other) => dayOfSpray(other) <= day)
-    .sort((a, b) => (dayOfSpray(a) < dayOfSpray(b) ? 1 : -1));
+    .filter((other) => operationDay(other) <= day)
+    .sort((a, b) => (operationDay(a) < operationDay(b) ? 1 : -1));
   return RESISTANCE_SCHEMES.flatMap((scheme) => {
     const groups = new Set(rotatedGroups(spray.products, scheme));
     if (groups.size === 0) return [];
@@ -92,18 +93,18 @@ function repeatedGroups(spray, { day, sprays }) {
 /**
  * Where a spray stands against the limits that span a plot's season, counting its other done and
  * planned sprays. Each is `{ kind, value, allowed, broken }`, with the product's `entry` or the
- * resistance `group`. None keeps a plan from being saved.
+ * resistance `group`. None keeps a plan from being saved. `products` are the saved ones.
  */
-export function seasonLimits(spray, { plot, operations, copperBalances = [] }) {
-  const day = dayOfSpray(spray);
+export function seasonLimits(spray, { plot, operations, copperBalances = [], products = [] }) {
+  const day = operationDay(spray);
   const sprays = operations.filter(
     ({ id, type, status }) => type === 'spray' && status !== 'cancelled' && id !== spray.id,
   );
-  const recent = sprays.filter((other) => Math.abs(yearOf(dayOfSpray(other)) - yearOf(day)) <= 1);
+  const recent = sprays.filter((other) => Math.abs(yearOf(operationDay(other)) - yearOf(day)) <= 1);
   const season = { day, plot, waterLHa: spray.waterLHa, sprays: recent };
   return [
     ...spray.products.flatMap((entry) => productLimits(entry, season)),
-    ...copperLimit(spray, { day, sprays, copperBalances }),
+    ...copperLimit(spray, { day, sprays, copperBalances, products }),
     ...repeatedGroups(spray, season),
   ];
 }

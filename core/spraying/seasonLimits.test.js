@@ -37,6 +37,14 @@ describe('sprays a year', () => {
   });
 
   test.each([
+    ['ES-00123', 2],
+    ['n/a', 1],
+  ])('with another product numbered %s, it is spray %d', (authorisationNumber, value) => {
+    const earlier = inMay(1, { name: 'Other', authorisationNumber });
+    expect(limitOf('sprays', { ...product, authorisationNumber }, earlier).value).toBe(value);
+  });
+
+  test.each([
     [43, 1],
     [-33, 2],
   ])("at latitude %d, January's spray after one in December is number %d", (latitude, value) => {
@@ -51,6 +59,42 @@ test.each([
 ])('spray %d of 2 kg is over 15.1 kg a year: %s', (count, broken) => {
   const product = { name: 'Captan', dosePerHa: 2, maxPerHaPerYear: 15.1 };
   expect(limitOf('amount', product, inMay(count - 1, product)).broken).toBe(broken);
+});
+
+describe('the sprays and the amount of a year each bind alone', () => {
+  const brokenBy = (count, product) =>
+    ['sprays', 'amount'].filter((kind) => limitOf(kind, product, inMay(count - 1, product)).broken);
+
+  test('a seventh spray of 1.2 is over 6 sprays, though far under 19.2 a year', () => {
+    const product = {
+      name: 'Mancozeb',
+      dosePerHa: 1.2,
+      maxSpraysPerYear: 6,
+      maxPerHaPerYear: 19.2,
+    };
+    expect(brokenBy(7, product)).toEqual(['sprays']);
+  });
+
+  test('six sprays of 3.2 are exactly on both', () => {
+    const product = {
+      name: 'Mancozeb',
+      dosePerHa: 3.2,
+      maxSpraysPerYear: 6,
+      maxPerHaPerYear: 19.2,
+    };
+    expect(brokenBy(6, product)).toEqual([]);
+  });
+
+  test('a fifth spray of 1.8 kg is within 5 sprays, but over 8 kg a year', () => {
+    const product = { name: 'Copper', dosePerHa: 1.8, maxSpraysPerYear: 5, maxPerHaPerYear: 8 };
+    expect(brokenBy(5, product)).toEqual(['amount']);
+  });
+});
+
+test("the year's amount counts a later plan of this year, and none of the next", () => {
+  const product = { name: 'Captan', dosePerHa: 2, maxPerHaPerYear: 15.1 };
+  const planned = (plannedFor) => ({ ...done(null, product), status: 'planned', plannedFor });
+  expect(limitOf('amount', product, ['2026-12-31', '2027-01-01'].map(planned)).value).toBe(4);
 });
 
 test.each([
@@ -79,6 +123,17 @@ describe('copper', () => {
     [2.2, true],
   ])('after six years of 4.5 kg, %d kg of a 50% product is over: %s', (dose, broken) => {
     expect(limitOf('copper', copper(dose), [], { copperBalances: sixYears }).broken).toBe(broken);
+  });
+
+  test('a spray with no copper content takes that of the same product in the plan', () => {
+    const earlier = inMay(1, { name: 'Bordeaux', dosePerHa: 4 });
+    expect(limitOf('copper', { name: 'Bordeaux', ...copper(2) }, earlier).value).toBe(3);
+  });
+
+  test('a copper content that is saved later counts for the sprays already done', () => {
+    const earlier = inMay(1, { productId: 'b', dosePerHa: 5 });
+    const products = [{ id: 'b', name: 'Bordeaux', copperPct: 20 }];
+    expect(limitOf('copper', copper(2), earlier, { products }).value).toBe(2);
   });
 
   test('all products add up, and the eighth year back drops out', () => {

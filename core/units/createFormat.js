@@ -13,8 +13,12 @@ const DATE_STYLES = {
   weekday: { weekday: 'short' },
 };
 const TYPED_DIGITS = 6;
-/** A terrace of 45 m² reads 0.0045 ha, as in a land register. */
-const SMALL_AREA = { below: 0.1, digits: 4 };
+/** A terrace of 45 m² reads 0.0045 ha, as in a land register, and a bait's 2.5 L/ha is not 3. */
+const FINER_WHEN_SMALL = {
+  area: { below: 0.1, digits: 4 },
+  water: { below: 100, digits: 1 },
+  waterRate: { below: 100, digits: 1 },
+};
 
 /**
  * Turns stored metric values into text in one language and unit system. Unknown is a dash.
@@ -49,8 +53,8 @@ export function createFormat({ language, units, hour12 = false }) {
   function figure(quantity, value, digits = QUANTITIES[quantity][units].digits) {
     if (!Number.isFinite(value)) return MISSING;
     const shown = fromMetric(quantity, value, units);
-    const isSmallArea = quantity === 'area' && shown < SMALL_AREA.below;
-    return number(shown, isSmallArea ? Math.max(digits, SMALL_AREA.digits) : digits, digits);
+    const small = FINER_WHEN_SMALL[quantity];
+    return number(shown, shown < small?.below ? Math.max(digits, small.digits) : digits, digits);
   }
 
   function measure(quantity, value, digits) {

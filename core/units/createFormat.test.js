@@ -73,3 +73,13 @@ describe('on a 12-hour clock', () => {
     );
   });
 });
+
+test.each([
+  [2.5, '2.5 L/ha'],
+  [20, '20 L/ha'],
+  [640.4, '640 L/ha'],
+])('a water rate of %d reads %s', (waterLHa, text) => {
+  expect(createFormat({ language: 'en', units: 'metric' }).measure('waterRate', waterLHa)).toBe(
+    text,
+  );
+});

@@ -19,6 +19,12 @@ const NO_UNIT = { symbol: '', size: 1, thousands: false };
 export const unitOfAmount = (field, labelUnit) =>
   labelUnit ? LABEL_UNITS[UNIT_OF_AMOUNT[field](labelUnit)] : NO_UNIT;
 
+/** Copper is stored in per cent. A liquid's label gives it in g/L, and its per cent is by weight. */
+export const copperUnitOf = (labelUnit) =>
+  LABEL_UNITS[labelUnit]?.productUnit === 'L'
+    ? { symbol: 'g/L', size: 0.1 }
+    : { symbol: '%', size: 1 };
+
 function amountInUnit(label, field, labelUnit) {
   const from = unitOfAmount(field, label.labelUnit);
   const to = unitOfAmount(field, labelUnit);

@@ -1,4 +1,4 @@
-import { unitOfAmount, withLabelUnit } from './labelAmounts.js';
+import { copperUnitOf, unitOfAmount, withLabelUnit } from './labelAmounts.js';
 import { readTyped } from './parseTyped.js';
 
 const doseTyped = (text, labelUnit) => readTyped(text, unitOfAmount('labelDose', labelUnit));
@@ -25,6 +25,13 @@ test.each([
 
 test('a label that doses in g/100 L gives its cap in kg/ha', () => {
   expect(unitOfAmount('maxPerHa', 'g/hL').symbol).toBe('kg/ha');
+});
+
+test.each([
+  ['mL/hL', 7.5],
+  ['g/hL', 75],
+])('a copper content of 75, on a label in %s, is %d kg in 100', (labelUnit, copperPct) => {
+  expect(readTyped('75', copperUnitOf(labelUnit))).toBe(copperPct);
 });
 
 describe('choosing another unit', () => {

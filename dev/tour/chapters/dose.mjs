@@ -49,17 +49,15 @@ async function editThePlan({ t, tap, fill, see, shot, text }) {
   await tap(new RegExp(`^${t('common.edit')}:`));
   await tap(t('operations.sprayRecord'));
   await tap('kg/100 L');
-  await tap(t('operations.addProduct'));
-  await tap(t('products.chooseSaved'));
-  await shot('edit', text(t('products.chooseSaved')));
-  await tap(/^Copper 50, 300/);
   await fill(t('operations.field.dosePerHa'), '3');
   await tap(t('common.save'));
   await see(t('products.fault.overCap'));
   await shot('edit-over-cap', text(t('products.field.labelUnit')));
-  await fill(t('operations.field.dosePerHa'), '1');
+  await fill(t('operations.field.dosePerHa'), '2');
+  await fill(t('operations.field.waterLHa'), '500');
+  await shot('less-water', text(t('products.field.labelUnit')));
   await tap(t('common.save'));
-  await see(/Copper 50 · 2 kg\/ha\s+Copper 50 · 1 kg\/ha/);
+  await see(/Copper 50 · 1[.,]5 kg\/ha/);
 }
 
 export async function visit(visitor) {

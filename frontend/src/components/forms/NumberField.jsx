@@ -15,7 +15,7 @@ const MOST_LIMIT_DECIMALS = 10;
 /**
  * A number typed in `unit`, one of which is `unitSize` stored units. The form holds the stored
  * value: null while blank and NaN while unreadable. A field left alone keeps its exact value.
- * With `thousands`, "1.500" is 1500.
+ * With `thousands`, "1.500" is 1500. An `onChange` puts the value in the form itself.
  */
 export default function NumberField(props) {
   const {
@@ -27,6 +27,7 @@ export default function NumberField(props) {
     thousands,
     schema,
     onTyped,
+    onChange,
     ...inputProps
   } = props;
   const { t } = useTranslation();
@@ -58,7 +59,7 @@ export default function NumberField(props) {
   function change(newText) {
     setTyped(newText);
     onTyped?.(newText);
-    setValue(read(newText));
+    (onChange ?? setValue)(read(newText));
   }
 
   const reading =

@@ -13,8 +13,14 @@ export default function LabelUnitField({ path }) {
   const { units } = useFormat();
   const [{ value: label }, , { setValue }] = useField(path);
   const { error } = useFormField(`${path}.labelUnit`);
+  // In a spray, turning a saved solid into a liquid would clear limits that the form does not show.
+  const fits = (unit) =>
+    !label.productId || LABEL_UNITS[unit].productUnit === LABEL_UNITS[label.labelUnit].productUnit;
   // A label entered in the other unit system keeps its unit.
-  const offered = new Set([...labelUnitsFor(label.basis ?? 'area', units), label.labelUnit]);
+  const offered = new Set([
+    ...labelUnitsFor(label.basis ?? 'area', units).filter(fits),
+    label.labelUnit,
+  ]);
 
   function nameOf(unit) {
     const { symbol, productUnit } = LABEL_UNITS[unit];

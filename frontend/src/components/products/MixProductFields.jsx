@@ -8,8 +8,6 @@ import SideBySide from '../layout/SideBySide';
 import AmountField from './AmountField';
 import IntervalFields from './IntervalFields';
 import LabelUnitField from './LabelUnitField';
-import { isBlankMixProduct } from './mixProductForm';
-import SavedProductChoice from './SavedProductChoice';
 import TargetField from './TargetField';
 
 /** One entry of the form's `products`. */
@@ -17,7 +15,7 @@ export default function MixProductFields({ index, onRemove }) {
   const { t } = useTranslation();
   const format = useFormat();
   const path = `products[${index}]`;
-  const [{ value: entry }, , { setValue }] = useField(path);
+  const [{ value: entry }] = useField(path);
   const field = (name) => ({ name: `${path}.${name}`, label: t(`operations.field.${name}`) });
 
   return (
@@ -26,7 +24,6 @@ export default function MixProductFields({ index, onRemove }) {
       title={entry.productId ? entry.name : t('operations.product', { number: index + 1 })}
       link={{ label: t('operations.removeProduct'), onPress: onRemove }}
     >
-      {isBlankMixProduct(entry) && <SavedProductChoice onChoose={setValue} />}
       {/* Renamed, a saved product would lend its copper, groups and limits to another. */}
       {!entry.productId && <FormField {...field('name')} />}
       <FormField {...field('authorisationNumber')} />

@@ -1,4 +1,5 @@
 import { ACTIONS, FORMULATIONS } from '@leafwall/core/records/schemas/product.js';
+import { copperUnitOf } from '@leafwall/core/units/labelAmounts.js';
 import { useField } from 'formik';
 import { useTranslation } from 'react-i18next';
 import Words from '../content/Words';
@@ -14,9 +15,10 @@ const SHOWN_ELSEWHERE = ['name', 'target', 'uses'];
 /** What the label says about the product at the form's `path` itself, folded away. */
 export default function ProductDetailFields({ path }) {
   const { t } = useTranslation();
-  const [, { error = {} }] = useField(path);
+  const [{ value: product }, { error = {} }] = useField(path);
   const field = (name) => ({ name: `${path}.${name}`, label: t(`products.field.${name}`) });
   const hasError = Object.keys(error).some((name) => !SHOWN_ELSEWHERE.includes(name));
+  const copper = copperUnitOf(product.uses[0].labelUnit);
 
   return (
     <Disclosure label={t('products.details')} mustShow={hasError}>
@@ -33,7 +35,12 @@ export default function ProductDetailFields({ path }) {
         <FormField {...field('FRAC')} hint={t('products.hint.FRAC')} autoCapitalize="characters" />
         <FormField {...field('IRAC')} hint={t('products.hint.IRAC')} autoCapitalize="characters" />
       </SideBySide>
-      <NumberField {...field('copperPct')} unit="%" hint={t('products.hint.copperPct')} />
+      <NumberField
+        {...field('copperPct')}
+        unit={copper.symbol}
+        unitSize={copper.size}
+        hint={t('products.hint.copperPct')}
+      />
       <ChoiceField
         {...field('action')}
         options={ACTIONS}

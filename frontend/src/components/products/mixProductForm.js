@@ -2,7 +2,9 @@ import { optional } from '@leafwall/core/records/schemas/fields.js';
 import { mixProductSchema } from '@leafwall/core/records/schemas/mixProduct.js';
 import { labelUseSchema } from '@leafwall/core/records/schemas/product.js';
 import { labelFaults } from '@leafwall/core/spraying/labelFaults.js';
-import { diluteWaterLHa } from '@leafwall/core/spraying/workOutMix.js';
+import { labelAsChosen } from '@leafwall/core/spraying/planSpray.js';
+import { isListedEarlier } from '@leafwall/core/spraying/sameProduct.js';
+import { diluteWaterLHa, workOutMix } from '@leafwall/core/spraying/workOutMix.js';
 import { LABEL_UNITS } from '@leafwall/core/units/labelUnits.js';
 import { labelUnitOf } from '@leafwall/core/units/product.js';
 import { array } from 'yup';
@@ -23,7 +25,7 @@ function labelDosePerHaOf(entry, waterLHa) {
   return (entry.labelDose * diluteWaterLHa(entry, waterLHa)) / 100;
 }
 
-const toMixProduct = (entry, waterLHa) => ({
+const toStoredEntry = (entry, waterLHa) => ({
   ...entry,
   unit: LABEL_UNITS[entry.labelUnit]?.productUnit ?? null,
   labelDosePerHa: labelDosePerHaOf(entry, waterLHa),
@@ -32,18 +34,32 @@ const toMixProduct = (entry, waterLHa) => ({
 const TYPED_FIELDS = ['name', 'authorisationNumber', 'target', 'labelDose', 'dosePerHa'];
 const INTERVALS = ['reentryHours', 'preHarvestDays'];
 
-export const isBlankMixProduct = (entry) =>
+const isBlankMixProduct = (entry) =>
   [...TYPED_FIELDS, ...INTERVALS].every((field) => (entry[field] ?? '') === '');
 
 /** The form's entries as an operation stores them, less those left blank. */
 export const toMixProducts = (entries, waterLHa) =>
   entries
     .filter((entry) => !isBlankMixProduct(entry))
-    .map((entry) => toMixProduct(entry, waterLHa));
+    .map((entry) => toStoredEntry(entry, waterLHa));
 
-function keepsToLabel(entry, { from, path, createError }) {
-  const { status, waterLHa } = from.at(-1).value;
-  const [fault] = status === 'planned' ? labelFaults(toMixProduct(entry, waterLHa), waterLHa) : [];
+function doseInWater(entry, waterLHa) {
+  if (!entry.labelDose) return null;
+  return workOutMix({ waterLHa, labels: [labelAsChosen(entry)] }).products[0].perHa;
+}
+
+/** An entry after the water went `from` one rate `to` another. A strength stays, unless its dose was typed. */
+export function withOtherWater(entry, { from, to }) {
+  const follows = entry.basis === 'concentration' && entry.dosePerHa === doseInWater(entry, from);
+  return follows ? { ...entry, dosePerHa: doseInWater(entry, to) } : entry;
+}
+
+function keepsToLabel(entry, { from, path, options, createError }) {
+  const { status, waterLHa, products } = from.at(-1).value;
+  if (status !== 'planned') return true;
+  const [fault] = isListedEarlier(products, options.index)
+    ? ['listedTwice']
+    : labelFaults(toStoredEntry(entry, waterLHa), waterLHa);
   const message = { key: `products.fault.${fault}` };
   return !fault || createError({ path: `${path}.dosePerHa`, message });
 }

@@ -4,6 +4,7 @@ import {
   mixProductsField,
   toMixProductForm,
   toMixProducts,
+  withOtherWater,
 } from './mixProductForm';
 
 const isValid = (form) => object({ products: mixProductsField }).isValidSync(form);
@@ -36,4 +37,42 @@ test('cutting the water of a plan makes it too strong to save', () => {
 
 test('a spray that was done too strong can be recorded', () => {
   expect(isValid({ status: 'done', waterLHa: 500, products: [oil] })).toBe(true);
+});
+
+test('a plan cannot hold one product twice', () => {
+  const named = { ...oil, name: 'Oil' };
+  expect(isValid({ status: 'planned', waterLHa: 1000, products: [named, named] })).toBe(false);
+});
+
+test('a plan can hold two products', () => {
+  const products = [
+    { ...oil, name: 'Oil' },
+    { ...oil, name: 'Soap' },
+  ];
+  expect(isValid({ status: 'planned', waterLHa: 1000, products })).toBe(true);
+});
+
+describe('when the water goes from 1,000 to 2,000 L/ha', () => {
+  const doseAfter = (entry) => withOtherWater(entry, { from: 1000, to: 2000 }).dosePerHa;
+
+  test('a strength of 1.5% stays 1.5%', () => {
+    expect(doseAfter(oil)).toBe(30);
+  });
+
+  test('it does so also by way of a blank field', () => {
+    const blank = withOtherWater(oil, { from: 1000, to: null });
+    expect(withOtherWater(blank, { from: null, to: 2000 }).dosePerHa).toBe(30);
+  });
+
+  test('a strength stops at its cap', () => {
+    expect(doseAfter({ ...oil, maxPerHa: 20 })).toBe(20);
+  });
+
+  test('a dose that was typed stays', () => {
+    expect(doseAfter({ ...oil, dosePerHa: 12 })).toBe(12);
+  });
+
+  test('a dose by area stays', () => {
+    expect(doseAfter(formatOne)).toBe(0.96);
+  });
 });

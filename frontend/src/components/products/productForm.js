@@ -22,11 +22,30 @@ const otherTargetsField = optional(textUpTo(NOTES_LENGTH)).test(
     labelUseSchema.fields.targets.isValidSync([...parent.targets, ...splitTargets(text)]),
 );
 
+const { minWaterLHa, maxPerHa } = labelUseSchema.fields;
+
+const labelUseFormSchema = labelUseSchema.shape({
+  otherTargets: otherTargetsField,
+  // Without the dilute volume, a low-volume spray would get a fraction of its product.
+  minWaterLHa: minWaterLHa.test(
+    'dilute',
+    { key: 'products.needsDiluteWater' },
+    (water, { parent }) =>
+      Boolean(water) || !parent.mayConcentrate || parent.basis !== 'concentration',
+  ),
+  // Such a cap was most likely typed in the wrong unit, and would win over the lowest dose.
+  maxPerHa: maxPerHa.test(
+    'aboveLowest',
+    { key: 'products.capUnderLowest' },
+    (cap, { parent }) => !(cap && cap < parent.minDose && ['area', 'fixed'].includes(parent.basis)),
+  ),
+});
+
 /** A product as it is typed: its groups, and the targets that have no chip, are text. */
 export const productFormSchema = productSchema.omit(['resistanceGroups']).shape({
   FRAC: groupsField('FRAC'),
   IRAC: groupsField('IRAC'),
-  uses: productSchema.fields.uses.of(labelUseSchema.shape({ otherTargets: otherTargetsField })),
+  uses: productSchema.fields.uses.of(labelUseFormSchema),
 });
 
 export const BLANK_USE = {

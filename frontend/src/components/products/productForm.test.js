@@ -33,6 +33,11 @@ test('opening and saving a product changes nothing', () => {
 test.each([
   ['a lowest dose above the highest', { minDose: 2 }],
   ['a water range that runs backwards', { minWaterLHa: 900, maxWaterLHa: 400 }],
+  ['a cap under the lowest dose', { minDose: 1, maxPerHa: 0.002 }],
+  [
+    'a low-volume strength with no normal volume',
+    { basis: 'concentration', labelUnit: 'g/hL', mayConcentrate: true },
+  ],
 ])('%s is refused', (_, fields) => {
   expect(productFormSchema.isValidSync({ ...least, uses: [{ ...use, ...fields }] })).toBe(false);
 });

@@ -11,6 +11,7 @@ export function useLabelWarnings() {
   const { t } = useTranslation();
   const format = useFormat();
   const { records: allBalances } = useRecords('copperBalances');
+  const { records: products } = useRecords('products');
 
   return useCallback(
     (operation, plot, operations) => {
@@ -26,11 +27,11 @@ export function useLabelWarnings() {
       });
 
       const copperBalances = allBalances.filter(({ plotId }) => plotId === plot.id);
-      const ofSeason = seasonLimits(operation, { plot, operations, copperBalances })
+      const ofSeason = seasonLimits(operation, { plot, operations, copperBalances, products })
         .filter(({ broken }) => broken)
         .map((limit) => ({ tone: 'caution', message: limitText(limit, { t, format }) }));
       return [...ofDoses, ...ofSeason];
     },
-    [allBalances, format, t],
+    [allBalances, products, format, t],
   );
 }

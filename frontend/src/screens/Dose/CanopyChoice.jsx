@@ -1,5 +1,6 @@
 import { canopyAge } from '@leafwall/core/canopy/plotCanopy.js';
 import { optional } from '@leafwall/core/records/schemas/fields.js';
+import { dayOf } from '@leafwall/core/time/days.js';
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import FactRow from '../../components/content/FactRow';
@@ -19,16 +20,22 @@ export default function CanopyChoice({ site: { plot, sources, source, canopy }, 
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
-  const { initialValues, setFieldValue } = useFormikContext();
+  const { values, setFieldValue } = useFormikContext();
   const path = `canopies.${plot.id}`;
   const bases = lines.map(({ entry }) => entry?.basis);
   const needsLwa = bases.includes('leafWall');
-  const needsTrv = bases.length === 0 || bases.some((basis) => basis !== 'fixed');
+  const isAllFixed = bases.length > 0 && bases.every((basis) => basis === 'fixed');
+  const needsTrv = bases.includes('area') || (!values.waterLHa && !isAllFixed);
   const options = [...MEASURED.filter((name) => sources[name]), 'typed'];
   const age = canopy?.day && canopyAge(canopy.day, plot, now);
+  const today = dayOf(now, plot.timeZone);
+
+  const setTrv = (trvM3Ha) =>
+    setFieldValue(path, { ...values.canopies[plot.id], trvM3Ha, typedOn: today });
 
   function trvHint() {
-    if (canopy.trvM3Ha === initialValues.canopies[plot.id]?.trvM3Ha) return t('dose.asLastDose');
+    if (canopy.typedOn < today)
+      return t('dose.typedOn', { day: format.day(canopy.typedOn, 'short') });
     return options.length === 1 && needsTrv ? t('dose.noScan') : undefined;
   }
 
@@ -52,6 +59,7 @@ export default function CanopyChoice({ site: { plot, sources, source, canopy }, 
           quantity="trv"
           label={t('dose.trv')}
           hint={trvHint()}
+          onChange={setTrv}
         />
       )}
       {source === 'typed' && needsLwa && (

@@ -10,6 +10,7 @@ import NoticeBox from '../../components/status/NoticeBox';
 import { tones } from '../../constants/colors';
 import { space } from '../../constants/metrics';
 import { useFormat } from '../../hooks/useFormat';
+import { cropText } from '../Plots/cropText';
 import { doseRange, measureRange, productsOfLine } from './planText';
 
 const unitOf = (line) => LABEL_UNITS[line?.entry?.labelUnit]?.productUnit;
@@ -20,6 +21,15 @@ const perTank = ({ perHa, waterLHa } = {}, tankL) =>
 /** Unknown, as NaN, if any plot's rate is. */
 const overPlots = (rates) =>
   rates.reduce((sum, [perHa, areaHa]) => sum + (perHa ?? NaN) * areaHa, 0);
+
+/** A product that follows other lines of its label on other crops has a row for each. */
+function rowName(line, { lines, sites }, t) {
+  const hasOtherRows =
+    line.product && lines.some((other) => other !== line && other.product === line.product);
+  if (!hasOtherRows) return line.name ?? t('dose.product');
+  const plots = sites.map(({ plot }) => plot).filter(({ id }) => line.plotIds.has(id));
+  return `${line.name} (${[...new Set(plots.map((plot) => cropText(plot, t)))].join(', ')})`;
+}
 
 /** What will be mixed. It follows every choice, the user's own dose and water included. */
 function DoseResult({ plan }) {
@@ -88,7 +98,7 @@ function Table({ plan }) {
     const total = overPlots(onPlots.map(({ perHa, areaHa }) => [perHa, areaHa])) || null;
     return {
       key: line.key,
-      name: line.name ?? t('dose.product'),
+      name: rowName(line, plan, t),
       rate: doseRange(
         format,
         unitOf(line),

@@ -12,7 +12,7 @@ import { plotNames } from '../Operations/plotNames';
 import CopperBalancePanel from './CopperBalancePanel';
 
 /** Where a whole plan stands against the limits that span a season. */
-function LimitsPanel({ plan, planner: { operationsOf, copperBalancesOf } }) {
+function LimitsPanel({ plan, planner: { operationsOf, copperBalancesOf, products } }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { canEdit } = useRole();
@@ -25,10 +25,10 @@ function LimitsPanel({ plan, planner: { operationsOf, copperBalancesOf } }) {
         operations: operationsOf(plot.id),
         copperBalances: copperBalancesOf(plot.id),
       };
-      return { plot, limits: seasonLimits(plan.operations[index], { plot, ...history }) };
+      return { plot, limits: seasonLimits(plan.operations[index], { plot, products, ...history }) };
     });
     return worstLimits(ofPlots).sort((a, b) => b.broken - a.broken);
-  }, [plan, operationsOf, copperBalancesOf]);
+  }, [plan, operationsOf, copperBalancesOf, products]);
 
   if (limits.length === 0) return null;
   return (

@@ -10,6 +10,7 @@ import { palette } from '../../constants/colors';
 import { space } from '../../constants/metrics';
 import { useFormat } from '../../hooks/useFormat';
 import { plotNames } from '../Operations/plotNames';
+import { labelCropsText } from '../Products/labelCrops';
 import DoseChoice from './DoseChoice';
 import LineProblems from './LineProblems';
 
@@ -41,9 +42,15 @@ function Line({ line, plan, namesPlots }) {
   const { product, options } = line;
   const plots = plan.sites.map(({ plot }) => plot).filter(({ id }) => line.plotIds.has(id));
   const dosesDiffer = options.some(({ useIndex }) => useIndex !== options[0].useIndex);
+  const cropsOf = ({ useIndex }) => labelCropsText(t, product.uses[useIndex]);
+  const cropsDiffer = new Set(options.map(cropsOf)).size > 1;
 
-  const nameOf = ({ useIndex, target }) =>
-    [targetText(t, target), dosesDiffer && labelDoseText(format, product.uses[useIndex])]
+  const nameOf = (option) =>
+    [
+      cropsDiffer && cropsOf(option),
+      targetText(t, option.target),
+      dosesDiffer && labelDoseText(format, product.uses[option.useIndex]),
+    ]
       .filter(Boolean)
       .join(' · ');
 

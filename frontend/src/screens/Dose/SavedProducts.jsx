@@ -1,4 +1,4 @@
-import { usesOn } from '@leafwall/core/spraying/labelUses.js';
+import { oneOfEachCrop, usesOn } from '@leafwall/core/spraying/labelUses.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Words from '../../components/content/Words';
@@ -8,17 +8,12 @@ import { useFormField } from '../../hooks/useFormField';
 import { SEARCH_FROM, searchProducts } from '../Products/searchProducts';
 import SavedProduct from './SavedProduct';
 
-/** One plot of each crop and species stands for all the others. */
-const kindsOf = (sites) => [
-  ...new Map(sites.map(({ plot }) => [`${plot.crop} ${plot.species}`, plot])).values(),
-];
-
 /** The saved products whose labels name a crop of the plan. Those for `target` come first. */
 export default function SavedProducts({ products, plan, target, isFull }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const { value: ids, setValue } = useFormField('productIds');
-  const kinds = kindsOf(plan.sites);
+  const kinds = oneOfEachCrop(plan.sites.map(({ plot }) => plot));
   const found = searchProducts(products, query);
 
   const offers = products.map((product) => {

@@ -17,6 +17,8 @@ export const productCount = ({ productIds, typedProducts }) =>
 
 export const typedProductSchema = productFormSchema.shape({
   key: string(),
+  // Its name in the spray that is repeated, so that renaming it keeps its dose.
+  repeatedName: string().nullable(),
   name: optional(textUpTo(NAME_LENGTH)),
   target: optional(textUpTo(NAME_LENGTH)),
   saveProduct: boolean(),

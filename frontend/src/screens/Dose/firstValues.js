@@ -6,6 +6,7 @@ import { labelUnitOf } from '@leafwall/core/units/product.js';
 import { BLANK_USE, toProductForm } from '../../components/products/productForm';
 import { phoneTimeZone } from '../../utils/phoneTimeZone';
 import { sprayerValues, typedProduct } from './doseForm';
+import { asEarlierEntry } from './earlierEntries';
 
 /** What Repeat takes up: the spray asked for and, outside a plot, its plan's others of that mix. */
 export function repeatedSprays({ sprays, products }, { repeatOf, plotId }) {
@@ -44,39 +45,28 @@ function rememberedSprayer({ sprays, doses, sprayers }, plotIds, repeated) {
 
 /** A canopy that was typed for the last dose is offered again, until it has been outgrown. */
 function rememberedCanopy(plot, [dose], now) {
-  if (!dose || dose.scanId) return [];
-  const { stale } = canopyAge(dayOf(dose.createdAt, plot.timeZone), plot, now);
-  return stale ? [] : [[plot.id, { trvM3Ha: dose.trvM3Ha, lwaM2Ha: dose.lwaM2Ha }]];
+  const { trvM3Ha, lwaM2Ha, trvTypedOn: typedOn } = dose ?? {};
+  const isFresh = typedOn && !canopyAge(typedOn, plot, now).stale;
+  return isFresh ? [[plot.id, { trvM3Ha, lwaM2Ha, typedOn }]] : [];
 }
 
 /** An entry whose product is not saved, or is no longer, comes back as a typed one. */
 function retyped(entry, spray, units) {
-  const use = {
-    ...BLANK_USE,
-    ...entry,
-    basis: entry.basis ?? 'area',
-    labelUnit: labelUnitOf(entry, units),
-    labelDose: entry.labelDose ?? entry.labelDosePerHa ?? entry.dosePerHa,
-  };
+  const use = { ...BLANK_USE, ...entry, productId: null, labelUnit: labelUnitOf(entry, units) };
   const form = toProductForm({ ...entry, uses: [use] });
-  const product = typedProduct({ ...form, target: entry.target ?? spray.target ?? '' });
-  const enteredByHand = !entry.basis && !spray.doseCalcId;
-  const { doseChoice, ownDose } = enteredByHand
-    ? { doseChoice: 'own', ownDose: entry.dosePerHa }
-    : entry;
-  return { product, choice: { doseChoice, ownDose, labelUnit: use.labelUnit } };
+  const target = entry.target ?? spray.target ?? '';
+  return typedProduct({ ...form, target, repeatedName: entry.name });
 }
 
-function repeatedProducts([spray], products, units) {
+function repeatedProducts([spray], { products, doses }, units) {
   const isSaved = ({ productId }) => products.some(({ id }) => id === productId);
-  const typed = spray.products
+  const typedProducts = spray.products
     .filter((entry) => !isSaved(entry))
-    .map((entry) => retyped(entry, spray, units));
+    .map((entry) => retyped(asEarlierEntry(entry, spray, doses), spray, units));
   const keepsWater = spray.waterSetByUser || !spray.doseCalcId;
   return {
     productIds: [...new Set(spray.products.filter(isSaved).map(({ productId }) => productId))],
-    typedProducts: typed.map(({ product }) => product),
-    choices: Object.fromEntries(typed.map(({ product, choice }) => [product.key, choice])),
+    typedProducts,
     waterLHa: keepsWater ? spray.waterLHa : null,
   };
 }
@@ -85,7 +75,7 @@ function newProducts(products, plots, target) {
   const fits = (product) =>
     plots.length === 0 || plots.some((plot) => usesOn(product, plot).length > 0);
   const typedProducts = products.some(fits) ? [] : [typedProduct({ target: target ?? '' })];
-  return { productIds: [], typedProducts, choices: {}, waterLHa: null };
+  return { productIds: [], typedProducts, waterLHa: null };
 }
 
 /** Today, unless a label asks for more days after the sprays that are repeated. */
@@ -113,8 +103,9 @@ export function firstValues({ planner, request, units, now }) {
     ),
     ...rememberedSprayer(planner, plotIds, repeated),
     ...(repeated.length > 0
-      ? repeatedProducts(repeated, planner.products, units)
+      ? repeatedProducts(repeated, planner, units)
       : newProducts(planner.products, plots, target)),
+    choices: {},
     plannedFor: request.plannedFor ?? firstAllowedDay(repeated, today),
     startTime: request.startTime ?? null,
   };

@@ -1,9 +1,11 @@
 import { doseOfBasis } from '@leafwall/core/records/schemas/product.js';
 import { productLines, toMixProduct } from '@leafwall/core/spraying/labelUses.js';
 import { targetNamed } from '@leafwall/core/spraying/targets.js';
+import { max } from 'd3-array';
 import { toProduct } from '../../components/products/productForm';
 import { fold } from '../../utils/textSearch';
 import { typedProductSchema } from './doseForm';
+import { earlierEntries, rememberedChoice } from './earlierEntries';
 
 const OWN_DOSE = doseOfBasis();
 
@@ -19,6 +21,7 @@ function typedLine(form, { plots, products, t }) {
 
   const {
     key,
+    repeatedName,
     target: text,
     saveProduct,
     ...fields
@@ -34,38 +37,35 @@ function typedLine(form, { plots, products, t }) {
   return { ...line, key, entry, toSave: saveProduct && !isNameTaken ? product : null };
 }
 
-const sameLabel = (a, b) =>
-  ['basis', 'labelUnit', 'labelDose', 'minDose'].every((field) => a[field] === b[field]);
-
 /** The dose that the user has picked here or, for the same label, at its last spray. */
-function withDoseChoice(line, choices, earlierEntries = []) {
-  const { entry } = line;
+function withDoseChoice(line, choices, sites) {
+  const { entry, earlier, plotIds } = line;
   if (!entry) return line;
   // A dose typed in one unit says nothing about a label that has since been given another.
   const picked = choices[line.key]?.labelUnit === entry.labelUnit ? choices[line.key] : null;
-  const choice = picked ?? earlierEntries.find((earlier) => sameLabel(earlier, entry));
+  const onItsPlots = sites.filter(({ plot }) => !plotIds || plotIds.has(plot.id));
+  const largestTrvM3Ha = max(onItsPlots, ({ canopy }) => canopy?.trvM3Ha);
+  const choice = picked ?? rememberedChoice(entry, earlier, largestTrvM3Ha);
   const isOwnValid = OWN_DOSE.resolve({ parent: entry }).isValidSync(choice?.ownDose);
   const ownDose = choice?.doseChoice === 'own' && isOwnValid ? choice.ownDose : null;
   return { ...line, entry: { ...entry, doseChoice: choice?.doseChoice ?? null, ownDose } };
 }
 
-/**
- * The form's products as `planSpray` takes them. `entriesOf(productId)` gives a product's entries
- * in earlier sprays, the one to follow first.
- */
-export function formLines(values, { plots, products, entriesOf, target, t }) {
-  const { choices } = values;
+/** The form's products as `planSpray` takes them. */
+export function formLines({ productIds, typedProducts, choices }, { sites, planner, request, t }) {
+  const { products, sprays, doses } = planner;
+  const { target, repeated } = request;
+  const plots = sites.map(({ plot }) => plot);
   const saved = products
-    .filter(({ id }) => values.productIds.includes(id))
+    .filter(({ id }) => productIds.includes(id))
     .flatMap((product) => {
-      const earlier = entriesOf(product.id);
-      const preferredTargets = [...new Set([target, ...earlier.map((entry) => entry.target)])];
-      return productLines(product, plots, { choices, preferredTargets }).map((line) =>
-        withDoseChoice(line, choices, earlier),
-      );
+      const entriesIn = (some) => earlierEntries(some, doses, 'productId', product.id);
+      const earlier = [...entriesIn(repeated), ...entriesIn(sprays)];
+      return productLines(product, plots, { choices, target, earlier });
     });
-  const typed = values.typedProducts.map((form) =>
-    withDoseChoice(typedLine(form, { plots, products, t }), choices),
-  );
-  return [...saved, ...typed];
+  const typed = typedProducts.map((form) => {
+    const line = typedLine(form, { plots, products, t });
+    return { ...line, earlier: earlierEntries(repeated, doses, 'name', form.repeatedName) };
+  });
+  return [...saved, ...typed].map((line) => withDoseChoice(line, choices, sites));
 }

@@ -11,18 +11,17 @@ const validOrNull = (schema, value) => (value && schema.isValidSync(value) ? val
 
 const sourcesOf = weakMapMemoize((plot, scans, scanId) => canopySources({ plot, scans, scanId }));
 
-const earlierEntries = weakMapMemoize((sprays, repeated, productId) =>
-  [...repeated, ...sprays].flatMap(({ products }) =>
-    products.filter((entry) => entry.productId === productId),
-  ),
-);
-
-function siteOf(plot, sources, chosen = {}) {
-  const source = chosen.source ?? sources.first;
+/** A plot with the canopy that the user chose, or else the newest that was measured or typed. */
+function siteOf(plot, chosen, { planner, request: { scanId } }) {
+  const sources = sourcesOf(plot, planner.scansOf(plot.id), scanId);
+  const [lastDose] = planner.dosesOf(plot.id);
+  const isTypedNewer = !scanId && lastDose?.trvTypedOn > sources[sources.first]?.day;
+  const source = chosen.source ?? (isTypedNewer ? 'typed' : sources.first);
   if (source !== 'typed') return { plot, sources, source, canopy: sources[source] };
   const canopy = {
     trvM3Ha: validOrNull(TYPED_CANOPY.trvM3Ha, chosen.trvM3Ha),
     lwaM2Ha: validOrNull(TYPED_CANOPY.lwaM2Ha, chosen.lwaM2Ha),
+    typedOn: chosen.typedOn,
   };
   return { plot, sources, source, canopy };
 }
@@ -33,20 +32,17 @@ function siteOf(plot, sources, chosen = {}) {
  * plan is whole and keeps to its labels.
  */
 export function planOfForm(values, { planner, request, t }) {
-  const { scanId, target, repeated } = request;
-  const { plots: allPlots, products, sprays, scansOf } = planner;
   const [sprayerType, tankL, waterLHa] = ['sprayerType', 'tankL', 'waterLHa'].map((name) =>
     validOrNull(doseFormSchema.fields[name], values[name]),
   );
   const savedSprayer = planner.sprayers.find(({ id }) => id === values.sprayerId);
   const sprayer = sprayerCopy({ ...savedSprayer, type: sprayerType });
   const plotIds = new Set(values.plotIds);
-  const plots = allPlots.filter(({ id }) => plotIds.has(id));
+  const plots = planner.plots.filter(({ id }) => plotIds.has(id));
   const sites = plots.map((plot) =>
-    siteOf(plot, sourcesOf(plot, scansOf(plot.id), scanId), values.canopies[plot.id]),
+    siteOf(plot, values.canopies[plot.id] ?? {}, { planner, request }),
   );
-  const entriesOf = (productId) => earlierEntries(sprays, repeated, productId);
-  const lines = formLines(values, { plots, products, entriesOf, target, t });
+  const lines = formLines(values, { sites, planner, request, t });
 
   // Water that cannot be read must not fall back on the formula's.
   const isWaterRead = values.waterLHa === waterLHa;

@@ -30,10 +30,8 @@ export const productsOfLine = (plan, { key, plotIds }) =>
       return { ...product, areaHa: plot.areaHa, waterLHa, perHa };
     });
 
-const LABEL_FAULTS = ['overCap', 'aboveLabel', 'tooStrong', 'underMinimum'];
-
+/** The faults of a label are worded with the products, where the editor of a spray finds them too. */
 export function problemText(t, { fault, plots }) {
   if (fault === 'noSharedWater') return t('dose.refusal.noSharedWater');
-  if (LABEL_FAULTS.includes(fault)) return t(`products.fault.${fault}`);
-  return t(`dose.problem.${fault}`, { plots: plotNames(plots, t) });
+  return t([`products.fault.${fault}`, `dose.problem.${fault}`], { plots: plotNames(plots, t) });
 }

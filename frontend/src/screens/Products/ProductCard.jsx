@@ -5,7 +5,7 @@ import FactRow from '../../components/content/FactRow';
 import Words from '../../components/content/Words';
 import Panel from '../../components/layout/Panel';
 import { useFormat } from '../../hooks/useFormat';
-import { labelCropText } from './labelCrops';
+import { labelCropsText } from './labelCrops';
 
 export default function ProductCard({ product, onEdit }) {
   const { t } = useTranslation();
@@ -18,11 +18,8 @@ export default function ProductCard({ product, onEdit }) {
     onPress: onEdit,
   };
 
-  const nameOf = ({ crops, targets }) =>
-    [
-      crops.map((crop) => labelCropText(t, crop)).join(', ') || t('products.anyCrop'),
-      targets.map((target) => targetText(t, target)).join(', '),
-    ]
+  const nameOf = (use) =>
+    [labelCropsText(t, use), use.targets.map((target) => targetText(t, target)).join(', ')]
       .filter(Boolean)
       .join(' · ');
 

@@ -66,9 +66,11 @@ export default function ProductEditorScreen({ navigation, route: { params } }) {
         {!deletion.busy && <LeaveGuard />}
         <Panel>
           <FormField name="product.name" label={t('products.field.name')} />
-          <ProductDetailFields path="product" />
         </Panel>
         <LabelUses />
+        <Panel>
+          <ProductDetailFields path="product" />
+        </Panel>
         <SubmitButton icon="checkmark" label={t('common.save')} />
         <FailureNotice failure={deletion.failure} />
         {saved && (

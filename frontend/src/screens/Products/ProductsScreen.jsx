@@ -27,7 +27,7 @@ export default function ProductsScreen({ navigation }) {
   const products = sortedByName(records);
   const others = workspaces.filter(({ id, role }) => id !== workspace?.id && roleCanEdit(role));
   const edit = (productId) => navigation.navigate('ProductEditor', { productId });
-  const add = { label: t('products.add'), onPress: edit };
+  const add = { label: t('products.add'), onPress: () => edit() };
 
   if (loading) return <BusyState message={t('products.loading')} />;
   if (failure && products.length === 0) return <FailureState failure={failure} onRetry={retry} />;

@@ -1,5 +1,5 @@
 import { MAX_PRODUCTS_IN_MIX } from '@leafwall/core/records/limits.js';
-import { useField, useFormikContext } from 'formik';
+import { useField } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ActionButton from '../../../components/buttons/ActionButton';
@@ -8,14 +8,10 @@ import { BLANK_MIX_PRODUCT } from '../../../components/products/mixProductForm';
 import UndoSlot from '../../../components/status/UndoSlot';
 import SavedProductChoice from './SavedProductChoice';
 
-/**
- * The form's `products`. A done spray on one `plot` can also take saved products. A plan gets those
- * from the planner, which works out their doses.
- */
-export default function MixFields({ plot }) {
+/** The form's `products`, which go on all of `plots`. */
+export default function MixFields({ plots }) {
   const { t } = useTranslation();
   const [{ value: products }, , { setValue }] = useField('products');
-  const isDone = useFormikContext().values.status === 'done';
   // One slot a row: null for a product that is in the form, or else the one that was removed there.
   const [slots, setSlots] = useState(() => products.map(() => null));
   const setSlot = (row, entry) =>
@@ -54,9 +50,7 @@ export default function MixFields({ plot }) {
       {slots.map(renderRow)}
       {products.length < MAX_PRODUCTS_IN_MIX && (
         <>
-          {plot && isDone && (
-            <SavedProductChoice key={products.length} plot={plot} onChoose={add} />
-          )}
+          <SavedProductChoice key={products.length} plots={plots} onChoose={add} />
           <ActionButton
             kind="tinted"
             icon="add"

@@ -56,7 +56,7 @@ export default function OperationFields({ task, operations, plots, notices }) {
       )}
       {plots.length > 1 && <PlotTicks plots={plots} />}
       <WhenFields plan={task === 'finish' ? saved : null} timeZone={plots[0].timeZone} />
-      {others.length === 0 && <SprayFields plot={plots.length === 1 ? plots[0] : null} />}
+      {others.length === 0 && <SprayFields plots={plots} isCorrection={task === 'correct'} />}
       <SharedMixFields />
       {/* Under the products, so that a notice which an edit brings up moves no field. */}
       {notices}
