@@ -8,7 +8,7 @@ export const MIN_MAP_SCANS = 5;
 /** Scans further apart than this map the season's growth, and not differences in vigour. */
 export const MAP_SPAN_DAYS = 14;
 /** GPS error and a rough boundary explain this much. */
-const AT_PLOT_M = 50;
+export const AT_PLOT_M = 50;
 /** With no scan at the plot, one this near may have been filmed there and saved in the yard. */
 const ON_FARM_M = 1000;
 

@@ -1,16 +1,22 @@
 import { canopyFromScan, canopyFromTape, plotCanopy } from '../canopy/plotCanopy.js';
+import { AT_PLOT_M } from '../maps/mapScans.js';
+import { distanceOutsideM } from '../maps/scanSpots.js';
 import { newestCaptureFirst } from '../records/newestCaptureFirst.js';
 
 const MS_PER_LONGEST_DAY = 25 * 60 * 60 * 1000;
+
+const isElsewhere = ({ location, locationSource }, { boundary }) =>
+  locationSource === 'gps' && distanceOutsideM(location, boundary) > AT_PLOT_M;
 
 function dayMeanOf(plot, ready, scan, day) {
   // Working out a scan's local day is slow, so those far apart in time are dropped first.
   const isNear = ({ capturedAt }) =>
     Math.abs(Date.parse(capturedAt) - Date.parse(scan.capturedAt)) < MS_PER_LONGEST_DAY;
-  const near = ready.filter((other) => isNear(other) && (scan.sample || !other.sample));
+  const near = ready.filter(isNear);
   if (near.length < 2) return null;
 
   const canopies = near
+    .filter((other) => (scan.sample || !other.sample) && !isElsewhere(other, plot))
     .map((other) => canopyFromScan(plot, other))
     .filter((canopy) => canopy.day === day && !canopy.fault);
   const count = canopies.length;
@@ -41,6 +47,7 @@ export function canopySources({ plot, scans, scanId }) {
     dayMean: scan ? dayMeanOf(plot, ready, record, scan.day) : null,
     tape: plot.tape ? canopyFromTape(plot) : null,
     isLatest: record === ready[0],
+    isElsewhere: Boolean(record) && isElsewhere(record, plot),
     isSample: Boolean(record?.sample),
   };
 }

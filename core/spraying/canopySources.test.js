@@ -46,3 +46,24 @@ test("a sample scan is no part of a real day's mean", () => {
   const sample = scan('b', '2026-06-15', { sample: true, capturedAt: '2026-06-15T07:00:00.000Z' });
   expect(sourcesOf([scan('a', '2026-06-15'), sample]).dayMean).toBeNull();
 });
+
+describe('a scan taken 3 km from the plot', () => {
+  const ring = [
+    [11, 43],
+    [11.001, 43],
+    [11, 43.001],
+    [11, 43],
+  ];
+  const plot = { ...vines, boundary: { type: 'Polygon', coordinates: [ring] } };
+  const location = { type: 'Point', coordinates: [11, 43.03] };
+  const far = scan('far', '2026-06-15', { heightM: 4, locationSource: 'gps', location });
+
+  test('is flagged', () => {
+    expect(sourcesOf([far], { plot }).isElsewhere).toBe(true);
+  });
+
+  test("is no part of the day's mean", () => {
+    const scans = [scan('a', '2026-06-15'), scan('b', '2026-06-15'), far];
+    expect(sourcesOf(scans, { plot }).dayMean.trvM3Ha).toBe(6400);
+  });
+});

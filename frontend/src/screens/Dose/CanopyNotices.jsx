@@ -17,6 +17,7 @@ export default function CanopyNotices({ sites }) {
   const now = useNow();
   const cautions = {
     stale: ({ plot, canopy }) => canopy?.day && isStale(canopy.day, plot.crop, plot.timeZone, now),
+    elsewhere: ({ sources, source }) => sources.isElsewhere && source === 'scan',
     sampleScan: ({ sources, source }) => sources.isSample && ['scan', 'dayMean'].includes(source),
   };
 

@@ -23,7 +23,7 @@ export function asEarlierEntry(stored, spray, doses) {
   const isOwnPerHa = entry.doseChoice === 'own' && ['area', 'fixed'].includes(entry.basis);
   return {
     ...entry,
-    ownDose: isOwnPerHa ? entry.dosePerHa : entry.ownDose,
+    ownDose: (isOwnPerHa && entry.dosePerHa) || entry.ownDose,
     plotId: spray.plotId,
     trvM3Ha: doseRecord?.trvM3Ha,
   };
