@@ -65,7 +65,7 @@ export const Alert = {
   },
 
   /**
-   * Those of `members` who still are, each with the alert `held` for the plot. Reading each locks
+   * Those of `members` who still belong, each with the alert `held` for the plot. Reading each locks
    * less than a query would. The alert is read outside the transaction, because two that read and
    * then write one document wait on each other for seconds.
    */

@@ -1,7 +1,6 @@
 import { isRiskOf } from '@leafwall/core/advice/risk.js';
 import { getFirestore } from 'firebase-admin/firestore';
 import { Alert } from './Alert.js';
-import { Member } from './Member.js';
 import { Plot } from './Plot.js';
 import { Risk } from './Risk.js';
 import { Summary } from './Summary.js';
@@ -15,11 +14,11 @@ export const Weather = {
 
   /**
    * Writes a forecast together with all that follows from it, so that they never disagree.
+   * The alerts go to the workspace's `members`.
    * Nothing is written for a plot that has since been deleted, or changed in a way that matters.
    */
-  async publish(plot, weather, { risks, summary, alerts }) {
+  async publish(plot, weather, { risks, summary, alerts }, members) {
     const { workspaceId, id: plotId } = plot;
-    const members = await Member.list(workspaceId);
 
     await getFirestore().runTransaction(async (transaction) => {
       const stored = await transaction.get(Plot.ref(workspaceId, plotId));

@@ -7,6 +7,7 @@ import { logger } from 'firebase-functions/logger';
 import pMap from 'p-map';
 import { object } from 'yup';
 import { Alert } from '../models/Alert.js';
+import { Member } from '../models/Member.js';
 import { Plot } from '../models/Plot.js';
 import { Risk } from '../models/Risk.js';
 import { Weather } from '../models/Weather.js';
@@ -14,9 +15,9 @@ import { weekOutlook } from '../services/risk/weekOutlook.js';
 import { fetchWeather } from '../services/weather/fetchWeather.js';
 import { MOST_AT_ONCE } from '../services/weather/forecastSource.js';
 
-function publish(plot, { place, fetchedAt, sample, credit, hours, days = [] }, { clock }) {
+function publish(plot, { place, fetchedAt, sample, credit, hours, days = [] }, members, now) {
   const weather = { place, fetchedAt, sample, credit, hours, days };
-  return Weather.publish(plot, weather, weekOutlook(plot, weather, clock.now()));
+  return Weather.publish(plot, weather, weekOutlook(plot, weather, now), members);
 }
 
 const ifOfPlace = (weather, plot) => (weather?.place === forecastPlace(plot) ? weather : null);
@@ -32,8 +33,10 @@ export const refreshForecast = {
       Risk.find(workspaceId, plotId),
     ]);
     const held = ifOfPlace(stored, plot);
+    const save = async (weather) =>
+      publish(plot, weather, await Member.list(workspaceId), adapters.clock.now());
     async function keepHeld() {
-      if (held && !isRiskOf(plot, risks)) await publish(plot, held, adapters);
+      if (held && !isRiskOf(plot, risks)) await save(held);
     }
 
     if (held && isFresh(held, adapters.clock.now(), plot.timeZone)) return keepHeld();
@@ -42,7 +45,7 @@ export const refreshForecast = {
       await keepHeld();
       throw new Refusal('weather.unavailable');
     });
-    return publish(plot, weather, adapters);
+    return save(weather);
   },
 };
 
@@ -60,16 +63,20 @@ export async function refreshAlertedForecasts(adapters) {
       { concurrency: MOST_AT_ONCE },
     );
 
-  const snapshots = [];
+  const toRefresh = [];
   await attemptEach(await Alert.listAlertedWorkspaces(), async (workspaceId) => {
-    const { docs } = await Plot.query(workspaceId).get();
-    snapshots.push(...docs);
+    const [{ docs }, members] = await Promise.all([
+      Plot.query(workspaceId).get(),
+      Member.list(workspaceId),
+    ]);
+    toRefresh.push(...docs.map((snapshot) => ({ snapshot, members })));
   });
 
-  await attemptEach(snapshots, async (snapshot) => {
+  await attemptEach(toRefresh, async ({ snapshot, members }) => {
     const plot = Plot.fromSnapshot(snapshot);
     const held = ifOfPlace(await Weather.find(plot.workspaceId, plot.id), plot);
-    await publish(plot, await fetchWeather(plot, adapters, held), adapters);
+    const weather = await fetchWeather(plot, adapters, held);
+    await publish(plot, weather, members, adapters.clock.now());
     counts.refreshed += 1;
   });
   return counts;

@@ -2,17 +2,29 @@ import { isDoneSpray } from '../spraying/intervals.js';
 import { jobHours as hoursOfJob } from '../spraying/jobHours.js';
 import { bestWindow } from './bestWindow.js';
 
-const newest = (sprays) =>
-  sprays.reduce((last, spray) => (last?.doneAt >= spray.doneAt ? last : spray), null);
+function lastSpray(operations, isWanted = () => true) {
+  let last = null;
+  for (const work of operations) {
+    if (isDoneSpray(work) && (!last || work.doneAt > last.doneAt) && isWanted(work)) last = work;
+  }
+  return last;
+}
 
 /** With the sprayer last used on these plots, or else the only one, and each plot's last water. */
 function likelyJobHours(rows, sprayers) {
-  const spraysOf = ({ operations }) => operations.filter(isDoneSpray);
-  const savedSprayerOf = (spray) => sprayers.find(({ id }) => id === spray.sprayer?.id);
-  const last = newest(rows.flatMap(spraysOf).filter(savedSprayerOf));
-  if (!last && sprayers.length !== 1) return null;
-  const plots = rows.map((row) => ({ waterLHa: newest(spraysOf(row))?.waterLHa, ...row.plot }));
-  return hoursOfJob(last ? savedSprayerOf(last) : sprayers[0], plots);
+  const savedSprayerOf = (spray) => sprayers.find(({ id }) => id === spray?.sprayer?.id);
+  const lastUsed = () =>
+    savedSprayerOf(
+      lastSpray(
+        rows.flatMap((row) => row.operations),
+        savedSprayerOf,
+      ),
+    );
+  const plots = rows.map(({ plot, operations }) => ({
+    ...plot,
+    waterLHa: lastSpray(operations)?.waterLHa,
+  }));
+  return hoursOfJob(sprayers.length > 1 ? lastUsed() : sprayers[0], plots);
 }
 
 /**

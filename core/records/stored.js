@@ -10,9 +10,17 @@ const toPolygon = ({ rings }) => ({
   coordinates: rings.map(({ points }) => points.map(({ lng, lat }) => [lng, lat])),
 });
 
+// A register's time goes on decoding fields, and many of a product's 30 are blank. Those that are
+// left out read as null again.
+const withoutBlanks = (product) =>
+  Object.fromEntries(Object.entries(product).filter(([, value]) => value !== null));
+
 /** Some or all of a record's fields, as Firestore holds them. */
-export const toStored = (fields) =>
-  fields.boundary ? { ...fields, boundary: toRings(fields.boundary) } : fields;
+export const toStored = (fields) => ({
+  ...fields,
+  ...(fields.boundary && { boundary: toRings(fields.boundary) }),
+  ...(fields.products && { products: fields.products.map(withoutBlanks) }),
+});
 
 /** A Firestore document as the plain JSON record that the rest of the code uses. */
 export function fromStored(workspaceId, snapshot) {

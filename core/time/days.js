@@ -1,5 +1,5 @@
 import { DateTime, IANAZone } from 'luxon';
-import { HOUR_MS } from './hours.js';
+import { HOUR_MS, hoursBetween } from './hours.js';
 import { remembered } from './remembered.js';
 
 // An instant is an ISO string in UTC. A day is `YYYY-MM-DD` and belongs to no time zone.
@@ -13,7 +13,7 @@ export const dayOf = remembered((instant, timeZone) =>
 );
 
 export const addDays = remembered((day, days) => calendarDate(day).plus({ days }).toISODate());
-export const daysBetween = (from, to) => calendarDate(to).diff(calendarDate(from), 'days').days;
+export const daysBetween = (from, to) => hoursBetween(from, to) / 24;
 
 export const addHours = (instant, hours) =>
   new Date(Date.parse(instant) + hours * HOUR_MS).toJSON();

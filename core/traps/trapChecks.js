@@ -1,13 +1,10 @@
-import { hoursBetween } from '../time/hours.js';
+import { daysBetween } from '../time/days.js';
 
 export const WEEK_DAYS = 7;
 /** Spread over a whole winter, the first count of spring would look like none. */
 const MOST_DAYS_A_COUNT = 14;
 /** Peach twig borer's threshold is 7 in one week or 10 in two. */
 const TWO_WEEK_THRESHOLD_FACTORS = { peachTwigBorer: 10 / 7 };
-
-// Today asks this of thousands of traps, which is too many for the calendar library.
-export const daysApart = (from, to) => hoursBetween(from, to) / 24;
 
 const tenths = (value) => Math.round(value * 10) / 10;
 
@@ -46,7 +43,7 @@ export function trapChecks(trap, counts) {
   const own = oneCountADay(counts.filter(({ trapId }) => trapId === trap.id));
   const checks = own.map((count, position) => {
     const emptiedOn = own[position - 1]?.day ?? trap.placedOn;
-    const days = Math.max(1, Math.min(MOST_DAYS_A_COUNT, daysApart(emptiedOn, count.day)));
+    const days = Math.max(1, Math.min(MOST_DAYS_A_COUNT, daysBetween(emptiedOn, count.day)));
     return { ...count, days };
   });
   return checks.map((check, position) => {

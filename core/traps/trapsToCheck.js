@@ -1,4 +1,5 @@
-import { daysApart, trapChecks, WEEK_DAYS } from './trapChecks.js';
+import { daysBetween } from '../time/days.js';
+import { trapChecks, WEEK_DAYS } from './trapChecks.js';
 
 /**
  * 'takenDown', 'due' after a week without a count, 'new' before the first, or what the last count
@@ -7,7 +8,7 @@ import { daysApart, trapChecks, WEEK_DAYS } from './trapChecks.js';
 export function trapState(trap, checks, today) {
   if (trap.takenDown) return 'takenDown';
   const last = checks.at(-1);
-  if (daysApart(last?.day ?? trap.placedOn, today) >= WEEK_DAYS) return 'due';
+  if (daysBetween(last?.day ?? trap.placedOn, today) >= WEEK_DAYS) return 'due';
   if (!last) return 'new';
   if (trap.threshold === null) return 'counted';
   return last.atThreshold ? 'overThreshold' : 'underThreshold';

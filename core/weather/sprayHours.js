@@ -27,17 +27,11 @@ export function packSprayHours(hours, now, until) {
   };
 }
 
-/** For each hour of the first plot's strips, on how many of the plots a fact holds. */
-function countPlots(packedOfPlots, fact) {
-  const [first] = packedOfPlots;
-  const counts = Array(first.green.length).fill(0);
-  for (const { from, [fact]: strip } of packedOfPlots) {
-    const shift = from === first.from ? 0 : Math.round(hoursBetween(first.from, from));
-    for (let at = strip.indexOf('1'); at !== -1; at = strip.indexOf('1', at + 1)) {
-      if (at + shift >= 0 && at + shift < counts.length) counts[at + shift] += 1;
-    }
-  }
-  return counts;
+/** The distinct strips of one fact, from the instant `from` on. Neighbouring plots share most. */
+function stripsFrom(from, packedOfPlots, fact) {
+  const skipped = (packed) =>
+    packed.from === from ? 0 : Math.round(hoursBetween(packed.from, from));
+  return [...new Set(packedOfPlots.map((packed) => packed[fact].slice(skipped(packed))))];
 }
 
 /**
@@ -45,17 +39,21 @@ function countPlots(packedOfPlots, fact) {
  * `{ startMs, night, day, cautions }`, with what holds on any of the plots.
  */
 export function greenHours(packedOfPlots) {
-  const fromMs = Date.parse(packedOfPlots[0].from);
-  const all = packedOfPlots.length;
-  const counts = Object.fromEntries(
-    ['green', 'night', ...CAUTIONS].map((fact) => [fact, countPlots(packedOfPlots, fact)]),
+  const from = packedOfPlots
+    .map((packed) => packed.from)
+    .sort()
+    .at(-1);
+  const strips = Object.fromEntries(
+    ['green', 'night', ...CAUTIONS].map((fact) => [fact, stripsFrom(from, packedOfPlots, fact)]),
   );
-  return [...counts.green.keys()]
-    .filter((position) => counts.green[position] === all)
+  const onAll = (fact, position) => strips[fact].every((strip) => strip[position] === '1');
+  const onAny = (fact, position) => strips[fact].some((strip) => strip[position] === '1');
+  return Array.from(strips.green[0], (_, position) => position)
+    .filter((position) => onAll('green', position))
     .map((position) => ({
-      startMs: fromMs + position * HOUR_MS,
-      night: counts.night[position] > 0,
-      day: counts.night[position] < all,
-      cautions: CAUTIONS.filter((caution) => counts[caution][position] > 0),
+      startMs: Date.parse(from) + position * HOUR_MS,
+      night: onAny('night', position),
+      day: !onAll('night', position),
+      cautions: CAUTIONS.filter((caution) => onAny(caution, position)),
     }));
 }

@@ -1,5 +1,4 @@
-import { addDays } from '@leafwall/core/time/days.js';
-import { hoursBetween } from '@leafwall/core/time/hours.js';
+import { addDays, daysBetween } from '@leafwall/core/time/days.js';
 import { readingsOf, totalOf } from '@leafwall/core/weather/forecast.js';
 
 /** With fewer readings, the day's lowest or highest temperature may be among the missing ones. */
@@ -27,7 +26,7 @@ export function mergedDays(older, newer) {
   return [...byDay.values()].sort((a, b) => (a.day < b.day ? -1 : 1));
 }
 
-const daysMissingBetween = (before, after) => hoursBetween(before.day, after.day) / 24 - 1;
+const daysMissingBetween = (before, after) => daysBetween(before.day, after.day) - 1;
 
 function estimatesBetween(before, after, count) {
   return Array.from({ length: count }, (_, position) => {

@@ -1,6 +1,9 @@
 import { HOUR_MS } from '@leafwall/core/time/hours.js';
+import { remembered } from '@leafwall/core/time/remembered.js';
 import { isWet } from '@leafwall/core/weather/forecast.js';
 import { estimateLeafWetMin } from './leafWetness.js';
+
+const millisecondsOf = remembered(Date.parse);
 
 /**
  * The hours, in time order, as the risk engine and the spraying rule read them: none skipped up to
@@ -29,7 +32,7 @@ export function hourlySeries(hours, lastTime = hours.at(-1).time) {
   const addBlank = () => add({ time: new Date(nextMs).toISOString() });
 
   for (const hour of hours.filter(({ time }) => time <= lastTime)) {
-    const timeMs = Date.parse(hour.time);
+    const timeMs = millisecondsOf(hour.time);
     while (nextMs < timeMs) addBlank();
     if (nextMs === timeMs) add(hour);
   }

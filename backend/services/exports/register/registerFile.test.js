@@ -70,6 +70,13 @@ test.each(['Ștefan Łoś', 'Ελένη', 'a) Tj (b\\', '{{value}} $t(x)'])(
   },
 );
 
+test.each([
+  ['张伟', 'ZhangWei'],
+  ['محمد', 'mhmd'],
+])('the name %s, which no font has, is spelled %s', async (operator, spelled) => {
+  expect(await textOf([doneSpray({ operator })])).toContain(spelled);
+});
+
 describe('a long register', () => {
   const sprays = Array.from({ length: 80 }, (_, index) =>
     doneSpray({ doneOn: addDays('2026-01-01', index) }),

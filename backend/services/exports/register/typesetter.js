@@ -1,7 +1,7 @@
 import * as fontkit from 'fontkit';
 import { readFile } from 'node:fs/promises';
 import { weakMapMemoize } from 'reselect';
-import { FONTS } from '../report/fonts.js';
+import { FONTS, printable } from '../report/fonts.js';
 import { COLOURS } from '../report/look.js';
 
 const FONT_FILES = {
@@ -74,7 +74,7 @@ export async function createTypesetter(pdf) {
 
   const typeset = weakMapMemoize(
     (style, width, text) => {
-      const characters = [...text.normalize().replace(/\s+/g, ' ')];
+      const characters = [...printable(text).replace(/\s+/g, ' ')];
       const letters = characters.map((character) => letterOf(style, character));
       const fill = fillWith(style.colour);
       return breakIntoLines(letters, width).map((line) => operatorsOf(line, style, fill));

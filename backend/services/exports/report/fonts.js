@@ -1,3 +1,5 @@
+import anyAscii from 'any-ascii';
+import { openSync } from 'fontkit';
 import { createRequire } from 'node:module';
 import textFonts from 'pdfmake/fonts/Roboto.js';
 
@@ -12,6 +14,20 @@ export const FONTS = {
   Emoji: { normal: EMOJI_FILE, bold: EMOJI_FILE, italics: EMOJI_FILE, bolditalics: EMOJI_FILE },
 };
 
+const IN_FONTS = new Set(
+  [FONTS.Roboto.normal, EMOJI_FILE].flatMap((file) => openSync(file).characterSet),
+);
+
+/** A letter that neither font has would print as a box, so it is spelled in Latin letters. */
+export const printable = (text) =>
+  text
+    .normalize()
+    .replace(/\P{ASCII}/gu, (letter) =>
+      IN_FONTS.has(letter.codePointAt(0)) ? letter : anyAscii(letter),
+    );
+
 /** What a user typed, as pdfmake text. pdfmake has no fallback font, so each emoji names its own. */
 export const typed = (text) =>
-  text.split(EMOJI).map((run, index) => (index % 2 === 1 ? { text: run, font: 'Emoji' } : run));
+  printable(text)
+    .split(EMOJI)
+    .map((run, index) => (index % 2 === 1 ? { text: run, font: 'Emoji' } : run));

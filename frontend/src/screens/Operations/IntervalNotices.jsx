@@ -1,19 +1,21 @@
 import { runningBans } from '@leafwall/core/spraying/intervals.js';
 import { useTranslation } from 'react-i18next';
 import NoticeBox from '../../components/status/NoticeBox';
+import { useRecords } from '../../hooks/data/useRecords';
 import { usePlot } from '../../hooks/plots/usePlot';
-import { useOperations } from '../../hooks/spraying/useOperations';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { banText } from './banText';
 import WorkNotices from './WorkNotices';
+
+const isPlannedHarvest = ({ type, status }) => type === 'harvest' && status === 'planned';
 
 /** What the plot's sprays forbid now: entering it, harvesting it, and harvests planned too soon. */
 export default function IntervalNotices({ withClashes = true }) {
   const { t } = useTranslation();
   const format = useFormat();
   const plot = usePlot();
-  const { operations, planned, loading, failure } = useOperations(plot);
+  const { records: operations, loading, failure } = useRecords('operations', plot.id);
   const bans = runningBans(operations, plot.timeZone, useNow());
   const titleOf = (ban) => banText(ban, bans[ban], { timeZone: plot.timeZone, t, format });
   const since = (key, day) => day && t(key, { day: format.day(day) });
@@ -21,7 +23,7 @@ export default function IntervalNotices({ withClashes = true }) {
     since('operations.unknown.reentry', bans.entryUnknownSince),
     since('operations.unknown.harvest', bans.harvestUnknownSince),
   ].filter(Boolean);
-  const harvests = withClashes ? planned.filter(({ type }) => type === 'harvest') : [];
+  const harvests = withClashes ? operations.filter(isPlannedHarvest) : [];
 
   return (
     <>

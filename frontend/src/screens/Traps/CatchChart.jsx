@@ -1,5 +1,5 @@
 import { addDays } from '@leafwall/core/time/days.js';
-import { daysApart } from '@leafwall/core/traps/trapChecks.js';
+import { daysBetween } from '@leafwall/core/time/days.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Line, Rect, Svg } from 'react-native-svg';
@@ -20,7 +20,7 @@ export default function CatchChart({ checks, threshold }) {
   const format = useFormat();
   const lastDay = checks.at(-1).day;
   const bars = checks
-    .map((check) => ({ ...check, daysBack: daysApart(check.day, lastDay) + check.days }))
+    .map((check) => ({ ...check, daysBack: daysBetween(check.day, lastDay) + check.days }))
     .filter(({ daysBack }) => daysBack <= SHOWN_DAYS.most);
   const spanDays = Math.max(SHOWN_DAYS.least, bars[0].daysBack);
   const top = Math.ceil(Math.max(1, threshold ?? 0, ...bars.map(({ weekly }) => weekly)));
