@@ -13,8 +13,8 @@ import { HIGH_RISK, PEST_KINDS, RECENT_INFECTION_DAYS } from './risk.js';
 
 /** What falls due within this time of the first need goes into the same tank. */
 const ONE_SPRAY_HOURS = 72;
-/** After this long, time and new growth have thinned a spray even without rain. */
-const FRESH_SPRAY_HOURS = 72;
+/** Few labels allow another spray sooner. */
+const FRESH_SPRAY_HOURS = 96;
 
 const byInstant = (name) => (a, b) => Number(a[name] > b[name]) - Number(a[name] < b[name]);
 

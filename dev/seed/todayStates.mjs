@@ -62,8 +62,8 @@ export const TODAY_OPERATIONS = [
   // Washed off by the last rain, and with work overdue.
   spray('il-fosso', -7, COPPER),
   { plotId: 'il-fosso', type: 'other', inDays: -2, status: 'planned', notes: 'Mow the alleys.' },
-  // Covered, and closed until tomorrow.
-  spray('la-costa', -1, SYSTEMIC),
+  // Closed until tomorrow, and covered until the next rain.
+  spray('la-costa', -1, { ...COPPER, targets: VINE_DISEASES }),
   // Covered through both wet spells, so nothing is due.
   spray('vigna-nuova', -3, SYSTEMIC),
 ];

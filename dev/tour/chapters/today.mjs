@@ -12,6 +12,7 @@ async function readEveryState({ t, see, text, shot }) {
   await shot('top');
   await shot('missed', text(t('today.need.missed')));
   await shot('keep-out', text(before(t('today.need.noEntry', { when: '…' }))));
+  await shot('wash-off', text(t('today.afterWashOff')));
   await see(before(t('today.need.overdue', { day: '…' })));
   await shot('end', text(t('today.need.nothing')));
 }

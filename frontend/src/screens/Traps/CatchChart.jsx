@@ -1,5 +1,4 @@
-import { addDays } from '@leafwall/core/time/days.js';
-import { daysBetween } from '@leafwall/core/time/days.js';
+import { addDays, daysBetween } from '@leafwall/core/time/days.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Line, Rect, Svg } from 'react-native-svg';
