@@ -1,3 +1,4 @@
+import { WALK_JPEG } from '@leafwall/core/records/limits.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { pause } from '../../utils/delay';
 import { FRAME_GAP_SECONDS, frameTimes } from './frameTimes';
@@ -8,7 +9,7 @@ export const PHOTO_GAP_MS = 500;
 async function takeOne({ viewfinder, photos, keep }) {
   const original = await viewfinder.takePhoto();
   if (!original) return false;
-  const small = await photos.shrink(original);
+  const small = await photos.shrink(original, WALK_JPEG);
   photos.discard(original);
   // Shrinking drops the EXIF, so the focal length goes along separately.
   await keep({ ...small, focal35mm: original.focal35mm, filmed: false });

@@ -49,6 +49,13 @@ test('a photo is kept shrunk, with the focal length of its original', async () =
   expect(kept).toEqual([{ uri: 'small-1', focal35mm: 26, filmed: false }]);
 });
 
+test("a walk's photos are shrunk to 1,024 px", async () => {
+  const { capture } = setUp();
+  const shrink = jest.spyOn(capture.photos, 'shrink');
+  await CAPTURE_METHODS.manual(capture);
+  expect(shrink).toHaveBeenCalledWith(expect.anything(), { longSidePx: 1024, quality: 0.6 });
+});
+
 test('the full-size original of a photo is freed', async () => {
   expect((await runToEnd('manual')).discarded).toEqual(['full-1']);
 });

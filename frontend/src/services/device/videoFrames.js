@@ -1,9 +1,9 @@
 import { createVideoPlayer } from 'expo-video';
-import { PHOTO_LONG_SIDE_PX } from '@leafwall/core/records/limits.js';
+import { WALK_JPEG } from '@leafwall/core/records/limits.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { saveSmallJpeg } from './saveSmallJpeg';
 
-const FRAME_LIMITS = { maxWidth: PHOTO_LONG_SIDE_PX, maxHeight: PHOTO_LONG_SIDE_PX };
+const FRAME_LIMITS = { maxWidth: WALK_JPEG.longSidePx, maxHeight: WALK_JPEG.longSidePx };
 
 // Until the film is loaded it has no duration, and iOS gives no frames.
 const load = (player, uri) =>
@@ -20,7 +20,7 @@ const load = (player, uri) =>
 async function frameAt(player, seconds) {
   const [frame] = await player.generateThumbnailsAsync([seconds], FRAME_LIMITS);
   try {
-    return await saveSmallJpeg(frame);
+    return await saveSmallJpeg(frame, WALK_JPEG);
   } finally {
     frame.release();
   }
