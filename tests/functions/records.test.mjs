@@ -86,11 +86,15 @@ test.each([
   ['observations', { photoKey: 'workspaces/another/photo.jpg' }],
   ['doses', { waterLHa: 100 }],
   ['operations', { plotId: 'another' }],
-  ['operations', { status: 'done' }],
   ['operations', { products: [{ dosePerHa: -1 }] }],
 ])('%s are refused the change %j', async (collection, changes) => {
   const record = await addRecord(owner, collection, { plotId: plot.id });
   expect(await update(collection, record, changes)).toBe('access.invalid');
+});
+
+test('work is not marked done by its status alone', async () => {
+  const plan = await addRecord(owner, 'operations', { plotId: plot.id });
+  expect(await update('operations', plan, { status: 'done' })).toBe('operations.unconfirmed');
 });
 
 test('a done spray is not cancelled by an editor who still took it for planned', async () => {
