@@ -71,22 +71,22 @@ function dueAt(disease, { days, rain, now }) {
   return highRiskFrom(disease, days, cover.state === 'covered' ? cover.period.until : now);
 }
 
-/** When rain will end a cover that is still needed, unless a spray is due anyway. */
+/** When rain will end a cover that is still needed, unless a spray is due before that need. */
 function washOffAt(disease, facts) {
   const { kind, cover, infections } = disease;
-  if (!willWashOff(cover) || dueAt(disease, facts)) return null;
+  if (!willWashOff(cover)) return null;
   const { until } = cover.period;
-  const isStillNeeded =
+  const neededFrom =
     kind === 'pressure'
       ? highRiskFrom(disease, facts.days, until)
-      : infections.some(({ metAt }) => metAt >= until);
-  return isStillNeeded ? until : null;
+      : infections.find(({ metAt }) => metAt >= until)?.startsAt;
+  return neededFrom && neededFrom !== dueAt(disease, facts) ? until : null;
 }
 
-/** The diseases for which `instantOf` gives an instant, as `{ model, kind, at }` in order of time. */
-const inOrderOf = (instantOf, diseases, facts) =>
+/** The diseases for which `whenOf` gives an instant, as `{ model, kind, at }` in order of time. */
+const inOrderOf = (whenOf, diseases, facts) =>
   diseases
-    .map((disease) => ({ model: disease.id, kind: disease.kind, at: instantOf(disease, facts) }))
+    .map((disease) => ({ model: disease.id, kind: disease.kind, at: whenOf(disease, facts) }))
     .filter(({ at }) => at)
     .sort(byInstant('at'));
 

@@ -50,6 +50,11 @@ describe('with an infection in two days', () => {
       expect(washOffs).toMatchObject([{ model: 'downyMildew', at: at(56) }]);
     });
 
+    test('that end is announced even if a later infection has a spray due', () => {
+      const { washOffs } = adviceFor([mildewAt(56, 120)], { operations: [sprayAt(6)], weather });
+      expect(washOffs).toMatchObject([{ at: at(56) }]);
+    });
+
     test('a spray that will be six days old is renewed', () => {
       expect(dueBy({ operations: [sprayAt(-88)], weather })).toBe(at(56));
     });

@@ -1,4 +1,6 @@
+import * as fc from 'fast-check';
 import {
+  adviceAt,
   at,
   infectionAt,
   modelWith,
@@ -196,4 +198,25 @@ test.each([
   ],
 ])('the count of "%s" with %s is %s', (type, _, count, models, records) => {
   expect(countPlots(todayCards([farmWith({ hill: models }, records)], NOW), type)).toBe(count);
+});
+
+test('"nothing due" never stands before an infection outside cover', () => {
+  const hourIn = (min, max) => fc.integer({ min, max });
+  const story = fc.record({
+    action: fc.constantFrom('contact', 'systemic', null),
+    sprayedAt: hourIn(-200, 6),
+    infectedAt: hourIn(9, 150),
+    rainAfterHours: hourIn(-30, 4),
+    rainMm: fc.constantFrom(null, 1, 9, 12, 25),
+  });
+  const property = fc.property(story, ({ action, sprayedAt, infectedAt, ...rain }) => {
+    const models = mildewAt(infectedAt);
+    const weather = { [infectedAt + rain.rainAfterHours]: { rainMm: rain.rainMm } };
+    const operations = [sprayAt(sprayedAt, { action })];
+    const summaries = [{ plotId: 'hill', risk: storedRisk(models, weather) }];
+    const [infection] = adviceAt(NOW, models, { operations, weather }).diseases[0].infections;
+    const [need] = needsOf(null, { summaries, operations });
+    return infection.cover === 'covered' || need.type !== 'nothing';
+  });
+  expect(fc.check(property, { seed: 1 }).counterexample).toBeNull();
 });

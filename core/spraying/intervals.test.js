@@ -65,6 +65,16 @@ describe('running bans', () => {
     expect(running(doneSpray([withIntervals(48, null)])).harvestFrom).toBeNull();
   });
 
+  test('a ban lasts its full hours over the night when the clocks go forward', () => {
+    const when = { doneOn: '2026-03-28', startTime: '22:00', endTime: '01:00' };
+    const now = '2026-03-29T08:00:00.000Z';
+    const spray = doneSpray([withIntervals(24, 7)], {
+      ...when,
+      doneAt: finishedAt(when, ROME, now),
+    });
+    expect(runningBans([spray], ROME, now).noEntryUntil).toBe('2026-03-30T00:00:00.000Z');
+  });
+
   test('the longest re-entry interval in a mix wins', () => {
     const mix = doneSpray([withIntervals(24, 7), withIntervals(48, 7)]);
     expect(running(mix).noEntryUntil).toBe('2026-09-03T10:00:00.000Z');
