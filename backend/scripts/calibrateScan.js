@@ -1,8 +1,7 @@
 // Refits the calibration of each crop that has scenes of known size in a folder.
-import { MARKER_SIDE_MM } from '@leafwall/core/records/limits.js';
 import { readFile, writeFile } from 'node:fs/promises';
-import { CALIBRATION_FILE, fitCalibration } from '../services/canopy/calibration.js';
-import { surveyWalk } from '../services/canopy/surveyWalk.js';
+import { CALIBRATION_FILE, fitCalibration, UNCALIBRATED } from '../services/canopy/calibration.js';
+import { measureWalk } from '../services/canopy/measureWalk.js';
 import { photosIn, scenesIn, typedPath } from './walks/folders.js';
 
 if (process.argv.length !== 3) {
@@ -11,13 +10,17 @@ if (process.argv.length !== 3) {
 }
 
 const rows = [];
-for (const { name, folder, crop, truth } of await scenesIn(typedPath(process.argv[2]))) {
+for (const { name, folder, crop, plantSpacingM, truth } of await scenesIn(
+  typedPath(process.argv[2]),
+)) {
   console.log(`Measuring ${name}`);
-  const { cloud, ...survey } = await surveyWalk({
-    photos: await photosIn(folder),
-    markerSideMm: MARKER_SIDE_MM.printed,
+  const photos = await photosIn(folder);
+  const { cloud, ...measured } = await measureWalk({
+    photos,
+    plantSpacingM,
+    calibration: UNCALIBRATED,
   });
-  rows.push({ crop, survey, truth });
+  rows.push({ crop, measured, truth });
 }
 
 const calibration = JSON.parse(await readFile(CALIBRATION_FILE, 'utf8'));

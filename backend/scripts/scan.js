@@ -10,26 +10,20 @@ import { photosIn } from './walks/folders.js';
 import { inEnglish } from './walks/inEnglish.js';
 import { readScanCommand } from './walks/scanCommand.js';
 
-/** When the cameras are the result, only a true duplicate is left out. */
-const DUPLICATE_PARALLAX_PX = 0.3;
-
 async function camerasOf(paths, { focal35mm }) {
-  const { photos, cameras } = await withWorkers((workers) =>
-    placePhotos({ paths, focal35mm, minParallaxPx: DUPLICATE_PARALLAX_PX, workers }),
-  );
+  const { scene } = await withWorkers((workers) => placePhotos({ paths, focal35mm, workers }));
   return {
-    cameras: cameras.map(({ centre }, index) => ({
-      file: path.basename(photos[index].path),
+    cameras: scene.cameras.map(({ centre }, index) => ({
+      file: path.basename(scene.photos[index].path),
       centre,
     })),
   };
 }
 
-async function canopyOf(photos, { crop, rowSpacingM, markerSideMm, focal35mm, plyFile }) {
-  const walk = await measureWalk({ photos, crop, markerSideMm, focal35mm });
-  if (plyFile) await writeFile(plyFile, toPly(walk.cloud));
-  const { points, gapShare, stretchM, photosSkipped } = walk;
-  return { ...deriveCanopy(walk, rowSpacingM), points, gapShare, stretchM, photosSkipped };
+async function canopyOf(photos, { rowSpacingM, plyFile, ...options }) {
+  const { cloud, ...walk } = await measureWalk({ photos, ...options });
+  if (plyFile) await writeFile(plyFile, toPly(cloud));
+  return { ...deriveCanopy(walk, rowSpacingM), ...walk };
 }
 
 try {

@@ -16,11 +16,11 @@ export async function photosIn(folder) {
 }
 
 async function readScene(folder) {
-  const { crop, rowSpacingM, canopy } = JSON.parse(
+  const { crop, rowSpacingM, plantSpacingM, canopy } = JSON.parse(
     await readFile(path.join(folder, 'truth.json'), 'utf8'),
   );
   const truth = { ...canopy, leafAreaM2PerM: canopy.lai * rowSpacingM };
-  return { name: path.basename(folder), folder, crop, rowSpacingM, truth };
+  return { name: path.basename(folder), folder, crop, rowSpacingM, plantSpacingM, truth };
 }
 
 /** The folder itself if it holds the named file, or else those of its subfolders that do. */

@@ -1,17 +1,24 @@
-import { CROPS } from '@leafwall/core/records/enums.js';
-import { FOCAL_35_MM, MARKER_SIDE_MM, ROW_SPACING_M } from '@leafwall/core/records/limits.js';
+import { CROPS, PLOT_FORMS } from '@leafwall/core/records/enums.js';
+import {
+  FOCAL_35_MM,
+  MARKER_SIDE_MM,
+  PLANT_SPACING_M,
+  ROW_SPACING_M,
+} from '@leafwall/core/records/limits.js';
 import { parseArgs } from 'node:util';
 import { choice } from '../choice.js';
 import { typedPath } from './folders.js';
 
 const USAGE =
-  'Usage: npm run -s scan -- FOLDER (--crop CROP --row-spacing METRES [--marker-side MM] [--ply FILE]' +
-  ' | --cameras-only) [--focal-35 MM]';
+  'Usage: npm run -s scan -- FOLDER (--crop CROP --row-spacing METRES [--form hedge|trees]' +
+  ' [--plant-spacing METRES] [--marker-side MM] [--ply FILE] | --cameras-only) [--focal-35 MM]';
 
 const TEXT = { type: 'string' };
 const OPTIONS = {
   crop: TEXT,
   'row-spacing': TEXT,
+  form: { ...TEXT, default: 'hedge' },
+  'plant-spacing': TEXT,
   'marker-side': { ...TEXT, default: String(MARKER_SIDE_MM.printed) },
   'focal-35': TEXT,
   ply: TEXT,
@@ -41,6 +48,11 @@ export function readScanCommand(args) {
     focal35mm,
     crop: choice('crop', values.crop, CROPS),
     rowSpacingM: numberOption(values, 'row-spacing', ROW_SPACING_M, 'metres'),
+    form: choice('form', values.form, PLOT_FORMS),
+    plantSpacingM:
+      'plant-spacing' in values
+        ? numberOption(values, 'plant-spacing', PLANT_SPACING_M, 'metres')
+        : null,
     markerSideMm: numberOption(values, 'marker-side', MARKER_SIDE_MM, 'millimetres'),
     plyFile: values.ply && typedPath(values.ply),
   };

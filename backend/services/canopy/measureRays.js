@@ -1,43 +1,32 @@
-import { Refusal } from '@leafwall/core/records/Refusal.js';
-import { findCentrePlane } from './centrePlane.js';
-import { densityGrid } from './densityGrid.js';
-import { isolateRow } from './isolateRow.js';
-import { measureFoliage } from './measureFoliage.js';
-import { profilesOf } from './profiles.js';
+import { findCentre } from './foliage/rowCentre.js';
+import { densityGrid } from './foliage/densityGrid.js';
+import { findFoliage } from './foliage/findFoliage.js';
+import { leafColumnsOf } from './measures/leafColumns.js';
+import { measureColumns } from './measures/measureColumns.js';
 import {
-  checkCentre,
-  checkCoverage,
   checkFarSide,
-  checkFraming,
   checkLeaves,
   checkMarkedRow,
-  checkMeasures,
+  checkThickness,
+  checkView,
 } from './rowChecks.js';
 import { rowCloud } from './rowCloud.js';
-import { findTrunks } from './trunks.js';
 
-function sharesOfHits(grid, box) {
-  const [hits, leafHits, likelyLeafHits] = [grid.hits, grid.leafHits, grid.likelyLeafHits].map(
-    (counts) => profilesOf(grid, counts, box).total,
-  );
-  return { leafShare: leafHits / hits, confirmedShare: leafHits / likelyLeafHits };
-}
-
-/** The uncalibrated measures and the cloud of one straight section, from its fans of rays. */
-export function measureRays(row, fans, maxPoints) {
-  checkCoverage(row, fans);
+/** The measures and the cloud of a straightened `row`, from its fans of rays. */
+export function measureRays(row, fans, { plantSpacingM, calibration }) {
   const grid = densityGrid(row, fans);
-  const box = isolateRow(grid);
-  const shares = sharesOfHits(grid, box);
-  checkLeaves(shares);
-  const trunks = findTrunks(grid, box, row.markerCentre);
-  const plane = findCentrePlane(grid, box, trunks);
-  if (!plane) throw new Refusal('walk.noFoliage');
-  const measures = measureFoliage(grid, box, plane, shares.confirmedShare);
-  checkMeasures(measures);
-  checkMarkedRow(row, plane, measures);
-  checkFraming(grid, box);
-  checkFarSide(row, grid, box);
-  checkCentre(plane, trunks);
-  return { ...measures, cloud: rowCloud({ grid, box, plane, fans }, maxPoints) };
+  const foliage = findFoliage(grid);
+  checkView(grid, foliage);
+  checkFarSide(row, foliage);
+  const centre = findCentre(grid, foliage, row);
+  const leafColumns = leafColumnsOf(grid, foliage, centre);
+  checkLeaves(leafColumns);
+  const measures = measureColumns(leafColumns, {
+    walkedM: row.walkedM,
+    plantSpacingM,
+    calibration,
+  });
+  checkThickness(measures);
+  checkMarkedRow(row, grid, centre, measures);
+  return { ...measures, cloud: rowCloud(grid, foliage, centre) };
 }

@@ -23,8 +23,8 @@ describe('the sample walk backwards, with a pause and a file that is no photo', 
     expect(stages).toEqual(['matching', 'placing', 'depth', 'measuring']);
   });
 
-  test('counts the photos that it skipped', () => {
-    expect(walk).toMatchObject({ photosUsed: 37, photosSkipped: 3 });
+  test('places all but the file that is no photo', () => {
+    expect(walk.fit).toMatchObject({ photosGiven: 40, photosPlaced: 39 });
   });
 
   test('is still measured within 4% of its height', () => {

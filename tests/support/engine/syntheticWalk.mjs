@@ -1,7 +1,7 @@
 // Walks whose every camera and point is known. x runs along the row, y towards it and z up, in metres.
 import { project } from '@leafwall/backend/services/reconstruction/cameras/lens.js';
 import { seededRandom } from '@leafwall/backend/services/reconstruction/maths/ransac.js';
-import { indices } from '@leafwall/backend/services/reconstruction/maths/statistics.js';
+import { range } from 'd3-array';
 import {
   multiply,
   rotationAbout,
@@ -18,6 +18,7 @@ const FACING_ROW = [
 export const cameraAt = (centre, turn = [0, 0, 0]) => ({
   centre,
   rotation: multiply(rotationAbout(turn), FACING_ROW),
+  shift: [0, 0],
 });
 
 function sightingsOf(position, cameras) {
@@ -30,13 +31,13 @@ function sightingsOf(position, cameras) {
 export function syntheticWalk({ photoCount = 16, stepM = 0.2 } = {}) {
   const random = seededRandom();
   const between = (low, high) => low + (high - low) * random();
-  const cameras = indices(photoCount).map((photo) =>
+  const cameras = range(photoCount).map((photo) =>
     cameraAt(
       [photo * stepM, 0, 1.5],
       [between(0.1, 0.2), between(-0.08, 0.08), between(-0.03, 0.03)],
     ),
   );
-  const points = indices(60 * photoCount).map((index) => {
+  const points = range(60 * photoCount).map((index) => {
     const x = between(-1, photoCount * stepM + 1);
     const position = index % 2 ? [x, between(2, 2.5), between(0.8, 2)] : [x, between(1.5, 4), 0];
     return { position, sightings: sightingsOf(position, cameras) };
@@ -46,6 +47,5 @@ export function syntheticWalk({ photoCount = 16, stepM = 0.2 } = {}) {
     cameras,
     photos: cameras.map((_, photo) => ({ number: photo + 1, image: IMAGE })),
     points: points.filter(({ sightings }) => sightings.length >= 2),
-    markerCentre: [1.5, 1.9, 1.2],
   };
 }

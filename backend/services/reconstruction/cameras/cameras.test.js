@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { cameraAt, LENS, syntheticWalk } from '../../../../tests/support/engine/syntheticWalk.mjs';
-import { packMatches } from '../features/packedMatches.js';
+import { packMatches, unpackMatches } from '../features/packedMatches.js';
 import { add, distance, rotationAbout, scale, transform } from '../maths/vectors.js';
 import { project } from './lens.js';
 import { blankEquation, linearise, POSE_TERMS } from './linearise.js';
@@ -77,7 +77,8 @@ describe('the error of a path', () => {
 
 describe('placing cameras', () => {
   const walk = syntheticWalk();
-  const place = (links) => placeCameras({ photos: walk.photos, links }, null);
+  const placeRun = (links) => placeCameras({ photos: walk.photos, links, repeats: [] }, null);
+  const place = (links) => placeRun(links).scene;
 
   test('recovers the walk to a millimetre', () => {
     expect(pathError(centresOf(place(linksOf(walk))), centresOf(walk))).toBeLessThan(0.001);
@@ -95,17 +96,38 @@ describe('placing cameras', () => {
     expect(pathError(centresOf(place(links)), centresOf(walk))).toBeLessThan(0.003);
   });
 
-  test('names the photo that has too few known points', () => {
-    const links = linksOf(walk).filter(({ to }) => to !== 15);
-    expect(() => place(links)).toThrow(
-      expect.objectContaining({ reason: 'walk.brokenWalk', values: { photo: 16 } }),
+  test('keeps the photos before one that has too few known points', () => {
+    expect(place(linksOf(walk).filter(({ to }) => to !== 15)).photos).toHaveLength(15);
+  });
+
+  test('names the photo that it could not place', () => {
+    expect(placeRun(linksOf(walk).filter(({ to }) => to !== 15)).breakAtPhoto).toBe(16);
+  });
+
+  test('puts a repeated photo where the first was taken', () => {
+    const links = linksOf(walk);
+    const matches = packMatches(
+      unpackMatches(links[3].matches).map(({ from }) => ({ from, to: from })),
     );
+    const repeats = [{ photo: { number: 4.5 }, of: 3, matches }];
+    const centres = centresOf(placeCameras({ photos: walk.photos, links, repeats }, null).scene);
+    expect(distance(centres[3], centres[4])).toBeCloseTo(0, 3);
+  });
+
+  test('finds the lens although a stabiliser shifted each photo', () => {
+    const points = walk.points.map(({ sightings }) => ({
+      sightings: sightings.map(({ photo, x, y }) => ({
+        photo,
+        x: x + 20 * Math.sin(7 * photo ** 2),
+        y: y + 20 * Math.cos(5 * photo ** 2),
+      })),
+    }));
+    const { focalPx } = place(linksOf({ ...walk, points })).lens;
+    expect(Math.abs(focalPx / LENS.focalPx - 1)).toBeLessThan(0.1);
   });
 
   test('refuses a walker who stood still', () => {
-    expect(() => place(linksOf(walk).map((link) => ({ ...link, parallaxPx: 1 })))).toThrow(
-      'walk.standingStill',
-    );
+    expect(() => place([])).toThrow('walk.standingStill');
   });
 
   test('refuses a wall that fills the frame', () => {

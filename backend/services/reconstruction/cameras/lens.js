@@ -1,5 +1,6 @@
 // A lens is { focalPx, k1 }: a pinhole with one radial distortion term, centred on the photo.
-// A camera is { rotation, centre }: rotation · (point - centre) has x right, y down and z forward.
+// A camera is { rotation, centre, shift }: rotation · (point - centre) has x right, y down and z
+// forward, and `shift` is the pixels in x and y by which a stabiliser moved the photo.
 import { subtract, transform, transpose, unit } from '../maths/vectors.js';
 
 const FULL_FRAME_DIAGONAL_MM = Math.hypot(36, 24);
@@ -18,12 +19,12 @@ export function guessFocal({ width, height }, focal35mm) {
 }
 
 /** Where a point falls in a photo. A point behind the camera has a negative `depth`. */
-export function project({ focalPx, k1 }, { rotation, centre }, point) {
+export function project({ focalPx, k1 }, { rotation, centre, shift }, point) {
   const local = transform(rotation, subtract(point, centre));
   const u = local[0] / local[2];
   const v = local[1] / local[2];
   const zoom = focalPx * (1 + k1 * (u * u + v * v));
-  return { x: zoom * u, y: zoom * v, depth: local[2] };
+  return { x: zoom * u + shift[0], y: zoom * v + shift[1], depth: local[2] };
 }
 
 /** Pixels between where a point falls and where it was seen; Infinity behind the camera. */
@@ -35,7 +36,8 @@ export function reprojectionError(lens, camera, point, seen) {
 }
 
 /** The unit direction in the world of the ray through a pixel. */
-export function rayThrough({ focalPx, k1 }, { rotation }, { x, y }) {
+export function rayThrough({ focalPx, k1 }, { rotation, shift }, pixel) {
+  const [x, y] = [pixel.x - shift[0], pixel.y - shift[1]];
   const radiusSquared = (x * x + y * y) / (focalPx * focalPx);
   let stretch = 1;
   for (let step = 0; step < UNDISTORT_STEPS; step++) {

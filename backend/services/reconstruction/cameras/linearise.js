@@ -1,8 +1,8 @@
 // One sighting gives two equations, for x and y. Each holds the pixel's derivatives by the camera's
-// turn and centre, by the lens and by the point, and then the misfit: seen minus projected.
+// turn, centre and shift, by the lens and by the point, and then the misfit: seen minus projected.
 export const POSE_TERMS = 6;
-export const LENS_TERMS = 2;
-export const POINT_TERMS_AT = POSE_TERMS + LENS_TERMS;
+export const LENS_TERMS_AT = POSE_TERMS + 2;
+export const POINT_TERMS_AT = LENS_TERMS_AT + 2;
 export const MISFIT_AT = POINT_TERMS_AT + 3;
 
 export const blankEquation = () => new Float64Array(MISFIT_AT + 1);
@@ -41,13 +41,15 @@ export function linearise(lens, camera, position, seen, lossPx, forX, forY) {
     chain(3 + axis, -uByPoint, -vByPoint);
     chain(POINT_TERMS_AT + axis, uByPoint, vByPoint);
   }
-  forX[POSE_TERMS] = stretch * u;
-  forY[POSE_TERMS] = stretch * v;
-  forX[POSE_TERMS + 1] = focalPx * radiusSquared * u;
-  forY[POSE_TERMS + 1] = focalPx * radiusSquared * v;
+  forX[POSE_TERMS] = 1;
+  forY[POSE_TERMS + 1] = 1;
+  forX[LENS_TERMS_AT] = stretch * u;
+  forY[LENS_TERMS_AT] = stretch * v;
+  forX[LENS_TERMS_AT + 1] = focalPx * radiusSquared * u;
+  forY[LENS_TERMS_AT + 1] = focalPx * radiusSquared * v;
 
-  const misfitX = seen.x - focalPx * stretch * u;
-  const misfitY = seen.y - focalPx * stretch * v;
+  const misfitX = seen.x - camera.shift[0] - focalPx * stretch * u;
+  const misfitY = seen.y - camera.shift[1] - focalPx * stretch * v;
   forX[MISFIT_AT] = misfitX;
   forY[MISFIT_AT] = misfitY;
   return nearness > 0 ? 1 / (1 + (misfitX * misfitX + misfitY * misfitY) / (lossPx * lossPx)) : 0;

@@ -1,5 +1,5 @@
 import { determinant, Matrix, SingularValueDecomposition } from 'ml-matrix';
-import { sum } from '../maths/statistics.js';
+import { sum } from 'd3-array';
 import { distance } from '../maths/vectors.js';
 
 export const pathLength = (centres) =>

@@ -1,11 +1,11 @@
 import { SingularValueDecomposition } from 'ml-matrix';
+import { greatest } from 'd3-array';
 import { fitFundamental } from '../features/epipolar.js';
-import { bestBy } from '../maths/statistics.js';
 import { cross, IDENTITY, multiply, scale, transpose } from '../maths/vectors.js';
 import { project } from './lens.js';
 import { triangulate } from './triangulate.js';
 
-export const FIRST_CAMERA = { rotation: IDENTITY, centre: [0, 0, 0] };
+export const FIRST_CAMERA = { rotation: IDENTITY, centre: [0, 0, 0], shift: [0, 0] };
 
 const QUARTER_TURN = [
   [0, -1, 0],
@@ -28,6 +28,7 @@ function posesOf(essential) {
     [1, -1].map((sign) => ({
       rotation: multiply(multiply(left, turn), right),
       centre: scale(right[2], sign),
+      shift: [0, 0],
     })),
   );
 }
@@ -46,7 +47,7 @@ export function relativePose(lens, matches) {
     return cameras.every((camera) => project(lens, camera, point).depth > 0);
   };
   const tested = matches.slice(0, MATCHES_TO_TEST);
-  return bestBy(
+  return greatest(
     posesOf(essential),
     (pose) => tested.filter((match) => isInFront([FIRST_CAMERA, pose], match)).length,
   );

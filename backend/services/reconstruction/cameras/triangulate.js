@@ -1,4 +1,4 @@
-import { bestBy } from '../maths/statistics.js';
+import { greatest } from 'd3-array';
 import {
   add,
   angleBetween,
@@ -32,6 +32,6 @@ export function triangulate({ lens, cameras }, sightings) {
 /** The angle at a point between the first camera that saw it and the one furthest from that. */
 export function parallaxAngle({ cameras }, position, sightings) {
   const centres = sightings.map(({ photo }) => cameras[photo].centre);
-  const furthest = bestBy(centres, (centre) => distance(centre, centres[0]));
+  const furthest = greatest(centres, (centre) => distance(centre, centres[0]));
   return angleBetween(subtract(centres[0], position), subtract(furthest, position));
 }

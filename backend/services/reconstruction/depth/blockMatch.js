@@ -1,84 +1,85 @@
-import { census, columnCodes, differingBits, WINDOW_RADIUS_PX } from './census.js';
+// Block matching on census codes. A cell's cost at a disparity is the number of bits in which the
+// window of three by three cells around it differs from the right image, that many pixels to the left.
+import { CELL_PX, cellCodes, differingBits } from './census.js';
 
 export const UNMATCHED = -1;
-/** Neighbouring pixels share most of their window, so only every second one each way is matched. */
-export const STRIDE_PX = 2;
 
-const HIGHEST_COST = 255;
+const HIGHEST_COST = 0xffff;
 
-function windowCost(left, right, x, disparity) {
-  let cost = 0;
-  for (let column = x - WINDOW_RADIUS_PX; column <= x + WINDOW_RADIUS_PX; column++) {
-    cost += differingBits(left[column], right[column - disparity]);
-  }
-  return cost;
-}
-
-/** The lowest point of a V through the costs on either side of the best disparity. */
-function betweenLevels(left, right, x, best, bestCost) {
-  if (best === 0) return 0;
-  const before = windowCost(left, right, x, best - 1);
-  const after = windowCost(left, right, x, best + 1);
-  return best + (before - after) / (2 * (Math.max(before, after) - bestCost));
-}
-
-/** Slides the window along a row at each disparity, noting the cheapest for the pixels of both images. */
-function cheapestDisparities(left, right, levels) {
-  const width = left.length;
-  const leftCosts = new Uint8Array(width).fill(HIGHEST_COST);
-  const rightCosts = new Uint8Array(width).fill(HIGHEST_COST);
-  const leftChoices = new Uint16Array(width);
-  const rightChoices = new Uint16Array(width);
-  for (let disparity = 0; disparity < levels; disparity++) {
-    let first = differingBits(left[disparity], right[0]);
-    let second = differingBits(left[disparity + 1], right[1]);
-    let third = differingBits(left[disparity + 2], right[2]);
-    let fourth = differingBits(left[disparity + 3], right[3]);
-    for (let x = disparity + 2, rightX = 2; x < width - 2; x++, rightX++) {
-      const fifth = differingBits(left[x + 2], right[rightX + 2]);
-      const cost = first + second + third + fourth + fifth;
-      if (cost < leftCosts[x]) {
-        leftCosts[x] = cost;
-        leftChoices[x] = disparity;
-      }
-      if (cost < rightCosts[rightX]) {
-        rightCosts[rightX] = cost;
-        rightChoices[rightX] = disparity;
-      }
-      first = second;
-      second = third;
-      third = fourth;
-      fourth = fifth;
+/** Fills `costs`, disparity after disparity, with the cost of each cell of a row and its two neighbours. */
+function costRow(left, right, disparityCount, costs) {
+  const columns = left.length / CELL_PX;
+  for (let disparity = 0; disparity < disparityCount; disparity++) {
+    const start = disparity * columns;
+    let before = 0;
+    let own = 0;
+    for (let cell = disparity >> 1; cell < columns - 1; cell++) {
+      const nextX = 2 * (cell + 1);
+      const after = differingBits(left[nextX], right[nextX - disparity]);
+      costs[start + cell] = before + own + after;
+      before = own;
+      own = after;
     }
   }
-  return { leftCosts, leftChoices, rightChoices };
+}
+
+/** The cheapest disparity for each cell of the left image's row, and for each of the right's. */
+function cheapestDisparities([above, middle, below], columns) {
+  const leftCosts = new Uint16Array(columns).fill(HIGHEST_COST);
+  const rightCosts = new Uint16Array(columns).fill(HIGHEST_COST);
+  const ofLeft = new Uint16Array(columns);
+  const ofRight = new Uint16Array(columns);
+  for (let disparity = 0; disparity * columns < middle.length; disparity++) {
+    const shift = disparity >> 1;
+    for (let cell = shift + 2; cell < columns - 1; cell++) {
+      const at = disparity * columns + cell;
+      const cost = above[at] + middle[at] + below[at];
+      if (cost < leftCosts[cell]) {
+        leftCosts[cell] = cost;
+        ofLeft[cell] = disparity;
+      }
+      if (cost < rightCosts[cell - shift]) {
+        rightCosts[cell - shift] = cost;
+        ofRight[cell - shift] = disparity;
+      }
+    }
+  }
+  return { ofLeft, ofRight };
+}
+
+/** The lowest point of a V through the costs at the best disparity and on either side of it. */
+function betweenPixels([above, middle, below], columns, cell, best) {
+  if (best === 0) return 0;
+  const costAt = (at) => above[at] + middle[at] + below[at];
+  const before = costAt((best - 1) * columns + cell);
+  const lowest = costAt(best * columns + cell);
+  const after = costAt((best + 1) * columns + cell);
+  return best + (before - after) / (2 * (Math.max(before, after) - lowest));
 }
 
 /**
- * Block matching of two rectified images on census codes, with a left-right check. Returns a map,
- * STRIDE_PX times smaller than the left image, of disparities below `levels` or UNMATCHED.
- * `wanted` marks the cells of that map to match; they must be over `levels` from the left edge.
+ * Matches two rectified images of an even width and height. Returns a disparity in pixels, below
+ * `disparityCount`, for each cell of the left one that is `wanted` and on which both images agree.
+ * The rest are UNMATCHED.
  */
-export function blockMatch(leftImage, rightImage, levels, wanted) {
-  const { width } = leftImage;
-  const [leftCodes, rightCodes] = [census(leftImage), census(rightImage)];
-  const disparities = new Float32Array(wanted.cells.length).fill(UNMATCHED);
-  for (let row = 0; row < wanted.rows; row++) {
-    const cells = wanted.cells.subarray(row * wanted.columns, (row + 1) * wanted.columns);
-    const [firstCell, lastCell] = [cells.indexOf(1), cells.lastIndexOf(1)];
-    if (firstCell < 0) continue;
-    const start = firstCell * STRIDE_PX - levels - WINDOW_RADIUS_PX;
-    const end = lastCell * STRIDE_PX + WINDOW_RADIUS_PX + 1;
-    const left = columnCodes(leftCodes, width, row * STRIDE_PX).subarray(start, end);
-    const right = columnCodes(rightCodes, width, row * STRIDE_PX).subarray(start, end);
-    const { leftCosts, leftChoices, rightChoices } = cheapestDisparities(left, right, levels);
-    for (let cell = firstCell; cell <= lastCell; cell++) {
-      const x = cell * STRIDE_PX - start;
-      const best = leftChoices[x];
-      if (!cells[cell] || best === levels - 1 || Math.abs(rightChoices[x - best] - best) > 1) {
-        continue;
-      }
-      disparities[row * wanted.columns + cell] = betweenLevels(left, right, x, best, leftCosts[x]);
+export function blockMatch(leftImage, rightImage, disparityCount, wanted) {
+  const { width, height } = leftImage;
+  const columns = width / CELL_PX;
+  const [leftCodes, rightCodes] = [cellCodes(leftImage), cellCodes(rightImage)];
+  const rowOf = (codes, row) => codes.subarray(row * CELL_PX * width, (row * CELL_PX + 1) * width);
+  const disparities = new Float32Array(wanted.length).fill(UNMATCHED);
+  const windowRows = [0, 1, 2].map(() => new Uint8Array(disparityCount * columns));
+
+  for (let row = -1; row < height / CELL_PX - 1; row++) {
+    windowRows.push(windowRows.shift());
+    costRow(rowOf(leftCodes, row + 1), rowOf(rightCodes, row + 1), disparityCount, windowRows[2]);
+    if (row < 1) continue;
+    const { ofLeft, ofRight } = cheapestDisparities(windowRows, columns);
+    for (let cell = 0; cell < columns; cell++) {
+      const best = ofLeft[cell];
+      if (!wanted[row * columns + cell] || best === disparityCount - 1) continue;
+      if (Math.abs(ofRight[cell - (best >> 1)] - best) > 1) continue;
+      disparities[row * columns + cell] = betweenPixels(windowRows, columns, cell, best);
     }
   }
   return disparities;

@@ -1,13 +1,14 @@
 import * as fc from 'fast-check';
+import { median, range } from 'd3-array';
 import { syntheticWalk } from '../../../../tests/support/engine/syntheticWalk.mjs';
 import { seededRandom } from '../maths/ransac.js';
-import { median } from '../maths/statistics.js';
 import { distance, IDENTITY } from '../maths/vectors.js';
 import { blur, sample } from '../photos/greyImage.js';
 import { blockMatch, UNMATCHED } from './blockMatch.js';
 import { differingBits } from './census.js';
 import { choosePairs } from './choosePairs.js';
 import { confirmRays } from './confirmRays.js';
+import { paintSky, SKY } from './sky.js';
 import { removeSpeckles } from './speckles.js';
 
 test('the bit count agrees with counting ones in the binary text', () => {
@@ -31,11 +32,7 @@ test('block matching finds a shift that falls between pixels', () => {
     ...left,
     pixels: left.pixels.map((_, at) => sample(left, (at % width) + 7.4, Math.floor(at / width))),
   };
-  const wanted = {
-    columns: 60,
-    rows: 20,
-    cells: new Uint8Array(60 * 20).fill(1, 10 * 60 + 12, 10 * 60 + 55),
-  };
+  const wanted = new Uint8Array(60 * 20).fill(1, 10 * 60 + 12, 10 * 60 + 55);
   const matched = blockMatch(left, right, 20, wanted).filter(
     (disparity) => disparity !== UNMATCHED,
   );
@@ -57,6 +54,7 @@ describe('confirming a ray', () => {
     rows: 1,
     depths,
     colors: [],
+    atTopEdge: [],
   });
   const isConfirmedBy = (depths) =>
     confirmRays({ map: mapOf(0, [2]), others: [mapOf(-0.08, depths)] }).confirmed[0];
@@ -70,8 +68,19 @@ describe('confirming a ray', () => {
   });
 });
 
+test.each([
+  ['blue', [120, 170, 250]],
+  ['golden', [255, 210, 150]],
+])('a %s sky is told from leaves above the horizon', (_, sky) => {
+  const leaf = [90, 110, 50];
+  const rgb = [...Array(6).fill(sky), ...Array(12).fill(leaf)].flat();
+  const column = { width: 1, height: 18, pixels: new Float32Array(18), sources: range(18) };
+  paintSky(column, rgb, { axes: IDENTITY, focalPx: 100, left: 0, top: -9 }, [0, -1, 0]);
+  expect([...column.pixels]).toEqual([...Array(6).fill(SKY), ...Array(12).fill(0)]);
+});
+
 describe('stereo pairs', () => {
-  const pairsOf = (walk) => choosePairs({ ...walk, faceY: 2, plantPoints: [], points: [] });
+  const pairsOf = (walk) => choosePairs(walk, { forward: [0, 1, 0], up: [0, 0, 1], distanceM: 2 });
 
   test('keep their base when the photos are four times as dense', () => {
     const [{ left, right }] = pairsOf(syntheticWalk({ stepM: 0.04 }));

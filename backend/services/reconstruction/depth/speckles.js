@@ -1,7 +1,7 @@
 import { UNMATCHED } from './blockMatch.js';
 
-/** A chance match wins over a few pixels only; a real surface wins over at least this many. */
-const MIN_PATCH_PIXELS = 6;
+/** A chance match wins over a few cells only; a real surface wins over at least this many. */
+const MIN_PATCH_CELLS = 8;
 const MAX_STEP = 0.6;
 
 /** Unmatches, in place, the small patches whose disparity is unlike that of all around them. */
@@ -26,7 +26,7 @@ export function removeSpeckles(disparities, width) {
         }
       }
     }
-    if (count >= MIN_PATCH_PIXELS) continue;
+    if (count >= MIN_PATCH_CELLS) continue;
     for (let index = 0; index < count; index++) disparities[patch[index]] = UNMATCHED;
   }
 }

@@ -1,11 +1,9 @@
-import { Refusal } from '@leafwall/core/records/Refusal.js';
-import { bestBy } from '../maths/statistics.js';
+import { greatest, min } from 'd3-array';
 
-/** Below this parallax a photo adds nothing to the one before it. */
-const USEFUL_PARALLAX_PX = 2;
+/** Below this parallax a photo repeats the one before it. */
+const USEFUL_PARALLAX_PX = 3;
 /** This many photos in a row may fail to fit (a hand, the sky, a boot) without breaking the walk. */
 const MAX_STRAY_PHOTOS = 3;
-const MAX_STRAY_SHARE = 0.2;
 
 /** Matches each pair of photos once, however often it is asked for. */
 function rememberingMatcher(workers) {
@@ -20,54 +18,60 @@ function rememberingMatcher(workers) {
 }
 
 /** Adds the photo to the longest recent run that it overlaps, or starts a new run with it. */
-async function extendRuns(runs, photo, match, minParallaxPx) {
-  const recent = runs.slice(-(MAX_STRAY_PHOTOS + 1)).sort((a, b) => b.length - a.length);
+async function extendRuns(runs, photo, match) {
+  const recent = runs
+    .slice(-(MAX_STRAY_PHOTOS + 1))
+    .sort((a, b) => b.photos.length - a.photos.length);
   for (const run of recent) {
-    const link = await match(run.at(-1), photo);
+    const { photos, repeats } = run;
+    const link = await match(photos.at(-1), photo);
     if (!link) continue;
-    const extended = link.parallaxPx < minParallaxPx ? run : [...run, photo];
-    return [...runs.filter((other) => other !== run), extended];
+    if (link.parallaxPx >= USEFUL_PARALLAX_PX) photos.push(photo);
+    else repeats.push({ photo, of: photos.length - 1, matches: link.matches });
+    return [...runs.filter((other) => other !== run), run];
   }
-  return [...runs, [photo]];
+  return [...runs, { photos: [photo], repeats: [] }];
 }
 
-function firstBreakBetween(runs) {
-  const starts = runs.map(([first]) => first.number).sort((a, b) => a - b);
-  return new Refusal('walk.brokenWalk', { photo: starts[1] });
+/** Only a run that shows the marker can be measured, so the marker counts before the length. */
+function bestRun(runs) {
+  const markerCount = ({ photos }) => photos.filter((photo) => photo.markerCorners).length;
+  return greatest(
+    runs,
+    (a, b) => markerCount(a) - markerCount(b) || a.photos.length - b.photos.length,
+  );
 }
 
-/** A second run is another stretch or another row, and many strays mean a shuffled order. */
-function refuseBreaks(runs, walk) {
+/** The number of the first photo that did not follow on. Null if only a few strays were left out. */
+function firstBreak(runs, walk) {
   const others = runs.filter((run) => run !== walk);
-  const stretches = others.filter((run) => run.length > MAX_STRAY_PHOTOS);
-  if (stretches.length > 0) throw firstBreakBetween([walk, ...stretches]);
-  if (others.flat().length > Math.max(MAX_STRAY_PHOTOS, MAX_STRAY_SHARE * walk.length)) {
-    throw firstBreakBetween(runs);
-  }
+  const stretches = others.filter(({ photos }) => photos.length > MAX_STRAY_PHOTOS);
+  const isShuffled = others.length > Math.max(MAX_STRAY_PHOTOS, walk.photos.length);
+  const starts = [walk, ...(isShuffled ? others : stretches)].map(({ photos }) => photos[0].number);
+  return min(starts.filter((start) => start > min(starts))) ?? null;
 }
 
 /**
- * Chains the photos into one walk, leaving out repeats and strays. Returns those `photos`, and the
- * `links` from each to the next two, whose `from` and `to` are indices into `photos`.
+ * Chains the photos into one unbroken run. Returns its `photos`; the `links` from each to the next
+ * two, whose `from` and `to` are indices into `photos`; the `repeats`, each taken from the same spot
+ * as the photo that it is `of`; and `breakAtPhoto` if another stretch had to be left out.
  */
-export async function linkPhotos(candidates, workers, minParallaxPx = USEFUL_PARALLAX_PX) {
+export async function linkPhotos(candidates, workers) {
   const match = rememberingMatcher(workers);
-  // Nearly every photo follows the one before it, so all those pairs are matched at once.
-  await Promise.all(candidates.slice(1).map((photo, index) => match(candidates[index], photo)));
-  let runs = [];
-  for (const photo of candidates) runs = await extendRuns(runs, photo, match, minParallaxPx);
-  const photos = bestBy(runs, (run) => run.length);
-  refuseBreaks(runs, photos);
+  const pairsOf = (photos) =>
+    photos.flatMap((_, to) => [to - 1, to - 2].flatMap((from) => (from < 0 ? [] : { from, to })));
+  const matchPairs = (photos) =>
+    Promise.all(pairsOf(photos).map(({ from, to }) => match(photos[from], photos[to])));
 
-  const pairs = photos
-    .flatMap((_, to) => [
-      { from: to - 1, to },
-      { from: to - 2, to },
-    ])
-    .filter(({ from }) => from >= 0);
-  const links = await Promise.all(pairs.map(({ from, to }) => match(photos[from], photos[to])));
+  // Nearly every photo follows the one before it, so the likely pairs are matched at once.
+  await matchPairs(candidates);
+  let runs = [];
+  for (const photo of candidates) runs = await extendRuns(runs, photo, match);
+  const walk = bestRun(runs);
+  const links = await matchPairs(walk.photos);
   return {
-    photos,
-    links: links.flatMap((link, index) => (link ? { ...pairs[index], ...link } : [])),
+    ...walk,
+    links: pairsOf(walk.photos).flatMap((pair, at) => (links[at] ? { ...pair, ...links[at] } : [])),
+    breakAtPhoto: firstBreak(runs, walk),
   };
 }

@@ -1,4 +1,4 @@
-import { quantile } from '../maths/statistics.js';
+import { quantile } from 'd3-array';
 import { findEpipolarGeometry } from './epipolar.js';
 import { matchGroups } from './matchGroups.js';
 import { packMatches } from './packedMatches.js';

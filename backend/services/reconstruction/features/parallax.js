@@ -1,7 +1,7 @@
 // How features move between two nearby photos tells what happened, whatever the lens
 // (Longuet-Higgins and Prazdny). Each model gives the terms of the shift in x, then in y.
+import { quantile } from 'd3-array';
 import { leastSquares } from '../maths/linearSystems.js';
-import { quantile } from '../maths/statistics.js';
 
 const turnOnTheSpot = (x, y) => [
   [1, 0, -y, x * x, x * y],

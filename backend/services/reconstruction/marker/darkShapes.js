@@ -1,4 +1,4 @@
-import { bestBy } from '../maths/statistics.js';
+import { greatest } from 'd3-array';
 
 /** Ink is told from paper in tiles of this size, each judged with its eight neighbours. */
 const TILE_PX = 8;
@@ -85,12 +85,12 @@ function outlineOf(shape, { width, height }) {
 /** The ends of an outline's long diagonal and the points furthest to each side of it, clockwise. */
 function cornersOf(outline) {
   const furthestFrom = (from) =>
-    bestBy(outline, ({ x, y }) => (x - from.x) ** 2 + (y - from.y) ** 2);
+    greatest(outline, ({ x, y }) => (x - from.x) ** 2 + (y - from.y) ** 2);
   const first = furthestFrom(outline[0]);
   const third = furthestFrom(first);
   const toSide = ({ x, y }) =>
     (x - first.x) * (third.y - first.y) - (y - first.y) * (third.x - first.x);
-  return [first, bestBy(outline, toSide), third, bestBy(outline, (point) => -toSide(point))];
+  return [first, greatest(outline, toSide), third, greatest(outline, (point) => -toSide(point))];
 }
 
 /** The four outermost corners of every dark shape large enough to be the marker's black square. */

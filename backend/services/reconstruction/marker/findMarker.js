@@ -1,6 +1,6 @@
 import { MARKER_ROWS } from '@leafwall/core/cloud/marker.js';
+import { mean } from 'd3-array';
 import { leastSquares } from '../maths/linearSystems.js';
-import { mean } from '../maths/statistics.js';
 import { sample } from '../photos/greyImage.js';
 import { findDarkShapes } from './darkShapes.js';
 

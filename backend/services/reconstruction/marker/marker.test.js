@@ -63,7 +63,7 @@ describe('scaling by the marker', () => {
   }
 
   test('the side as measured sets the size of the scene', () => {
-    const { cameras } = scaleToMarker(withMarker([6, 7, 8]), 170);
+    const { cameras } = scaleToMarker(withMarker([6, 7, 8]), 170).scene;
     expect(distance(cameras[0].centre, cameras[10].centre)).toBeCloseTo(1.7, 4);
   });
 

@@ -1,6 +1,7 @@
+import { range } from 'd3-array';
 import { leastSquares } from '../maths/linearSystems.js';
 import { ransac } from '../maths/ransac.js';
-import { clamp, indices } from '../maths/statistics.js';
+import { clamp } from '../maths/statistics.js';
 import { cross } from '../maths/vectors.js';
 import { sample } from '../photos/greyImage.js';
 
@@ -18,7 +19,7 @@ const EDGE_TOLERANCE_PX = 0.5;
 function probeEdge(image, spot, outwards, reachPx) {
   const steps = Math.round(reachPx / PROBE_STEP_PX);
   const offsetOf = (index) => ROUGH_INSET_PX + (index - steps) * PROBE_STEP_PX;
-  const levels = indices(2 * steps + 1).map((index) => {
+  const levels = range(2 * steps + 1).map((index) => {
     const offset = offsetOf(index);
     return sample(image, spot.x + offset * outwards.x, spot.y + offset * outwards.y);
   });
@@ -41,7 +42,7 @@ function fitSide(image, from, to) {
     y: from.y + share * (to.y - from.y),
   });
   const reachPx = clamp(PROBE_REACH * sidePx, PROBE_REACH_PX.min, PROBE_REACH_PX.max);
-  const probes = indices(PROBES_PER_SIDE)
+  const probes = range(PROBES_PER_SIDE)
     .map((index) => (index + 2) / (PROBES_PER_SIDE + 3))
     .map((share) => ({ share, offset: probeEdge(image, spotAt(share), outwards, reachPx) }))
     .filter(({ offset }) => offset !== null);

@@ -1,8 +1,9 @@
 import { Refusal } from '@leafwall/core/records/Refusal.js';
+import { greatest, mean, range } from 'd3-array';
 import { reprojectionError } from '../cameras/lens.js';
 import { parallaxAngle, triangulate } from '../cameras/triangulate.js';
-import { bestBy, indices, mean } from '../maths/statistics.js';
 import { centroid, distance, radians, scale } from '../maths/vectors.js';
+import { scaleScene } from '../scene.js';
 
 const MIN_MARKER_PHOTOS = 3;
 const MIN_PARALLAX = radians(5);
@@ -21,7 +22,7 @@ function markerPhotos(photos) {
     runs.at(-1).push(index);
   });
   if (runs.length === 0) throw new Refusal('walk.noMarker');
-  const run = bestBy(runs, ({ length }) => length);
+  const run = greatest(runs, ({ length }) => length);
   if (run.length < MIN_MARKER_PHOTOS) throw new Refusal('walk.markerSeenBriefly');
   return run;
 }
@@ -39,10 +40,10 @@ function triangulateCorner(scene, run, corner) {
   return position;
 }
 
-/** The scene in metres, with the `markerCentre`. Refuses unless the marker stood still, flat and square. */
+/** The `scene` in metres, and the `markerCentre`. Refuses unless the marker stood still, flat and square. */
 export function scaleToMarker(scene, markerSideMm) {
   const run = markerPhotos(scene.photos);
-  const corners = indices(4).map((corner) => triangulateCorner(scene, run, corner));
+  const corners = range(4).map((corner) => triangulateCorner(scene, run, corner));
   const sides = corners.map((corner, index) => distance(corner, corners.at(index - 1)));
   const diagonals = [0, 1].map(
     (index) => distance(corners[index], corners[index + 2]) / Math.SQRT2,
@@ -52,15 +53,9 @@ export function scaleToMarker(scene, markerSideMm) {
   ) {
     throw new Refusal('walk.markerUnsteady');
   }
-  const toMetres = (point) => scale(point, markerSideMm / 1000 / mean(sides));
+  const metresPerUnit = markerSideMm / 1000 / mean(sides);
   return {
-    photos: scene.photos,
-    lens: scene.lens,
-    cameras: scene.cameras.map(({ rotation, centre }) => ({ rotation, centre: toMetres(centre) })),
-    points: scene.points.map(({ position, sightings }) => ({
-      position: toMetres(position),
-      sightings,
-    })),
-    markerCentre: toMetres(centroid(corners)),
+    scene: scaleScene(scene, metresPerUnit),
+    markerCentre: scale(centroid(corners), metresPerUnit),
   };
 }

@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
+import { range } from 'd3-array';
 import { leastSquares, nullVector, solveSymmetric } from './linearSystems.js';
 import { ransac } from './ransac.js';
-import { histogramQuantile, indices } from './statistics.js';
+import { histogramQuantile } from './statistics.js';
 import { distance, invert, length, rotationAbout, transform } from './vectors.js';
 
 const coordinate = fc.integer({ min: -300, max: 300 }).map((hundredths) => hundredths / 100);
@@ -58,7 +59,7 @@ describe('linear systems', () => {
 });
 
 test('RANSAC finds a line although a third of the points are far off it', () => {
-  const points = indices(30).map((x) => [x, x % 3 === 0 ? 500 - x * x : 4 + 2 * x]);
+  const points = range(30).map((x) => [x, x % 3 === 0 ? 500 - x * x : 4 + 2 * x]);
   const agrees = ([start, slope], [x, y]) => Math.abs(start + slope * x - y) < 0.1;
   const { model } = ransac(points, { sampleSize: 2, maxDraws: 50, fit: fitLine, agrees });
   expect(model).toEqual([expect.closeTo(4, 6), expect.closeTo(2, 6)]);

@@ -1,30 +1,10 @@
-export const sum = (values) => values.reduce((total, value) => total + value, 0);
-export const mean = (values) => sum(values) / values.length;
+import { sum } from 'd3-array';
+
 export const clamp = (value, lowest, highest) => Math.min(highest, Math.max(lowest, value));
 
-/** 0, 1, ... count - 1. */
-export const indices = (count) => Array.from({ length: count }, (_, index) => index);
-
-/** The value below which `share` of the values lie, by nearest rank. */
-export function quantile(values, share) {
-  return Float64Array.from(values).sort()[Math.round(share * (values.length - 1))];
-}
-
-export const median = (values) => quantile(values, 0.5);
-
-/** The item with the highest score; the first of them in a tie. */
-export function bestBy(items, score) {
-  let best;
-  let bestScore = -Infinity;
-  for (const item of items) {
-    const itemScore = score(item);
-    if (itemScore > bestScore) {
-      best = item;
-      bestScore = itemScore;
-    }
-  }
-  return best;
-}
+/** The mean of `valueOf` over the items, each counting as much as `weightOf` says. */
+export const weightedMean = (items, valueOf, weightOf) =>
+  sum(items, (item) => valueOf(item) * weightOf(item)) / sum(items, weightOf);
 
 /** Where `share` of a histogram's weight has been passed, in bins: 1.5 is the middle of bin 1. */
 export function histogramQuantile(weights, share) {

@@ -1,6 +1,6 @@
 import { MAX_PHOTO_MEGAPIXELS, SCAN_PHOTOS } from '@leafwall/core/records/limits.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
-import { median } from '../maths/statistics.js';
+import { median } from 'd3-array';
 import { readPhotoSize } from './readPhoto.js';
 
 /** Every photo is worked on at about 600 x 800, so that limits in pixels suit any camera. */
