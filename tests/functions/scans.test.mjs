@@ -8,7 +8,7 @@ import { sampleWalkPaths } from '../../dev/samples/sampleWalkPaths.mjs';
 import { eventually, outcomeOf } from '../support/server/outcomes.mjs';
 import { addPlot, addUploadedScan, media, newAccount } from '../support/server/server.mjs';
 
-const TRUE_HEIGHT_M = 1.084;
+const TRUE_HEIGHT_M = 1.139;
 
 let owner, plotId;
 

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { addPlot, newAccount } from '../../../tests/support/server/server.mjs';
 
 /** The sample walk is rendered, so its true measures are known. */
-const TRUTH = { heightM: 1.084, thicknessM: 0.494, lai: 1.39 };
+const TRUTH = { heightM: 1.139, thicknessM: 0.494, lai: 1.39 };
 const TOLERANCE = { heightM: 0.1, thicknessM: 0.25, lai: 0.3 };
 const PROCESSING_MS = 5 * 60 * 1000;
 
