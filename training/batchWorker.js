@@ -1,12 +1,11 @@
-// Answers each view size that train.js posts with a batch, while the network learns from the last.
+// Answers each view size that trainNetwork.js posts with a batch, while the network learns from the last.
 import { on } from 'node:events';
 import { parentPort, workerData } from 'node:worker_threads';
 import seedrandom from 'seedrandom';
 import { drawByWeight } from './chance.js';
 import { makeExample } from './examples.js';
-import { TAUGHT_PER_BATCH } from './lessons.js';
 import { loadPhoto } from './photos.js';
-import { openTeacher } from './teacher.js';
+import { surroundingsAmong } from './surroundings.js';
 
 const BATCH_SIZE = 64;
 
@@ -17,35 +16,22 @@ function weightOf({ source, setting, species }) {
   return setting === 'field' ? 1.4 : 1;
 }
 
-const { rows, photoFolder, teacherFile, seed } = workerData;
+const { rows, photoFolder, seed } = workerData;
 const random = seedrandom.alea(seed);
-const teach = await openTeacher(teacherFile);
 const photos = await Promise.all(rows.map((row) => loadPhoto(photoFolder, row)));
 const draws = drawByWeight(random, photos, weightOf);
-
-const inField = (label) =>
-  photos.filter((photo) => photo.setting === 'field' && photo.label === label);
-const scenery = inField('not_plant');
-const sceneryAndFoliage = [...scenery, ...inField('healthy')];
-const byClass = {};
-for (const photo of photos) (byClass[photo.className] ??= []).push(photo);
-
-const surroundingsOf = ({ species, className }) => ({
-  backgrounds: species === 'none' ? scenery : sceneryAndFoliage,
-  kin: byClass[className],
-  healthyKin: byClass[`${species}__healthy`],
-});
+const surroundingsOf = surroundingsAmong(photos);
 
 for await (const [sizePx] of on(parentPort, 'message')) {
+  const drawn = Array.from({ length: BATCH_SIZE }, () => draws.next().value);
   const examples = [];
-  while (examples.length < BATCH_SIZE) {
-    const photo = draws.next().value;
+  for (const photo of drawn) {
     examples.push(await makeExample(random, photo, surroundingsOf(photo), sizePx));
   }
   const inputs = examples.map(({ input }) => input);
   const views = new Float32Array(BATCH_SIZE * inputs[0].length);
   inputs.forEach((input, index) => views.set(input, index * input.length));
-  const lessons = await teach(inputs.slice(0, TAUGHT_PER_BATCH), sizePx);
+  const files = drawn.map(({ file }) => file);
   const classNames = examples.map(({ className }) => className);
-  parentPort.postMessage({ views, sizePx, classNames, lessons }, [views.buffer]);
+  parentPort.postMessage({ views, sizePx, classNames, files }, [views.buffer]);
 }

@@ -1,25 +1,21 @@
-import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { deserialize, serialize } from 'node:v8';
 
-const fileOf = (run) => path.join(run, 'checkpoint.bin');
-
-export const hasCheckpoint = (run) => existsSync(fileOf(run));
-
-/** What a run's folder holds: its `step` of `steps`, `weights`, `classes` and `heldOut` photos. */
-export const readCheckpoint = async (run) => deserialize(await readFile(fileOf(run)));
+/** What was saved in the file, or null. */
+export const readCheckpoint = async (file) =>
+  existsSync(file) ? deserialize(await readFile(file)) : null;
 
 /** A run that is stopped halfway through this keeps its last checkpoint. */
-export async function writeCheckpoint(run, checkpoint) {
-  await mkdir(run, { recursive: true });
-  await writeFile(`${fileOf(run)}.new`, serialize(checkpoint));
-  await rename(`${fileOf(run)}.new`, fileOf(run));
+export async function writeCheckpoint(file, checkpoint) {
+  await mkdir(path.dirname(file), { recursive: true });
+  await writeFile(`${file}.new`, serialize(checkpoint));
+  await rename(`${file}.new`, file);
 }
 
-/** Weights that have learned from a held-out photo would make the calibration too sure. */
-export function assertSamePhotos(checkpoint, { classes, heldOut }) {
-  assert.deepEqual(checkpoint.classes, classes, 'The runs must have the same classes.');
-  assert.deepEqual(checkpoint.heldOut, heldOut, 'The runs must hold out the same photos.');
+/** The result of a long step, which is computed only if the file does not hold it yet. */
+export async function computeOnce(file, compute) {
+  if (!existsSync(file)) await writeCheckpoint(file, await compute());
+  return readCheckpoint(file);
 }

@@ -2,7 +2,7 @@ import { dapple, relight } from './camera.js';
 import { between } from './chance.js';
 import { addLesions, addYellowing, UNFAMILIAR_CLASS } from './lesions.js';
 import { chooseFlatWindow, paint } from './paint.js';
-import { paintScene } from './scenes.js';
+import { paintFromAfar, paintScene } from './scenes.js';
 import { addGrain, refocus, resave } from './texture.js';
 
 const UNSPOILT_SHARE = 0.2;
@@ -41,4 +41,13 @@ export async function makeExample(random, photo, surroundings, sizePx) {
   return random() < UNSPOILT_SHARE
     ? unspoiltExample(random, view, photo)
     : alteredExample(random, view, photo, surroundings);
+}
+
+/** A view from too far to name anything, which is a plant all the same. */
+export function makeDistantExample(random, photo, surroundings, sizePx) {
+  const view = { levels: new Float32Array(sizePx * sizePx * 3), sizePx };
+  paintFromAfar(random, view, photo, surroundings);
+  dapple(random, view);
+  refocus(random, view);
+  return { input: relight(random, view, 1), className: UNFAMILIAR_CLASS };
 }

@@ -1,6 +1,6 @@
 import { between, oneOf } from './chance.js';
 
-/** The class of healthy leaves with invented lesions: sick, but with nothing that the model can name. */
+/** A plant with nothing that the model can name: it has invented lesions, or is too far away. */
 export const UNFAMILIAR_CLASS = 'none__unfamiliar';
 
 const LESION_COLOURS = [

@@ -1,6 +1,6 @@
 import tf from '@tensorflow/tfjs-node';
 import { normaliseAndRectify } from './batchNorm.js';
-import { LESSONS, TAUGHT_PER_BATCH } from './lessons.js';
+import { DESCRIPTION_WIDTH } from './imitation.js';
 
 const FEATURE_WIDTH = 512;
 const RUNNING_MOMENTUM = 0.95;
@@ -23,14 +23,11 @@ const LAYERS = [
 export function createNetwork(classCount, random) {
   const randomWeights = (shape, deviation) =>
     tf.variable(tf.randomNormal(shape, 0, deviation, 'float32', random()));
-  let cellPx = 1;
   const layers = LAYERS.map((layer, index) => {
     const { filters, kernelSize } = layer;
     const inputs = index === 0 ? 3 : LAYERS[index - 1].filters;
-    cellPx *= layer.pooled ? 2 : layer.strides;
     return {
       ...layer,
-      cellPx,
       kernel: randomWeights(
         [kernelSize, kernelSize, inputs, filters],
         1 / (kernelSize * Math.sqrt(inputs)),
@@ -42,9 +39,7 @@ export function createNetwork(classCount, random) {
     };
   });
   const classifier = randomWeights([FEATURE_WIDTH, classCount], 0.01);
-  const projections = LESSONS.map(({ cellPx, width }) =>
-    randomWeights([layers.findLast((layer) => layer.cellPx === cellPx).filters, width], 0.02),
-  );
+  const projection = randomWeights([FEATURE_WIDTH, DESCRIPTION_WIDTH], 0.02);
   const ofLayers = layers.flatMap(({ kernel, scale, offset, mean, variance }) => [
     kernel,
     scale,
@@ -52,7 +47,7 @@ export function createNetwork(classCount, random) {
     mean,
     variance,
   ]);
-  return { layers, classifier, projections, variables: [...ofLayers, classifier, ...projections] };
+  return { layers, classifier, projection, variables: [...ofLayers, classifier, projection] };
 }
 
 export function setWeights({ variables }, weights) {
@@ -61,11 +56,10 @@ export function setWeights({ variables }, weights) {
   );
 }
 
-/** One training pass: the class scores, and its guess at each of the teacher's lessons. */
-export function runNetwork({ layers, classifier, projections }, images, random) {
+/** One training pass: the class scores, and its guesses at the teacher's descriptions. */
+export function runNetwork({ layers, classifier, projection }, images, random) {
   const follow = (running, latest) =>
     running.assign(running.mul(RUNNING_MOMENTUM).add(tf.mul(latest, 1 - RUNNING_MOMENTUM)));
-  const mapsByCellPx = {};
   let map = images;
   for (const layer of layers) {
     if (layer.pooled) map = tf.maxPool(map, 2, 2, 'same');
@@ -74,7 +68,6 @@ export function runNetwork({ layers, classifier, projections }, images, random) 
     follow(layer.mean, mean);
     follow(layer.variance, variance);
     map = layer.residual ? map.add(output) : output;
-    mapsByCellPx[layer.cellPx] = map;
   }
   // The maximum keeps one small lesion from being averaged away.
   const features = map
@@ -83,12 +76,6 @@ export function runNetwork({ layers, classifier, projections }, images, random) 
     .div(2);
   return {
     scores: tf.dropout(features, DROPOUT, null, random()).matMul(classifier),
-    guesses: LESSONS.map(({ cellPx, width }, index) =>
-      mapsByCellPx[cellPx]
-        .slice(0, TAUGHT_PER_BATCH)
-        .reshape([-1, projections[index].shape[0]])
-        .matMul(projections[index])
-        .reshape([TAUGHT_PER_BATCH, -1, width]),
-    ),
+    guesses: features.matMul(projection),
   };
 }

@@ -42,6 +42,14 @@ export function shift(random, window) {
   return { ...window, centre: { x: move(centre.x), y: move(centre.y) } };
 }
 
+/** The window moved so that the photo lies `right` of and `below` its middle, in window sides. */
+export function placeAt(window, { width, height }, right, below) {
+  const { across, down } = window;
+  const x = width / 2 - right * across.x - below * down.x;
+  const y = height / 2 - right * across.y - below * down.y;
+  return { ...window, centre: { x, y } };
+}
+
 /** Past the photo's edge a window sees its reflection. */
 const reflect = (place, last) => Math.max(0, last - 0.001 - Math.abs(last - Math.abs(place)));
 

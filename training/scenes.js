@@ -1,6 +1,6 @@
 // The ways to lay a photo out in a view.
 import { between, oneOf } from './chance.js';
-import { chooseWindow, paint, shift } from './paint.js';
+import { chooseWindow, paint, placeAt, shift } from './paint.js';
 
 /** Without these, a bare background is only ever seen behind a subject, and passes for a plant. */
 const EMPTY_SHARE = 0.1;
@@ -70,5 +70,21 @@ export function paintScene(random, view, photo, surroundings) {
     paintCollage(random, view, photo, surroundings);
   } else {
     paint(view, photo, chooseWindow(random, photo, chooseArea(random)));
+  }
+}
+
+/** Small copies of the photo's subject over half of a background, as a row of plants looks from a few metres. */
+export function paintFromAfar(random, view, photo, { scenery }) {
+  const ground = oneOf(random, scenery);
+  paint(view, ground, chooseWindow(random, ground, between(random, 0.5, 2)));
+  const angleRad = between(random, 0, 2 * Math.PI);
+  const area = between(random, 12, 70);
+  for (let copy = 0; copy < 0.8 * area; copy++) {
+    const [along, aside] = [between(random, -0.5, 0.5), between(random, 0, 0.5)];
+    const right = along * Math.cos(angleRad) - aside * Math.sin(angleRad);
+    const below = along * Math.sin(angleRad) + aside * Math.cos(angleRad);
+    paint(view, photo, placeAt(chooseWindow(random, photo, area), photo, right, below), {
+      cutOut: true,
+    });
   }
 }

@@ -1,47 +1,51 @@
-import { readFile } from 'node:fs/promises';
-import onnxProto from 'onnx-proto';
-import { LESSONS } from './lessons.js';
+// DINOv2-small describes each whole photo once, and a network learns to guess that description.
+import path from 'node:path';
+import sharp from 'sharp';
 
 process.env.ORT_DISABLE_TELEMETRY = '1';
 const { InferenceSession, Tensor } = await import('onnxruntime-node');
 
-// For levels from -1 to 1.
-const IMAGENET_MEAN = [-0.03, -0.088, -0.188];
-const IMAGENET_DEVIATION = [0.458, 0.448, 0.45];
+/** Eleven patches a side: about the size of a training view, at under half the cost of 224 px. */
+const SIDE_PX = 154;
+const WIDTH = 384;
+const PATCHES = 121;
+const IMAGENET_MEAN = [0.485, 0.456, 0.406];
+const IMAGENET_DEVIATION = [0.229, 0.224, 0.225];
 
-// The teacher centres each cell on its top left corner, and the network on its middle. Taking this
-// much off the top and left of a view lines the cells of both lessons up to within 4 px.
-const MARGIN_PX = 12;
-
-function toPlanes(inputs, sizePx) {
-  const sidePx = sizePx - MARGIN_PX;
-  const planes = new Float32Array(inputs.length * 3 * sidePx * sidePx);
-  let next = 0;
-  for (const input of inputs) {
-    for (let channel = 0; channel < 3; channel++) {
-      const [mean, deviation] = [IMAGENET_MEAN[channel], IMAGENET_DEVIATION[channel]];
-      for (let y = MARGIN_PX; y < sizePx; y++) {
-        for (let x = MARGIN_PX; x < sizePx; x++)
-          planes[next++] = (input[(y * sizePx + x) * 3 + channel] - mean) / deviation;
-      }
-    }
-  }
-  return new Tensor(planes, [inputs.length, 3, sidePx, sidePx]);
+async function readPlanes(file) {
+  const pixels = await sharp(file)
+    .resize(SIDE_PX, SIDE_PX, { fit: 'fill' })
+    .removeAlpha()
+    .toColourspace('srgb')
+    .raw()
+    .toBuffer();
+  const area = SIDE_PX * SIDE_PX;
+  const planes = new Float32Array(3 * area).map((_, index) => {
+    const channel = Math.floor(index / area);
+    const level = pixels[(index % area) * 3 + channel] / 255;
+    return (level - IMAGENET_MEAN[channel]) / IMAGENET_DEVIATION[channel];
+  });
+  return new Tensor(planes, [1, 3, SIDE_PX, SIDE_PX]);
 }
 
-/** The function returned gives each lesson's values for some views: by view, feature, then cell. */
-export async function openTeacher(file) {
-  const { ModelProto } = onnxProto.onnx;
-  const model = ModelProto.decode(await readFile(file));
-  model.graph.output = LESSONS.map(({ node }) => ({ name: node }));
-  const lastNeeded = model.graph.node.findIndex(({ output }) => output[0] === LESSONS.at(-1).node);
-  model.graph.node = model.graph.node.slice(0, lastNeeded + 1);
-  const session = await InferenceSession.create(ModelProto.encode(model).finish(), {
-    intraOpNumThreads: 1,
-    logSeverityLevel: 3,
-  });
-  return async function teach(inputs, sizePx) {
-    const maps = await session.run({ image: toPlanes(inputs, sizePx) });
-    return LESSONS.map(({ node }) => maps[node].data);
-  };
+/** The features of the whole photo, followed by the mean of those of its patches. */
+function summarise(tokens) {
+  const description = new Float32Array(2 * WIDTH);
+  description.set(tokens.subarray(0, WIDTH));
+  for (let index = WIDTH; index < tokens.length; index++)
+    description[WIDTH + (index % WIDTH)] += tokens[index] / PATCHES;
+  return description;
+}
+
+/** The teacher's description of each photo, by file. */
+export async function askTeacher(teacherFile, photoFolder, rows) {
+  const session = await InferenceSession.create(teacherFile, { intraOpNumThreads: 1 });
+  const descriptions = {};
+  for (const { file } of rows) {
+    const output = await session.run({
+      pixel_values: await readPlanes(path.join(photoFolder, file)),
+    });
+    descriptions[file] = summarise(output.last_hidden_state.data);
+  }
+  return descriptions;
 }

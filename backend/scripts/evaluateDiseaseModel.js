@@ -1,14 +1,13 @@
 // Prints the model card's figures: every photo of `test/` through the path that the functions use.
 // Usage: node backend/scripts/evaluateDiseaseModel.js PHOTO_FOLDER [MODEL_FOLDER]
 import { coverageOf, isHealthy } from '@leafwall/core/diagnosis/coverage.js';
-import { verdictOf } from '@leafwall/core/diagnosis/verdict.js';
+import { SURE_FROM, verdictOf } from '@leafwall/core/diagnosis/verdict.js';
 import { group as groupBy, groups, mean } from 'd3-array';
 import { loadIdentifier, SHIPPED_MODEL_FOLDER } from '../services/diagnosis/identifier.js';
 import { calibrationError } from './photos/calibrationError.js';
 import { HARDSHIPS } from './photos/hardships.js';
 import { labelledPhotos } from './photos/labelledPhotos.js';
 
-const CONFIDENT = 0.7;
 const SETS = {
   field: ({ setting }) => setting === 'field',
   lab: ({ setting }) => setting === 'lab',
@@ -29,8 +28,8 @@ const byChance =
 const rejected = ({ plant }) => !plant;
 const uncertain = (answer) => verdictOf(answer) === 'uncertain';
 const calledHealthy = (answer) => verdictOf(answer) === 'healthy';
-const surelyHealthy = (answer) =>
-  calledHealthy(answer) && answer.candidates[0].probability >= CONFIDENT;
+const sure = ({ candidates }) => candidates[0]?.probability >= SURE_FROM;
+const surelyHealthy = (answer) => calledHealthy(answer) && sure(answer);
 
 function accuracyRows(set, answers) {
   return [['all', answers], ...groups(answers, ({ group }) => group)].map(([crop, ofCrop]) => ({
@@ -39,12 +38,14 @@ function accuracyRows(set, answers) {
     photos: ofCrop.length,
     first: percent(ofCrop, firstRight),
     amongThree: percent(ofCrop, amongThree),
+    sure: percent(ofCrop, sure),
+    rightWhenSure: counted(ofCrop.filter(sure), firstRight),
     chance: `${percent(ofCrop, byChance(1))} / ${percent(ofCrop, byChance(3))}`,
   }));
 }
 
 const [photoFolder, modelFolder = SHIPPED_MODEL_FOLDER] = process.argv.slice(2);
-const { classes, identify } = await loadIdentifier(modelFolder);
+const { identify } = await loadIdentifier(modelFolder);
 const answers = [];
 for (const photo of await labelledPhotos(photoFolder)) {
   if (photo.split !== 'test') continue;
@@ -53,9 +54,7 @@ for (const photo of await labelledPhotos(photoFolder)) {
 }
 
 const nonPlants = answers.filter(({ group }) => group === 'none');
-const plants = answers.filter(
-  ({ group, disease }) => group !== 'none' && classes.includes(disease),
-);
+const plants = answers.filter(({ group }) => group !== 'none');
 const sick = plants.filter(({ disease }) => !isHealthy(disease));
 const stated = plants
   .filter(({ plant }) => plant)
@@ -93,22 +92,8 @@ const hardshipRow = (name, ofHardship) => ({
   'healthy at 0.7 or more': counted(ofHardship, surelyHealthy),
 });
 
-const leftOut = answers.filter(({ disease }) => !classes.includes(disease));
-if (leftOut.length > 0) {
-  console.table(
-    [['all', leftOut], ...groups(leftOut, ({ disease }) => disease)].map(([name, ofClass]) => ({
-      leftOutOfTraining: name,
-      photos: ofClass.length,
-      uncertain: percent(ofClass, uncertain),
-      calledHealthy: percent(ofClass, calledHealthy),
-      'at 0.7 or more': percent(ofClass, surelyHealthy),
-      noPlant: percent(ofClass, rejected),
-    })),
-  );
-} else {
-  const rows = [hardshipRow('unchanged', sickInField)];
-  for (const [name, hardship] of Object.entries(HARDSHIPS)) {
-    rows.push(hardshipRow(name, await answersUnder(hardship)));
-  }
-  console.table(rows);
+const rows = [hardshipRow('unchanged', sickInField)];
+for (const [name, hardship] of Object.entries(HARDSHIPS)) {
+  rows.push(hardshipRow(name, await answersUnder(hardship)));
 }
+console.table(rows);

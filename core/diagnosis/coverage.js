@@ -1,30 +1,7 @@
 import { SPECIES_BY_CROP } from '../records/enums.js';
+import { TAUGHT_CLASSES, TAUGHT_ON_FEW_PHOTOS } from './taughtClasses.js';
 
 export const CANDIDATE_COUNT = 3;
-
-const classesOf = (crop, species, organs, labels) =>
-  labels.map((label) => ({ disease: `${species}__${label}`, crop, species, organs }));
-
-/** What the model was taught. `disease` is the name of the class's folder of photos. */
-export const TAUGHT_CLASSES = [
-  ...classesOf('vine', 'grape', ['leaf'], ['black_rot', 'downy_mildew', 'erineum_mite', 'esca']),
-  ...classesOf('vine', 'grape', ['leaf'], ['leaf_blight', 'powdery_mildew', 'healthy']),
-  ...classesOf('fruit', 'apple', ['leaf'], ['alternaria_leaf_spot', 'brown_spot', 'grey_spot']),
-  ...classesOf('fruit', 'apple', ['leaf'], ['frogeye_leaf_spot', 'mosaic', 'powdery_mildew']),
-  ...classesOf('fruit', 'apple', ['leaf'], ['rust', 'scab', 'healthy']),
-  ...classesOf('fruit', 'cherry', ['leaf'], ['powdery_mildew', 'healthy']),
-  ...classesOf('fruit', 'peach', ['leaf'], ['bacterial_spot', 'healthy']),
-  ...classesOf('citrus', 'citrus', ['leaf', 'fruit'], ['black_spot', 'canker', 'greening']),
-  ...classesOf('citrus', 'citrus', ['leaf', 'fruit'], ['healthy']),
-  ...classesOf('tropical', 'banana', ['leaf'], ['cordana', 'pestalotiopsis', 'sigatoka']),
-  ...classesOf('tropical', 'banana', ['leaf'], ['healthy']),
-  ...classesOf('tropical', 'coconut', ['leaf'], ['gray_leaf_spot', 'leaf_rot']),
-  ...classesOf('tropical', 'coconut', ['branch'], ['bud_rot']),
-  ...classesOf('tropical', 'coconut', ['trunk'], ['stem_bleeding']),
-  ...classesOf('tropical', 'coffee', ['leaf'], ['cercospora', 'leaf_miner', 'phoma']),
-  ...classesOf('tropical', 'coffee', ['leaf'], ['red_spider_mite', 'rust', 'healthy']),
-  ...classesOf('tropical', 'guava', ['fruit'], ['anthracnose', 'fruit_fly', 'healthy']),
-];
 
 export const isHealthy = (disease) => disease.endsWith('__healthy');
 
@@ -54,6 +31,11 @@ export const needsSpecies = ({ crop, species, organ }) =>
   !coverageOf({ crop, organ }).gap &&
   SPECIES_BY_CROP[crop].some((grown) => coverageOf({ crop, species: grown, organ }).gap);
 
-/** Whether the model has seen the species of this disease only when sick. */
-export const neverSeenHealthy = (disease) =>
-  !TAUGHT_CLASSES.some((taught) => disease.startsWith(taught.species) && isHealthy(taught.disease));
+/** Why the model can never be sure of this class: 'fewPhotos', 'neverSeenHealthy' or null. */
+export function weaknessOf(disease) {
+  if (TAUGHT_ON_FEW_PHOTOS.some((taught) => taught.disease === disease)) return 'fewPhotos';
+  const seenHealthy = TAUGHT_CLASSES.some(
+    (taught) => disease.startsWith(taught.species) && isHealthy(taught.disease),
+  );
+  return seenHealthy ? null : 'neverSeenHealthy';
+}

@@ -1,9 +1,11 @@
-import { coverageOf, needsSpecies, neverSeenHealthy, TAUGHT_CLASSES } from './coverage.js';
+import { coverageOf, needsSpecies, weaknessOf } from './coverage.js';
+import { TAUGHT_CLASSES } from './taughtClasses.js';
 
+const FRUIT_TREES = ['apple', 'cherry', 'peach', 'pear', 'plum'];
 const speciesIn = (diseases) => [...new Set(diseases.map((disease) => disease.split('__')[0]))];
 
 test('a plot with no species draws on every species of its crop', () => {
-  expect(speciesIn(coverageOf({ crop: 'fruit' }).diseases)).toEqual(['apple', 'cherry', 'peach']);
+  expect(speciesIn(coverageOf({ crop: 'fruit' }).diseases)).toEqual(FRUIT_TREES);
 });
 
 test('a species with three classes draws on those alone', () => {
@@ -11,9 +13,9 @@ test('a species with three classes draws on those alone', () => {
 });
 
 test('a species with two classes draws on its crop, but only its own count as taught', () => {
-  const { diseases, taught } = coverageOf({ crop: 'fruit', species: 'peach', organ: 'leaf' });
-  expect(speciesIn(diseases)).toEqual(['apple', 'cherry', 'peach']);
-  expect(taught).toEqual(['peach__bacterial_spot', 'peach__healthy']);
+  const { diseases, taught } = coverageOf({ crop: 'fruit', species: 'cherry', organ: 'leaf' });
+  expect(speciesIn(diseases)).toEqual(FRUIT_TREES);
+  expect(taught).toEqual(['cherry__powdery_mildew', 'cherry__healthy']);
 });
 
 test.each([
@@ -22,8 +24,8 @@ test.each([
   [{ crop: 'tropical', species: 'coconut', organ: 'trunk' }, null],
   [{ crop: 'vine', species: null, organ: 'flower' }, 'organ'],
   [{ crop: 'tropical', species: 'guava', organ: 'leaf' }, 'organ'],
-  [{ crop: 'fruit', species: 'pear', organ: 'leaf' }, 'species'],
-  [{ crop: 'olive', species: 'olive', organ: 'leaf' }, 'crop'],
+  [{ crop: 'fruit', species: 'almond', organ: 'leaf' }, 'species'],
+  [{ crop: 'olive', species: 'olive', organ: 'leaf' }, null],
 ])('the gap for %o is %s', (subject, gap) => {
   expect(coverageOf(subject).gap).toBe(gap);
 });
@@ -40,5 +42,7 @@ test.each([
 
 test('coconut alone was never seen healthy', () => {
   const diseases = TAUGHT_CLASSES.map(({ disease }) => disease);
-  expect(speciesIn(diseases.filter(neverSeenHealthy))).toEqual(['coconut']);
+  expect(
+    speciesIn(diseases.filter((disease) => weaknessOf(disease) === 'neverSeenHealthy')),
+  ).toEqual(['coconut']);
 });

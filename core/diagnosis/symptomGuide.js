@@ -1,4 +1,5 @@
 import { SPECIES_BY_CROP } from '../records/enums.js';
+import { coverageOf, isHealthy } from './coverage.js';
 
 const { vine: GRAPE, olive: OLIVE, fruit: FRUIT, citrus: CITRUS } = SPECIES_BY_CROP;
 const POME = ['apple', 'pear'];
@@ -21,7 +22,7 @@ export const SYMPTOM_GUIDE = [
   entry('olive__peacock_spot', OLIVE, 'leaf'),
   entry('olive__cercospora', OLIVE, 'leaf'),
   entry('olive__xylella', OLIVE, 'leaf'),
-  entry('olive__fly', OLIVE, 'fruit'),
+  entry('olive__fruit_fly', OLIVE, 'fruit'),
   entry('olive__moth', OLIVE, 'flower', 'fruit'),
   entry('olive__anthracnose', OLIVE, 'flower', 'fruit'),
   entry('olive__psyllid', OLIVE, 'flower'),
@@ -57,6 +58,9 @@ export const SYMPTOM_GUIDE = [
   entry('banana__bacterial_wilt', ['banana'], 'flower', 'fruit'),
   entry('banana__fusarium_wilt', ['banana'], 'branch', 'trunk'),
   entry('coconut__lethal_yellowing', ['coconut'], 'flower', 'fruit'),
+  entry('papaya__anthracnose', ['papaya'], 'flower', 'fruit'),
+  entry('papaya__ringspot', ['papaya'], 'fruit', 'branch'),
+  entry('papaya__foot_rot', ['papaya'], 'trunk'),
   entry('tropical__dieback', ['mango', 'guava', 'coffee'], 'branch', 'trunk'),
 ];
 
@@ -67,3 +71,9 @@ export function diseasesToLookFor({ crop, species, organ }) {
     ({ hosts, organs }) => organs.includes(organ) && hosts.some((host) => grown.includes(host)),
   ).map(({ disease }) => disease);
 }
+
+/** What a user can pick as their own diagnosis: what the model was taught here, and the guide's entries. */
+export const diseasesToChooseFrom = (subject) =>
+  [...coverageOf(subject).taught, ...diseasesToLookFor(subject)].filter(
+    (disease) => !isHealthy(disease),
+  );

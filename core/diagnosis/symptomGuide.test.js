@@ -1,7 +1,8 @@
 import { CROPS, ORGANS, SPECIES_BY_CROP } from '../records/enums.js';
 import en from '../wording/en/diseases.json';
-import { coverageOf, isHealthy, TAUGHT_CLASSES } from './coverage.js';
+import { coverageOf, isHealthy } from './coverage.js';
 import { diseasesToLookFor, SYMPTOM_GUIDE } from './symptomGuide.js';
+import { TAUGHT_CLASSES } from './taughtClasses.js';
 
 test('the guide has an entry wherever the model has a gap', () => {
   const subjects = CROPS.flatMap((crop) =>
@@ -28,9 +29,9 @@ test('each entry of the guide is worded for exactly its organs', () => {
   }
 });
 
-test('each taught disease has a description', () => {
-  const undescribed = TAUGHT_CLASSES.filter(
-    ({ disease }) => !en[disease].description && !isHealthy(disease),
+test.each(['description', 'check'])('each taught disease has a %s', (text) => {
+  const unworded = TAUGHT_CLASSES.filter(
+    ({ disease }) => !en[disease][text] && !isHealthy(disease),
   );
-  expect(undescribed).toEqual([]);
+  expect(unworded).toEqual([]);
 });

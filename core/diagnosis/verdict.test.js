@@ -1,4 +1,4 @@
-import { verdictOf } from './verdict.js';
+import { doubtOf, verdictOf } from './verdict.js';
 
 const answer = (disease, probability) => ({ plant: true, candidates: [{ disease, probability }] });
 
@@ -17,4 +17,14 @@ test('a likely healthy class is no disease', () => {
 test('a plant without candidates differs from no plant', () => {
   expect(verdictOf({ plant: true, candidates: [] })).toBe('unranked');
   expect(verdictOf({ plant: false, candidates: [] })).toBe('noPlant');
+});
+
+test.each([
+  ['a clear disease', 'grape__esca', 0.8, null, null],
+  ['an unclear photo', 'grape__esca', 0.2, null, 'uncertain'],
+  ['an untaught organ', 'grape__esca', 0.2, 'organ', 'organ'],
+  ['a class with few photos', 'olive__knot', 0.29, null, 'fewPhotos'],
+  ['a coconut disease', 'coconut__leaf_rot', 0.29, null, 'neverSeenHealthy'],
+])('the doubt about %s', (_, disease, probability, gap, doubt) => {
+  expect(doubtOf({ plant: true, candidates: [{ disease, probability }], gap })).toBe(doubt);
 });

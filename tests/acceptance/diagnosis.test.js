@@ -1,10 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { LEAF_PHOTO, SKY_PHOTO } from '../../dev/samples/closeUpPaths.mjs';
+import { BLURRED_LEAF_PHOTO, LEAF_PHOTO, SKY_PHOTO } from '../../dev/samples/closeUpPaths.mjs';
+import { TemporaryFailure } from '../../frontend/src/services/TemporaryFailure';
 import { tapMap } from '../support/phone/map';
 import { openApp, server } from '../support/phone/phone';
 import { fill, openPlot, tap } from '../support/phone/user';
 
 const probabilities = () => screen.findAllByLabelText(/^Probability: /);
+const savedObservations = ({ workspaceId }) => server.collection('observations').list(workspaceId);
 
 async function openIdentification(plotFields) {
   const account = await server.newAccount();
@@ -12,7 +14,7 @@ async function openIdentification(plotFields) {
   const phone = await openApp(account);
   await openPlot(plot.name);
   await tap('Identify');
-  return phone;
+  return { ...phone, plot };
 }
 
 async function pickFromGallery(phone, photo) {
@@ -31,7 +33,7 @@ async function correctPosition() {
   await tap('Use this position');
 }
 
-async function openObservation(role, disease = 'grape__esca') {
+async function openObservation(role, disease = 'grape__erineum_mite') {
   const owner = await server.newAccount();
   const plot = await server.addPlot(owner);
   const candidates = [{ disease, probability: 0.812 }];
@@ -78,17 +80,17 @@ test("a peach plot does not list apple's diseases as known", async () => {
   expect(screen.queryByText(/scab/i)).toBeNull();
 });
 
-test('a fruit plot with no species is asked for it, and a pear is then said to be untaught', async () => {
+test('a fruit plot with no species is asked for it, and an almond is then said to be untaught', async () => {
   await openIdentification({ crop: 'fruit', species: null });
   await tap('Set the species');
-  await tap('Pear');
+  await tap('Almond');
   await tap('Save plot');
   expect(await screen.findByText(/has not been taught this species/)).toBeVisible();
 });
 
-test('a coconut disease comes with the warning that a healthy palm would get one too', async () => {
-  await openObservation('viewer', 'coconut__leaf_rot');
-  expect(await screen.findByText(/seen this species only when sick/)).toBeVisible();
+test('a regulated disease says to tell the plant health service', async () => {
+  await openObservation('viewer', 'citrus__greening');
+  expect(await screen.findByText(/tell your plant health service/)).toBeVisible();
 });
 
 test('a corrected position outlasts a change of photo', async () => {
@@ -98,6 +100,13 @@ test('a corrected position outlasts a change of photo', async () => {
   await pickFromGallery(phone, LEAF_PHOTO);
   await probabilities();
   expect(screen.getByText(/^Set on the map/)).toBeVisible();
+});
+
+test('a server that does not answer is not taken for a lost connection', async () => {
+  const phone = await openIdentification();
+  jest.spyOn(phone.services.callables, 'call').mockRejectedValue(new TemporaryFailure());
+  await pickFromGallery(phone, LEAF_PHOTO);
+  expect(await screen.findByText(/^The server did not answer in time/)).toBeVisible();
 });
 
 test('a photo saved offline is identified at the next start with a signal', async () => {
@@ -117,17 +126,44 @@ test("an olive observation keeps the user's diagnosis and corrected position", a
   await pickFromGallery(await openIdentification({ crop: 'olive' }), LEAF_PHOTO);
   await correctPosition();
   await tap('Add your diagnosis');
-  await tap('Peacock spot');
+  await tap('Olive cercospora leaf spot');
   await save();
-  expect(await screen.findByText('No automatic diagnosis')).toBeVisible();
-  expect(screen.getByLabelText('Calculate a dose: Peacock spot')).toBeVisible();
+  expect(screen.getByLabelText('Calculate a dose: Olive cercospora leaf spot')).toBeVisible();
   expect(screen.getByText(/^Set on the map/)).toBeVisible();
 });
 
 test('a candidate becomes the target of the dose calculator', async () => {
   await openObservation('editor');
-  await tap('Calculate a dose: Esca');
-  expect(await screen.findByDisplayValue('Esca')).toBeVisible();
+  await tap('Calculate a dose: Grape erineum mite');
+  expect(await screen.findByDisplayValue('Grape erineum mite')).toBeVisible();
+});
+
+test('asking for a dose before saving keeps the observation', async () => {
+  const phone = await openIdentification();
+  await pickFromGallery(phone, BLURRED_LEAF_PHOTO);
+  await tap(/^Calculate a dose: /);
+  await waitFor(async () => expect(await savedObservations(phone.plot)).toHaveLength(1));
+});
+
+test('one tap saves the observation with the candidate that the grower confirmed', async () => {
+  const phone = await openIdentification();
+  await pickFromGallery(phone, LEAF_PHOTO);
+  await tap('Confirm and save: Healthy vine');
+  await waitFor(async () =>
+    expect(await savedObservations(phone.plot)).toMatchObject([
+      { confirmedDisease: 'grape__healthy' },
+    ]),
+  );
+});
+
+test("an editor confirms a candidate of a teammate's observation", async () => {
+  const observation = await openObservation('editor');
+  await tap('Confirm: Grape erineum mite');
+  await waitFor(async () =>
+    expect(await savedObservations(observation)).toMatchObject([
+      { confirmedDisease: 'grape__erineum_mite' },
+    ]),
+  );
 });
 
 test('saving notes keeps a diagnosis that a teammate made while the form was open', async () => {
@@ -154,5 +190,7 @@ test('a deleted observation leaves the plot', async () => {
 test('a viewer reads an observation with no edit controls', async () => {
   await openObservation('viewer');
   await probabilities();
-  expect(screen.queryByLabelText(/^(Delete observation|Add your diagnosis|Change)$/)).toBeNull();
+  expect(
+    screen.queryByLabelText(/^(Delete observation|Add your diagnosis|Change|Confirm: .*)$/),
+  ).toBeNull();
 });

@@ -36,12 +36,9 @@ test('a saved observation gets the answer that was shown before saving', async (
   });
 });
 
-test('an olive observation is saved with no candidates', async () => {
-  expect(await diagnose(await observe({ crop: 'olive' }))).toMatchObject({
-    status: 'identified',
-    candidates: [],
-    gap: 'crop',
-  });
+test('an olive observation gets three olive candidates', async () => {
+  const { candidates } = await diagnose(await observe({ crop: 'olive' }));
+  expect(candidates.filter(({ disease }) => disease.startsWith('olive__'))).toHaveLength(3);
 });
 
 test("identifying keeps the user's own diagnosis", async () => {

@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
-import { TAUGHT_CLASSES } from '@leafwall/core/diagnosis/coverage.js';
+import { TAUGHT_CLASSES } from '@leafwall/core/diagnosis/taughtClasses.js';
+import { SURE_FROM, verdictOf } from '@leafwall/core/diagnosis/verdict.js';
 import sharp from 'sharp';
-import { LEAF_PHOTO, SKY_PHOTO } from '../../../dev/samples/closeUpPaths.mjs';
+import { BLURRED_LEAF_PHOTO, LEAF_PHOTO, SKY_PHOTO } from '../../../dev/samples/closeUpPaths.mjs';
 import { identify, loadIdentifier, SHIPPED_MODEL_FOLDER } from './identifier.js';
 
 const leaf = readFileSync(LEAF_PHOTO);
@@ -21,6 +22,15 @@ test('a vine leaf gets three grape candidates', async () => {
     'grape',
     'grape',
   ]);
+});
+
+test('the sample of healthy vine leaves is called healthy', async () => {
+  expect(verdictOf(await onVine(leaf))).toBe('healthy');
+});
+
+test('blurred healthy leaves, which resemble erineum mite, get no sure answer', async () => {
+  const { candidates } = await onVine(readFileSync(BLURRED_LEAF_PHOTO));
+  expect(candidates[0].probability).toBeLessThan(SURE_FROM);
 });
 
 test('a photo of the sky has no plant in it', async () => {

@@ -3,9 +3,7 @@ import path from 'node:path';
 import '@tensorflow/tfjs-backend-wasm';
 import tf from '@tensorflow/tfjs-core';
 import layers from '@tensorflow/tfjs-layers';
-import { readPixels } from './readPixels.js';
-
-const VIEW_PX = 240;
+import { readView } from './readView.js';
 
 /** Loads a trained network. The function returned gives a photo's score for each of `classes`. */
 export async function loadNetwork(folder, classes) {
@@ -19,11 +17,8 @@ export async function loadNetwork(folder, classes) {
   );
 
   return async function score(bytes) {
-    const { pixels, shape } = await readPixels(bytes, VIEW_PX);
-    const scores = tf.tidy(() => {
-      const view = tf.sub(tf.div(tf.tensor(new Float32Array(pixels), [1, ...shape]), 127.5), 1);
-      return model.predict(view).arraySync()[0];
-    });
+    const { input, shape } = await readView(bytes);
+    const [scores] = tf.tidy(() => model.predict(tf.tensor(input, [1, ...shape])).arraySync());
     return Object.fromEntries(classes.map((name, index) => [name, scores[index]]));
   };
 }

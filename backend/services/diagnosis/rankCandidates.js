@@ -1,53 +1,56 @@
-import { CANDIDATE_COUNT, coverageOf, isHealthy } from '@leafwall/core/diagnosis/coverage.js';
+import { CANDIDATE_COUNT, coverageOf, weaknessOf } from '@leafwall/core/diagnosis/coverage.js';
 import { UNCERTAIN_BELOW } from '@leafwall/core/diagnosis/verdict.js';
 import { sum } from 'd3-array';
 
 const NOT_PLANT = 'none__not_plant';
-/** Taught with invented lesions. Its share is held back: sick, but with nothing that has a name. */
+/** A plant with nothing that the model can name. Its share is held back from the candidates. */
 const UNFAMILIAR = 'none__unfamiliar';
 
-const STILL_UNCERTAIN = UNCERTAIN_BELOW - 0.01;
 /** A lower bar turns away plants in unfamiliar surroundings; a higher one lets more non-plants through. */
-const NOT_PLANT_FROM = 0.35;
+const NOT_PLANT_FROM = 0.4;
+const STILL_UNCERTAIN = UNCERTAIN_BELOW - 0.01;
 
-/** Softmax: the share of one class among its `rivals`. A class left out of training has none. */
-function shareOf(name, rivals, scores, temperature) {
-  const weightOf = (rival) => (rival in scores ? Math.exp(scores[rival] / temperature) : 0);
-  return weightOf(name) / sum(rivals, weightOf);
+// How likely a class is before the photo is seen, beside one taught on this species and organ.
+const PRIOR_OF_LOOK_ALIKE = 0.3;
+const PRIOR_OF_OTHER_PLANTS = 0.05;
+
+/** Softmax. The function returned gives one class's share among all of them. */
+function sharesOf(scores, temperature = 1, priorOf = () => 1) {
+  const weightOf = (name) => priorOf(name) * Math.exp(scores[name] / temperature);
+  const total = sum(Object.keys(scores), weightOf);
+  return (name) => weightOf(name) / total;
 }
 
-/** An unfamiliar photo looks a little like many classes, those of other crops included. */
-export const resemblanceTo = (name, scores) => shareOf(name, Object.keys(scores), scores, 1);
-
-/** The most that a first candidate may claim, given how closely the photo resembles it. */
-function ceilingFor(disease, scores, { resemblance }) {
-  const { unfamiliar, familiar } = isHealthy(disease) ? resemblance.healthy : resemblance.diseased;
-  const familiarity = (resemblanceTo(disease, scores) - unfamiliar) / (familiar - unfamiliar);
-  return STILL_UNCERTAIN + (1 - STILL_UNCERTAIN) * Math.max(0, familiarity);
+/** Lowers a candidate that `mayNotBeSure` to uncertain, and those after it in proportion. */
+function holdUncertain(ranked, mayNotBeSure) {
+  const place = ranked.findIndex(({ disease }) => mayNotBeSure(disease));
+  if (place === -1) return ranked;
+  const kept = Math.min(1, STILL_UNCERTAIN / ranked[place].chance);
+  return ranked.map(({ disease, chance }, index) => ({
+    disease,
+    chance: index < place ? chance : kept * chance,
+  }));
 }
 
-/** Turns the network's `scores`, by class, into the answer for a photo of `subject`. */
-export function rankCandidates(scores, subject, calibration) {
+/** Turns the model's `scores`, by class, into the answer for a photo of `subject`. */
+export function rankCandidates(scores, subject, { temperature }) {
   const { diseases, taught, gap } = coverageOf(subject);
-  const rivals = [...diseases, UNFAMILIAR];
+  const plant = sharesOf(scores)(NOT_PLANT) < NOT_PLANT_FROM;
+  if (!plant) return { plant, candidates: [], gap };
 
-  // Bark that the model has never seen passes for a non-plant, so there it must be far surer.
-  const unseenOrgan = gap && subject.organ && subject.organ !== 'leaf';
-  const notPlantFrom = unseenOrgan ? calibration.resemblance.surelyNotPlant : NOT_PLANT_FROM;
-  const plant = resemblanceTo(NOT_PLANT, scores) < notPlantFrom;
-  if (!plant || diseases.length === 0) return { plant, candidates: [], gap };
-
+  const shareOf = sharesOf(scores, temperature, (name) => {
+    if (name === UNFAMILIAR || taught.includes(name)) return 1;
+    return diseases.includes(name) ? PRIOR_OF_LOOK_ALIKE : PRIOR_OF_OTHER_PLANTS;
+  });
   const ranked = diseases
-    .map((disease) => {
-      const trust = taught.includes(disease) ? 1 : STILL_UNCERTAIN;
-      return { disease, chance: trust * shareOf(disease, rivals, scores, calibration.temperature) };
-    })
-    .sort((a, b) => b.chance - a.chance);
-  const kept = Math.min(1, ceilingFor(ranked[0].disease, scores, calibration) / ranked[0].chance);
-  const candidates = ranked.slice(0, CANDIDATE_COUNT).map(({ disease, chance }) => ({
+    .map((disease) => ({ disease, chance: shareOf(disease) }))
+    .sort((a, b) => b.chance - a.chance)
+    .slice(0, CANDIDATE_COUNT);
+  const mayNotBeSure = (disease) => !taught.includes(disease) || weaknessOf(disease);
+  const candidates = holdUncertain(ranked, mayNotBeSure).map(({ disease, chance }) => ({
     disease,
     // Rounded down to what the screen shows, so that 29.97% never reads "30.0%, uncertain".
-    probability: Math.floor(1000 * kept * chance) / 1000,
+    probability: Math.floor(1000 * chance + 1e-6) / 1000,
   }));
   return { plant, candidates, gap };
 }

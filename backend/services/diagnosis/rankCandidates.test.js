@@ -1,17 +1,11 @@
-import { TAUGHT_CLASSES } from '@leafwall/core/diagnosis/coverage.js';
+import { TAUGHT_CLASSES } from '@leafwall/core/diagnosis/taughtClasses.js';
 import { verdictOf } from '@leafwall/core/diagnosis/verdict.js';
+import { ORGANS } from '@leafwall/core/records/enums.js';
 import * as fc from 'fast-check';
 import { rankCandidates } from './rankCandidates.js';
 
 const VINE_LEAF = { crop: 'vine', organ: 'leaf' };
-const calibration = {
-  temperature: 1,
-  resemblance: {
-    diseased: { unfamiliar: 0.2, familiar: 0.3 },
-    healthy: { unfamiliar: 0.5, familiar: 0.6 },
-    surelyNotPlant: 0.97,
-  },
-};
+const calibration = { temperature: 1 };
 const CLASSES = [
   ...TAUGHT_CLASSES.map(({ disease }) => disease),
   'none__not_plant',
@@ -24,17 +18,12 @@ function answerTo(shares, subject = VINE_LEAF) {
   return rankCandidates(scores, subject, calibration);
 }
 
-test("the crop's three likeliest classes come in order, with their shares of the crop", () => {
-  const shares = {
-    grape__black_rot: 0.16,
-    grape__esca: 0.56,
-    grape__healthy: 0.08,
-    apple__scab: 0.2,
-  };
+test("the crop's three likeliest classes come in order, with their shares", () => {
+  const shares = { grape__black_rot: 0.2, grape__esca: 0.7, grape__healthy: 0.1 };
   expect(answerTo(shares).candidates).toEqual([
-    { disease: 'grape__esca', probability: expect.closeTo(0.7) },
-    { disease: 'grape__black_rot', probability: expect.closeTo(0.2) },
-    { disease: 'grape__healthy', probability: expect.closeTo(0.1) },
+    { disease: 'grape__esca', probability: 0.7 },
+    { disease: 'grape__black_rot', probability: 0.2 },
+    { disease: 'grape__healthy', probability: 0.1 },
   ]);
 });
 
@@ -43,15 +32,15 @@ test('the share of unfamiliar lesions is held back', () => {
   expect(first.probability).toBeCloseTo(0.6);
 });
 
-test("a photo that looks more like other crops' diseases is uncertain", () => {
-  expect(verdictOf(answerTo({ grape__esca: 0.1, apple__scab: 0.5, coffee__rust: 0.4 }))).toBe(
+test("a photo that looks far more like other crops' diseases is uncertain", () => {
+  expect(verdictOf(answerTo({ grape__esca: 0.01, apple__scab: 0.59, coffee__rust: 0.4 }))).toBe(
     'uncertain',
   );
 });
 
-test('a resemblance that is enough to name a disease is too weak to call a plant healthy', () => {
-  expect(verdictOf(answerTo({ grape__esca: 0.4, apple__scab: 0.6 }))).toBe('diseased');
-  expect(verdictOf(answerTo({ grape__healthy: 0.4, apple__scab: 0.6 }))).toBe('uncertain');
+test('a species that was never seen healthy is uncertain', () => {
+  const coconut = { crop: 'tropical', species: 'coconut', organ: 'leaf' };
+  expect(verdictOf(answerTo({ coconut__leaf_rot: 1 }, coconut))).toBe('uncertain');
 });
 
 test("another species' disease is never a confident answer", () => {
@@ -60,24 +49,32 @@ test("another species' disease is never a confident answer", () => {
   ).toBe('uncertain');
 });
 
-test('an olive leaf gets no ranking', () => {
-  expect(answerTo({ peach__healthy: 1 }, { crop: 'olive', organ: 'leaf' })).toEqual({
-    plant: true,
-    candidates: [],
-    gap: 'crop',
-  });
+test('a class with few photos keeps its place, and is uncertain', () => {
+  const shares = { olive__peacock_spot: 0.58, olive__healthy: 0.3, olive__psyllid: 0.12 };
+  expect(answerTo(shares, { crop: 'olive', organ: 'leaf' }).candidates).toEqual([
+    { disease: 'olive__peacock_spot', probability: 0.29 },
+    { disease: 'olive__healthy', probability: 0.15 },
+    { disease: 'olive__psyllid', probability: 0.06 },
+  ]);
 });
 
-test('what would be no plant as a leaf gets the benefit of the doubt as an untaught trunk', () => {
-  const shares = { none__not_plant: 0.95, grape__esca: 0.05 };
-  expect(verdictOf(answerTo(shares))).toBe('noPlant');
-  expect(verdictOf(answerTo(shares, { crop: 'vine', organ: 'trunk' }))).toBe('uncertain');
+test('a class with few photos stays under 0.3 in second place too', () => {
+  const shares = { citrus__greening: 0.55, citrus__zinc_deficiency: 0.45 };
+  expect(answerTo(shares, { crop: 'citrus', organ: 'leaf' }).candidates.slice(0, 2)).toEqual([
+    { disease: 'citrus__greening', probability: 0.55 },
+    { disease: 'citrus__zinc_deficiency', probability: 0.29 },
+  ]);
 });
 
-test('an unmistakable non-plant is rejected on an untaught organ too', () => {
-  expect(verdictOf(answerTo({ none__not_plant: 1 }, { crop: 'vine', organ: 'trunk' }))).toBe(
-    'noPlant',
-  );
+test('the organ decides between two classes that look as likely', () => {
+  const shares = { olive__peacock_spot: 0.55, olive__knot: 0.45 };
+  const [first] = answerTo(shares, { crop: 'olive', organ: 'branch' }).candidates;
+  expect(first.disease).toBe('olive__knot');
+});
+
+test.each(ORGANS)('a non-plant is rejected with %s chosen', (organ) => {
+  const shares = { none__not_plant: 0.6, grape__esca: 0.4 };
+  expect(verdictOf(answerTo(shares, { crop: 'vine', organ }))).toBe('noPlant');
 });
 
 describe('whatever the network believes about a plant', () => {

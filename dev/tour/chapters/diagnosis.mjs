@@ -23,6 +23,7 @@ async function identifyOnVine(visitor) {
   await tap(t('terms.organ.leaf'));
   await seeThreeCandidates(visitor);
   await shot('candidates');
+  await shot('checks', text(t('diagnosis.check.title')));
   await shot('before-saving', text(t('diagnosis.place.fromGallery')));
   await tap(t('diagnosis.save'));
   await see(t('diagnosis.recorded'));
@@ -53,7 +54,7 @@ async function annotate({ page, t, tap, fill, see, shot, text, back }) {
 
 async function photographOliveOffline(visitor) {
   const { t, tap, see, shot, setOffline } = visitor;
-  await see(t('diagnosis.why.crop'));
+  await see(t('diagnosis.known.title'));
   await shot('olive');
   await setOffline(true);
   await tap(t('diagnosis.camera'));
@@ -66,19 +67,45 @@ async function photographOliveOffline(visitor) {
   await see(t('diagnosis.queued'));
   await shot('queued');
   await setOffline(false);
-  await see(t('diagnosis.verdict.unranked'));
-  await shot('olive-observation');
+  await seeThreeCandidates(visitor);
+  await shot('olive-observation', visitor.text(t('diagnosis.why.fewPhotos')));
   await tap(t('diagnosis.delete'));
   await see(t('diagnosis.list.empty'));
 }
 
+async function confirmOnLemons({ t, tap, shot, text, back }) {
+  const zinc = t('diseases.citrus__zinc_deficiency.name');
+  await tap(/HLB/);
+  await shot('regulated', text(t('diagnosis.regulated.message')));
+  await tap(`${t('diagnosis.check.confirm')}: ${zinc}`);
+  await shot('confirmed', text(t('diagnosis.check.undo')));
+  await shot('confirmed-observation', text(t('diagnosis.recorded')));
+  await back();
+  await shot('confirmed-in-list', text(`${zinc} · ${t('diagnosis.check.confirmed')}`));
+}
+
 async function reviewCoconuts({ t, tap, see, shot, text, back }) {
-  await tap(new RegExp(`^${t('diseases.coconut__leaf_rot.name')}`));
-  await shot('coconut', text(t('diagnosis.neverSeenHealthy')));
+  await tap(new RegExp(`^${t('diagnosis.verdict.uncertain')}`));
+  await shot('coconut', text(t('diagnosis.why.neverSeenHealthy')));
   await back();
   await tap(t('plots.overview.shortcut.Diagnosis'));
   await see(t('diagnosis.noSpecies'));
   await shot('no-species');
+  await back();
+}
+
+async function addObservedPlot(account, plotFields, probabilities) {
+  const plot = await addPlot(account, plotFields);
+  const candidates = Object.entries(probabilities).map(([disease, probability]) => ({
+    disease,
+    probability,
+  }));
+  await addRecord(account, 'observations', {
+    plotId: plot.id,
+    status: 'identified',
+    plant: true,
+    candidates,
+  });
 }
 
 export async function visit(visitor) {
@@ -86,13 +113,16 @@ export async function visit(visitor) {
   const account = await newAccount();
   await addPlot(account, { name: 'Vigna Nuova' });
   await addPlot(account, { name: 'Oliveta', crop: 'olive' });
-  const palms = await addPlot(account, { name: 'Palmeto', crop: 'tropical', species: null });
-  await addRecord(account, 'observations', {
-    plotId: palms.id,
-    status: 'identified',
-    plant: true,
-    candidates: [{ disease: 'coconut__leaf_rot', probability: 0.874 }],
-  });
+  await addObservedPlot(
+    account,
+    { name: 'Limonaia', crop: 'citrus', species: 'lemon' },
+    { citrus__greening: 0.412, citrus__zinc_deficiency: 0.204, citrus__leaf_miner: 0.031 },
+  );
+  await addObservedPlot(
+    account,
+    { name: 'Palmeto', crop: 'tropical', species: null },
+    { coconut__leaf_rot: 0.29 },
+  );
   await signIn(account);
 
   await openPlot('Vigna Nuova');
@@ -101,11 +131,15 @@ export async function visit(visitor) {
   await annotate(visitor);
 
   await back();
-  await openPlot('Oliveta');
-  await tap(t('plots.overview.shortcut.Diagnosis'));
-  await photographOliveOffline(visitor);
+  await openPlot('Limonaia');
+  await confirmOnLemons(visitor);
 
   await back();
   await openPlot('Palmeto');
   await reviewCoconuts(visitor);
+
+  await back();
+  await openPlot('Oliveta');
+  await tap(t('plots.overview.shortcut.Diagnosis'));
+  await photographOliveOffline(visitor);
 }

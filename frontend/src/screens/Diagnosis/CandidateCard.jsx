@@ -1,4 +1,5 @@
 import { isHealthy } from '@leafwall/core/diagnosis/coverage.js';
+import { whyNoSpray } from '@leafwall/core/diagnosis/nextSteps.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Words from '../../components/content/Words';
@@ -9,10 +10,11 @@ import { space } from '../../constants/metrics';
 import { useFormat } from '../../hooks/useFormat';
 import DoseLink from './DoseLink';
 
-export default function CandidateCard({ disease, probability, leading }) {
+export default function CandidateCard({ disease, probability, leading, onDose }) {
   const { t } = useTranslation();
   const format = useFormat();
   const name = t(`diseases.${disease}.name`);
+  const noSpray = whyNoSpray(disease);
   return (
     <Panel title={name} style={[styles.card, leading && styles.leading]}>
       <MeterBar
@@ -21,14 +23,11 @@ export default function CandidateCard({ disease, probability, leading }) {
         label={t('diagnosis.probabilityOf', { name })}
         color={leading ? palette.leaf : palette.outline}
       />
-      {isHealthy(disease) ? (
-        <Words>{t('diagnosis.healthy')}</Words>
-      ) : (
-        <>
-          <Words>{t(`diseases.${disease}.description`)}</Words>
-          <DoseLink target={name} />
-        </>
-      )}
+      <Words>
+        {t(isHealthy(disease) ? 'diagnosis.healthy' : `diseases.${disease}.description`)}
+      </Words>
+      {noSpray && <Words variant="label">{t(`diagnosis.noDose.${noSpray}`)}</Words>}
+      {onDose && <DoseLink disease={disease} name={name} onDose={onDose} />}
     </Panel>
   );
 }

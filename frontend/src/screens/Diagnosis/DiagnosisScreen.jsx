@@ -1,6 +1,6 @@
 import { ORGANS } from '@leafwall/core/records/enums.js';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { mixed } from 'yup';
 import Form from '../../components/forms/Form';
@@ -40,14 +40,25 @@ function DiagnosisForm() {
   const place = pinnedPlace ?? here.place;
   const subject = { crop: plot.crop, species: plot.species, organ };
 
+  // Confirming a candidate, or asking for its dose, saves the observation on the way.
+  const shortcut = useRef({});
+
   async function save(values) {
-    const observationId = await saveObservation({ ...values, organ, ...place });
+    const { confirmedDisease = null, target } = shortcut.current;
+    const observationId = await saveObservation({ ...values, organ, confirmedDisease, ...place });
     navigation.replace('Observation', { plotId: plot.id, observationId });
+    if (target) navigation.navigate('Dose', { plotId: plot.id, target });
+  }
+
+  async function takeShortcut(chosen, submitForm) {
+    shortcut.current = chosen;
+    await submitForm();
+    shortcut.current = {};
   }
 
   return (
     <Form schema={schema} initialValues={BLANK} onSubmit={save}>
-      {({ values: { photo }, setFieldValue }) => (
+      {({ values: { photo }, setFieldValue, submitForm }) => (
         <ScrollPage>
           <LeaveGuard />
           <Panel>
@@ -70,7 +81,12 @@ function DiagnosisForm() {
           </Panel>
           <SpeciesNotice subject={subject} />
           {photo ? (
-            <Identification uri={photo.uri} subject={subject} />
+            <Identification
+              photo={photo}
+              subject={subject}
+              onDose={(target) => takeShortcut({ target }, submitForm)}
+              onConfirm={(confirmedDisease) => takeShortcut({ confirmedDisease }, submitForm)}
+            />
           ) : (
             <GapNotice subject={subject} />
           )}

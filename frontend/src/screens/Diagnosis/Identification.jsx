@@ -4,20 +4,22 @@ import FailureNotice from '../../components/status/FailureNotice';
 import NoticeBox from '../../components/status/NoticeBox';
 import { useIdentification } from '../../hooks/diagnosis/useIdentification';
 import Answer from './Answer';
+import FieldChecks from './FieldChecks';
 import GapNotice from './GapNotice';
 
-export default function Identification({ uri, subject }) {
+/** The answer for a photo that is not saved yet. */
+export default function Identification({ photo, subject, onDose, onConfirm }) {
   const { t } = useTranslation();
-  const { result, failure, offline, retry } = useIdentification(uri, subject);
+  const { result, failure, online, unanswered, retry } = useIdentification(photo.uri, subject);
   const again = failure && { label: t('common.retry'), onPress: retry };
 
-  if (offline) {
+  if (!online || unanswered) {
     return (
       <>
         <NoticeBox
           tone="caution"
           icon="cloud-offline-outline"
-          message={t('diagnosis.offline')}
+          message={t(online ? 'diagnosis.noAnswer' : 'diagnosis.offline')}
           action={again}
         />
         <GapNotice subject={subject} />
@@ -26,5 +28,15 @@ export default function Identification({ uri, subject }) {
   }
   if (failure) return <FailureNotice failure={failure} action={again} />;
   if (!result) return <BusyState message={t('diagnosis.identifying')} />;
-  return <Answer result={result} />;
+  return (
+    <>
+      <Answer result={result} onDose={onDose} />
+      <FieldChecks
+        candidates={result.candidates}
+        capturedAt={photo.capturedAt}
+        confirmLabel={t('diagnosis.check.confirmAndSave')}
+        onConfirm={onConfirm}
+      />
+    </>
+  );
 }

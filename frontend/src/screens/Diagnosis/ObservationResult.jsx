@@ -3,14 +3,36 @@ import FailureNotice from '../../components/status/FailureNotice';
 import NoticeBox from '../../components/status/NoticeBox';
 import { useRole } from '../../hooks/account/useRole';
 import { useCallable } from '../../hooks/data/useCallable';
+import { useRecordWriter } from '../../hooks/data/useRecordWriter';
 import { useSyncState } from '../../hooks/data/useSyncState';
 import { useUpload } from '../../hooks/data/useUpload';
 import { useAction } from '../../hooks/useAction';
 import { failureOf } from '../../utils/failureOf';
 import Answer from './Answer';
+import FieldChecks from './FieldChecks';
+
+function SavedAnswer({ observation, onDose }) {
+  const { t } = useTranslation();
+  const { canEdit } = useRole();
+  const writer = useRecordWriter();
+  const { id, candidates, capturedAt, confirmedDisease } = observation;
+  const confirm = (disease) => writer.update('observations', id, { confirmedDisease: disease });
+  return (
+    <>
+      <Answer result={observation} confirmedDisease={confirmedDisease} onDose={onDose} />
+      <FieldChecks
+        candidates={candidates}
+        capturedAt={capturedAt}
+        confirmedDisease={confirmedDisease}
+        confirmLabel={t('diagnosis.check.confirm')}
+        onConfirm={canEdit && confirm}
+      />
+    </>
+  );
+}
 
 /** A saved observation's answer, or what it is still waiting for. */
-export default function ObservationResult({ observation }) {
+export default function ObservationResult({ observation, onDose }) {
   const { t } = useTranslation();
   const { canEdit } = useRole();
   const { online } = useSyncState();
@@ -21,7 +43,8 @@ export default function ObservationResult({ observation }) {
   const stored = observation.error && failureOf(observation);
   const failure = diagnose.failure ?? stored;
 
-  if (observation.status === 'identified') return <Answer result={observation} />;
+  if (observation.status === 'identified')
+    return <SavedAnswer observation={observation} onDose={onDose} />;
   if (upload?.failure)
     return <FailureNotice failure={upload.failure} action={retryBy(upload.retry)} />;
   if (upload && !online)

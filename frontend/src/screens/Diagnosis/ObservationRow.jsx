@@ -11,6 +11,10 @@ import { useFormat } from '../../hooks/useFormat';
 
 function headlineOf(observation, t, format) {
   if (observation.ownDiagnosis) return observation.ownDiagnosis;
+  if (observation.confirmedDisease) {
+    const name = t(`diseases.${observation.confirmedDisease}.name`);
+    return `${name} · ${t('diagnosis.check.confirmed')}`;
+  }
   if (observation.status === 'failed') return t('diagnosis.list.failed');
   if (observation.status !== 'identified') return t('diagnosis.list.waiting');
   const verdict = verdictOf(observation);

@@ -32,6 +32,7 @@ function ObservationDetails({ observation }) {
   const photo = useObservationPhoto(observation);
   const subject = { crop: plot.crop, species: plot.species, organ: observation.organ };
   const move = (place) => writer.update('observations', observation.id, place);
+  const openDose = (target) => navigation.navigate('Dose', { plotId: plot.id, target });
 
   const deletion = useAction(async () => {
     const question = {
@@ -55,14 +56,20 @@ function ObservationDetails({ observation }) {
         ) : (
           <SymptomPhoto uri={photo.uri} />
         )}
+        {observation.confirmedDisease && (
+          <FactRow
+            name={t('diagnosis.check.confirmed')}
+            value={t(`diseases.${observation.confirmedDisease}.name`)}
+          />
+        )}
         <FactRow name={t('diagnosis.organ')} value={t(`terms.organ.${observation.organ}`)} />
         <FactRow
           name={t('diagnosis.recorded')}
           value={format.dateTime(observation.capturedAt, plot.timeZone)}
         />
       </Panel>
-      <OwnDiagnosisPanel observation={observation} subject={subject} />
-      <ObservationResult observation={observation} />
+      <OwnDiagnosisPanel observation={observation} subject={subject} onDose={openDose} />
+      <ObservationResult observation={observation} onDose={openDose} />
       <SymptomGuide subject={subject} />
       <PlacePanel place={observation} onMove={canEdit && move} />
       <FailureNotice failure={deletion.failure} />

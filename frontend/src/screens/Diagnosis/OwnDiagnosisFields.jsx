@@ -1,5 +1,4 @@
-import { coverageOf, isHealthy } from '@leafwall/core/diagnosis/coverage.js';
-import { diseasesToLookFor } from '@leafwall/core/diagnosis/symptomGuide.js';
+import { diseasesToChooseFrom } from '@leafwall/core/diagnosis/symptomGuide.js';
 import { observationSchema } from '@leafwall/core/records/schemas/captures.js';
 import { useTranslation } from 'react-i18next';
 import ChoiceField from '../../components/forms/ChoiceField';
@@ -9,9 +8,7 @@ export const ownDiagnosisSchema = observationSchema.pick(['ownDiagnosis', 'notes
 
 export default function OwnDiagnosisFields({ subject }) {
   const { t } = useTranslation();
-  const names = [...coverageOf(subject).taught, ...diseasesToLookFor(subject)]
-    .filter((disease) => !isHealthy(disease))
-    .map((disease) => t(`diseases.${disease}.name`));
+  const names = diseasesToChooseFrom(subject).map((disease) => t(`diseases.${disease}.name`));
   return (
     <>
       <FormField name="ownDiagnosis" label={t('diagnosis.own.disease')} />
@@ -19,7 +16,7 @@ export default function OwnDiagnosisFields({ subject }) {
         <ChoiceField
           name="ownDiagnosis"
           label={t('diagnosis.own.common')}
-          options={names}
+          options={[...new Set(names)]}
           labelOf={(name) => name}
           error={null}
           clearable

@@ -1,3 +1,5 @@
+import { whyNoSpray } from '@leafwall/core/diagnosis/nextSteps.js';
+import { diseasesToChooseFrom } from '@leafwall/core/diagnosis/symptomGuide.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ActionButton from '../../components/buttons/ActionButton';
@@ -11,13 +13,21 @@ import DoseLink from './DoseLink';
 import OwnDiagnosisFields, { ownDiagnosisSchema } from './OwnDiagnosisFields';
 
 /** What a person made of the symptom, which stands beside the model's answer and never replaces it. */
-export default function OwnDiagnosisPanel({ observation: { id, ownDiagnosis, notes }, subject }) {
+export default function OwnDiagnosisPanel({
+  observation: { id, ownDiagnosis, notes },
+  subject,
+  onDose,
+}) {
   const { t } = useTranslation();
   const { canEdit } = useRole();
   const writer = useRecordWriter();
   const [opened, setOpened] = useState(null);
   const open = () => setOpened({ ownDiagnosis, notes });
   const written = Boolean(ownDiagnosis || notes);
+  const disease = diseasesToChooseFrom(subject).find(
+    (known) => t(`diseases.${known}.name`) === ownDiagnosis,
+  );
+  const noSprayHelps = disease && whyNoSpray(disease);
 
   return (
     <>
@@ -29,7 +39,9 @@ export default function OwnDiagnosisPanel({ observation: { id, ownDiagnosis, not
         >
           {ownDiagnosis && <Words variant="title">{ownDiagnosis}</Words>}
           {notes && <Words>{notes}</Words>}
-          {ownDiagnosis && <DoseLink target={ownDiagnosis} />}
+          {ownDiagnosis && !noSprayHelps && (
+            <DoseLink disease={disease} name={ownDiagnosis} onDose={onDose} />
+          )}
         </Panel>
       )}
       {!written && canEdit && (

@@ -37,6 +37,9 @@ function shownFields(fields, { t, format }) {
       year: String,
       kgHa: (amount) => productText(format, amount, 'kg', 'perArea'),
     }),
+    ...labelled(() => 'diagnosis.check.confirmed', {
+      confirmedDisease: (disease) => t(`diseases.${disease}.name`),
+    }),
     ...labelled(() => 'plots.field.parcelRef', { parcelRef: String }),
     ...labelled(() => 'canopy.form.label', { form: (form) => t(`canopy.form.name.${form}`) }),
     ...labelled(() => 'terms.measure.heightM', { heightM: measure('length') }),
