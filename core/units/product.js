@@ -65,10 +65,13 @@ export const productText = (format, value, productUnit, basis) =>
   joined(productFigure(format, value, productUnit, basis));
 
 /** Amounts that are read side by side, all in the unit that fits the greatest. */
-export function productTexts(format, values, productUnit, basis) {
+export function productFigures(format, values, productUnit, basis) {
   const options = { productUnit, basis, figures: SHOWN_FIGURES, sizedBy: Math.max(...values) };
-  return values.map((value) => joined(figureOf(format, value, options)));
+  return values.map((value) => figureOf(format, value, options));
 }
+
+export const productTexts = (format, values, productUnit, basis) =>
+  productFigures(format, values, productUnit, basis).map(joined);
 
 /** An amount to weigh or measure into a tank. */
 export const pouredText = (format, value, productUnit) =>

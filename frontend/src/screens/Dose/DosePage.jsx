@@ -25,9 +25,10 @@ export default function DosePage({ planner, request }) {
     () => planOfForm(values, { planner, request, t }),
     [values, planner, request, t],
   );
-  // Going through every plot's past sprays must not hold up the answer, so it is drawn second.
+  // Every plot's past sprays, tanks and nozzles must not hold up the answer, so they come second.
   // The panels are memoised, so that each is drawn in only one of the two passes.
   const settledPlan = useDeferredValue(plan);
+  const isWhole = settledPlan.operations.length > 0;
 
   return (
     <AnswerPage
@@ -40,13 +41,9 @@ export default function DosePage({ planner, request }) {
       <SprayerPanel plan={plan} sprayers={planner.sprayers} />
       <ProductsSection plan={plan} products={planner.products} target={request.target} />
       {canEdit && <WhenPanel plan={settledPlan} operationsOf={planner.operationsOf} />}
-      {settledPlan.operations.length > 0 && <LimitsPanel plan={settledPlan} planner={planner} />}
-      {plan.operations.length > 0 && plan.tankL !== null && (
-        <MixingPanel operations={plan.operations} />
-      )}
-      {settledPlan.savedSprayer && settledPlan.operations.length > 0 && (
-        <SettingsPanel plan={settledPlan} />
-      )}
+      {isWhole && <LimitsPanel plan={settledPlan} planner={planner} />}
+      {isWhole && settledPlan.tankL !== null && <MixingPanel operations={settledPlan.operations} />}
+      {isWhole && settledPlan.savedSprayer && <SettingsPanel plan={settledPlan} />}
       <Words variant="caption" centred>
         {t('dose.labelPrevails')}
       </Words>

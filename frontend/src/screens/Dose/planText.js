@@ -1,26 +1,25 @@
 import { MISSING } from '@leafwall/core/units/createFormat.js';
-import { productFigure } from '@leafwall/core/units/product.js';
+import { productFigures } from '@leafwall/core/units/product.js';
+import { weakMapMemoize } from 'reselect';
 import { plotNames } from '../Operations/plotNames';
 
 /** The lowest and the highest of `values`, or a dash if any is unknown. */
-function rangeText(values, figureOf) {
+function rangeText(values, figuresOf) {
   if (values.length === 0 || !values.every(Number.isFinite)) return MISSING;
-  const [low, high] = [Math.min(...values), Math.max(...values)].map(figureOf);
-  if (low.unit !== high.unit) return `${low.figure} ${low.unit} – ${high.figure} ${high.unit}`;
+  const [low, high] = figuresOf([Math.min(...values), Math.max(...values)]);
   return `${[...new Set([low.figure, high.figure])].join('–')} ${high.unit}`;
 }
 
 export const measureRange = (format, quantity, values) =>
-  rangeText(values, (value) => ({
-    figure: format.figure(quantity, value),
-    unit: format.unit(quantity),
-  }));
+  rangeText(values, (ends) =>
+    ends.map((value) => ({ figure: format.figure(quantity, value), unit: format.unit(quantity) })),
+  );
 
 export const doseRange = (format, unit, values) =>
-  rangeText(values, (value) => productFigure(format, value, unit, 'perArea'));
+  rangeText(values, (ends) => productFigures(format, ends, unit, 'perArea'));
 
 /** A line's product on each plot that gets it, with that plot's `areaHa` and `waterLHa`. */
-export const productsOfLine = (plan, { key, plotIds }) =>
+export const productsOfLine = weakMapMemoize((plan, { key, plotIds }) =>
   plan.plots
     .filter(({ plot }) => !plotIds || plotIds.has(plot.id))
     .map(({ plot, waterLHa, products }) => {
@@ -28,7 +27,8 @@ export const productsOfLine = (plan, { key, plotIds }) =>
       // A dose that is not chosen yet, or breaks the label, is no figure to mix from.
       const perHa = product && !product.fault ? product.entry.dosePerHa : null;
       return { ...product, areaHa: plot.areaHa, waterLHa, perHa };
-    });
+    }),
+);
 
 /** The faults of a label are worded with the products, where the editor of a spray finds them too. */
 export function problemText(t, { fault, plots }) {
