@@ -1,4 +1,5 @@
 import { copperUnitOf, unitOfAmount, withLabelUnit } from './labelAmounts.js';
+import { labelUnitsFor } from './labelUnits.js';
 import { readTyped } from './parseTyped.js';
 
 const doseTyped = (text, labelUnit) => readTyped(text, unitOfAmount('labelDose', labelUnit));
@@ -21,6 +22,13 @@ test.each([
   ['1', 'lb/100gal', 0.1198],
 ])('"%s" typed in %s is about %d in metric', (text, labelUnit, stored) => {
   expect(doseTyped(text, labelUnit)).toBeCloseTo(stored, 3);
+});
+
+test('every strength offered in US units, per cent too, gives its cap by the acre', () => {
+  const capUnits = labelUnitsFor('concentration', 'us').map((unit) =>
+    unitOfAmount('maxPerHa', unit),
+  );
+  expect(capUnits.filter(({ symbol }) => !symbol.endsWith('/ac'))).toEqual([]);
 });
 
 test('a label that doses in g/100 L gives its cap in kg/ha', () => {

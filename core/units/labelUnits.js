@@ -49,12 +49,12 @@ function unitsOver([divisor, { per, system, symbol, size, amounts }]) {
   ]);
 }
 
-/** 1% is one litre or one kilogram in 100 L. */
-const percentOf = (productUnit) => ({
+/** 1% is one litre or one kilogram in 100 L. Such a label gives its cap in this `amount`. */
+const percentOf = (amount, system) => ({
   per: 'mix',
-  system: null,
-  amount: productUnit,
-  productUnit,
+  system,
+  amount,
+  productUnit: AMOUNTS[amount].productUnit,
   symbol: '%',
   size: 1,
   thousands: false,
@@ -66,8 +66,10 @@ const percentOf = (productUnit) => ({
  */
 export const LABEL_UNITS = {
   ...Object.fromEntries(Object.entries(DIVISORS).flatMap(unitsOver)),
-  '%L': percentOf('L'),
-  '%kg': percentOf('kg'),
+  '%L': percentOf('L', 'metric'),
+  '%kg': percentOf('kg', 'metric'),
+  '%gal': percentOf('gal', 'us'),
+  '%lb': percentOf('lb', 'us'),
 };
 
 const PER_OF_BASIS = { area: 'area', fixed: 'area', concentration: 'mix', leafWall: 'leafWall' };
