@@ -23,13 +23,18 @@ export function checkedNewFields(collection, entered, context) {
 
 /** The fields to change in a `stored` record, which is checked as it would stand afterwards. */
 export function checkedChanges(collection, stored, entered, context) {
-  const { schema, editable, checkChange = acceptAsItIs } = RECORD_KINDS[collection];
+  const {
+    schema,
+    editSchema = schema,
+    editable,
+    checkChange = acceptAsItIs,
+  } = RECORD_KINDS[collection];
   const locked = Object.keys(entered).find((field) => !editable.includes(field));
   if (locked !== undefined) throw new Refusal('access.invalid', { field: locked });
 
   return refusingInvalid(() => {
     const changes = checkChange(stored, entered, context);
-    const edited = schema.validateSync({ ...stored, ...changes }, { stripUnknown: true });
+    const edited = editSchema.validateSync({ ...stored, ...changes }, { stripUnknown: true });
     return Object.fromEntries(Object.keys(changes).map((field) => [field, edited[field]]));
   });
 }

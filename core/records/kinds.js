@@ -20,6 +20,7 @@ const fieldsOf = (schema, except = []) => Object.keys(schema.omit(['plotId', ...
  * - `writtenBy`: 'editors' (through the saveRecords function), 'owner' (the same, and its owner may
  *   also write it directly, as the rules allow) or 'server'.
  * - `schema`: the fields that a phone sets. `editable`: those that it may change later.
+ * - `editSchema`: checks an edit in place of `schema`, if the server changes one of its fields.
  * - `checkChange(stored, changes, { userId, plot })`: returns the changes to store, or throws a
  *   Refusal. It runs on the phone and again on the server. `stored` is null for a new record.
  * - `sendsUnchanged`: an edit also sends the fields that it sets to the value they have.
@@ -42,6 +43,7 @@ export const RECORD_KINDS = {
     writtenBy: 'owner',
     schema: scanSchema,
     editable: ['label'],
+    editSchema: scanSchema.omit(['status']),
     hasFiles: true,
   },
   observations: {
@@ -108,3 +110,6 @@ export const PHONE_COLLECTIONS = collectionsWhere(({ writtenBy }) => writtenBy !
 export const PLOT_COLLECTIONS = collectionsWhere(({ scope }) => scope === 'plot');
 /** What people have made, and are told about before they delete it. */
 export const COUNTED_COLLECTIONS = [...PHONE_COLLECTIONS, 'maps'];
+export const COUNTED_PLOT_COLLECTIONS = PLOT_COLLECTIONS.filter((collection) =>
+  COUNTED_COLLECTIONS.includes(collection),
+);

@@ -93,6 +93,17 @@ test('a scan by the earlier method keeps its figures when measuring again fails'
   expect(screen.getByLabelText('TRV: 6,400 m³/ha')).toBeVisible();
 });
 
+test('a finished scan takes a label', async () => {
+  const { scan } = await openReadyScan();
+
+  await tap('Add a label');
+  await fill('Label (optional)', 'Row 12');
+  await tap('Save the label');
+
+  const stored = () => server.collection('scans').get(scan.workspaceId, scan.id);
+  await waitFor(async () => expect((await stored()).label).toBe('Row 12'));
+});
+
 test('a row that cannot be scanned is measured by tape, with no signal', async () => {
   const farm = await addScan({ status: 'failed', error: 'scans.stalled' });
   const phone = await openScan(farm, 'Failed');
