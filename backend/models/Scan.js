@@ -1,5 +1,5 @@
 import { getFirestore } from 'firebase-admin/firestore';
-import { stamped, workspaceCollection } from './workspaceCollection.js';
+import { updateUnchanged, workspaceCollection } from './workspaceCollection.js';
 
 /** A scan that failed for this reason is still measured if its phone does send the rest. */
 export const UPLOAD_STOPPED = 'scans.uploadStopped';
@@ -8,11 +8,7 @@ const scans = workspaceCollection('scans');
 
 async function failUploads(query) {
   const { docs } = await query.where('status', '==', 'uploading').select().get();
-  const failed = stamped({ status: 'failed', error: UPLOAD_STOPPED, errorValues: {} });
-  // A scan that has been started since fails its condition, and goes on.
-  await Promise.allSettled(
-    docs.map(({ ref, updateTime }) => ref.update(failed, { lastUpdateTime: updateTime })),
-  );
+  await updateUnchanged(docs, { status: 'failed', error: UPLOAD_STOPPED, errorValues: {} });
 }
 
 export const Scan = {

@@ -3,6 +3,7 @@ import { plotPrefix, recordPrefix, workspacePrefix } from '@leafwall/core/record
 import { getFirestore } from 'firebase-admin/firestore';
 import { exportsPrefix } from '../services/exports/handOver.js';
 import { Member } from './Member.js';
+import { Observation } from './Observation.js';
 import { Scan } from './Scan.js';
 import { Summary } from './Summary.js';
 import { User } from './User.js';
@@ -53,6 +54,7 @@ const CASCADES = {
     const invitedAgain = await Member.find(workspaceId, userId);
     if (invitedAgain) return;
     await Scan.failUploadsOf(workspaceId, userId);
+    await Observation.failUploadsOf(workspaceId, userId);
     const alerts = User.ref(userId).collection('alerts');
     await deleteMatches(alerts.where('workspaceId', '==', workspaceId));
   },

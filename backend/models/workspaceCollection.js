@@ -13,6 +13,14 @@ export const stamped = (fields) => ({
 export const fromSnapshot = (snapshot) =>
   snapshot.exists ? fromStored(snapshot.ref.parent.parent.id, snapshot) : null;
 
+/** Leaves alone any document that has changed since its snapshot was read. */
+export const updateUnchanged = (snapshots, fields) =>
+  Promise.allSettled(
+    snapshots.map(({ ref, updateTime }) =>
+      ref.update(stamped(fields), { lastUpdateTime: updateTime }),
+    ),
+  );
+
 const writeWhileExists = (path, write) =>
   getFirestore().runTransaction(async (transaction) => {
     const { exists } = await transaction.get(getFirestore().doc(path));

@@ -1,4 +1,4 @@
-import { recordPrefix } from '@leafwall/core/records/mediaKeys.js';
+import { cloudKeyStart, recordPrefix } from '@leafwall/core/records/mediaKeys.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { addHours } from '@leafwall/core/time/days.js';
 import * as logger from 'firebase-functions/logger';
@@ -29,6 +29,17 @@ function explain(error) {
   return failed('scans.crashed');
 }
 
+/** The files are listed before the scan is read, so that none of them is a newer job's. */
+async function removeEarlierClouds({ id: jobId, workspaceId, plotId, scanId }, media) {
+  const keys = await media.list(recordPrefix('scans', { workspaceId, plotId, id: scanId }));
+  const scan = await Scan.find(workspaceId, scanId);
+  if (scan?.jobId !== jobId) return;
+  const earlier = keys.filter(
+    (key) => key.startsWith(cloudKeyStart(scan)) && ![scan.modelKey, scan.plyKey].includes(key),
+  );
+  await Promise.all(earlier.map((key) => media.remove(key)));
+}
+
 /** The job goes last, so that a function which dies on the way leaves the rest to the sweep. */
 async function finish(job, outcome, media) {
   const { workspaceId, plotId, scanId } = job;
@@ -42,6 +53,7 @@ async function finish(job, outcome, media) {
   if (!scan || !plot)
     await media.remove(recordPrefix('scans', { workspaceId, plotId, id: scanId }));
   else if (scan.jobId === job.id) await Alert.scanFinished(scan, plot);
+  await removeEarlierClouds(job, media);
   await ScanJob.remove(job);
 }
 

@@ -11,5 +11,6 @@ export const scanPhotoKeys = (scan) =>
     { length: scan.photoCount },
     (_, index) => `${recordPrefix('scans', scan)}${String(index + 1).padStart(3, '0')}.jpg`,
   );
+export const cloudKeyStart = (scan) => `${recordPrefix('scans', scan)}cloud`;
 export const observationPhotoKey = (observation) =>
   `${recordPrefix('observations', observation)}photo.jpg`;

@@ -1,4 +1,5 @@
 import { Login } from '@leafwall/backend/models/Login.js';
+import { Observation } from '@leafwall/backend/models/Observation.js';
 import { Purge } from '@leafwall/backend/models/Purge.js';
 import { Scan } from '@leafwall/backend/models/Scan.js';
 import { ScanJob } from '@leafwall/backend/models/ScanJob.js';
@@ -17,6 +18,7 @@ import { randomUUID } from 'node:crypto';
 import {
   addFile,
   addOwner,
+  addRecord,
   addUploadedScan,
   clock,
   connectAdmin,
@@ -80,6 +82,26 @@ describe('a half-sent scan', () => {
   });
 });
 
+describe('a revoked member’s observation', () => {
+  async function afterRevoking(fields) {
+    const bruno = { workspaceId, uid: 'bruno' };
+    const { id } = await addRecord(bruno, 'observations', { plotId: plot.id, ...fields });
+    await revokeMember.handle({ workspaceId, userId: 'bruno' }, { ...adapters, userId: owner.uid });
+    return Observation.get(workspaceId, id);
+  }
+
+  test('fails if it was still waiting for its photo', async () => {
+    expect(await afterRevoking()).toMatchObject({
+      status: 'failed',
+      error: 'sharing.photoNeverSent',
+    });
+  });
+
+  test('keeps its diagnosis', async () => {
+    expect(await afterRevoking({ status: 'identified' })).toMatchObject({ status: 'identified' });
+  });
+});
+
 describe('a scan job', () => {
   let jobId;
   const current = () => Scan.get(workspaceId, scan.id);
@@ -136,7 +158,7 @@ describe('a scan job', () => {
   test('cannot overwrite the retry that replaced it', async () => {
     const stalled = await ScanJob.claim(jobId, clock.now());
     await failStalledScans(minutesLater(10));
-    await ScanJob.queue(await current(), clock.now());
+    await ScanJob.queue(await current(), scan.markerSideMm, clock.now());
     await ScanJob.report(stalled, { status: 'failed' });
     expect((await current()).status).toBe('processing');
   });

@@ -2,7 +2,7 @@ import { Scan } from '@leafwall/backend/models/Scan.js';
 import { Summary } from '@leafwall/backend/models/Summary.js';
 import { User } from '@leafwall/backend/models/User.js';
 import { ENGINE_VERSION } from '@leafwall/core/cloud/engineVersion.js';
-import { scanPhotoKeys } from '@leafwall/core/records/mediaKeys.js';
+import { recordPrefix, scanPhotoKeys } from '@leafwall/core/records/mediaKeys.js';
 import { readFileSync } from 'node:fs';
 import { sampleWalkPaths } from '../../dev/samples/sampleWalkPaths.mjs';
 import { eventually, outcomeOf } from '../support/server/outcomes.mjs';
@@ -78,9 +78,23 @@ describe('the sample walk, once started,', () => {
     });
   });
 
-  test('shrinks by a tenth when its marker is corrected from 180 to 162 mm', async () => {
-    await owner.call('remeasureScan', { scanId: scan.id, markerSideMm: 162 });
-    expect((await finished(scan)).heightM / scan.heightM).toBeCloseTo(0.9, 1);
+  describe('with its marker corrected from 180 to 162 mm,', () => {
+    let corrected;
+
+    beforeAll(async () => {
+      await owner.call('remeasureScan', { scanId: scan.id, markerSideMm: 162 });
+      corrected = await finished(scan);
+    });
+
+    test('shrinks by a tenth', () => {
+      expect(corrected.heightM / scan.heightM).toBeCloseTo(0.9, 1);
+    });
+
+    test('keeps only its photos and its new cloud', () =>
+      eventually(async () => {
+        const kept = [...scanPhotoKeys(scan), corrected.modelKey, corrected.plyKey];
+        expect((await media.list(recordPrefix('scans', scan))).sort()).toEqual(kept);
+      }));
   });
 });
 

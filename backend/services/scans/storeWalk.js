@@ -1,5 +1,5 @@
 import { deriveCanopy } from '@leafwall/core/canopy/canopy.js';
-import { recordPrefix } from '@leafwall/core/records/mediaKeys.js';
+import { cloudKeyStart } from '@leafwall/core/records/mediaKeys.js';
 import { randomUUID } from 'node:crypto';
 import { toPhoneCloud, toPly } from '../canopy/cloudFiles.js';
 
@@ -8,7 +8,7 @@ const BINARY = { contentType: 'application/octet-stream' };
 /** Stores the cloud of a measured walk, and returns the fields that its scan gains. */
 export async function storeWalk(walk, scan, { rowSpacingM }, media) {
   // Phones keep a cloud under its key, so each measuring needs a key of its own.
-  const name = `${recordPrefix('scans', scan)}cloud-${randomUUID()}`;
+  const name = `${cloudKeyStart(scan)}-${randomUUID()}`;
   const modelKey = `${name}.bin`;
   const plyKey = `${name}.ply`;
   await Promise.all([
