@@ -2,6 +2,7 @@ import { deleteApp, initializeApp } from 'firebase/app';
 import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { json } from 'node:stream/consumers';
 import { UNREACHABLE } from '../TemporaryFailure';
 import { DEADLINE_MS } from './deadline';
 import { createRecordWrites } from './recordWrites';
@@ -22,14 +23,28 @@ afterEach(async () => {
   await deleteApp(app);
 });
 
-test('a transaction whose request gets no answer ends as unreachable', async () => {
-  const write = { workspaceId: 'farm', collection: 'plots', id: 'hill', fields: {} };
+/** Starts a write, and lets its deadline pass while the server holds its first request. */
+async function writePastDeadline() {
+  const address = { workspaceId: 'farm', collection: 'plots', id: 'hill' };
   const outcome = createRecordWrites(getFirestore(app))
-    .create(write)
+    .create({ ...address, ownerId: 'ada', queuedAt: '2026-06-01T08:00:00.000Z', fields: {} })
     .catch(({ reason }) => reason);
 
-  await once(silentServer, 'request');
+  const [request, response] = await once(silentServer, 'request');
   jest.advanceTimersByTime(DEADLINE_MS);
+  return { reason: await outcome, request, response };
+}
 
-  expect(await outcome).toBe(UNREACHABLE);
+test('a transaction whose request gets no answer ends as unreachable', async () => {
+  expect((await writePastDeadline()).reason).toBe(UNREACHABLE);
+});
+
+test('a transaction that is answered after its deadline writes nothing', async () => {
+  const { request, response } = await writePastDeadline();
+  const { documents } = await json(request);
+
+  response.end(JSON.stringify([{ missing: documents[0], readTime: '2026-06-01T08:01:00Z' }]));
+
+  const [commit] = await once(silentServer, 'request');
+  expect((await json(commit)).writes.filter(({ update }) => update)).toEqual([]);
 });

@@ -37,10 +37,15 @@ export function createRecordWrites(db) {
   }
 
   async function changeRecord(write, change) {
-    const reference = recordAt(write);
+    let gaveUp = false;
     try {
-      await transact(async (transaction) => change(transaction, await transaction.get(reference)));
+      await transact(async (transaction) => {
+        const record = await transaction.get(recordAt(write));
+        // An answer can come after the deadline, when writing would undo the edits sent since.
+        if (!gaveUp) change(transaction, record);
+      });
     } catch (failure) {
+      gaveUp = true;
       throw failure.reason === DENIED ? new Refusal(await causeOfDenial(write)) : failure;
     }
   }
