@@ -29,10 +29,12 @@ export function useShutter(viewfinderRef, walk) {
     return capturing.current;
   });
 
+  const resumeFilm = walk.draft?.film ? () => run(readSavedFilm) : null;
+
   // The app may have been closed before all the frames of a film were taken.
-  const resumeFilm = useEffectEvent(() => walk.draft?.film && run(readSavedFilm));
+  const onOpened = useEffectEvent(() => resumeFilm?.());
   useEffect(() => {
-    resumeFilm();
+    onOpened();
   }, []);
 
   /** Resolves once everything that the camera has taken is saved. */
@@ -60,5 +62,5 @@ export function useShutter(viewfinderRef, walk) {
 
   const start = (method) => run(CAPTURE_METHODS[method]);
   const busyPhase = reading ? 'reading' : 'capturing';
-  return { phase: busy ? busyPhase : 'idle', failure, start, stop };
+  return { phase: busy ? busyPhase : 'idle', failure, start, stop, resumeFilm };
 }

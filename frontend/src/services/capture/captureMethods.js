@@ -5,6 +5,8 @@ import { FRAME_GAP_SECONDS, frameTimes } from './frameTimes';
 
 /** The least time between automatic photos. A slow camera takes longer. */
 export const PHOTO_GAP_MS = 500;
+/** A walk can spare a second of film. A longer run fails because the phone has stopped decoding. */
+const MOST_FRAMES_LOST_IN_A_ROW = 4;
 
 async function takeOne({ viewfinder, photos, keep }) {
   const original = await viewfinder.takePhoto();
@@ -30,9 +32,11 @@ export async function readSavedFilm({ photos, keep, savedFilm, room, onFilmed })
   let anyFrameKept = film.readToSeconds > 0;
   await photos.readFilm(film, async ({ durationSeconds, frameAt }) => {
     const unread = frameTimes(durationSeconds).filter((seconds) => seconds > film.readToSeconds);
+    let lostInARow = 0;
     for (const seconds of unread.slice(0, room)) {
-      // A walk can spare a frame that cannot be decoded.
       const frame = await frameAt(seconds).catch(() => null);
+      lostInARow = frame ? 0 : lostInARow + 1;
+      if (lostInARow > MOST_FRAMES_LOST_IN_A_ROW) throw new Refusal('scans.filmUnreadable');
       if (!frame) continue;
       await keep({ ...frame, filmed: true, seconds });
       anyFrameKept = true;
@@ -56,5 +60,6 @@ export const CAPTURE_METHODS = { auto: takeSeries, manual: takeOne, film: takeFi
 /** Film and photos see through different crops of the lens, so one walk never mixes them. */
 export function methodsFor(walk) {
   const methods = Object.keys(CAPTURE_METHODS);
-  return walk ? methods.filter((method) => (method === 'film') === walk.filmed) : methods;
+  if (!walk?.photoCount) return methods;
+  return methods.filter((method) => (method === 'film') === walk.filmed);
 }

@@ -1,4 +1,5 @@
 import { CAPTURE_METHODS, methodsFor, PHOTO_GAP_MS, readSavedFilm } from './captureMethods';
+import { frameTimes } from './frameTimes';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -112,6 +113,13 @@ test('a film with no readable frame is refused and stays saved', async () => {
   expect(savedFilm.remove).not.toHaveBeenCalled();
 });
 
+test('a film stays saved when the phone stops decoding it halfway', async () => {
+  const brokenFrames = frameTimes(4).filter((seconds) => seconds > 2);
+  const { capture, savedFilm } = setUp({ filmSeconds: 4, brokenFrames });
+  await expect(readSavedFilm(capture)).rejects.toMatchObject({ reason: 'scans.filmUnreadable' });
+  expect(savedFilm.remove).not.toHaveBeenCalled();
+});
+
 test('a half-read film goes on after its last kept frame', async () => {
   const { capture, kept } = setUp({ readToSeconds: 0.375 });
   await readSavedFilm(capture);
@@ -119,9 +127,13 @@ test('a half-read film goes on after its last kept frame', async () => {
 });
 
 test('a walk begun with photos cannot go on as a film', () => {
-  expect(methodsFor({ filmed: false })).toEqual(['auto', 'manual']);
+  expect(methodsFor({ filmed: false, photoCount: 1 })).toEqual(['auto', 'manual']);
 });
 
 test('a walk begun as a film cannot go on with photos', () => {
-  expect(methodsFor({ filmed: true })).toEqual(['film']);
+  expect(methodsFor({ filmed: true, photoCount: 1 })).toEqual(['film']);
+});
+
+test('photos can take the place of a film that gave no frame', () => {
+  expect(methodsFor({ filmed: true, photoCount: 0 })).toEqual(['auto', 'manual', 'film']);
 });

@@ -24,7 +24,8 @@ export function withPhoto(walk, photo, moment) {
   return {
     ...walk,
     // A film's frames may be taken much later and somewhere else.
-    ...(photo.filmed ? { film: { readToSeconds: photo.seconds } } : takenAt(walk, moment)),
+    ...(!photo.filmed && takenAt(walk, moment)),
+    film: photo.filmed ? { readToSeconds: photo.seconds } : null,
     photoCount: walk.photoCount + 1,
     filmed: photo.filmed,
     upright,

@@ -26,7 +26,7 @@ export default function WalkCamera({ walk, onFinish, onDiscard }) {
   const { camera } = useServices();
   const insets = useSafeAreaInsets();
   const methods = methodsFor(walk.draft);
-  const [method, setMethod] = useState(methods[0]);
+  const [method, setMethod] = useState(walk.draft?.filmed ? 'film' : 'auto');
   const [cameraReady, setCameraReady] = useState(false);
   const [cameraFailure, setCameraFailure] = useState(null);
   const viewfinderRef = useRef(null);
@@ -59,7 +59,10 @@ export default function WalkCamera({ walk, onFinish, onDiscard }) {
         <FrameGuides />
       </PhotoFrame>
       <View style={[styles.panel, { paddingBottom: insets.bottom + space.sm }]}>
-        <FailureNotice failure={finish.failure ?? shutter.failure ?? cameraFailure} />
+        <FailureNotice
+          failure={finish.failure ?? shutter.failure ?? cameraFailure}
+          action={shutter.resumeFilm && { label: t('common.retry'), onPress: shutter.resumeFilm }}
+        />
         <WalkStatus photoCount={photoCount} place={walk.place} locating={walk.locating} />
         <MethodSwitch
           allowed={phase === 'idle' ? methods : [method]}
