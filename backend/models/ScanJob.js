@@ -14,8 +14,8 @@ const jobs = () => getFirestore().collection('scanJobs');
 const fromSnapshot = (job) => ({ id: job.id, ...job.data() });
 
 /**
- * One attempt at processing a scan. Creating it wakes the heavy function, which therefore sleeps
- * through every other write to a scan. A job that outlives its `deadline` has died.
+ * One attempt at processing a scan. Creating it triggers the heavy function, so that no other write
+ * to a scan does. A job that still exists after its `deadline` has failed.
  */
 export const ScanJob = {
   /** Moves the scan on to processing, unless another call has changed it since it was read. */

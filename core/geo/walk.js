@@ -17,7 +17,7 @@ const GAP_M = 25;
 const STRAIGHT_WITHIN_M = [5, 3.5, 2.5, 1.5, 1];
 /** An outline that lies this close to the steps on average gains nothing from more corners. */
 const CLOSE_ENOUGH_M = 0.5;
-/** Once an outline costs this much more than the best, finer ones only follow the wander. */
+/** Finer outlines are not tried once one scores this much worse than the best: they follow GPS error. */
 const HOPELESS_COST_RATIO = 1.5;
 /** From this size the coarsest outline serves. The corners are worked out again at every step. */
 const LARGE_PLOT_M2 = 5000;

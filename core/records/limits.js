@@ -12,9 +12,8 @@ export const MAX_BOUNDARY_CORNERS = 5000;
 
 export const SCAN_PHOTOS = { min: 30, max: 400 };
 export const MAX_PHOTO_MEGAPIXELS = 50;
-export const PHOTO_LONG_SIDE_PX = 1600;
 /** How a photo is saved for upload. */
-export const CLOSE_UP_JPEG = { longSidePx: PHOTO_LONG_SIDE_PX, quality: 0.85 };
+export const CLOSE_UP_JPEG = { longSidePx: 1600, quality: 0.85 };
 /** The least that keeps a scan's accuracy. Any smaller, and a marker 3 m away is hard to read. */
 export const WALK_JPEG = { longSidePx: 1024, quality: 0.6 };
 export const MARKER_SIDE_MM = { min: 100, max: 400, printed: 180 };

@@ -2,7 +2,7 @@ import { plotSnapshot } from '../spraying/sprayRecord.js';
 import { Refusal } from './Refusal.js';
 
 /** What a person confirms by marking work done. All of it is sent, changed or not. */
-export const CONFIRMED_FIELDS = [
+const CONFIRMED_FIELDS = [
   'type',
   'status',
   'doneOn',

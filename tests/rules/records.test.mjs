@@ -26,17 +26,33 @@ describe('a plot', () => {
     expect(await canCreate('plots', { boundary })).toBe(false);
   });
 
-  test('may have every start date and every switch at once', async () => {
+  // Rules give up after 1,000 expressions, and this plot takes the most.
+  describe('with every field filled in', () => {
     const day = '2026-04-10';
-    const season = {
+    const fields = {
+      species: 'grape',
+      variety: 'Sangiovese',
+      plantingYear: 2005,
+      rowOrientation: 'nwse',
+      growthStage: 'bloom',
+      form: 'trees',
+      parcelRef: '12/45',
+      tape: { heightM: 4, widthM: 5, measuredOn: day },
       firstCatches: Object.fromEntries(FIRST_CATCH_PESTS.map((pest) => [pest, day])),
       modelSwitches: Object.fromEntries(MODEL_IDS.map((id) => [id, false])),
       greenTipOn: day,
       bloomFrom: day,
       bloomTo: day,
-      tape: { heightM: 4, widthM: 5, measuredOn: day },
+      blightNearby: 'active',
     };
-    expect(await canCreate('plots', season)).toBe(true);
+
+    test('may be created', async () => {
+      expect(await canCreate('plots', fields)).toBe(true);
+    });
+
+    test('may be edited', async () => {
+      expect(await canEdit(await stored('plots'), fields)).toBe(true);
+    });
   });
 
   test.each([{ firstCatches: { codlingMoth: 'May' } }, { modelSwitches: { botrytis: 'off' } }])(

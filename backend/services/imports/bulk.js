@@ -1,5 +1,6 @@
 import { checkFieldCount } from '@leafwall/core/imports/importLimits.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
+import { sum } from 'd3-array';
 
 // A parsed file takes up to 30 times the memory of its text, so its bulk is checked before parsing.
 
@@ -20,8 +21,6 @@ function countOf(mark, bytes) {
   }
   return count;
 }
-
-const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
 const itemsIn = ({ bytes, format: { itemMarks } }) =>
   itemMarks ? sum(itemMarks.map((mark) => countOf(mark, bytes))) : bytes.length / BYTES_PER_CORNER;

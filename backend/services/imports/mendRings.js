@@ -9,7 +9,7 @@ import SnapIfNeededOverlayOp from 'jsts/org/locationtech/jts/operation/overlay/s
 
 /** What rounding to six decimals, or a change of projection, can move a corner across a side. */
 const HAIRLINE_M = 0.15;
-/** More crossings than this are not slips of a pen, but a GPS logger's wander. */
+/** More crossings than this come from a GPS logger's error, not from digitising. */
 const MOST_CROSSINGS = 200;
 const SLIVER_M2 = 1;
 /** A piece that mending splits off is kept from this size, however large the field. */

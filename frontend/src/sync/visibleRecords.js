@@ -1,8 +1,8 @@
+import { byPlot } from '@leafwall/core/records/byPlot.js';
 import { upgraded } from '@leafwall/core/records/upgrade.js';
 import { weakMapMemoize } from 'reselect';
 
 const NO_RECORDS = new Map();
-const EMPTY_LIST = [];
 
 // Screens redraw a record when its identity changes, so the same inputs must give the same object.
 const afterWrite = weakMapMemoize((record, write) => {
@@ -31,15 +31,6 @@ const withWaitingWrites = weakMapMemoize((stored, writes, workspaceId, collectio
 
 const listOf = weakMapMemoize((records) => [...records.values()]);
 
-const listsByPlot = weakMapMemoize((records) => {
-  const lists = new Map();
-  for (const record of records.values()) {
-    if (!lists.has(record.plotId)) lists.set(record.plotId, []);
-    lists.get(record.plotId).push(record);
-  }
-  return lists;
-});
-
 /** A collection by id as the user sees it: the mirror, with the waiting writes applied. */
 export function visibleRecords({ copies, writes }, workspaceId, collection) {
   const stored = copies[workspaceId]?.[collection]?.records ?? NO_RECORDS;
@@ -48,6 +39,6 @@ export function visibleRecords({ copies, writes }, workspaceId, collection) {
 
 /** The same as a list: of one plot, or of all if `plotId` is left out. */
 export function visibleList(state, workspaceId, collection, plotId) {
-  const records = visibleRecords(state, workspaceId, collection);
-  return plotId ? (listsByPlot(records).get(plotId) ?? EMPTY_LIST) : listOf(records);
+  const all = listOf(visibleRecords(state, workspaceId, collection));
+  return plotId ? byPlot(all)(plotId) : all;
 }

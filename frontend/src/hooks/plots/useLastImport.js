@@ -1,12 +1,10 @@
-import { COUNTED_COLLECTIONS, PLOT_COLLECTIONS } from '@leafwall/core/records/kinds.js';
+import { COUNTED_PLOT_COLLECTIONS } from '@leafwall/core/records/kinds.js';
 import { selectWorkspaceId } from '../../sync/selectors';
 import { selectRecords } from '../../sync/selectRecords';
 import { useKeptValue } from '../data/useKeptValue';
 import { useRecords } from '../data/useRecords';
 import { useRecordWriter } from '../data/useRecordWriter';
 import { useUserState } from '../data/useUserState';
-
-const WORK = PLOT_COLLECTIONS.filter((collection) => COUNTED_COLLECTIONS.includes(collection));
 
 /**
  * Adds plots from a file, and remembers the last file's so that they can be taken back. Those
@@ -17,7 +15,7 @@ export function useLastImport() {
   const workspaceId = useUserState(selectWorkspaceId);
   const { value: last, save } = useKeptValue(`lastImport-${workspaceId}`);
   const work = useUserState((state) =>
-    WORK.map((collection) => selectRecords(state, { workspaceId, collection })),
+    COUNTED_PLOT_COLLECTIONS.map((collection) => selectRecords(state, { workspaceId, collection })),
   );
 
   const importedIds = new Set(last?.plotIds);

@@ -1,10 +1,8 @@
-import { COUNTED_COLLECTIONS, PLOT_COLLECTIONS } from '@leafwall/core/records/kinds.js';
+import { COUNTED_PLOT_COLLECTIONS } from '@leafwall/core/records/kinds.js';
 import { isDoneSpray } from '@leafwall/core/spraying/intervals.js';
 import { selectWorkspaceId } from '../../sync/selectors';
 import { selectRecords } from '../../sync/selectRecords';
 import { useUserState } from '../data/useUserState';
-
-const COUNTED = PLOT_COLLECTIONS.filter((collection) => COUNTED_COLLECTIONS.includes(collection));
 
 /** How many records of each kind, and done sprays, some plots have. A count not yet known is null. */
 export function usePlotCounts(plots) {
@@ -13,7 +11,10 @@ export function usePlotCounts(plots) {
   const found = useUserState((state) => {
     const source = { workspaceId: selectWorkspaceId(state), plotId };
     return Object.fromEntries(
-      COUNTED.map((collection) => [collection, selectRecords(state, { ...source, collection })]),
+      COUNTED_PLOT_COLLECTIONS.map((collection) => [
+        collection,
+        selectRecords(state, { ...source, collection }),
+      ]),
     );
   });
 
@@ -23,6 +24,6 @@ export function usePlotCounts(plots) {
     if (loading || failure) return null;
     return records.filter((record) => plotIds.has(record.plotId) && isCounted(record)).length;
   }
-  const counts = COUNTED.map((collection) => [collection, count(collection)]);
+  const counts = COUNTED_PLOT_COLLECTIONS.map((collection) => [collection, count(collection)]);
   return { ...Object.fromEntries(counts), sprays: count('operations', isDoneSpray) };
 }

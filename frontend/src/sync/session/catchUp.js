@@ -11,6 +11,9 @@ export async function catchUp(services, stores) {
     const language = selectLanguage(store.getState(), services.locale);
     const riskAlerts = selectProfile(store.getState())?.riskAlerts;
     await deliverAlerts({ services, userId, userKeys, language, riskAlerts });
+  } catch (failure) {
+    await services.errorLog.record(failure, 'background');
+    throw failure;
   } finally {
     await stop();
   }
