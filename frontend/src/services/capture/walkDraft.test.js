@@ -61,3 +61,9 @@ test('frames taken from a film at home keep the position where it was filmed', (
   const walk = withPhoto(filmed, { ...UPRIGHT, filmed: true }, at('19:00:00', gps(12, 3)));
   expect(walk.place).toEqual(gps(11.1, 20));
 });
+
+test('a photo taken in place of an unreadable film drops that film', () => {
+  const moment = at('08:00:00', CENTRE);
+  const filmed = withFilm(startWalk({ scanId: 'scan', ...moment }), moment);
+  expect(withPhoto(filmed, UPRIGHT, moment).film).toBeNull();
+});

@@ -45,6 +45,8 @@ test('a transaction that is answered after its deadline writes nothing', async (
 
   response.end(JSON.stringify([{ missing: documents[0], readTime: '2026-06-01T08:01:00Z' }]));
 
-  const [commit] = await once(silentServer, 'request');
-  expect((await json(commit)).writes.filter(({ update }) => update)).toEqual([]);
+  const [commit, reply] = await once(silentServer, 'request');
+  const { writes } = await json(commit);
+  reply.end('{}');
+  expect(writes.filter(({ update }) => update)).toEqual([]);
 });

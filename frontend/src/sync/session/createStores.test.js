@@ -82,6 +82,12 @@ describe('the background task', () => {
     expect(server.recordsRead).toBe(0);
   });
 
+  test('logs an unexpected error', async () => {
+    phone.services.notifier.permission = () => Promise.reject(new TypeError('a bug'));
+    await catchUp(phone.services, phone.stores).catch(() => {});
+    expect(await phone.services.errorLog.read()).toMatchObject([{ where: 'background' }]);
+  });
+
   test('leaves the stores running for an app that is open', async () => {
     server.set({ online: true });
     await catchUp(phone.services, phone.stores);

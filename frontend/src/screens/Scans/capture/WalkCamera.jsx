@@ -26,7 +26,8 @@ export default function WalkCamera({ walk, onFinish, onDiscard }) {
   const { camera } = useServices();
   const insets = useSafeAreaInsets();
   const methods = methodsFor(walk.draft);
-  const [method, setMethod] = useState(walk.draft?.filmed ? 'film' : 'auto');
+  const [chosenMethod, setMethod] = useState(null);
+  const method = methods.includes(chosenMethod) ? chosenMethod : methods[0];
   const [cameraReady, setCameraReady] = useState(false);
   const [cameraFailure, setCameraFailure] = useState(null);
   const viewfinderRef = useRef(null);
