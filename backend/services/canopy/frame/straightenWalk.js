@@ -32,7 +32,13 @@ function faceYOf(scenes) {
     .flatMap(({ points }) => points.map(({ position }) => position))
     .filter(([, , z]) => z > PLANT_HEIGHT_M);
   if (plantPoints.length < MIN_PLANT_POINTS) throw new Refusal('walk.noFoliage');
-  const faceY = quantile(plantPoints, 0.02, ([, y]) => y);
+  // The lowest quarter may still be tall weeds, which stand nearer than the row.
+  const lowZ = quantile(plantPoints, 0.25, ([, , z]) => z);
+  const faceY = quantile(
+    plantPoints.filter(([, , z]) => z > lowZ),
+    0.02,
+    ([, y]) => y,
+  );
   if (faceY > MAX_PIXEL_M * scenes[0].lens.focalPx) throw new Refusal('walk.tooFar');
   return faceY;
 }

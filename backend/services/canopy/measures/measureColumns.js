@@ -8,7 +8,7 @@ import { stretchOf } from './stretch.js';
 import { withThickness } from './thickness.js';
 
 /** This share of a plant's density is left out at its top and its base, as stray shoots. */
-const TAIL_SHARE = 0.01;
+const TAIL_SHARE = 0.007;
 /** Wind scatters the depths of leaves. This is the thickness that it would add if none were confirmed. */
 const SCATTER_M = 0.25;
 /** A crown's width is the thickness of its slices at this quantile, near their greatest. */

@@ -1,5 +1,5 @@
 import { group, least, max, sort, sum } from 'd3-array';
-import { histogramQuantile, weightedMean } from '../../reconstruction/maths/statistics.js';
+import { clamp, histogramQuantile, weightedMean } from '../../reconstruction/maths/statistics.js';
 import { voxelsIn } from '../foliage/densityGrid.js';
 import { addProfiles, around } from '../foliage/profiles.js';
 import { BIN_M } from './leafColumns.js';
@@ -10,25 +10,34 @@ const MIN_APART = 0.65;
 const MIN_PLANT_SHARE = 0.2;
 /** A plant's middle must lie this share of the spacing inside what was seen. */
 const END_MARGIN = { share: 0.3, maxM: 0.9 };
-/** The crown begins where the density first reaches this share of its greatest. Below is the trunk. */
-const CROWN_SHARE = 0.1;
+/** From the ground up, a plant is trunk and then crown as its density reaches these shares of its greatest. */
+const TRUNK_SHARE = 0.04;
+const CROWN_SHARE = 0.13;
 const SMOOTHING_BINS = 5;
 
-/** The spots that have more leaf around them than those on either side, leafiest first. */
-function leafiestSpots(columns, reachM) {
-  const spots = columns.map(({ x }, index) => ({
+/** The x of each spot with more leaf high above it than those on either side, the greatest first. */
+function topsOfRow(columns, reachM) {
+  // Branches fill the space between plants low down, so a leaf counts by the cube of its height.
+  const weighed = columns.map(({ x, density, upwards }) => ({
     x,
-    leaf: sum(
-      around(columns, index, voxelsIn(reachM)),
-      (other) => other.density * Math.max(0, reachM - Math.abs(other.x - x)),
-    ),
+    density,
+    highLeaf: sum(upwards, (inBin, bin) => inBin * bin * bin * bin),
   }));
+  const spots = weighed.map(({ x }, index) => {
+    const sumNearby = (key) =>
+      sum(
+        around(weighed, index, voxelsIn(reachM)),
+        (other) => other[key] * Math.max(0, reachM - Math.abs(other.x - x)),
+      );
+    return { x, leaf: sumNearby('density'), highLeaf: sumNearby('highLeaf') };
+  });
   const leafOf = ({ leaf }) => leaf;
   const minLeaf = MIN_PLANT_SHARE * weightedMean(spots, leafOf, leafOf);
-  const peaks = spots.filter(
-    ({ leaf }, index) => leaf >= minLeaf && leaf === max(around(spots, index, 1), leafOf),
+  const tops = spots.filter(
+    ({ leaf, highLeaf }, index) =>
+      leaf >= minLeaf && highLeaf === max(around(spots, index, 1), (spot) => spot.highLeaf),
   );
-  return sort(peaks, ({ leaf }) => -leaf);
+  return sort(tops, ({ highLeaf }) => -highLeaf).map(({ x }) => x);
 }
 
 /**
@@ -37,7 +46,7 @@ function leafiestSpots(columns, reachM) {
  */
 export function splitIntoPlants(columns, spacingM) {
   const peaks = [];
-  for (const { x } of leafiestSpots(columns, spacingM / 3)) {
+  for (const x of topsOfRow(columns, spacingM / 3)) {
     if (peaks.every((peak) => Math.abs(peak - x) >= MIN_APART * spacingM)) peaks.push(x);
   }
   const nearestTo = group(columns, ({ x }) => least(peaks, (peak) => Math.abs(peak - x)));
@@ -60,9 +69,12 @@ export function splitIntoPlants(columns, spacingM) {
 export function spanOfPlant({ columns }, tailShare) {
   const upwards = addProfiles(columns.map((column) => column.upwards));
   const smoothed = upwards.map((_, bin) => sum(around(upwards, bin, SMOOTHING_BINS)));
-  const minDensity = CROWN_SHARE * max(smoothed);
-  const crownBin = smoothed.findIndex((density) => density >= minDensity);
-  upwards.fill(0, 0, crownBin);
+  const densest = max(smoothed);
+  let densestBelow = 0;
+  for (let bin = 0; bin < upwards.length; bin++) {
+    densestBelow = Math.max(densestBelow, smoothed[bin] / densest);
+    upwards[bin] *= clamp((densestBelow - TRUNK_SHARE) / (CROWN_SHARE - TRUNK_SHARE), 0, 1);
+  }
   return {
     baseM: BIN_M * histogramQuantile(upwards, tailShare),
     topM: BIN_M * histogramQuantile(upwards, 1 - tailShare),

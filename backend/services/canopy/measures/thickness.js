@@ -6,7 +6,7 @@ import { BIN_M } from './leafColumns.js';
 /** A slice is a column and this many on each side: a quarter of a metre. */
 const SLICE_REACH = 2;
 /** A slice with less than this share of the usual density is a gap in the row. */
-const GAP_SHARE = 0.08;
+const GAP_SHARE = 0.15;
 /** Stray shoots are left out: 2% of the leaves on each side, which is this share of the near half. */
 const STRAY_SHARE = 0.04;
 
