@@ -10,7 +10,7 @@ import { confirmedShareOf, saturationOf } from './measures/leafArea.js';
 /** The tops are cut off if leaves cross the photos' top edge along this share of the leafy row. */
 const MAX_CUT_SHARE = 0.11;
 /** Spread along the row, the foliage must make a band at least this tall. */
-const MIN_LEAFY_HEIGHT_M = 0.1;
+const MIN_LEAFY_HEIGHT_M = 0.05;
 /** An alley is wider than this share of the walker's distance from the foliage. */
 const LEAST_ALLEY = 0.5;
 /** Stray matches put a few percent as much leaf behind a row as is in it; a second curtain, far more. */

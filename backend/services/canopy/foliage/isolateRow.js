@@ -4,7 +4,7 @@ import { levelAt, voxelsIn } from './densityGrid.js';
 import { addProfiles, around, smooth, sumByLayer } from './profiles.js';
 
 /** Most of what stands above this level is the row, and not weeds. */
-export const CROP_LEVEL = levelAt(0.6);
+const CROP_LEVEL = levelAt(0.6);
 /** Foliage has ended where it has thinned to this share of its densest. */
 const EMPTY_SHARE = 0.02;
 /** Once it has thinned to this share, a doubling is something else, such as the next row. */
@@ -13,6 +13,7 @@ const VALLEY_SHARE = 0.25;
 const ROW_SHARE = 0.15;
 /** The ground and its weeds are about the same for this far along the row. */
 const WEED_REACH = voxelsIn(0.6);
+/** Uneven ground lies below the first level; grass and clods reach the second. */
 const GROUND_LEVELS = levelAt(0.35);
 const LOWEST_FLOOR = levelAt(0.15);
 /** Trunks and a hose put up to this share of the foliage's density in a level that is clear. */

@@ -20,9 +20,10 @@ const SURFACE_M = 0.015;
 const HIDDEN_SHARE = 0.15;
 /** A block is a trunk or post if it has under this share of leaf, or is low and this much shallower. */
 const STEM = { share: 0.25, maxZ: 0.8 };
-/** How far a middle strays from the centre: metres for a stem, a share of the usual depth for foliage. */
-const STEM_SPREAD_M = 0.04;
+/** How far a middle strays from the centre, as a share of the usual depth. */
+const STEM_SPREAD = 0.1;
 const FOLIAGE_SPREAD = 0.25;
+const MIN_SPREAD_M = 0.04;
 /** The marker's stake stands within this distance of the marker. */
 const STAKE_REACH_M = 0.3;
 const REWEIGHTINGS = 6;
@@ -75,7 +76,7 @@ function readingOf({ x, y, z, depthM, leafShare, seenThrough }, usualDepthM) {
     y: y + SURFACE_M + HIDDEN_SHARE * depthM * (1 - clearness),
     z,
     clearness,
-    spreadM: isStem ? STEM_SPREAD_M : FOLIAGE_SPREAD * usualDepthM,
+    spreadM: Math.max(MIN_SPREAD_M, (isStem ? STEM_SPREAD : FOLIAGE_SPREAD) * usualDepthM),
   };
 }
 

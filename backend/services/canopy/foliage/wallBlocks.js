@@ -5,6 +5,8 @@ import { sumByLayer } from './profiles.js';
 
 const BLOCK_COLUMNS = 5;
 const BLOCK_LEVELS = 4;
+/** Blocks overlap, so that it matters little where a trunk falls among them. */
+const STEP_COLUMNS = 2;
 const MIN_OPTICAL_DEPTH = 0.05;
 /** A block's foliage spans these quantiles of its density across the row. */
 const NEAR_AND_FAR = [0.05, 0.96];
@@ -42,12 +44,11 @@ function readBlock(grid, { endLayer, leafShares, wall }, firstColumn, firstLevel
  */
 export function blocksOf(grid, foliage) {
   const { floors, seenColumns } = foliage;
-  return range(seenColumns[0], seenColumns.at(-1) - BLOCK_COLUMNS, BLOCK_COLUMNS).flatMap(
-    (column) =>
-      range(
-        max(floors.slice(column, column + BLOCK_COLUMNS)),
-        grid.levels - BLOCK_LEVELS,
-        BLOCK_LEVELS,
-      ).flatMap((level) => readBlock(grid, foliage, column, level)),
+  return range(seenColumns[0], seenColumns.at(-1) - BLOCK_COLUMNS, STEP_COLUMNS).flatMap((column) =>
+    range(
+      max(floors.slice(column, column + BLOCK_COLUMNS)),
+      grid.levels - BLOCK_LEVELS,
+      BLOCK_LEVELS,
+    ).flatMap((level) => readBlock(grid, foliage, column, level)),
   );
 }

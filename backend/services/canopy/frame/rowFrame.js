@@ -1,5 +1,5 @@
 import { Refusal } from '@leafwall/core/records/Refusal.js';
-import { quantile, range } from 'd3-array';
+import { max, quantile, range } from 'd3-array';
 import {
   centroid,
   cross,
@@ -61,13 +61,8 @@ export function rowFrameOf({ photos, cameras, points }, startX) {
 
   const positions = points.map(({ position }) => inFrame(walker, position));
   const nearestM = quantile(positions, 0.25, ([, y]) => y);
-  if (
-    cameras.some(
-      ({ centre }) => Math.abs(dot(subtract(centre, start), across)) > MAX_WANDER * nearestM,
-    )
-  ) {
-    throw new Refusal('walk.notFacingRow');
-  }
+  const wanderM = max(cameras, ({ centre }) => Math.abs(dot(subtract(centre, start), across)));
+  if (wanderM > MAX_WANDER * nearestM) throw new Refusal('walk.notFacingRow');
   const ground = findGround(positions.filter(([, y]) => y < GROUND_REACH * nearestM));
   if (!ground) {
     const ofRow = points.filter((_, index) => positions[index][1] < ROW_REACH * nearestM);

@@ -1,4 +1,4 @@
-/** Brightness levels, of 255, below which a blob is sensor noise. */
+/** Contrast, of 255, below which a blob is sensor noise. */
 const MIN_CONTRAST = 0.8;
 /** Lowe's test: a blob over 8 times longer than wide is an edge, and slides along itself. */
 const MAX_EDGE_SCORE = (8 + 1) ** 2 / 8;

@@ -2,7 +2,7 @@ import { greatest } from 'd3-array';
 
 /** Ink is told from paper in tiles of this size, each judged with its eight neighbours. */
 const TILE_PX = 8;
-/** Paper is at least this many levels, and this many times, brighter than the ink beside it. */
+/** Paper is at least this much (of 255), and this many times, brighter than the ink beside it. */
 const MIN_CONTRAST = 30;
 const MIN_CONTRAST_RATIO = 1.6;
 /** Ink lies in this lowest share of the local range. At a half, shaded paper beside sunlit would too. */

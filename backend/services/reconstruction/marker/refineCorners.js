@@ -19,17 +19,17 @@ const EDGE_TOLERANCE_PX = 0.5;
 function probeEdge(image, spot, outwards, reachPx) {
   const steps = Math.round(reachPx / PROBE_STEP_PX);
   const offsetOf = (index) => ROUGH_INSET_PX + (index - steps) * PROBE_STEP_PX;
-  const levels = range(2 * steps + 1).map((index) => {
+  const greys = range(2 * steps + 1).map((index) => {
     const offset = offsetOf(index);
     return sample(image, spot.x + offset * outwards.x, spot.y + offset * outwards.y);
   });
-  const ink = levels[0];
-  const paper = Math.max(...levels);
+  const ink = greys[0];
+  const paper = Math.max(...greys);
   if (!(paper - ink > MIN_EDGE_CONTRAST)) return null;
-  // A lens blurs light, which goes about as the square of a JPEG's levels.
+  // A lens blurs light, which goes about as the square of a JPEG's greys.
   const halfway = Math.sqrt((ink * ink + paper * paper) / 2);
-  const after = levels.findIndex((level) => level > halfway);
-  const overshoot = (levels[after] - halfway) / (levels[after] - levels[after - 1]);
+  const after = greys.findIndex((grey) => grey > halfway);
+  const overshoot = (greys[after] - halfway) / (greys[after] - greys[after - 1]);
   return offsetOf(after - overshoot);
 }
 
