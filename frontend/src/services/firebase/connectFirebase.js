@@ -5,6 +5,7 @@ import {
   memoryEagerGarbageCollector,
   memoryLocalCache,
 } from 'firebase/firestore';
+import { getFirestore as getLiteFirestore } from 'firebase/firestore/lite';
 import { getFunctions } from 'firebase/functions';
 
 export function connectFirebase({ config, region, persistence, name }) {
@@ -15,6 +16,8 @@ export function connectFirebase({ config, region, persistence, name }) {
     app,
     auth: initializeAuth(app, { persistence }),
     db: initializeFirestore(app, { localCache }),
+    // In the full SDK, a commit that gets no answer blocks every later write, read and listener.
+    writeDb: getLiteFirestore(app),
     functions: getFunctions(app, region),
   };
 }

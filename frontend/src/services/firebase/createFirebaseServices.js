@@ -4,8 +4,8 @@ import { createCallables } from './callables';
 import { createRecordReads } from './recordReads';
 import { createRecordWrites } from './recordWrites';
 
-export const createFirebaseServices = ({ auth, db, functions }) => ({
+export const createFirebaseServices = ({ auth, db, writeDb, functions }) => ({
   account: createAccount(auth),
-  records: { ...createRecordReads(db), ...createAlertReads(db), ...createRecordWrites(db) },
+  records: { ...createRecordReads(db), ...createAlertReads(db), ...createRecordWrites(writeDb) },
   callables: createCallables(functions),
 });

@@ -1,52 +1,98 @@
-import { deleteApp, initializeApp } from 'firebase/app';
-import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
+import { deleteApp } from 'firebase/app';
+import { inMemoryPersistence } from 'firebase/auth';
+import { connectFirestoreEmulator, setLogLevel } from 'firebase/firestore/lite';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { UNREACHABLE } from '../TemporaryFailure';
+import { connectFirebase } from './connectFirebase';
 import { DEADLINE_MS } from './deadline';
 import { createRecordWrites } from './recordWrites';
 
-let silentServer, app;
+const NEW_PLOT = {
+  workspaceId: 'farm',
+  collection: 'plots',
+  id: 'hill',
+  ownerId: 'ada',
+  queuedAt: '2026-06-01T08:00:00.000Z',
+  fields: {},
+};
+
+// The SDK logs every failed request.
+setLogLevel('silent');
+
+let server, firebase;
 
 beforeEach(async () => {
-  silentServer = createServer();
-  await once(silentServer.listen(0, '127.0.0.1'), 'listening');
-  app = initializeApp({ projectId: 'demo-leafwall' });
-  connectFirestoreEmulator(getFirestore(app), '127.0.0.1', silentServer.address().port);
+  server = createServer();
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  firebase = connectFirebase({
+    config: { projectId: 'demo-leafwall', apiKey: 'any' },
+    persistence: inMemoryPersistence,
+  });
+  connectFirestoreEmulator(firebase.writeDb, '127.0.0.1', server.address().port);
   jest.useFakeTimers({ advanceTimers: true });
 });
 
 afterEach(async () => {
   jest.useRealTimers();
-  silentServer.close();
-  await deleteApp(app);
+  server.close();
+  await deleteApp(firebase.app);
 });
 
-/** Starts a write, and lets its deadline pass while the server holds its first request. */
-async function writePastDeadline() {
-  const address = { workspaceId: 'farm', collection: 'plots', id: 'hill' };
-  const outcome = createRecordWrites(getFirestore(app))
-    .create({ ...address, ownerId: 'ada', queuedAt: '2026-06-01T08:00:00.000Z', fields: {} })
-    .catch(({ reason }) => reason);
+const sendPlot = () =>
+  createRecordWrites(firebase.writeDb)
+    .create(NEW_PLOT)
+    .then(
+      () => 'sent',
+      ({ reason }) => reason,
+    );
 
-  const [request, response] = await once(silentServer, 'request');
+async function nextRequest() {
+  const [request, response] = await once(server, 'request');
+  return { ...(await json(request)), response };
+}
+
+const answerRead = ({ documents: [name], response }) =>
+  response.end(JSON.stringify([{ missing: name, readTime: '2026-06-01T08:01:00Z' }]));
+
+function passDeadline(sending) {
   jest.advanceTimersByTime(DEADLINE_MS);
-  return { reason: await outcome, request, response };
+  return sending;
 }
 
 test('a transaction whose request gets no answer ends as unreachable', async () => {
-  expect((await writePastDeadline()).reason).toBe(UNREACHABLE);
+  const sending = sendPlot();
+  await nextRequest();
+  expect(await passDeadline(sending)).toBe(UNREACHABLE);
+});
+
+test('a transaction whose connection drops ends as unreachable', async () => {
+  const sending = sendPlot();
+  (await nextRequest()).response.destroy();
+  expect(await sending).toBe(UNREACHABLE);
 });
 
 test('a transaction that is answered after its deadline writes nothing', async () => {
-  const { request, response } = await writePastDeadline();
-  const { documents } = await json(request);
+  const sending = sendPlot();
+  const read = await nextRequest();
+  await passDeadline(sending);
 
-  response.end(JSON.stringify([{ missing: documents[0], readTime: '2026-06-01T08:01:00Z' }]));
+  answerRead(read);
 
-  const [commit, reply] = await once(silentServer, 'request');
-  const { writes } = await json(commit);
-  reply.end('{}');
+  const { writes } = await nextRequest();
   expect(writes.filter(({ update }) => update)).toEqual([]);
+});
+
+test('a commit that gets no answer does not hold up the next try', async () => {
+  const firstTry = sendPlot();
+  answerRead(await nextRequest());
+  await nextRequest();
+  await passDeadline(firstTry);
+
+  const secondTry = sendPlot();
+  answerRead(await nextRequest());
+  (await nextRequest()).response.end('{}');
+
+  expect(await secondTry).toBe('sent');
 });

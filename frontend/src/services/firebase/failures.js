@@ -22,6 +22,8 @@ const UNREACHABLE_CODES = [
   'auth/network-request-failed',
   'unavailable',
   'deadline-exceeded',
+  // Firestore Lite's code for a lost connection.
+  'unknown',
   'functions/unavailable',
   'functions/deadline-exceeded',
   // A callable goes out with no token when the token could not be renewed.

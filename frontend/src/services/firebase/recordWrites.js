@@ -2,7 +2,7 @@ import { recordPath, userPath } from '@leafwall/core/records/paths.js';
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { canEdit } from '@leafwall/core/records/roles.js';
 import { toStored } from '@leafwall/core/records/stored.js';
-import { doc, getDocFromServer, runTransaction, serverTimestamp } from 'firebase/firestore';
+import { doc, getDoc, runTransaction, serverTimestamp } from 'firebase/firestore/lite';
 import { answerTo } from './deadline';
 import { DENIED } from './failures';
 
@@ -11,9 +11,8 @@ const created = ({ fields, ownerId, queuedAt }) =>
   stamped({ ...fields, ownerId, createdAt: queuedAt });
 
 /**
- * The writes that the rules allow a document's owner. Each is harmless to repeat. They are
- * transactions because those fail when offline, where setDoc and updateDoc would wait in a second
- * queue that ends with the app.
+ * The writes that the rules allow a document's owner. Each reads first, so that it is harmless to
+ * repeat. `db` is Firestore Lite, which has no queue of its own and fails when offline.
  */
 export function createRecordWrites(db) {
   const recordAt = ({ workspaceId, collection, id }) =>
@@ -23,7 +22,7 @@ export function createRecordWrites(db) {
   // A denial by the rules gives no reason, so the cause has to be looked up.
   async function causeOfDenial({ workspaceId, id, ownerId, plotId }) {
     const read = (collection, documentId) =>
-      answerTo(getDocFromServer(doc(db, recordPath(workspaceId, collection, documentId))));
+      answerTo(getDoc(doc(db, recordPath(workspaceId, collection, documentId))));
     try {
       const member = await read('members', ownerId);
       if (!member.exists()) return 'sync.notShared';
