@@ -26,8 +26,10 @@ export const ScanJob = {
       if (current.get('status') !== scan.status) return;
       const job = jobs().doc();
       const deadline = after(now, LONGEST_WAIT_S);
-      // If measuring again fails, the earlier figures stand, unless they rest on a wrong marker size.
-      const keepsFigures = scan.status === 'ready' && markerSideMm === scan.markerSideMm;
+      // If measuring again fails, the earlier figures stand, unless they rest on another marker size.
+      const figuresMarkerMm =
+        scan.status === 'ready' ? scan.markerSideMm : (scan.figuresMarkerMm ?? null);
+      const keepsFigures = markerSideMm === figuresMarkerMm;
       transaction.create(job, {
         workspaceId,
         plotId,
@@ -42,6 +44,7 @@ export const ScanJob = {
           status: 'processing',
           jobId: job.id,
           markerSideMm,
+          figuresMarkerMm,
           mediaKeys: scanPhotoKeys(scan),
           stage: null,
           error: null,

@@ -135,6 +135,14 @@ describe('a ready scan whose photos cannot be measured again', () => {
     await owner.call('remeasureScan', { scanId: scan.id, markerSideMm: 171 });
     expect(await finished(scan)).toMatchObject({ status: 'failed', markerSideMm: 171 });
   });
+
+  test('gets its figures back when the correction is undone', async () => {
+    const scan = await addReadyScan();
+    await owner.call('remeasureScan', { scanId: scan.id, markerSideMm: 171 });
+    await finished(scan);
+    await owner.call('remeasureScan', { scanId: scan.id, markerSideMm: scan.markerSideMm });
+    expect(await finished(scan)).toMatchObject({ status: 'ready', heightM: 2 });
+  });
 });
 
 test.each([
