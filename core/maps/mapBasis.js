@@ -32,7 +32,7 @@ export const mapBasis = (plot, { recent, used }) => ({
 const isFormat1 = ({ basis }) => !basis.setAside;
 
 /** The scans that a map was built from, measured, in the order in which it took them. */
-export function scansOfMap({ basis }, plot, scans) {
+function scansOfMap({ basis }, plot, scans) {
   const usedIds = new Set(basis.scanIds);
   const ready = readyScans(
     scans.filter(({ id }) => usedIds.has(id)),

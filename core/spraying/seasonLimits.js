@@ -5,7 +5,7 @@ import { RESISTANCE_SCHEMES, rotatedGroups } from './resistanceGroups.js';
 import { isSameProduct } from './sameProduct.js';
 
 /** Regulation (EU) 2018/1981: kilograms of copper metal on a hectare in any seven years. */
-export const COPPER_LIMIT = { kgHa: 28, years: 7 };
+const COPPER_LIMIT = { kgHa: 28, years: 7 };
 
 const MS_PER_DAY = 24 * 60 * 60 * 1000;
 

@@ -10,8 +10,7 @@ const LEAST_SPEED_SHARE = 0.5;
 const MISFIT = 1000;
 
 /** All nozzles together. 600 is 60 minutes × 10,000 m² ÷ 1,000 m. */
-export const totalFlowLMin = ({ waterLHa, speedKmH, widthM }) =>
-  (waterLHa * speedKmH * widthM) / 600;
+const totalFlowLMin = ({ waterLHa, speedKmH, widthM }) => (waterLHa * speedKmH * widthM) / 600;
 
 const nameOf = ({ series, colour }) => `${series} ${colour}`;
 const lowest = (list, valueOf) => [...list].sort((a, b) => valueOf(a) - valueOf(b))[0];

@@ -7,7 +7,7 @@ import { choiceOf, integerIn, INVALID, numberIn, optional, textUpTo } from './fi
 /** Rows finished by one pass: a half for one side of one row, and two in every other alley. */
 export const ROWS_PER_PASS = [0.5, 1, 2, 3, 4];
 export const NOZZLE_SERIES = [...Object.keys(NOZZLE_CHARTS), 'other'];
-export const SPEED_KM_H = { min: 0.5, max: 20 };
+const SPEED_KM_H = { min: 0.5, max: 20 };
 export const PRESSURE_BAR = { min: 0.5, max: 60 };
 
 const requiredOfSeries = (field, is) =>

@@ -16,10 +16,7 @@ import {
   toProductForm,
 } from '../../components/products/productForm';
 import FailureNotice from '../../components/status/FailureNotice';
-import { useRecords } from '../../hooks/data/useRecords';
-import { useRecordWriter } from '../../hooks/data/useRecordWriter';
-import { useAction } from '../../hooks/useAction';
-import { useConfirm } from '../../hooks/useConfirm';
+import { useRecordEditor } from '../../hooks/data/useRecordEditor';
 import { fold } from '../../utils/textSearch';
 import LabelUses from './LabelUses';
 
@@ -32,35 +29,21 @@ const schemaBeside = (others) =>
     }),
   });
 
-export default function ProductEditorScreen({ navigation, route: { params } }) {
+export default function ProductEditorScreen({ route: { params } }) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
-  const { create, update, remove } = useRecordWriter();
-  const { records: products } = useRecords('products');
-  const [saved] = useState(() => products.find(({ id }) => id === params?.productId));
-  const [schema] = useState(() => schemaBeside(products.filter((other) => other !== saved)));
-
-  async function save({ product }) {
-    const fields = toProduct(product, t);
-    await (saved ? update('products', saved.id, fields) : create('products', fields));
-    navigation.goBack();
-  }
-
-  const deletion = useAction(async () => {
-    const question = {
+  const { saved, others, save, deletion } = useRecordEditor('products', params?.productId);
+  const [schema] = useState(() => schemaBeside(others));
+  const remove = () =>
+    deletion.run({
       title: t('products.deleteTitle', { name: saved.name }),
       message: t('products.deleteMessage'),
-    };
-    if (!(await confirm({ ...question, confirmLabel: t('common.delete') }))) return;
-    await remove('products', saved.id);
-    navigation.goBack();
-  });
+    });
 
   return (
     <Form
       schema={schema}
       initialValues={{ product: saved ? toProductForm(saved) : BLANK_PRODUCT }}
-      onSubmit={save}
+      onSubmit={({ product }) => save(toProduct(product, t))}
     >
       <ScrollPage>
         {!deletion.busy && <LeaveGuard />}
@@ -78,7 +61,7 @@ export default function ProductEditorScreen({ navigation, route: { params } }) {
             kind="destroy"
             icon="trash-outline"
             label={t('products.delete')}
-            onPress={deletion.run}
+            onPress={remove}
           />
         )}
       </ScrollPage>

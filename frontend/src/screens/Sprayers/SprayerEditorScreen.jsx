@@ -11,10 +11,7 @@ import SubmitButton from '../../components/forms/SubmitButton';
 import Panel from '../../components/layout/Panel';
 import ScrollPage from '../../components/layout/ScrollPage';
 import FailureNotice from '../../components/status/FailureNotice';
-import { useRecords } from '../../hooks/data/useRecords';
-import { useRecordWriter } from '../../hooks/data/useRecordWriter';
-import { useAction } from '../../hooks/useAction';
-import { useConfirm } from '../../hooks/useConfirm';
+import { useRecordEditor } from '../../hooks/data/useRecordEditor';
 import { fold } from '../../utils/textSearch';
 import DrivingPanel from './DrivingPanel';
 import NozzlesPanel from './NozzlesPanel';
@@ -28,28 +25,15 @@ const schemaBeside = (others) =>
     ),
   });
 
-export default function SprayerEditorScreen({ navigation, route: { params = {} } }) {
+export default function SprayerEditorScreen({ route: { params = {} } }) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
-  const { create, update, remove } = useRecordWriter();
-  const { records: sprayers } = useRecords('sprayers');
-  const [saved] = useState(() => sprayers.find(({ id }) => id === params.sprayerId));
-  const [schema] = useState(() => schemaBeside(sprayers.filter((other) => other !== saved)));
-
-  async function save(fields) {
-    await (saved ? update('sprayers', saved.id, fields) : create('sprayers', fields));
-    navigation.goBack();
-  }
-
-  const deletion = useAction(async () => {
-    const question = {
+  const { saved, others, save, deletion } = useRecordEditor('sprayers', params.sprayerId);
+  const [schema] = useState(() => schemaBeside(others));
+  const remove = () =>
+    deletion.run({
       title: t('sprayers.deleteTitle', { name: saved.name }),
       message: t('sprayers.deleteMessage'),
-    };
-    if (!(await confirm({ ...question, confirmLabel: t('common.delete') }))) return;
-    await remove('sprayers', saved.id);
-    navigation.goBack();
-  });
+    });
 
   return (
     <Form schema={schema} initialValues={saved ?? BLANK_SPRAYER} onSubmit={save}>
@@ -74,7 +58,7 @@ export default function SprayerEditorScreen({ navigation, route: { params = {} }
             kind="destroy"
             icon="trash-outline"
             label={t('sprayers.delete')}
-            onPress={deletion.run}
+            onPress={remove}
           />
         )}
       </ScrollPage>

@@ -9,7 +9,7 @@ import { changedFields } from '../../../utils/changedFields';
 
 // The form has one `day`: the real one once the work is done, and until then the planned one.
 
-export const SPRAY_FIELDS = [
+const SPRAY_FIELDS = [
   'target',
   'products',
   'waterLHa',
