@@ -23,15 +23,14 @@ const draws = drawByWeight(random, photos, weightOf);
 const surroundingsOf = surroundingsAmong(photos);
 
 for await (const [sizePx] of on(parentPort, 'message')) {
-  const drawn = Array.from({ length: BATCH_SIZE }, () => draws.next().value);
   const examples = [];
-  for (const photo of drawn) {
+  while (examples.length < BATCH_SIZE) {
+    const photo = draws.next().value;
     examples.push(await makeExample(random, photo, surroundingsOf(photo), sizePx));
   }
   const inputs = examples.map(({ input }) => input);
   const views = new Float32Array(BATCH_SIZE * inputs[0].length);
   inputs.forEach((input, index) => views.set(input, index * input.length));
-  const files = drawn.map(({ file }) => file);
   const classNames = examples.map(({ className }) => className);
-  parentPort.postMessage({ views, sizePx, classNames, files }, [views.buffer]);
+  parentPort.postMessage({ views, sizePx, classNames }, [views.buffer]);
 }

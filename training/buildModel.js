@@ -1,7 +1,7 @@
 // Builds the model that the backend loads, and prints its figures on left-out photos.
 // Started again with the same --out, it resumes.
 // Usage: node training/buildModel.js --photos FOLDER --out FOLDER
-//          [--networks MODEL_FOLDER] [--teacher FILE] [--steps N]
+//          [--networks MODEL_FOLDER] [--steps N]
 import assert from 'node:assert/strict';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
@@ -13,7 +13,6 @@ import { createFitter } from './classifier.js';
 import { joinNetworks, readNetworks, writeModel } from './modelFiles.js';
 import { assertFewPhotoClassesListed, listTrainingPhotos } from './photos.js';
 import { UNSEEN_SOURCES } from './sources.js';
-import { askTeacher } from './teacher.js';
 import { trainNetwork } from './trainNetwork.js';
 import { describeViews } from './views.js';
 
@@ -25,7 +24,6 @@ const { values: options } = parseArgs({
     photos: text,
     out: text,
     networks: text,
-    teacher: text,
     steps: { ...text, default: '30000' },
   },
 });
@@ -37,17 +35,10 @@ const workFile = (name) => path.join(options.out, 'work', name);
 
 async function trainNetworks(photos) {
   const rows = photos.filter(({ source }) => !UNSEEN_SOURCES.includes(source));
-  const descriptions =
-    options.teacher &&
-    (await computeOnce(workFile('teacher.bin'), () =>
-      askTeacher(options.teacher, photoFolder, rows),
-    ));
   const networks = [];
   for (const seed of SEEDS) {
     const checkpointFile = workFile(`network-${seed}.bin`);
-    networks.push(
-      await trainNetwork({ rows, photoFolder, descriptions, checkpointFile, seed, steps }),
-    );
+    networks.push(await trainNetwork({ rows, photoFolder, checkpointFile, seed, steps }));
   }
   return joinNetworks(networks);
 }

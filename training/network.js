@@ -1,6 +1,5 @@
 import tf from '@tensorflow/tfjs-node';
 import { normaliseAndRectify } from './batchNorm.js';
-import { DESCRIPTION_WIDTH } from './imitation.js';
 
 const FEATURE_WIDTH = 512;
 const RUNNING_MOMENTUM = 0.95;
@@ -39,7 +38,6 @@ export function createNetwork(classCount, random) {
     };
   });
   const classifier = randomWeights([FEATURE_WIDTH, classCount], 0.01);
-  const projection = randomWeights([FEATURE_WIDTH, DESCRIPTION_WIDTH], 0.02);
   const ofLayers = layers.flatMap(({ kernel, scale, offset, mean, variance }) => [
     kernel,
     scale,
@@ -47,7 +45,7 @@ export function createNetwork(classCount, random) {
     mean,
     variance,
   ]);
-  return { layers, classifier, projection, variables: [...ofLayers, classifier, projection] };
+  return { layers, classifier, variables: [...ofLayers, classifier] };
 }
 
 export function setWeights({ variables }, weights) {
@@ -56,8 +54,8 @@ export function setWeights({ variables }, weights) {
   );
 }
 
-/** One training pass: the class scores, and its guesses at the teacher's descriptions. */
-export function runNetwork({ layers, classifier, projection }, images, random) {
+/** One training pass: the class scores. */
+export function runNetwork({ layers, classifier }, images, random) {
   const follow = (running, latest) =>
     running.assign(running.mul(RUNNING_MOMENTUM).add(tf.mul(latest, 1 - RUNNING_MOMENTUM)));
   let map = images;
@@ -74,8 +72,5 @@ export function runNetwork({ layers, classifier, projection }, images, random) {
     .mean([1, 2])
     .add(map.max([1, 2]))
     .div(2);
-  return {
-    scores: tf.dropout(features, DROPOUT, null, random()).matMul(classifier),
-    guesses: features.matMul(projection),
-  };
+  return tf.dropout(features, DROPOUT, null, random()).matMul(classifier);
 }

@@ -4,7 +4,6 @@ import { Worker } from 'node:worker_threads';
 import tf from '@tensorflow/tfjs-node';
 import seedrandom from 'seedrandom';
 import { readCheckpoint, writeCheckpoint } from './checkpoint.js';
-import { imitationLoss } from './imitation.js';
 import { UNFAMILIAR_CLASS } from './lesions.js';
 import { createNetwork, runNetwork, setWeights } from './network.js';
 import { createOptimiser } from './optimiser.js';
@@ -12,7 +11,6 @@ import { createOptimiser } from './optimiser.js';
 const PEAK_LEARNING_RATE = 0.004;
 const WARM_UP_STEPS = 100;
 const LABEL_SMOOTHING = 0.1;
-const TEACHER_WEIGHT = 4;
 const STEPS_PER_CHECKPOINT = 50;
 const BATCHES_AHEAD = 3;
 
@@ -24,32 +22,26 @@ function viewSizePx(progress) {
 }
 
 /** Returns the function that learns from one batch and gives its loss. */
-function createLearner(network, classes, descriptions, random) {
+function createLearner(network, classes, random) {
   const takeStep = createOptimiser(network);
   const trainable = network.variables.filter((variable) => variable.trainable);
-  return function learnFrom({ views, sizePx, classNames, files }, learningRate) {
+  return function learnFrom({ views, sizePx, classNames }, learningRate) {
     const images = tf.tensor(views, [classNames.length, sizePx, sizePx, 3]);
     const classIndexes = classNames.map((name) => classes.indexOf(name));
     const answers = tf.oneHot(classIndexes, classes.length);
     const { value, grads } = tf.variableGrads(() => {
-      const { scores, guesses } = runNetwork(network, images, random);
-      const loss = tf.losses.softmaxCrossEntropy(answers, scores, undefined, LABEL_SMOOTHING);
-      if (!descriptions) return loss;
-      const taught = tf.stack(files.map((file) => tf.tensor1d(descriptions[file])));
-      return loss.add(imitationLoss(guesses, taught).mul(TEACHER_WEIGHT));
+      const scores = runNetwork(network, images, random);
+      return tf.losses.softmaxCrossEntropy(answers, scores, undefined, LABEL_SMOOTHING);
     }, trainable);
     takeStep(grads, learningRate);
     return value.arraySync();
   };
 }
 
-/**
- * Trains one network from random weights on the photos of `rows`, and on the teacher's
- * `descriptions` of them if there are any. It resumes from its `checkpointFile`.
- */
-export async function trainNetwork({ rows, photoFolder, descriptions, checkpointFile, ...run }) {
+/** Trains one network from random weights on the photos of `rows`. It resumes from its `checkpointFile`. */
+export async function trainNetwork({ rows, photoFolder, checkpointFile, ...run }) {
   const { steps } = run;
-  const settings = { ...run, photos: rows.length, taught: Boolean(descriptions) };
+  const settings = { ...run, photos: rows.length };
   const resumed = await readCheckpoint(checkpointFile);
   const stepsDone = resumed?.step ?? 0;
   const seed = `${run.seed} ${stepsDone}`;
@@ -62,7 +54,7 @@ export async function trainNetwork({ rows, photoFolder, descriptions, checkpoint
   }
   if (stepsDone === steps) return network;
 
-  const learnFrom = createLearner(network, classes, descriptions, random);
+  const learnFrom = createLearner(network, classes, random);
   const worker = new Worker(new URL('./batchWorker.js', import.meta.url), {
     workerData: { rows, photoFolder, seed: `batches ${seed}` },
   });
