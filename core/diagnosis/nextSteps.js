@@ -1,7 +1,7 @@
 import { isHealthy } from './coverage.js';
 
 /** Under this probability a candidate is no reason to spray, unless a person has confirmed it. */
-const DOSE_FROM = 0.05;
+const DOSE_FROM = 0.1;
 
 const REGULATED = ['citrus__greening', 'citrus__canker', 'citrus__black_spot', 'pear__fire_blight'];
 

@@ -3,7 +3,7 @@ import { TAUGHT_CLASSES } from './taughtClasses.js';
 
 test.each([
   ['a likely mildew', 'grape__downy_mildew', 0.6, true],
-  ['a mildew near zero', 'grape__downy_mildew', 0.049, false],
+  ['a mildew near zero', 'grape__downy_mildew', 0.099, false],
   ['a healthy plant', 'grape__healthy', 0.9, false],
   ['a deficiency', 'citrus__zinc_deficiency', 0.29, false],
   ['a virus', 'papaya__ringspot', 0.9, false],

@@ -145,6 +145,20 @@ test('asking for a dose before saving keeps the observation', async () => {
   await waitFor(async () => expect(await savedObservations(phone.plot)).toHaveLength(1));
 });
 
+test('planning a spray from an unsaved photo asks to discard nothing', async () => {
+  const phone = await openIdentification();
+  await pickFromGallery(phone, BLURRED_LEAF_PHOTO);
+  await tap(/^Calculate a dose: /);
+  await tap('Axial');
+  await fill('Tree row volume (TRV)', '6400');
+  await fill('Tank size', '1000');
+  await tap('kg/ha');
+  await fill('Label dose', '2');
+  await tap('Save as planned operation');
+  await screen.findByLabelText('Edit plot');
+  expect(phone.services.dialogs.asked).toEqual([]);
+});
+
 test('one tap saves the observation with the candidate that the grower confirmed', async () => {
   const phone = await openIdentification();
   await pickFromGallery(phone, LEAF_PHOTO);
