@@ -51,6 +51,11 @@ describe('a hedge 1.2 m tall and 0.6 m thick', () => {
     expect(heightChangeWith([foliage(), ...[0.5, 1.5, 2.5, 3.5].map(post)])).toBeLessThan(0.01);
   });
 
+  test('is not made taller by a drip hose', () => {
+    const hose = foliage({ y: [2.25, 2.35], z: [0.38, 0.48], contactsPerM: 10 });
+    expect(heightChangeWith([foliage(), hose])).toBeLessThan(0.01);
+  });
+
   test('keeps its height when a gap divides it into two tiers', () => {
     const tiers = [foliage({ z: [0.8, 1.2], contactsPerM: 4 }), foliage({ z: [1.5, 2] })];
     expect(heightChangeWith(tiers)).toBeLessThan(0.03);
@@ -73,6 +78,12 @@ test('height is the mean of the plants, each to the tip of its leader', () => {
   ];
   const { heightM } = measure(fansThrough([...tree(1, 2), ...tree(3, 2.4)]), { plantSpacingM: 2 });
   expect(shareOff(heightM, 1.4)).toBeLessThan(0.04);
+});
+
+test('posts over young vines are left out even if the leaves have their colour', () => {
+  const vines = foliage({ z: [0.8, 1.1], y: [2.15, 2.45], contactsPerM: 15, color: BROWN });
+  const fans = fansThrough([vines, ...[0.5, 1.5, 2.5, 3.5].map(post)]);
+  expect(measure(fans).heightM).toBeCloseTo(0.3, 1);
 });
 
 test('tall weeds under a high canopy are not taken for its lowest tier', () => {

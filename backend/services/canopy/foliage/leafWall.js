@@ -6,7 +6,7 @@ import { across } from './profiles.js';
 
 /** Posts, stakes and trunks are narrower than this, and wires and hoses thinner, as stereo sees them. */
 const STEM_WIDTH = voxelsIn(0.2);
-const WIRE_THICKNESS = voxelsIn(0.1);
+const WIRE_THICKNESS = voxelsIn(0.15);
 /** Among leaves, a spot is at most this many times as dense as is usual around it. */
 const MAX_CONTRAST = 6;
 

@@ -1,65 +1,70 @@
-// A shoot that stands out of the canopy is as narrow as a post. The walk's own colours tell them
-// apart: its bulky foliage shows the hue of leaves, and the narrow things below it that of wood.
-import { mean, range } from 'd3-array';
+// A shoot that stands out of the canopy is as narrow as a post. It differs in that it soon ends, and
+// in its hue: the walk's bulky foliage shows that of leaves, and the narrow things below it that of wood.
+import { max, mean, range } from 'd3-array';
 import { NO_VOXEL, voxelsIn } from './densityGrid.js';
 import { around } from './profiles.js';
 
-/** Where leaves and wood look alike, this limits how much of a post can pass for a shoot. */
-const SHOOT_LEVELS = voxelsIn(0.35);
+/** A shoot rises at most this far, and this share of the height of the foliage under it. */
+const MAX_SHOOT = { levels: voxelsIn(0.5), share: 0.6 };
+/** The optical depths of a spot that holds something, and of one that is solid. */
+const MIN_DEPTH = 0.1;
+const SOLID_DEPTH = 0.5;
 /** Nearer than this, the two hues tell nothing. */
-const MIN_HUE_DISTANCE = 0.025;
+const MIN_HUE_DISTANCE = 0.12;
 
-/** A function from a spot of the wall to its hue: the shares of red and of blue in its colour. */
+/** A function from a spot of the wall to its hue, from red to green. Blue is left out: the sky tints thin things. */
 function huesOf({ fans, columns, levels, layers }, endLayer) {
-  const sums = new Float32Array(3 * columns * levels);
+  const [reds, greens] = [0, 1].map(() => new Float32Array(columns * levels).fill(1));
   for (const { voxels, colors } of fans) {
     for (let ray = 0; ray < voxels.length; ray++) {
       if (voxels[ray] === NO_VOXEL || voxels[ray] % layers >= endLayer) continue;
       const spot = Math.floor(voxels[ray] / layers);
-      for (let channel = 0; channel < 3; channel++)
-        sums[3 * spot + channel] += colors[3 * ray + channel];
+      reds[spot] += colors[3 * ray];
+      greens[spot] += colors[3 * ray + 1];
     }
   }
-  return (column, level) => {
-    const at = 3 * (column * levels + level);
-    const total = 1 + sums[at] + sums[at + 1] + sums[at + 2];
-    return { red: sums[at] / total, blue: sums[at + 2] / total };
-  };
+  return (column, level) =>
+    Math.log(greens[column * levels + level] / reds[column * levels + level]);
 }
 
-const meanHueOf = (spots) => ({
-  red: mean(spots, ({ red }) => red),
-  blue: mean(spots, ({ blue }) => blue),
-});
-const hueDistance = (a, b) => Math.hypot(a.red - b.red, a.blue - b.blue);
+/** For each column, the levels from the base to the top of its bulky foliage, and the narrow things below. */
+function partsOf(wall, leafShares, floors) {
+  return wall.map((depths, column) => {
+    const solid = range(floors[column], depths.length).filter(
+      (level) => depths[level] > SOLID_DEPTH,
+    );
+    const bulk = solid.filter((level) => leafShares[column][level] > 0.5);
+    return { bulk, stem: solid.filter((level) => level < bulk[0]) };
+  });
+}
+
+/** The levels of what rises without a break from a column's bulk. None if it rises too far for a shoot. */
+function shootLevelsOf(wall, column, bulk) {
+  if (bulk.length === 0) return [];
+  const holdsSomething = (level) =>
+    max(around(wall, column, 1), (depths) => depths[level]) > MIN_DEPTH;
+  const first = bulk.at(-1) + 1;
+  let end = first;
+  while (holdsSomething(end)) end++;
+  const limit = Math.min(MAX_SHOOT.levels, MAX_SHOOT.share * (first - bulk[0]));
+  return end - first <= limit ? range(first, end) : [];
+}
 
 /** The `leafShares` of a wall, with the shoots that rise from its bulky foliage added. */
 export function withShoots(leafShares, { grid, endLayer, wall, floors }) {
   const hueAt = huesOf(grid, endLayer);
-  const spots = wall.flatMap((depths, column) =>
-    range(floors[column], grid.levels)
-      .filter((level) => depths[level] > 0)
-      .map((level) => ({ column, level, ...hueAt(column, level) })),
+  const parts = partsOf(wall, leafShares, floors);
+  const [leaf, wood] = ['bulk', 'stem'].map((part) =>
+    mean(parts.flatMap((ofColumn, column) => ofColumn[part].map((level) => hueAt(column, level)))),
   );
-  const isBulky = (share) => share > 0.5;
-  const bulkBases = leafShares.map((shares) => shares.findIndex(isBulky));
-  const bulkTops = leafShares.map((shares) => shares.findLastIndex(isBulky));
-  const isSolid = ({ column, level }) => wall[column][level] > 0.5;
-  const leaf = meanHueOf(spots.filter(({ column, level }) => isBulky(leafShares[column][level])));
-  const wood = meanHueOf(
-    spots.filter((spot) => spot.level < bulkBases[spot.column] && isSolid(spot)),
-  );
+  const looksLikeWood = (hue) =>
+    Math.abs(leaf - wood) > MIN_HUE_DISTANCE && Math.abs(hue - wood) < Math.abs(hue - leaf);
 
-  const isWoodDistinct = hueDistance(leaf, wood) > MIN_HUE_DISTANCE;
-  const shares = leafShares.map((ofColumn) => ofColumn.slice());
-  for (const spot of spots) {
-    const { column, level } = spot;
-    const risesFromBulk =
-      bulkTops[column] >= 0 &&
-      level > (bulkBases[column] + bulkTops[column]) / 2 &&
-      level <= Math.max(...around(bulkTops, column, 1)) + SHOOT_LEVELS;
-    const looksLikeWood = isWoodDistinct && hueDistance(spot, wood) < hueDistance(spot, leaf);
-    if (risesFromBulk && !looksLikeWood) shares[column][level] = 1;
-  }
-  return shares;
+  return leafShares.map((ofBulk, column) => {
+    const shares = ofBulk.slice();
+    for (const level of shootLevelsOf(wall, column, parts[column].bulk)) {
+      if (!looksLikeWood(hueAt(column, level))) shares[level] = 1;
+    }
+    return shares;
+  });
 }

@@ -1,4 +1,4 @@
-import { group, least, max, sort, sum } from 'd3-array';
+import { group, least, max, median, sort, sum } from 'd3-array';
 import { clamp, histogramQuantile, weightedMean } from '../../reconstruction/maths/statistics.js';
 import { voxelsIn } from '../foliage/densityGrid.js';
 import { addProfiles, around } from '../foliage/profiles.js';
@@ -8,12 +8,13 @@ import { BIN_M } from './leafColumns.js';
 const MIN_APART = 0.65;
 /** With less than this share of the usual leaf, it is a neighbour's shoots over a missing plant. */
 const MIN_PLANT_SHARE = 0.2;
-/** A plant's middle must lie this share of the spacing inside what was seen. */
-const END_MARGIN = { share: 0.3, maxM: 0.9 };
+/** A plant's top must lie this share of the spacing inside what was seen. */
+const END_MARGIN = { share: 0.25, maxM: 0.7 };
 /** From the ground up, a plant is trunk and then crown as its density reaches these shares of its greatest. */
 const TRUNK_SHARE = 0.04;
 const CROWN_SHARE = 0.13;
-const SMOOTHING_BINS = 5;
+/** A median over this many bins each way passes over a drip hose. */
+const SMOOTHING_BINS = 12;
 
 /** The x of each spot with more leaf high above it than those on either side, the greatest first. */
 function topsOfRow(columns, reachM) {
@@ -50,7 +51,9 @@ export function splitIntoPlants(columns, spacingM) {
     if (peaks.every((peak) => Math.abs(peak - x) >= MIN_APART * spacingM)) peaks.push(x);
   }
   const nearestTo = group(columns, ({ x }) => least(peaks, (peak) => Math.abs(peak - x)));
-  const plants = sort(peaks).map((peak) => {
+  const marginM = Math.min(END_MARGIN.maxM, END_MARGIN.share * spacingM);
+  const inside = peaks.filter((x) => x - columns[0].x > marginM && columns.at(-1).x - x > marginM);
+  return sort(inside).map((peak) => {
     const own = nearestTo.get(peak).filter(({ x }) => Math.abs(x - peak) < MIN_APART * spacingM);
     return {
       x: weightedMean(
@@ -61,14 +64,12 @@ export function splitIntoPlants(columns, spacingM) {
       columns: own,
     };
   });
-  const marginM = Math.min(END_MARGIN.maxM, END_MARGIN.share * spacingM);
-  return plants.filter(({ x }) => x - columns[0].x > marginM && columns.at(-1).x - x > marginM);
 }
 
 /** The heights of a plant's lowest and highest leaves, leaving out `tailShare` of them at each end. */
 export function spanOfPlant({ columns }, tailShare) {
   const upwards = addProfiles(columns.map((column) => column.upwards));
-  const smoothed = upwards.map((_, bin) => sum(around(upwards, bin, SMOOTHING_BINS)));
+  const smoothed = upwards.map((_, bin) => median(around(upwards, bin, SMOOTHING_BINS)));
   const densest = max(smoothed);
   let densestBelow = 0;
   for (let bin = 0; bin < upwards.length; bin++) {

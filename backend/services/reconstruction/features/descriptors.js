@@ -4,7 +4,7 @@ const DIRECTIONS = 4;
 /** Scales a unit vector's values to bytes. None comes near half of its length. */
 const BYTE_SCALE = 512;
 
-export const DESCRIPTOR_LENGTH = CELLS_ACROSS * CELLS_ACROSS * DIRECTIONS;
+const DESCRIPTOR_LENGTH = CELLS_ACROSS * CELLS_ACROSS * DIRECTIONS;
 export const PATCH_RADIUS_PX = (CELLS_ACROSS * CELL_PX) / 2;
 
 /** Sums one cell's gradients to the right, left, down and up. Returns their total. */
