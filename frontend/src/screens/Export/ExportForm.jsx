@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import Words from '../../components/content/Words';
 import SubmitButton from '../../components/forms/SubmitButton';
 import WhenField from '../../components/forms/WhenField';
+import AnswerPage from '../../components/layout/AnswerPage';
 import Panel from '../../components/layout/Panel';
-import ScrollPage from '../../components/layout/ScrollPage';
 import { useSyncState } from '../../hooks/data/useSyncState';
 import { useNow } from '../../hooks/useNow';
 import ConnectionNotice from './ConnectionNotice';
@@ -31,8 +31,21 @@ export default function ExportForm({ records }) {
     values.contents.includes('risk') && t('exports.content.risk'),
   ].filter(Boolean);
 
+  const footer = (
+    <>
+      <Words variant="label" centred aria-live="polite">
+        {summary.join(' · ') || t('exports.refusal.nothingToExport')}
+      </Words>
+      <SubmitButton
+        icon="share-outline"
+        label={t('exports.export', { format: t(`exports.format.${values.format}`) })}
+        disabled={!online || summary.length === 0}
+      />
+    </>
+  );
+
   return (
-    <ScrollPage>
+    <AnswerPage footer={footer}>
       <PlotChoice plots={records.plots} />
       <FormatPanel />
       {offers.some((offer) => 'count' in offer) && (
@@ -51,14 +64,6 @@ export default function ExportForm({ records }) {
       )}
       <ContentsPanel offers={offers} />
       <ConnectionNotice />
-      <Words variant="label" centred aria-live="polite">
-        {summary.join(' · ') || t('exports.refusal.nothingToExport')}
-      </Words>
-      <SubmitButton
-        icon="share-outline"
-        label={t('exports.export', { format: t(`exports.format.${values.format}`) })}
-        disabled={!online || summary.length === 0}
-      />
-    </ScrollPage>
+    </AnswerPage>
   );
 }

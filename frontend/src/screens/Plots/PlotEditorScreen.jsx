@@ -5,8 +5,8 @@ import Form from '../../components/forms/Form';
 import FormField from '../../components/forms/FormField';
 import LeaveGuard from '../../components/forms/LeaveGuard';
 import SubmitButton from '../../components/forms/SubmitButton';
+import AnswerPage from '../../components/layout/AnswerPage';
 import Panel from '../../components/layout/Panel';
-import ScrollPage from '../../components/layout/ScrollPage';
 import BlankState from '../../components/status/BlankState';
 import { useRole } from '../../hooks/account/useRole';
 import { useWorkspace } from '../../hooks/account/useWorkspace';
@@ -82,7 +82,7 @@ export default function PlotEditorScreen({ navigation }) {
           onDiscard={sketch.clear}
         />
       )}
-      <ScrollPage>
+      <AnswerPage footer={<SubmitButton icon="checkmark" label={t('plots.editor.save')} />}>
         <Panel>
           <FormField name="name" label={t('plots.field.name')} autoCapitalize="words" />
           <CropFields />
@@ -97,7 +97,6 @@ export default function PlotEditorScreen({ navigation }) {
         </Panel>
         <PlantingPanel />
         <BoundaryPanel sketch={sketch} />
-        <SubmitButton icon="checkmark" label={t('plots.editor.save')} />
         {plot && (
           <ActionButton
             kind="destroy"
@@ -106,7 +105,7 @@ export default function PlotEditorScreen({ navigation }) {
             onPress={() => setDeleting(true)}
           />
         )}
-      </ScrollPage>
+      </AnswerPage>
       {deleting && (
         <DeletePlotsPanel
           plots={[plot]}

@@ -6,8 +6,8 @@ import Form from '../../components/forms/Form';
 import FormField from '../../components/forms/FormField';
 import LeaveGuard from '../../components/forms/LeaveGuard';
 import SubmitButton from '../../components/forms/SubmitButton';
+import AnswerPage from '../../components/layout/AnswerPage';
 import Panel from '../../components/layout/Panel';
-import ScrollPage from '../../components/layout/ScrollPage';
 import ProductDetailFields from '../../components/products/ProductDetailFields';
 import {
   BLANK_PRODUCT,
@@ -45,7 +45,7 @@ export default function ProductEditorScreen({ route: { params } }) {
       initialValues={{ product: saved ? toProductForm(saved) : BLANK_PRODUCT }}
       onSubmit={({ product }) => save(toProduct(product, t))}
     >
-      <ScrollPage>
+      <AnswerPage footer={<SubmitButton icon="checkmark" label={t('common.save')} />}>
         {!deletion.busy && <LeaveGuard />}
         <Panel>
           <FormField name="product.name" label={t('products.field.name')} />
@@ -54,7 +54,6 @@ export default function ProductEditorScreen({ route: { params } }) {
         <Panel>
           <ProductDetailFields path="product" />
         </Panel>
-        <SubmitButton icon="checkmark" label={t('common.save')} />
         <FailureNotice failure={deletion.failure} />
         {saved && (
           <ActionButton
@@ -64,7 +63,7 @@ export default function ProductEditorScreen({ route: { params } }) {
             onPress={remove}
           />
         )}
-      </ScrollPage>
+      </AnswerPage>
     </Form>
   );
 }

@@ -8,8 +8,8 @@ import LeaveGuard from '../../components/forms/LeaveGuard';
 import MeasureField from '../../components/forms/MeasureField';
 import SprayerField from '../../components/forms/SprayerField';
 import SubmitButton from '../../components/forms/SubmitButton';
+import AnswerPage from '../../components/layout/AnswerPage';
 import Panel from '../../components/layout/Panel';
-import ScrollPage from '../../components/layout/ScrollPage';
 import FailureNotice from '../../components/status/FailureNotice';
 import { useRecordEditor } from '../../hooks/data/useRecordEditor';
 import { fold } from '../../utils/textSearch';
@@ -37,7 +37,7 @@ export default function SprayerEditorScreen({ route: { params = {} } }) {
 
   return (
     <Form schema={schema} initialValues={saved ?? BLANK_SPRAYER} onSubmit={save}>
-      <ScrollPage>
+      <AnswerPage footer={<SubmitButton icon="checkmark" label={t('common.save')} />}>
         {!deletion.busy && <LeaveGuard />}
         <Panel>
           <FormField name="name" label={t('sprayers.field.name')} />
@@ -51,7 +51,6 @@ export default function SprayerEditorScreen({ route: { params = {} } }) {
         </Panel>
         <DrivingPanel />
         <NozzlesPanel />
-        <SubmitButton icon="checkmark" label={t('common.save')} />
         <FailureNotice failure={deletion.failure} />
         {saved && (
           <ActionButton
@@ -61,7 +60,7 @@ export default function SprayerEditorScreen({ route: { params = {} } }) {
             onPress={remove}
           />
         )}
-      </ScrollPage>
+      </AnswerPage>
     </Form>
   );
 }

@@ -3,8 +3,8 @@ import { scanSchema } from '@leafwall/core/records/schemas/captures.js';
 import Form from '../../../components/forms/Form';
 import MeasureField from '../../../components/forms/MeasureField';
 import SubmitButton from '../../../components/forms/SubmitButton';
+import AnswerPage from '../../../components/layout/AnswerPage';
 import Panel from '../../../components/layout/Panel';
-import ScrollPage from '../../../components/layout/ScrollPage';
 import PlaceNotice from '../../../components/map/PlaceNotice';
 import FailureNotice from '../../../components/status/FailureNotice';
 import { usePlot } from '../../../hooks/plots/usePlot';
@@ -20,6 +20,7 @@ export default function WalkGuide({ walk, markerSideMm, onStart, onDiscard }) {
   const { t } = useTranslation();
   const plot = usePlot();
   const shareMarker = useShareMarker();
+  const startLabel = walk.draft ? t('scans.unfinished.continue') : t('scans.guide.start');
 
   return (
     <Form
@@ -27,15 +28,12 @@ export default function WalkGuide({ walk, markerSideMm, onStart, onDiscard }) {
       initialValues={{ markerSideMm, label: walk.draft?.label }}
       onSubmit={onStart}
     >
-      <ScrollPage>
+      <AnswerPage footer={<SubmitButton label={startLabel} icon="camera-outline" />}>
         {walk.draft && (
-          <>
-            <UnfinishedNotice
-              draft={walk.draft}
-              action={{ label: t('scans.discard.action'), onPress: onDiscard }}
-            />
-            <SubmitButton label={t('scans.unfinished.continue')} icon="camera-outline" />
-          </>
+          <UnfinishedNotice
+            draft={walk.draft}
+            action={{ label: t('scans.discard.action'), onPress: onDiscard }}
+          />
         )}
         {!walk.locating && <PlaceNotice place={walk.place} plot={plot} />}
         <WalkSteps plot={plot} />
@@ -55,8 +53,7 @@ export default function WalkGuide({ walk, markerSideMm, onStart, onDiscard }) {
         <Panel>
           <LabelField />
         </Panel>
-        {!walk.draft && <SubmitButton label={t('scans.guide.start')} icon="camera-outline" />}
-      </ScrollPage>
+      </AnswerPage>
     </Form>
   );
 }
