@@ -16,6 +16,10 @@ export async function visit({ t, signIn, openPlot, tap, fill, named, see, text, 
   await shot('workspaces');
   await tap(t('common.close'));
 
+  await tap(t('navigation.tab.Farm'));
+  await shot('farm');
+  await tap(t('navigation.tab.Plots'));
+
   await openPlot('Poggio Alto');
   await see(t('plots.overview.openScan'));
   await shot('overview');

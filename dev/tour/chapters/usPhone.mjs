@@ -15,6 +15,7 @@ export async function visit({ t, format, signIn, openPlot, tap, fill, see, text,
   await signIn(login);
   await fill(t('auth.name'), 'Joe Miller');
   await tap(t('terms.orgType.farmer'));
+  await shot('profile');
   await tap(t('auth.finish'));
   await see(t('plots.home.emptyTitle'));
 
