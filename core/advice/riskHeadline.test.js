@@ -5,6 +5,7 @@ import {
   modelWith,
   NOW,
   riskAt,
+  sprayAt,
   vineyard,
 } from '../../tests/support/advisedPlots.mjs';
 import { dayOf } from '../time/days.js';
@@ -21,4 +22,14 @@ test.each([
   const models = [modelWith(fields)];
   const facts = { plot: vineyard(), risk: riskAt(now, models), today: dayOf(now, 'UTC') };
   expect(riskHeadline(models, adviceAt(now, models), facts).verdict).toBe(verdict);
+});
+
+test.each([
+  ['outlasts', 10, 'highButCovered'],
+  ['ends before', 2, 'highLater'],
+])('the headline when cover %s the day of high risk', (_, coverDays, verdict) => {
+  const models = [modelWith({ indexes: [0, 0, 0, 0, 70] })];
+  const advice = adviceAt(NOW, models, { operations: [sprayAt(-16, { coverDays })] });
+  const facts = { plot: vineyard(), risk: riskAt(NOW, models), today: dayOf(NOW, 'UTC') };
+  expect(riskHeadline(models, advice, facts).verdict).toBe(verdict);
 });

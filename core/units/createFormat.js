@@ -19,6 +19,8 @@ const FINER_WHEN_SMALL = {
   water: { below: 100, digits: 1 },
   waterRate: { below: 100, digits: 1 },
 };
+/** These stand beside doses, where a point or comma must always mean decimals: 4209 L, 1.792 kg. */
+const UNGROUPED = ['water', 'waterRate', 'jug'];
 
 /**
  * Turns stored metric values into text in one language and unit system. Unknown is a dash.
@@ -37,10 +39,14 @@ export function createFormat({ language, units, hour12 = false }) {
     return formatters.get(key).format(value);
   }
 
-  function number(value, digits = 0, leastDigits = digits) {
+  function number(value, digits = 0, leastDigits = digits, grouping = {}) {
     if (!Number.isFinite(value)) return MISSING;
     const roundsToZero = Math.abs(value) < 0.5 * 10 ** -digits;
-    const options = { minimumFractionDigits: leastDigits, maximumFractionDigits: digits };
+    const options = {
+      minimumFractionDigits: leastDigits,
+      maximumFractionDigits: digits,
+      ...grouping,
+    };
     return formatWith(Intl.NumberFormat, options, roundsToZero ? 0 : value);
   }
 
@@ -54,7 +60,9 @@ export function createFormat({ language, units, hour12 = false }) {
     if (!Number.isFinite(value)) return MISSING;
     const shown = fromMetric(quantity, value, units);
     const small = FINER_WHEN_SMALL[quantity];
-    return number(shown, shown < small?.below ? Math.max(digits, small.digits) : digits, digits);
+    const mostDigits = shown < small?.below ? Math.max(digits, small.digits) : digits;
+    const grouping = UNGROUPED.includes(quantity) ? { useGrouping: false } : {};
+    return number(shown, mostDigits, digits, grouping);
   }
 
   function measure(quantity, value, digits) {

@@ -26,6 +26,10 @@ test.each([
   expect(metric.measure('area', areaHa).replace(/\s/, ' ')).toBe(text);
 });
 
+test('water has no thousands mark, which beside a dose could be read as decimals', () => {
+  expect(metric.measure('water', 4209)).toBe('4209 L');
+});
+
 test('Italian writes a decimal comma', () => {
   expect(createFormat({ language: 'it', units: 'metric' }).measure('length', 2.5)).toBe('2,50 m');
 });

@@ -35,7 +35,7 @@ export function variableText({ variable }, format) {
 function mixRateText(format, waterLHa) {
   const { digits } = QUANTITIES.waterRate[format.units];
   const figure = roundDown(fromMetric('waterRate', waterLHa, format.units), digits);
-  return `${format.number(figure, digits)} ${format.unit('waterRate')}`;
+  return `${format.plain(figure, digits)} ${format.unit('waterRate')}`;
 }
 
 /** One row a zone, the greatest first. A prescription's rows also have a name and rates. */

@@ -8,10 +8,10 @@ import { tankSheetSettings } from './tankSheetSettings.js';
 /** Under this many litres or gallons a whole number would misstate the strength of the mix. */
 const SMALL_VOLUME = 100;
 
-function waterText(format, waterL) {
+export function waterText(format, waterL) {
   const volume = fromMetric('water', waterL, format.units);
   const digits = volume < SMALL_VOLUME ? 1 : 0;
-  return `${format.number(roundUp(volume, digits), digits, 0)} ${format.unit('water')}`;
+  return `${format.plain(roundUp(volume, digits), digits)} ${format.unit('water')}`;
 }
 
 const pouredRows = ({ products }, { t, format }) =>

@@ -35,7 +35,7 @@ test('4. Dose calculation: a TRV of 6,400 and an axial sprayer give 640 L/ha of 
 test('5. Dose clamp: at a TRV of 20,000 water is clamped to 1,500 L/ha', async () => {
   await openCalculator();
   await fill('Tree row volume (TRV)', '20000');
-  expect(await screen.findByLabelText('Water: 1,500 L/ha')).toBeVisible();
+  expect(await screen.findByLabelText('Water: 1500 L/ha')).toBeVisible();
 });
 
 test('"1.500" typed before choosing grams is 1500 g', async () => {

@@ -85,7 +85,7 @@ test('a prescription for 2,000 g/ha with an axial sprayer shows 630, 900 and 1,0
 
   const rates = await screen.findAllByText(/^Water .* L\/ha$/);
   expect(rates.map((rate) => rate.props.children)).toEqual([
-    'Water 1,000 L/ha',
+    'Water 1000 L/ha',
     'Water 900 L/ha',
     'Water 630 L/ha',
   ]);

@@ -96,9 +96,9 @@ test('a scan by the earlier method keeps its figures when measuring again fails'
 test('a finished scan takes a label', async () => {
   const { scan } = await openReadyScan();
 
-  await tap('Add a label');
-  await fill('Label (optional)', 'Row 12');
-  await tap('Save the label');
+  await tap('Name this scan');
+  await fill('Name (optional)', 'Row 12');
+  await tap('Save the name');
 
   const stored = () => server.collection('scans').get(scan.workspaceId, scan.id);
   await waitFor(async () => expect((await stored()).label).toBe('Row 12'));

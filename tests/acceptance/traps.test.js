@@ -41,7 +41,7 @@ test("an editor's count made offline sets the first catch of the owner's plot", 
 test('a viewer can neither count nor edit a trap', async () => {
   const { owner, plot } = await orchardWithTrap();
   await openFromPlot(await server.joinAs('viewer', owner), plot, /^Traps, /);
-  await screen.findByText('Threshold a week');
+  await screen.findByText('Weekly threshold');
   expect(screen.queryAllByLabelText(/^(Count|Edit: .*|Add a trap)$/)).toEqual([]);
 });
 

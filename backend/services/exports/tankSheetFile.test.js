@@ -32,7 +32,7 @@ async function pagesOf(sprays, reader = METRIC) {
 
 test('a full tank lists what to pour in mixing order, cut short and never rounded up', async () => {
   expect(await messageOf([spray])).toContain(
-    '2 full tanks of 1,000 L, each\n1. Powder: 2 kg\n2. Oil: 666 mL',
+    'In each of 2 full tanks of 1000 L\n1. Powder: 2 kg\n2. Oil: 666 mL',
   );
 });
 
@@ -44,7 +44,7 @@ test("the last tank's water is rounded up, so that the mix is no stronger", asyn
 
 test('one unknown re-entry interval makes that of the mix unknown', async () => {
   const products = [spray.products[0], { ...spray.products[1], reentryHours: null }];
-  expect(await messageOf([{ ...spray, products }])).toContain('Keep out afterwards: See the label');
+  expect(await messageOf([{ ...spray, products }])).toContain('Re-entry interval: See the label');
 });
 
 test('the PDF gives each strength a page of its own', async () => {
@@ -80,7 +80,7 @@ describe('with a saved sprayer', () => {
   });
 
   test('the sheet says what a jug should catch', async () => {
-    expect(await messageOf([set])).toContain('Jug test, 1 min: 900–1,100 mL');
+    expect(await messageOf([set])).toContain('Jug test, 1 min: 900–1100 mL');
   });
 
   test('the sheet says how long the job takes', async () => {

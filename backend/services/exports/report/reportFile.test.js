@@ -74,7 +74,7 @@ test('a probability just under the bar for doubt is not rounded up to it', async
 
 test('a prescription lists its rates', async () => {
   const text = await textOf(['prescription'], { recipes: [prescription()] });
-  expect(text).toMatch(/1,000 L\/ha 2 kg\/ha.*900 L\/ha 1.8 kg\/ha.*630 L\/ha 1.26 kg\/ha/);
+  expect(text).toMatch(/1000 L\/ha 2 kg\/ha.*900 L\/ha 1.8 kg\/ha.*630 L\/ha 1.26 kg\/ha/);
 });
 
 test("a report is in the user's language and units", async () => {

@@ -1,6 +1,8 @@
 import { productPerTank } from '@leafwall/core/spraying/tankMix.js';
+import { MISSING } from '@leafwall/core/units/createFormat.js';
 import { LABEL_UNITS } from '@leafwall/core/units/labelUnits.js';
 import { pouredText, productFigure } from '@leafwall/core/units/product.js';
+import { waterText } from '@leafwall/core/wording/tankSheet.js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -81,7 +83,9 @@ function Table({ plan }) {
   const format = useFormat();
   const onePlot = plan.sites.length === 1;
   const heading = onePlot ? t('dose.perTank') : t('dose.inAll');
-  const waterL = overPlots(plan.plots.map(({ plot, waterLHa }) => [waterLHa, plot.areaHa]));
+  const waterL = onePlot
+    ? plan.tankL
+    : overPlots(plan.plots.map(({ plot, waterLHa }) => [waterLHa, plot.areaHa]));
 
   const water = {
     key: 'water',
@@ -91,7 +95,7 @@ function Table({ plan }) {
       'waterRate',
       plan.plots.map(({ waterLHa }) => waterLHa),
     ),
-    amount: format.measure('water', onePlot ? plan.tankL : waterL || null),
+    amount: waterL > 0 ? waterText(format, waterL) : MISSING,
   };
   const products = plan.lines.map((line) => {
     const onPlots = productsOfLine(plan, line);

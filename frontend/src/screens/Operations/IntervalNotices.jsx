@@ -10,6 +10,14 @@ import WorkNotices from './WorkNotices';
 
 const isPlannedHarvest = ({ type, status }) => type === 'harvest' && status === 'planned';
 
+function unknownText({ entryUnknownSince: entry, harvestUnknownSince: harvest }, t, format) {
+  const since = (key, day) => day && t(key, { day: format.day(day) });
+  if (entry === harvest) return since('operations.unknown.both', entry);
+  return [since('operations.unknown.reentry', entry), since('operations.unknown.harvest', harvest)]
+    .filter(Boolean)
+    .join(' ');
+}
+
 /** What the plot's sprays forbid now: entering it, harvesting it, and harvests planned too soon. */
 export default function IntervalNotices({ withClashes = true }) {
   const { t } = useTranslation();
@@ -18,11 +26,7 @@ export default function IntervalNotices({ withClashes = true }) {
   const { records: operations, loading, failure } = useRecords('operations', plot.id);
   const bans = runningBans(operations, plot.timeZone, useNow());
   const titleOf = (ban) => banText(ban, bans[ban], { timeZone: plot.timeZone, t, format });
-  const since = (key, day) => day && t(key, { day: format.day(day) });
-  const unknown = [
-    since('operations.unknown.reentry', bans.entryUnknownSince),
-    since('operations.unknown.harvest', bans.harvestUnknownSince),
-  ].filter(Boolean);
+  const unknown = unknownText(bans, t, format);
   const harvests = withClashes ? operations.filter(isPlannedHarvest) : [];
 
   return (
@@ -36,8 +40,8 @@ export default function IntervalNotices({ withClashes = true }) {
       {bans.harvestFrom && (
         <NoticeBox tone="caution" icon="basket-outline" title={titleOf('harvestFrom')} />
       )}
-      {unknown.length > 0 && (
-        <NoticeBox tone="neutral" icon="help-circle-outline" message={unknown.join(' ')} />
+      {Boolean(unknown) && (
+        <NoticeBox tone="neutral" icon="help-circle-outline" message={unknown} />
       )}
       {harvests.map((harvest) => (
         <WorkNotices key={harvest.id} operations={[harvest]} />

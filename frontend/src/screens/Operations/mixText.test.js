@@ -6,5 +6,5 @@ test("a job's lowest and highest dose are given in one unit", () => {
     products: [{ name: 'Copper', unit: 'kg', dosePerHa }],
   }));
   const format = createFormat({ language: 'en', units: 'metric' });
-  expect(mixText(sprays, format)).toBe('Copper · 0.91 kg/ha – 1.12 kg/ha');
+  expect(mixText(sprays, format)).toBe('Copper · 0.91–1.12 kg/ha');
 });

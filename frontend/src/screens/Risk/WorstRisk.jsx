@@ -7,6 +7,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { riskTone } from './riskTone';
 
 function verdictKey(verdict, { kind }) {
+  if (verdict === 'highButCovered') return 'risk.highButCovered';
   if (verdict === 'highToday') return `risk.whenHigh.${kind}`;
   if (verdict === 'highLater') return `risk.whenExpected.${kind}`;
   return verdict === 'clear' ? 'risk.noneHigh' : `risk.noneHighBut.${verdict}`;

@@ -24,6 +24,11 @@ function Measured({ canopy, plot }) {
           ? t('canopy.tape.measuredOn', { day })
           : t('plots.overview.scannedOn', { day })}
       </Words>
+      {canopy.source === 'tape' && canopy.thicknessM < plot.tape.widthM && (
+        <Words variant="caption" centred>
+          {t('scans.result.separateTrees')}
+        </Words>
+      )}
     </>
   );
 }
