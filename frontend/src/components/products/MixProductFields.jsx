@@ -16,6 +16,7 @@ export default function MixProductFields({ index, onRemove }) {
   const format = useFormat();
   const path = `products[${index}]`;
   const [{ value: entry }] = useField(path);
+  const byLeafWall = entry.basis === 'leafWall';
   const field = (name) => ({ name: `${path}.${name}`, label: t(`operations.field.${name}`) });
 
   return (
@@ -32,9 +33,9 @@ export default function MixProductFields({ index, onRemove }) {
       <SideBySide>
         <AmountField
           path={path}
-          field={entry.basis === 'leafWall' ? 'labelDosePerHa' : 'labelDose'}
+          field={byLeafWall ? 'labelDosePerHa' : 'labelDose'}
           label={t('operations.field.labelDosePerHa')}
-          hint={entry.minDose ? labelDoseText(format, entry) : undefined}
+          hint={entry.minDose || byLeafWall ? labelDoseText(format, entry) : undefined}
         />
         <AmountField path={path} field="dosePerHa" label={t('operations.field.dosePerHa')} />
       </SideBySide>

@@ -46,6 +46,7 @@ export default function ExportForm({ records }) {
 
   return (
     <AnswerPage footer={footer}>
+      <ConnectionNotice />
       <PlotChoice plots={records.plots} />
       <FormatPanel />
       {offers.some((offer) => 'count' in offer) && (
@@ -63,7 +64,6 @@ export default function ExportForm({ records }) {
         </Panel>
       )}
       <ContentsPanel offers={offers} />
-      <ConnectionNotice />
     </AnswerPage>
   );
 }
