@@ -5,7 +5,7 @@ import { clamp } from '../reconstruction/maths/statistics.js';
 import { cutShareOf } from './foliage/coverage.js';
 import { VOXEL_M, voxelsIn } from './foliage/densityGrid.js';
 import { MIN_WALK_M } from './frame/straightenWalk.js';
-import { confirmedShareOf, saturationOf } from './measures/leafArea.js';
+import { CALM_CONFIRMED_SHARE, confirmedShareOf, densenessOf } from './measures/leafArea.js';
 
 /** The tops are cut off if leaves cross the photos' top edge along this share of the leafy row. */
 const MAX_CUT_SHARE = 0.11;
@@ -16,9 +16,9 @@ const LEAST_ALLEY = 0.5;
 /** Stray matches put a few percent as much leaf behind a row as is in it; a second curtain, far more. */
 const MAX_SHARE_BEHIND = 0.15;
 /** With fewer of the leaves confirmed, the corrections for wind no longer hold. */
-const MIN_CONFIRMED_SHARE = 0.4;
-/** Even sparse leaves stop most rays where they hang. Bare twigs come to about two thirds of this. */
-const MIN_SATURATION = 0.48;
+const MIN_CONFIRMED_SHARE = 0.5;
+/** Even sparse leaves stop most rays where they hang. Bare twigs do not. */
+const MIN_DENSENESS = 0.6;
 /** Nothing that grows in a row is thinner than this; a wall or a fence is. */
 const MIN_THICKNESS_M = 0.12;
 /** Less than the distance from one row to the next. */
@@ -45,8 +45,12 @@ export function checkFarSide({ faceY }, { byLayer, endLayer }) {
 }
 
 export function checkLeaves(leafColumns) {
-  if (confirmedShareOf(leafColumns) < MIN_CONFIRMED_SHARE) throw new Refusal('walk.unclearLeaves');
-  if (saturationOf(leafColumns) < MIN_SATURATION) throw new Refusal('walk.noFoliage');
+  const confirmedShare = confirmedShareOf(leafColumns);
+  if (confirmedShare < MIN_CONFIRMED_SHARE) throw new Refusal('walk.unclearLeaves');
+  if (densenessOf(leafColumns) >= MIN_DENSENESS) return;
+  throw new Refusal(
+    confirmedShare < CALM_CONFIRMED_SHARE ? 'walk.unclearLeaves' : 'walk.noFoliage',
+  );
 }
 
 export function checkThickness({ crownWidthM }) {

@@ -1,7 +1,7 @@
 import { Refusal } from '@leafwall/core/records/Refusal.js';
 import { mean, quantile } from 'd3-array';
 import { VOXEL_M } from '../foliage/densityGrid.js';
-import { confirmedShareOf, saturationOf, withLeafArea } from './leafArea.js';
+import { confirmedShareOf, densenessOf, unseenLeafFactor, withLeafArea } from './leafArea.js';
 import { spanOfPlant, splitIntoPlants } from './plants.js';
 import { asSeparateTrees } from './separateTrees.js';
 import { stretchOf } from './stretch.js';
@@ -33,22 +33,22 @@ function plantsOf(columns, stretch, plantSpacingM) {
 export function measureColumns(leafColumns, { walkedM, plantSpacingM, calibration }) {
   const { leafAreaFactor, extraHeightM, extraThicknessM } = calibration;
   const walked = stretchOf(leafColumns, 0, walkedM);
-  const [saturation, confirmedShare] = [saturationOf(walked), confirmedShareOf(walked)];
-  const columns = withThickness(
-    withLeafArea(leafColumns, { leafAreaFactor, saturation, confirmedShare }),
-    extraThicknessM + SCATTER_M * (1 - confirmedShare),
-  );
+  const [denseness, confirmedShare] = [densenessOf(walked), confirmedShareOf(walked)];
+  const outlined = withThickness(leafColumns, extraThicknessM + SCATTER_M * (1 - confirmedShare));
+  const thicknessM = mean(leafy(stretchOf(outlined, 0, walkedM)), (column) => column.thicknessM);
+  const unseen = unseenLeafFactor({ denseness, thicknessM, confirmedShare });
+  const columns = withLeafArea(outlined, leafAreaFactor * unseen);
   const stretch = stretchOf(columns, 0, walkedM);
   const plants = plantsOf(columns, stretch, plantSpacingM);
 
   // The thin top and base hide nothing, so in a dense plant they are more of what is seen.
-  const spans = plants.map((plant) => spanOfPlant(plant, TAIL_SHARE * saturation));
+  const spans = plants.map((plant) => spanOfPlant(plant, TAIL_SHARE * denseness ** 3));
   const { assumedPlantSpacingM, ...trees } = asSeparateTrees(
     { columns, stretch, plants },
     plantSpacingM,
   );
   const hedge = {
-    thicknessM: mean(leafy(stretch), ({ thicknessM }) => thicknessM),
+    thicknessM,
     leafAreaM2PerM: mean(stretch, ({ leafAreaM2PerM }) => leafAreaM2PerM),
   };
   return {
