@@ -10,7 +10,7 @@ import {
 export const REGION = 'US';
 
 /** A new account on a US phone, until it is deleted on another. */
-export async function visit({ t, format, signIn, openPlot, tap, fill, see, text, shot }) {
+export async function visit({ t, format, signIn, openPlot, tap, fill, see, text, shot, back }) {
   const login = await newLogin();
   await signIn(login);
   await fill(t('auth.name'), 'Joe Miller');
@@ -47,6 +47,11 @@ export async function visit({ t, format, signIn, openPlot, tap, fill, see, text,
   await fill(t('plots.field.rowSpacing'), '32');
   await tap(t('plots.editor.save'));
   await see(/12:45\sp/i);
+
+  // The edit has to arrive first, or the server would refuse it.
+  await back();
+  await tap(t('navigation.title.Settings'));
+  await see(t('sync.allSentTitle'));
 
   await login.call('deleteAccount');
   await see(t('auth.deletedTitle'));
