@@ -2,6 +2,9 @@ import { M2_PER_HA } from '../geo/area.js';
 import { newestCaptureFirst } from '../records/newestCaptureFirst.js';
 import { formOf } from './plotForm.js';
 
+/** From this share of gaps on, counting them as canopy matters to a dose. */
+const NOTABLE_GAP_SHARE = 0.1;
+
 /**
  * The six canopy measures, from what a scan measured along the row and the plot's row spacing.
  * Readers derive them here each time, so correcting the spacing corrects every scan of the plot.
@@ -22,31 +25,34 @@ export function deriveCanopy({ heightM, thicknessM, leafAreaM2PerM }, rowSpacing
 /** The first engine stored no version. */
 export const engineVersionOf = (scan) => scan.engineVersion ?? 1;
 
-/** A scan measures its row both as a hedge and as separate trees. The plot's form picks one. */
-function alongTheRow(scan, plot) {
-  if (formOf(plot) === 'hedge') return scan.byForm.hedge;
-  // A walk past a single tree spread it over the plant spacing that the plot had at the time.
-  const respacing = (scan.assumedPlantSpacingM ?? plot.plantSpacingM) / plot.plantSpacingM;
-  const { thicknessM, leafAreaM2PerM } = scan.byForm.trees;
-  return { thicknessM: thicknessM * respacing, leafAreaM2PerM: leafAreaM2PerM * respacing };
-}
-
-/** The first engine measured hedges only. Its figures stand until someone chooses separate trees. */
-const alongTheRowByFirstEngine = ({ thicknessM, leafAreaM2PerM, gapShare }, plot) => ({
-  thicknessM: plot.form === 'trees' ? thicknessM * (1 - gapShare) : thicknessM,
-  leafAreaM2PerM,
-});
-
+/**
+ * A scan measures its row both as a hedge and as separate trees, and the plot's form picks one. The
+ * first engine measured hedges only: its figures stand until someone chooses separate trees.
+ */
 export const countsGapsAsCanopy = (scan, plot) =>
   (scan.byForm ? formOf(plot) : plot.form) !== 'trees';
 
+export const countsManyGapsAsCanopy = (scan, plot) =>
+  scan.gapShare >= NOTABLE_GAP_SHARE && countsGapsAsCanopy(scan, plot);
+
+const asHedge = (scan) => ({ ...scan, ...scan.byForm?.hedge, crownWidthM: null });
+
+function asSeparateTrees(scan, plot) {
+  if (!scan.byForm) return { ...scan, thicknessM: scan.thicknessM * (1 - scan.gapShare) };
+  // A walk past a single tree spread it over the plant spacing that the plot had at the time.
+  const respacing = (scan.assumedPlantSpacingM ?? plot.plantSpacingM) / plot.plantSpacingM;
+  const { thicknessM, leafAreaM2PerM } = scan.byForm.trees;
+  return {
+    ...scan,
+    thicknessM: thicknessM * respacing,
+    leafAreaM2PerM: leafAreaM2PerM * respacing,
+  };
+}
+
 /** A ready scan's measures for the plot's present form and spacings. Only separate trees have a crown width. */
 export function scanCanopy(scan, plot) {
-  const row = scan.byForm ? alongTheRow(scan, plot) : alongTheRowByFirstEngine(scan, plot);
-  return {
-    ...deriveCanopy({ heightM: scan.heightM, ...row }, plot.rowSpacingM),
-    crownWidthM: countsGapsAsCanopy(scan, plot) ? null : scan.crownWidthM,
-  };
+  const row = countsGapsAsCanopy(scan, plot) ? asHedge(scan) : asSeparateTrees(scan, plot);
+  return { ...deriveCanopy(row, plot.rowSpacingM), crownWidthM: row.crownWidthM };
 }
 
 /** Every measure but LAI, from a height and a width taken by tape. */
@@ -57,9 +63,13 @@ export function tapeCanopy({ heightM, widthM }, plot) {
   return deriveCanopy({ heightM, thicknessM }, plot.rowSpacingM);
 }
 
-/** Rows cannot overlap, so such a canopy means a wrong spacing or marker size. It gives no dose. */
-export const canopyFault = ({ thicknessM }, plot) =>
-  thicknessM > plot.rowSpacingM ? 'thickerThanRows' : null;
+/** Why a measured scan, or a canopy by tape, gives no dose. Null if it gives one. */
+export function canopyFault(measured, plot) {
+  // The plot shows separate trees, as suggested, while a scan by the first engine counts a hedge.
+  if (formOf(plot) === 'trees' && countsManyGapsAsCanopy(measured, plot)) return 'formNotChosen';
+  // Rows cannot overlap, so the spacing or the marker size is wrong.
+  return measured.thicknessM > plot.rowSpacingM ? 'thickerThanRows' : null;
+}
 
 const NOT_MEASURED = {
   heightM: null,

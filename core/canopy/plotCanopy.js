@@ -6,24 +6,23 @@ import { canopyFault, scanCanopy, tapeCanopy } from './canopy.js';
 /** After this many days the canopy has probably outgrown its measures. */
 const FRESH_DAYS = { deciduous: 14, evergreen: 60 };
 
-const checked = (canopy, plot) => ({ ...canopy, fault: canopyFault(canopy, plot) });
+export const readyNewestFirst = (scans) =>
+  scans.filter(({ status }) => status === 'ready').sort(newestCaptureFirst);
 
-export const latestReadyScan = (scans) =>
-  scans.filter(({ status }) => status === 'ready').sort(newestCaptureFirst)[0];
+export const latestReadyScan = (scans) => readyNewestFirst(scans)[0];
 
-export const canopyFromScan = (plot, scan) => ({
-  source: 'scan',
-  scanId: scan.id,
-  day: dayOf(scan.capturedAt, plot.timeZone),
-  ...checked(scanCanopy(scan, plot), plot),
-});
+export function canopyFromScan(plot, scan) {
+  const measures = scanCanopy(scan, plot);
+  const fault = canopyFault({ ...scan, ...measures }, plot);
+  const day = dayOf(scan.capturedAt, plot.timeZone);
+  return { source: 'scan', scanId: scan.id, day, ...measures, fault };
+}
 
-export const canopyFromTape = (plot) => ({
-  source: 'tape',
-  scanId: null,
-  day: plot.tape.measuredOn,
-  ...checked(tapeCanopy(plot.tape, plot), plot),
-});
+export function canopyFromTape(plot) {
+  const measures = tapeCanopy(plot.tape, plot);
+  const fault = canopyFault(measures, plot);
+  return { source: 'tape', scanId: null, day: plot.tape.measuredOn, ...measures, fault };
+}
 
 /**
  * The canopy that a dose starts from: the newer of the plot's latest ready `scan` and its tape

@@ -73,6 +73,22 @@ describe('by scan', () => {
   test('a scan by the first engine loses its gaps once separate trees are chosen', () => {
     expect(plotCanopy({ ...olives, form: 'trees' }, firstEngineScan).trvM3Ha).toBe(9600);
   });
+
+  test('a scan by the first engine gives no dose while separate trees are only suggested', () => {
+    expect(plotCanopy(olives, firstEngineScan).fault).toBe('formNotChosen');
+  });
+
+  test.each(['hedge', 'trees'])('a scan by the first engine gives a dose as %s', (form) => {
+    expect(plotCanopy({ ...olives, form }, firstEngineScan).fault).toBeNull();
+  });
+
+  test('a scan by the first engine with few gaps gives a dose with no form chosen', () => {
+    expect(plotCanopy(olives, { ...firstEngineScan, gapShare: 0.09 }).fault).toBeNull();
+  });
+
+  test('a scan by the present engine gives a dose for the suggested form', () => {
+    expect(plotCanopy(olives, scan).fault).toBeNull();
+  });
 });
 
 test.each([

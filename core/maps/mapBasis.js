@@ -5,7 +5,7 @@ import { centroid } from '../geo/centroid.js';
 import { MAPPED_FIELD } from '../records/schemas/map.js';
 import { exceeds } from '../spraying/labelFaults.js';
 import { FORMULA_WATER_L_HA } from '../spraying/workOutMix.js';
-import { mapSources } from './mapScans.js';
+import { mapSources, waitsForForm } from './mapScans.js';
 import { isUniform, meanOf, spotsOf } from './scanSpots.js';
 
 const SET_ASIDE_ROLES = ['elsewhere', 'tooThick', 'unplaced'];
@@ -74,10 +74,11 @@ export function outdatedBy(map, plot, scans) {
 /** Whether today's rules would give a prescription of format 1 other rates or zones. */
 function wouldBeBuiltOtherwise(map, plot, scans) {
   const own = scans.filter(({ id }) => map.basis.scanIds.includes(id));
-  const { spots, canopy, recent } = mapSources(map, plot, own);
+  const { spots, canopy, recent, used } = mapSources(map, plot, own);
   const hasZones = map.zones.length > 1;
   return (
     recent.some(({ role }) => role !== 'placed' && (hasZones || role !== 'unplaced')) ||
+    waitsForForm(used, plot) ||
     differ(canopy.trvM3Ha, map.meanTrvM3Ha) ||
     (hasZones && isUniform(spots, MAPPED_FIELD[map.variable])) ||
     exceeds(FORMULA_WATER_L_HA.min, map.zones[0].waterLHa)

@@ -101,6 +101,11 @@ describe('a map of format 1', () => {
     expect(codesNow(old, plot, scans, NOW)).toEqual([]);
   });
 
+  test('warns if it counted the gaps between what are probably separate trees', () => {
+    const olives = { ...plot, crop: 'olive', plantSpacingM: 6 };
+    expect(codesNow(old, olives, scans, NOW)).toEqual(['earlierRules']);
+  });
+
   test('warns if a scan that is now set aside went into it', () => {
     const withoutGps = withFirst({ locationSource: 'centroid' });
     expect(codesNow(old, plot, withoutGps, NOW)).toEqual(['earlierRules']);

@@ -25,7 +25,7 @@ function withRoles(scans, kind, plot) {
   const farthestM = distancesM.some(isAtPlot) ? AT_PLOT_M : ON_FARM_M;
   function roleOf(scan, outsideM) {
     if (outsideM > farthestM) return 'elsewhere';
-    if (kind === 'prescription' && canopyFault(scan, plot)) return 'tooThick';
+    if (kind === 'prescription' && canopyFault(scan, plot) === 'thickerThanRows') return 'tooThick';
     return isAtPlot(outsideM) ? 'placed' : 'unplaced';
   }
   return scans.map((scan, index) => ({ ...scan, role: roleOf(scan, distancesM[index]) }));
@@ -54,11 +54,18 @@ export function mapSources({ kind, variable }, plot, scans) {
   return { recent, used: recent.filter(isUsed), spots, canopy: meanOf([...spots, ...unplaced]) };
 }
 
+/** Leaving out the scans with many gaps would raise the dose, so one of them holds up the whole map. */
+export const waitsForForm = (used, plot) =>
+  used.some((scan) => canopyFault(scan, plot) === 'formNotChosen');
+
 /** The Refusal that says why these scans give no map, or null if they do. */
 export function mapRefusal({ kind, variable }, plot, scans) {
   const ready = withRoles(mappableScans(scans, plot, variable), kind, plot);
   if (ready.length < MIN_MAP_SCANS) {
     return new Refusal('maps.tooFewScans', { needed: MIN_MAP_SCANS, ready: ready.length });
+  }
+  if (kind === 'prescription' && waitsForForm(recentOf(ready, plot).filter(isUsed), plot)) {
+    return new Refusal('canopy.formNotChosen');
   }
   if (ready.some(isUsed)) return null;
   const isTooThick = ready.some(({ role }) => role === 'tooThick');

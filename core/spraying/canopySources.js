@@ -1,7 +1,11 @@
-import { canopyFromScan, canopyFromTape, plotCanopy } from '../canopy/plotCanopy.js';
+import {
+  canopyFromScan,
+  canopyFromTape,
+  plotCanopy,
+  readyNewestFirst,
+} from '../canopy/plotCanopy.js';
 import { AT_PLOT_M } from '../maps/mapScans.js';
 import { distanceOutsideM } from '../maps/scanSpots.js';
-import { newestCaptureFirst } from '../records/newestCaptureFirst.js';
 
 const MS_PER_LONGEST_DAY = 25 * 60 * 60 * 1000;
 
@@ -18,7 +22,7 @@ function dayMeanOf(plot, ready, scan, day) {
   const canopies = near
     .filter((other) => (scan.sample || !other.sample) && !isElsewhere(other, plot))
     .map((other) => canopyFromScan(plot, other))
-    .filter((canopy) => canopy.day === day && !canopy.fault);
+    .filter((canopy) => canopy.day === day && canopy.fault !== 'thickerThanRows');
   const count = canopies.length;
   if (count < 2) return null;
   const mean = (measure) => canopies.reduce((sum, canopy) => sum + canopy[measure], 0) / count;
@@ -27,7 +31,8 @@ function dayMeanOf(plot, ready, scan, day) {
     lwaM2Ha: mean('lwaM2Ha'),
     crownWidthM: mean('crownWidthM') || null,
   };
-  return { source: 'dayMean', scanId: null, day, count, ...measures, fault: null };
+  const fault = canopies.find((canopy) => canopy.fault)?.fault ?? null;
+  return { source: 'dayMean', scanId: null, day, count, ...measures, fault };
 }
 
 /**
@@ -36,7 +41,7 @@ function dayMeanOf(plot, ready, scan, day) {
  * one to start from, which is `typed` when nothing was measured.
  */
 export function canopySources({ plot, scans, scanId }) {
-  const ready = scans.filter(({ status }) => status === 'ready').sort(newestCaptureFirst);
+  const ready = readyNewestFirst(scans);
   const askedFor = ready.find(({ id }) => id === scanId);
   const record = askedFor ?? ready[0];
   const first = askedFor ? canopyFromScan(plot, askedFor) : plotCanopy(plot, record);

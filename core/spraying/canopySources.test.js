@@ -42,6 +42,12 @@ test("a scan thicker than the rows is no part of the day's mean", () => {
   expect(sourcesOf(scans).dayMean).toBeNull();
 });
 
+test("one scan that waits for the plot's form holds up the day's mean", () => {
+  const plot = { ...vines, crop: 'olive', form: null, plantSpacingM: 6 };
+  const scans = [scan('a', '2026-06-15'), scan('b', '2026-06-15', { gapShare: 0.4 })];
+  expect(sourcesOf(scans, { plot }).dayMean.fault).toBe('formNotChosen');
+});
+
 test("a sample scan is no part of a real day's mean", () => {
   const sample = scan('b', '2026-06-15', { sample: true, capturedAt: '2026-06-15T07:00:00.000Z' });
   expect(sourcesOf([scan('a', '2026-06-15'), sample]).dayMean).toBeNull();

@@ -77,6 +77,17 @@ test('saying that they are separate trees takes the gaps out of TRV', async () =
   expect(await screen.findByLabelText('TRV: 4,800 m³/ha')).toBeVisible();
 });
 
+test('an earlier scan of wide-set olives leads to a dose once their shape is chosen', async () => {
+  const { account, plot } = await openReadyScan({ gapShare: 0.25 });
+  await server.addPlot(account, { id: plot.id, crop: 'olive', plantSpacingM: 6 });
+  await screen.findByText(/no dose until the shape of the rows is chosen/);
+  expect(screen.queryByLabelText('Calculate the dose')).toBeNull();
+
+  await tap('Separate trees');
+
+  expect(await screen.findByLabelText('Calculate the dose')).toBeVisible();
+});
+
 test('a canopy thicker than the row spacing leads to no dose', async () => {
   await openReadyScan({ thicknessM: 3 });
 

@@ -126,6 +126,20 @@ test('scans that are all thicker than the rows are apart give no prescription', 
   expect(() => zonesWith(fiveScans({ thicknessM: 3 }))).toThrow(refusal('maps.tooThick'));
 });
 
+describe('a scan by the first engine with many gaps, where separate trees are only suggested', () => {
+  const [first, ...others] = fiveScans({ gapShare: 0 });
+  const scans = [{ ...first, gapShare: 0.4 }, ...others];
+  const plot = plotOf([square(100)], { crop: 'olive', plantSpacingM: 6 });
+
+  test('holds up the prescription', () => {
+    expect(() => mapOf(prescription(), { plot, scans })).toThrow(refusal('canopy.formNotChosen'));
+  });
+
+  test('does not hold up a variability map', () => {
+    expect(mapOf(TRV_MAP, { plot, scans }).fields.basis.scanIds).toHaveLength(5);
+  });
+});
+
 describe('a 100 m square with a 20 m square pond', () => {
   const map = mapOf(prescription(), { plot: plotOf(SQUARE_WITH_POND) });
 

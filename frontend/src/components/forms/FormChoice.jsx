@@ -1,4 +1,5 @@
 import { formOf } from '@leafwall/core/canopy/plotForm.js';
+import { PLOT_FORMS } from '@leafwall/core/records/enums.js';
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import ChoiceGroup from '../inputs/ChoiceGroup';
@@ -12,7 +13,7 @@ export default function FormChoice({ plot }) {
     <ChoiceGroup
       label={t('canopy.form.label')}
       hint={t(`canopy.form.hint.${shown}`)}
-      options={['hedge', 'trees']}
+      options={PLOT_FORMS}
       labelOf={(form) => t(`canopy.form.name.${form}`)}
       value={shown}
       onChange={(form) => setFieldValue('form', form)}

@@ -9,7 +9,7 @@ import ChoiceGroup from '../../components/inputs/ChoiceGroup';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import TapeButton from '../Scans/tape/TapeButton';
-import TooThickNotice from '../Scans/TooThickNotice';
+import CanopyFaultNotice from '../Scans/CanopyFaultNotice';
 import { TYPED_CANOPY } from './doseForm';
 
 const MEASURED = ['scan', 'dayMean', 'tape'];
@@ -80,7 +80,7 @@ export default function CanopyChoice({ site: { plot, sources, source, canopy }, 
         </>
       )}
       {options.length === 1 && needsTrv && <TapeButton plot={plot} />}
-      {canopy?.fault && <TooThickNotice canopy={canopy} plot={plot} />}
+      {canopy?.fault && <CanopyFaultNotice canopy={canopy} plot={plot} />}
     </>
   );
 }

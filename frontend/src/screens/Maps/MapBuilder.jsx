@@ -10,6 +10,7 @@ import { useSyncState } from '../../hooks/data/useSyncState';
 import { usePlot } from '../../hooks/plots/usePlot';
 import { useAction } from '../../hooks/useAction';
 import { useFailureText } from '../../hooks/useFailureText';
+import FormQuestion from '../Scans/FormQuestion';
 
 /** The button that builds a layer's map, and whatever stands in its way. */
 export default function MapBuilder({ layer, map, outdated, scans, onBuild, onPrescribe }) {
@@ -26,6 +27,7 @@ export default function MapBuilder({ layer, map, outdated, scans, onBuild, onPre
   const building = useAction(() => onBuild(recipe));
 
   const refusal = mapRefusal(recipe, plot, scans);
+  const needsForm = refusal?.reason === 'canopy.formNotChosen';
   const scanLink = {
     label: t('maps.scanRow'),
     onPress: () => navigation.navigate('ScanCapture', { plotId: plot.id }),
@@ -41,7 +43,8 @@ export default function MapBuilder({ layer, map, outdated, scans, onBuild, onPre
           message={t(`maps.outdated.${outdated}`)}
         />
       )}
-      {refusal && (
+      {needsForm && <FormQuestion plot={plot} />}
+      {refusal && !needsForm && (
         <NoticeBox tone="caution" message={failureText(refusal)} action={canEdit && scanLink} />
       )}
       {!map && !canEdit && <NoticeBox message={t('maps.editorsBuild')} />}

@@ -8,7 +8,7 @@ import FailureNotice from '../../../components/status/FailureNotice';
 import { useRecords } from '../../../hooks/data/useRecords';
 import { useFormat } from '../../../hooks/useFormat';
 import TapeButton from '../../Scans/tape/TapeButton';
-import TooThickNotice from '../../Scans/TooThickNotice';
+import CanopyFaultNotice from '../../Scans/CanopyFaultNotice';
 
 function Measured({ canopy, plot }) {
   const { t } = useTranslation();
@@ -17,7 +17,7 @@ function Measured({ canopy, plot }) {
   const editPlot = () => navigation.navigate('PlotEditor', { plotId: plot.id });
   return (
     <>
-      {canopy.fault && <TooThickNotice canopy={canopy} plot={plot} onEditPlot={editPlot} />}
+      {canopy.fault && <CanopyFaultNotice canopy={canopy} plot={plot} onEditPlot={editPlot} />}
       <CanopyMeasures scan={canopy} />
       <Words variant="caption" centred>
         {canopy.source === 'tape'

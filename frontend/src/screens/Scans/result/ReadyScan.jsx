@@ -14,7 +14,7 @@ import { palette } from '../../../constants/colors';
 import { radius } from '../../../constants/metrics';
 import { useShareCloud } from '../../../hooks/scans/useShareCloud';
 import { useFormat } from '../../../hooks/useFormat';
-import TooThickNotice from '../TooThickNotice';
+import CanopyFaultNotice from '../CanopyFaultNotice';
 import CloudStage from './CloudStage';
 import CorrectMarkerButton from './CorrectMarkerButton';
 import ScanFacts from './ScanFacts';
@@ -25,7 +25,7 @@ export default function ReadyScan({ scan, plot, children }) {
   const format = useFormat();
   const navigation = useNavigation();
   const shareCloud = useShareCloud(scan, plot);
-  const isTooThick = canopyFault(scan, plot) !== null;
+  const fault = canopyFault(scan, plot);
   const editPlot = () => navigation.navigate('PlotEditor', { plotId: plot.id });
 
   return (
@@ -33,7 +33,9 @@ export default function ReadyScan({ scan, plot, children }) {
       <CloudStage scan={scan} />
       <View style={styles.sheet}>
         <ScrollPage>
-          {isTooThick && <TooThickNotice canopy={scan} plot={plot} onEditPlot={editPlot} />}
+          {fault && (
+            <CanopyFaultNotice canopy={{ ...scan, fault }} plot={plot} onEditPlot={editPlot} />
+          )}
           <Panel
             title={format.dateTime(scan.capturedAt, plot.timeZone)}
             badge={
@@ -57,7 +59,7 @@ export default function ReadyScan({ scan, plot, children }) {
             )}
           </Panel>
           <ScanNotices scan={scan} plot={plot} />
-          {!isTooThick && (
+          {!fault && (
             <ActionButton
               label={t('scans.result.dose')}
               icon="flask-outline"

@@ -1,4 +1,5 @@
-import { countsGapsAsCanopy } from '@leafwall/core/canopy/canopy.js';
+import { countsManyGapsAsCanopy } from '@leafwall/core/canopy/canopy.js';
+import { formOf } from '@leafwall/core/canopy/plotForm.js';
 import { useTranslation } from 'react-i18next';
 import PlaceNotice from '../../../components/map/PlaceNotice';
 import FailureNotice from '../../../components/status/FailureNotice';
@@ -11,9 +12,6 @@ import { useFailureText } from '../../../hooks/useFailureText';
 import { useFormat } from '../../../hooks/useFormat';
 import { failureOf } from '../../../utils/failureOf';
 import { isByEarlierMethod } from '../scanState';
-
-/** From this share of gaps on, counting them as canopy matters to a dose. */
-const NOTABLE_GAP_SHARE = 0.1;
 
 /** A caution with one thing that an editor can do about it. */
 function Caution({ message, remedy, onRemedy }) {
@@ -53,7 +51,7 @@ export default function ScanNotices({ scan, plot }) {
           onRemedy={() => call('remeasureScan', { scanId: scan.id })}
         />
       )}
-      {countsGapsAsCanopy(scan, plot) && scan.gapShare >= NOTABLE_GAP_SHARE && (
+      {formOf(plot) === 'hedge' && countsManyGapsAsCanopy(scan, plot) && (
         <Caution
           message={t('scans.result.manyGaps', {
             share: format.measure('percent', 100 * scan.gapShare),

@@ -11,7 +11,7 @@ import SideBySide from '../../../components/layout/SideBySide';
 import { useRecordWriter } from '../../../hooks/data/useRecordWriter';
 import { useFormat } from '../../../hooks/useFormat';
 import { useServices } from '../../../hooks/useServices';
-import TooThickNotice from '../TooThickNotice';
+import CanopyFaultNotice from '../CanopyFaultNotice';
 import TapePicture from './TapePicture';
 
 const schema = tapeSchema.pick(['heightM', 'widthM']).concat(plotFieldsSchema.pick(['form']));
@@ -20,7 +20,7 @@ function TapeResult({ typed, plot }) {
   const { t } = useTranslation();
   const format = useFormat();
   const canopy = tapeCanopy(typed, { ...plot, form: typed.form });
-  if (canopyFault(canopy, plot)) return <TooThickNotice canopy={canopy} plot={plot} />;
+  if (canopyFault(canopy, plot)) return <CanopyFaultNotice canopy={canopy} plot={plot} />;
   return (
     <FactRow name={t('terms.measure.trvM3Ha')} value={format.measure('trv', canopy.trvM3Ha)} />
   );
