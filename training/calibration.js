@@ -39,16 +39,15 @@ export function mixAsOnAFarm(photos) {
 }
 
 /** A higher temperature is more cautious. This is the highest at which enough answers are still sure. */
-export function fitTemperature(photos) {
-  const temperature = TEMPERATURES.findLast(
-    (tried) => shareOf(answersTo(photos, tried), isSure) >= LEAST_SURE,
-  );
+export const fitTemperature = (photos) =>
+  TEMPERATURES.findLast((tried) => shareOf(answersTo(photos, tried), isSure) >= LEAST_SURE);
+
+export function assertRightWhenSure(photos, temperature) {
   const rightWhenSure = shareOf(answersTo(photos, temperature).filter(isSure), isRight);
   assert(
     rightWhenSure >= LEAST_RIGHT_WHEN_SURE,
-    'Too many sure answers are wrong: train for longer.',
+    'Too many sure answers are wrong, so no model was written.',
   );
-  return temperature;
 }
 
 /** One row of the model card's table. */

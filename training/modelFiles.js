@@ -35,10 +35,18 @@ export function joinNetworks(networks) {
   return tf.model({ inputs: photo, outputs: features });
 }
 
-/** The joined networks of a finished model, without its classifier. */
+/** The joined networks of a saved model, without its classifier. */
 export async function readNetworks(folder) {
   const model = await tf.loadLayersModel(tf.io.fileSystem(path.resolve(folder, 'model.json')));
   return tf.model({ inputs: model.inputs, outputs: model.getLayer(FEATURES_LAYER).output });
+}
+
+/** One model that gives the class scores. */
+export function withClassifier(networks, { kernel, bias }) {
+  const scores = tf.layers
+    .dense({ name: 'classifier', units: bias.size, weights: [kernel, bias] })
+    .apply(networks.output);
+  return tf.model({ name: 'diseases', inputs: networks.inputs, outputs: scores });
 }
 
 /** A weight in TensorFlow.js's 16-bit form, which halves the file. */
@@ -53,11 +61,7 @@ function quantise(weight) {
   };
 }
 
-export async function writeModel(folder, networks, { kernel, bias }) {
-  const scores = tf.layers
-    .dense({ name: 'classifier', units: bias.size, weights: [kernel, bias] })
-    .apply(networks.output);
-  const model = tf.model({ name: 'diseases', inputs: networks.inputs, outputs: scores });
+export async function writeModel(folder, model) {
   const weights = model.weights.map(quantise);
   const modelTopology = model.toJSON(null, false);
   const weightsManifest = [{ paths: ['weights.bin'], weights: weights.map(({ spec }) => spec) }];

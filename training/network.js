@@ -48,12 +48,6 @@ export function createNetwork(classCount, random) {
   return { layers, classifier, variables: [...ofLayers, classifier] };
 }
 
-export function setWeights({ variables }, weights) {
-  variables.forEach((variable, index) =>
-    variable.assign(tf.tensor(weights[index], variable.shape)),
-  );
-}
-
 /** One training pass: the class scores. */
 export function runNetwork({ layers, classifier }, images, random) {
   const follow = (running, latest) =>

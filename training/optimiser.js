@@ -1,7 +1,9 @@
 import tf from '@tensorflow/tfjs-node';
+import { learningRateAt } from './schedule.js';
 
 const MOMENTUM = 0.9;
-const WEIGHT_DECAY = 0.1;
+const MOMENTUM_OF_SQUARES = 0.99;
+const WEIGHT_DECAY = 0.2;
 // Muon (Jordan et al. 2024): this polynomial, applied a few times, brings a matrix's singular values near 1.
 const [LINEAR, CUBIC, QUINTIC] = [3.4445, -4.775, 2.0315];
 const ORTHOGONALISING_STEPS = 4;
@@ -25,24 +27,48 @@ function orthogonalise(direction) {
   return matrix.matMul(transform);
 }
 
-/** Muon for the convolutions after the first, and Adam for the rest. Returns the function that takes one step. */
-export function createOptimiser(network) {
-  const adam = tf.train.adam(0, 0.9, 0.99, 1e-8);
-  const kernels = network.layers
-    .slice(1)
-    .map(({ kernel }) => ({ kernel, velocity: tf.variable(tf.zerosLike(kernel), false) }));
+const zeroVariable = (like) => tf.variable(tf.zerosLike(like), false);
 
-  return function takeStep(gradients, learningRate) {
-    const forAdam = { ...gradients };
-    for (const { kernel, velocity } of kernels) {
-      const gradient = gradients[kernel.name];
-      delete forAdam[kernel.name];
-      velocity.assign(velocity.mul(MOMENTUM).add(gradient));
-      const ahead = velocity.mul(MOMENTUM).add(gradient);
-      const direction = orthogonalise(ahead.reshape([-1, kernel.shape[3]])).reshape(kernel.shape);
-      kernel.assign(kernel.mul(1 - learningRate * WEIGHT_DECAY).sub(direction.mul(learningRate)));
+function muonFor(kernel) {
+  const velocity = zeroVariable(kernel);
+  function update(gradient, step) {
+    const rate = learningRateAt(step);
+    velocity.assign(velocity.mul(MOMENTUM).add(gradient));
+    const ahead = velocity.mul(MOMENTUM).add(gradient);
+    const direction = orthogonalise(ahead.reshape([-1, kernel.shape[3]])).reshape(kernel.shape);
+    kernel.assign(kernel.mul(1 - rate * WEIGHT_DECAY).sub(direction.mul(rate)));
+  }
+  return { update, variables: [velocity] };
+}
+
+/** Written out because TensorFlow.js's Adam does not resume from a saved state to the last bit. */
+function adamFor(weights) {
+  const [mean, meanSquare] = [zeroVariable(weights), zeroVariable(weights)];
+  function update(gradient, step) {
+    function follow(running, latest, momentum) {
+      running.assign(running.mul(momentum).add(latest.mul(1 - momentum)));
+      return running.div(1 - momentum ** step);
     }
-    adam.learningRate = ADAM_SHARE_OF_RATE * learningRate;
-    adam.applyGradients(forAdam);
+    const size = follow(meanSquare, gradient.square(), MOMENTUM_OF_SQUARES).sqrt().add(1e-8);
+    const direction = follow(mean, gradient, MOMENTUM).div(size);
+    weights.assign(weights.sub(direction.mul(ADAM_SHARE_OF_RATE * learningRateAt(step))));
+  }
+  return { update, variables: [mean, meanSquare] };
+}
+
+/** Muon for the convolutions after the first, and Adam for the rest. `variables` hold their momentum. */
+export function createOptimiser(network) {
+  const laterKernels = network.layers.slice(1).map(({ kernel }) => kernel);
+  const parts = network.variables
+    .filter((variable) => variable.trainable)
+    .map((variable) => ({
+      name: variable.name,
+      ...(laterKernels.includes(variable) ? muonFor(variable) : adamFor(variable)),
+    }));
+  return {
+    variables: parts.flatMap(({ variables }) => variables),
+    takeStep(gradients, step) {
+      for (const { name, update } of parts) update(gradients[name], step);
+    },
   };
 }
