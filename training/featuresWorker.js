@@ -2,12 +2,12 @@
 import tf from '@tensorflow/tfjs-node';
 import { Piscina } from 'piscina';
 import { readNetworks } from './modelFiles.js';
-import { loadPhoto } from './photos.js';
+import { loadPhotos } from './photos.js';
 import { createViewMaker } from './views.js';
 
 const { networksFolder, rows, photoFolder } = Piscina.workerData;
 const networks = await readNetworks(networksFolder);
-const photos = await Promise.all(rows.map((row) => loadPhoto(photoFolder, row)));
+const photos = await loadPhotos(photoFolder, rows);
 const viewsOf = createViewMaker(photos, photoFolder);
 
 const featuresOf = ({ input, shape }) =>

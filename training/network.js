@@ -45,7 +45,9 @@ export function createNetwork(classCount, random) {
     mean,
     variance,
   ]);
-  return { layers, classifier, variables: [...ofLayers, classifier] };
+  const variables = [...ofLayers, classifier];
+  const trainable = variables.filter((variable) => variable.trainable);
+  return { layers, classifier, variables, trainable };
 }
 
 /** One training pass: the class scores. */

@@ -13,7 +13,6 @@ const LABEL_SMOOTHING = 0.1;
 const { classes, seed, saved } = workerData;
 const network = createNetwork(classes.length, seedrandom.alea(seed));
 const optimiser = createOptimiser(network);
-const trainable = network.variables.filter((variable) => variable.trainable);
 if (saved) {
   setValues(network.variables, saved.weights);
   setValues(optimiser.variables, saved.momentum);
@@ -26,7 +25,7 @@ function learnFrom({ step, views, sizePx, classNames }) {
   const { value, grads } = tf.variableGrads(() => {
     const scores = runNetwork(network, images, seedrandom.alea(`${seed} ${step}`));
     return tf.losses.softmaxCrossEntropy(answers, scores, undefined, LABEL_SMOOTHING);
-  }, trainable);
+  }, network.trainable);
   optimiser.takeStep(grads, step);
   return value.arraySync();
 }

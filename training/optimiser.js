@@ -59,12 +59,10 @@ function adamFor(weights) {
 /** Muon for the convolutions after the first, and Adam for the rest. `variables` hold their momentum. */
 export function createOptimiser(network) {
   const laterKernels = network.layers.slice(1).map(({ kernel }) => kernel);
-  const parts = network.variables
-    .filter((variable) => variable.trainable)
-    .map((variable) => ({
-      name: variable.name,
-      ...(laterKernels.includes(variable) ? muonFor(variable) : adamFor(variable)),
-    }));
+  const parts = network.trainable.map((variable) => ({
+    name: variable.name,
+    ...(laterKernels.includes(variable) ? muonFor(variable) : adamFor(variable)),
+  }));
   return {
     variables: parts.flatMap(({ variables }) => variables),
     takeStep(gradients, step) {

@@ -25,7 +25,7 @@ export function assertFewPhotoClassesListed(rows) {
 }
 
 /** A row with its RGB pixels, and the mask that cuts its subject out. */
-export async function loadPhoto(folder, row) {
+async function loadPhoto(folder, row) {
   const { data, info } = await sharp(path.join(folder, row.file))
     .removeAlpha()
     .toColourspace('srgb')
@@ -35,3 +35,5 @@ export async function loadPhoto(folder, row) {
   const leaf = row.setting === 'lab' && row.organ === 'leaf' ? leafMask(picture) : null;
   return { ...row, ...picture, outlined: leaf !== null, mask: leaf ?? ovalMask(picture) };
 }
+
+export const loadPhotos = (folder, rows) => Promise.all(rows.map((row) => loadPhoto(folder, row)));

@@ -1,11 +1,12 @@
 // Each network learns in a worker of its own, while this thread makes the next batches for all.
+import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import { createBatchMaker } from './batches.js';
 import { readCheckpoint, writeCheckpoint } from './checkpoint.js';
 import { UNFAMILIAR_CLASS } from './lesions.js';
 import { createNetwork } from './network.js';
-import { loadPhoto } from './photos.js';
+import { loadPhotos } from './photos.js';
 import { STEP_COUNT } from './schedule.js';
 import { setValues } from './variables.js';
 
@@ -29,13 +30,17 @@ async function teach(worker, batches) {
 
 /** Trains the networks from random weights on the photos of `rows`. It resumes from its `checkpointFile`. */
 export async function trainNetworks({ rows, photoFolder, checkpointFile }) {
-  let { step, results } = (await readCheckpoint(checkpointFile)) ?? { step: 0, results: [] };
+  const settings = { steps: STEP_COUNT, photos: rows.length };
+  const resumed = (await readCheckpoint(checkpointFile)) ?? { settings, step: 0, results: [] };
+  assert.deepEqual(resumed.settings, settings, `${checkpointFile} is of a different run.`);
+  let { step, results } = resumed;
+
   const classes = [...new Set(rows.map(({ className }) => className)), UNFAMILIAR_CLASS].sort();
   const workers = SEEDS.map((seed, index) => {
     const workerData = { classes, seed, saved: results[index] };
     return new Worker(new URL('./networkWorker.js', import.meta.url), { workerData });
   });
-  const photos = await Promise.all(rows.map((row) => loadPhoto(photoFolder, row)));
+  const photos = await loadPhotos(photoFolder, rows);
   const makeBatch = createBatchMaker(photos);
 
   let batches = await makeBatchesAfter(step, makeBatch);
@@ -44,7 +49,7 @@ export async function trainNetworks({ rows, photoFolder, checkpointFile }) {
     step += batches.length;
     batches = await makeBatchesAfter(step, makeBatch);
     results = await learning;
-    await writeCheckpoint(checkpointFile, { step, results });
+    await writeCheckpoint(checkpointFile, { settings, step, results });
     const losses = results.map(({ loss }) => loss.toFixed(3));
     console.log(`Step ${step} of ${STEP_COUNT}, losses ${losses.join(', ')}`);
   }
