@@ -39,8 +39,13 @@ export function mixAsOnAFarm(photos) {
 }
 
 /** A higher temperature is more cautious. This is the highest at which enough answers are still sure. */
-export const fitTemperature = (photos) =>
-  TEMPERATURES.findLast((tried) => shareOf(answersTo(photos, tried), isSure) >= LEAST_SURE);
+export function fitTemperature(photos) {
+  const temperature = TEMPERATURES.findLast(
+    (tried) => shareOf(answersTo(photos, tried), isSure) >= LEAST_SURE,
+  );
+  assert(temperature, 'Too few answers are sure at any temperature, so no model was written.');
+  return temperature;
+}
 
 export function assertRightWhenSure(photos, temperature) {
   const rightWhenSure = shareOf(answersTo(photos, temperature).filter(isSure), isRight);
