@@ -1,6 +1,6 @@
 import { sum } from 'd3-array';
 
-/** Small views teach most for their cost. The last ones show a leaf as large as the app does. */
+/** Small views teach most for their cost. The last ones come near the app's 240 px. */
 const STAGES = [
   { sizePx: 96, steps: 2200 },
   { sizePx: 128, steps: 2400 },
